@@ -1,0 +1,50 @@
+import { z } from "zod"
+import { errorSchema, idSchema, instantSchema, localeSchema, type ViewDefinitions } from "./common"
+
+export const ROLES = ["student", "teacher"] as const
+export const DEVICE_LIMIT = 3
+
+export const userSchema = z.object({
+	id: idSchema,
+	username: z.string(),
+	role: z.enum(ROLES),
+	displayName: z.string(),
+	locale: localeSchema,
+	classGroupId: idSchema.nullable(),
+	className: z.string().nullable(),
+	homeroomOfId: idSchema.nullable(),
+})
+
+export const deviceSchema = z.object({
+	id: idSchema,
+	userId: idSchema,
+	name: z.string(),
+	platform: z.string(),
+	lastSeenAt: instantSchema,
+	revoked: z.boolean(),
+})
+
+export const signInSchema = z.object({
+	username: z.string().min(1).max(100),
+	password: z.string().min(1).max(200),
+	deviceName: z.string().trim().min(1).max(100),
+	platform: z.string().trim().min(1).max(40),
+	installationId: z.string().min(1).max(100).optional(),
+	revokeDeviceId: idSchema.optional(),
+})
+export const signedInSchema = z.object({ token: z.string(), user: userSchema, device: deviceSchema })
+export const devicesSchema = z.object({ devices: z.array(deviceSchema) })
+export const deviceLimitSchema = errorSchema.extend(devicesSchema.shape)
+export const pushTokenSchema = z.object({ pushToken: z.string().max(500).nullable() })
+
+export type User = z.infer<typeof userSchema>
+export type Role = User["role"]
+export type Device = z.infer<typeof deviceSchema>
+export type SignIn = z.infer<typeof signInSchema>
+export type SignedIn = z.infer<typeof signedInSchema>
+
+export type AccountErrorCode = "wrong_credentials" | "account_closed" | "too_many_attempts" | "device_limit"
+
+export const accountViews = {
+	me: { schema: userSchema, path: (): string => "/me" },
+} satisfies ViewDefinitions

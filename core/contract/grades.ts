@@ -1,0 +1,61 @@
+import { z } from "zod"
+import { dateSchema, gradeSchema, idSchema, quarterSchema, termSchema, type ViewDefinitions } from "./common"
+
+export const gradesQuerySchema = z.object({
+	/** `2026-q1`. The current quarter by default. */
+	quarter: z
+		.string()
+		.regex(/^\d{4}-q[1-4]$/)
+		.optional(),
+})
+
+export const givenGradeSchema = z.object({
+	lessonId: idSchema,
+	date: dateSchema,
+	grade: gradeSchema,
+	topic: z.string().nullable(),
+	comment: z.string().nullable(),
+})
+export const subjectGradesSchema = z.object({
+	subjectId: idSchema,
+	name: z.string(),
+	/** Earliest first. */
+	grades: z.array(givenGradeSchema),
+	average: z.number().nullable(),
+})
+/** The year and term are null until a school's first quarter begins. */
+export const gradesSchema = z.object({
+	year: z.int().nullable(),
+	term: quarterSchema.nullable(),
+	subjects: z.array(subjectGradesSchema),
+})
+
+export const finalGradeSchema = z.object({
+	id: idSchema,
+	studentId: idSchema,
+	subjectId: idSchema,
+	subjectName: z.string(),
+	term: termSchema,
+	grade: gradeSchema,
+})
+export const rankingSchema = z.object({
+	classGroupId: idSchema,
+	studentId: idSchema,
+	term: termSchema,
+	rank: z.int(),
+	classSize: z.int(),
+	average: z.number(),
+})
+export const finalsSchema = z.object({ finals: z.array(finalGradeSchema), rankings: z.array(rankingSchema) })
+
+export type GivenGrade = z.infer<typeof givenGradeSchema>
+export type SubjectGrades = z.infer<typeof subjectGradesSchema>
+export type Grades = z.infer<typeof gradesSchema>
+export type FinalGrade = z.infer<typeof finalGradeSchema>
+export type Ranking = z.infer<typeof rankingSchema>
+export type Finals = z.infer<typeof finalsSchema>
+
+export const gradeViews = {
+	grades: { schema: gradesSchema, path: (quarter: string): string => `/grades?quarter=${quarter}` },
+	finals: { schema: finalsSchema, path: (): string => "/finals" },
+} satisfies ViewDefinitions

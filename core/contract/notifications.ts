@@ -1,0 +1,56 @@
+import { z } from "zod"
+import {
+	dateSchema,
+	idSchema,
+	instantSchema,
+	pageQuerySchema,
+	pageSchema,
+	type ViewDefinitions,
+} from "./common"
+
+export const NOTIFICATION_TYPES = ["homework", "substitution", "announcement", "invoice", "message"] as const
+
+/** The facts of a notification. The app words them in the phone's language. */
+export const newsSchema = z.discriminatedUnion("type", [
+	z.object({ type: z.literal("homework"), date: dateSchema, subjectName: z.string(), homework: z.string() }),
+	z.object({
+		type: z.literal("substitution"),
+		date: dateSchema,
+		period: z.int(),
+		subjectName: z.string(),
+		cancelled: z.boolean(),
+	}),
+	z.object({ type: z.literal("announcement"), title: z.string() }),
+	z.object({ type: z.literal("invoice"), title: z.string(), amountTiyin: z.int(), dueDate: dateSchema }),
+	/** A null author is the school office. */
+	z.object({ type: z.literal("message"), authorName: z.string().nullable(), preview: z.string() }),
+])
+
+export const notificationSchema = z.object({
+	id: idSchema,
+	/** Grows with each notification of the school, so it orders them. */
+	seq: z.int(),
+	userId: idSchema,
+	type: z.enum(NOTIFICATION_TYPES),
+	/** The lesson, announcement, invoice or thread. */
+	targetId: idSchema,
+	news: newsSchema,
+	createdAt: instantSchema,
+	read: z.boolean(),
+})
+export const feedQuerySchema = pageQuerySchema.extend({ type: z.enum(NOTIFICATION_TYPES).optional() })
+export const feedSchema = pageSchema.extend({ notifications: z.array(notificationSchema) })
+
+export type News = z.infer<typeof newsSchema>
+export type NotificationType = News["type"]
+export type FeedItem = z.infer<typeof notificationSchema>
+export type FeedQuery = z.infer<typeof feedQuerySchema>
+export type Feed = z.infer<typeof feedSchema>
+
+export const notificationViews = {
+	/** The id is a type, or empty for the whole feed. */
+	feed: {
+		schema: feedSchema,
+		path: (type: string): string => (type ? `/notifications?type=${type}` : "/notifications"),
+	},
+} satisfies ViewDefinitions

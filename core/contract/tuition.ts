@@ -1,0 +1,57 @@
+import { z } from "zod"
+import { dateSchema, idSchema, instantSchema, localeSchema, pageSchema, type ViewDefinitions } from "./common"
+
+export const PROVIDERS = ["providerA", "providerB"] as const
+export const PAYMENT_STATUSES = ["created", "pending", "paid", "failed", "cancelled"] as const
+
+export const paymentSchema = z.object({
+	id: idSchema,
+	invoiceId: idSchema,
+	provider: z.enum(PROVIDERS),
+	/** Null until the provider begins the payment. */
+	providerTxnId: z.string().nullable(),
+	amountTiyin: z.int(),
+	createdAt: instantSchema,
+	paidAt: instantSchema.nullable(),
+	status: z.enum(PAYMENT_STATUSES),
+})
+
+export const invoiceSchema = z.object({
+	id: idSchema,
+	number: z.string(),
+	studentId: idSchema,
+	title: z.string(),
+	amountTiyin: z.int(),
+	dueDate: dateSchema,
+	status: z.enum(["open", "pending", "paid", "overdue"]),
+	/** The payment that paid or holds the invoice, or else the latest attempt. */
+	payment: paymentSchema.nullable(),
+})
+
+export const invoicesSchema = z.object({
+	invoices: z.array(invoiceSchema),
+	/** Those that the school has configured. */
+	providers: z.array(z.object({ id: z.enum(PROVIDERS), label: z.string() })),
+})
+export const paymentHistorySchema = pageSchema.extend({
+	payments: z.array(paymentSchema.extend({ title: z.string() })),
+})
+
+export const payRequestSchema = z.object({ provider: z.enum(PROVIDERS), locale: localeSchema.optional() })
+export const checkoutSchema = z.object({ payUrl: z.string(), paymentId: idSchema })
+export const payerReturnSchema = z.object({ paymentId: idSchema })
+
+export type Provider = (typeof PROVIDERS)[number]
+export type Payment = z.infer<typeof paymentSchema>
+export type Invoice = z.infer<typeof invoiceSchema>
+export type Invoices = z.infer<typeof invoicesSchema>
+export type PaymentHistory = z.infer<typeof paymentHistorySchema>
+export type PayRequest = z.infer<typeof payRequestSchema>
+export type Checkout = z.infer<typeof checkoutSchema>
+
+export type TuitionErrorCode = "invoice_not_payable" | "provider_unavailable"
+
+export const tuitionViews = {
+	invoices: { schema: invoicesSchema, path: (): string => "/invoices" },
+	payments: { schema: paymentHistorySchema, path: (): string => "/payments" },
+} satisfies ViewDefinitions

@@ -1,0 +1,33 @@
+import type { Enrolment, TaughtClass } from "../contract/school"
+
+type Stay = Pick<Enrolment, "groups" | "from" | "until">
+
+interface Sitting {
+	date: string
+	/** Null for the whole class. */
+	group: string | null
+}
+
+/** Whether a stay in a class puts the student in one of that class's lessons. */
+export function attends(stay: Stay, { date, group }: Sitting): boolean {
+	return (
+		stay.from <= date &&
+		(stay.until === null || date <= stay.until) &&
+		(group === null || stay.groups.includes(group))
+	)
+}
+
+/** Who was in the lesson's class, and in its group, on its date. */
+export function rosterOf<Member extends Stay>(enrolments: readonly Member[], lesson: Sitting): Member[] {
+	return enrolments.filter((stay) => attends(stay, lesson))
+}
+
+/** A teacher's own students in a class: all of it for its homeroom teacher, otherwise their groups. */
+export function studentsTaught<Member extends Stay>(
+	taught: TaughtClass,
+	enrolments: readonly Member[],
+	date: string,
+): Member[] {
+	const groups = taught.isHomeroom ? [null] : taught.subjects.map((subject) => subject.group)
+	return enrolments.filter((stay) => groups.some((group) => attends(stay, { date, group })))
+}

@@ -1,0 +1,13 @@
+import { defineConfig } from "vitest/config"
+
+export default defineConfig({
+	test: {
+		// The app's sync engine is plain TypeScript, so it is tested here against the real server.
+		include: ["{core,server,app/services/sync}/**/*.test.ts"],
+		globalSetup: "server/testing/buildFirst.ts",
+		testTimeout: 60_000,
+		hookTimeout: 60_000,
+		// Far from the school's own zone, so that any use of the machine's shows.
+		env: { TZ: "America/New_York" },
+	},
+})
