@@ -1,0 +1,57 @@
+import {
+	classAttendanceSchema,
+	classFinalsSchema,
+	classTotalsSchema,
+	dateQuerySchema,
+	idParamsSchema,
+} from "@school-diary/core"
+import type { School } from "../context"
+import type { Api } from "../http/api"
+import { homeroomClassIds, metClassIds, readingOfClass, taughtClassIds } from "../school/teaching"
+import { readAttendance } from "./attendance"
+import { readClassFinals, readClassTotals } from "./results"
+
+export function classRoutes(api: Api, school: School): void {
+	api.get(
+		"/classes/:id/finals",
+		{
+			config: { access: "teacher" },
+			schema: {
+				summary: "A class's finals and ranking, by term",
+				params: idParamsSchema,
+				response: { 200: classFinalsSchema },
+			},
+		},
+		(request) => readClassFinals(readingOfClass(school, request, taughtClassIds), request.params.id),
+	)
+
+	api.get(
+		"/classes/:id/totals",
+		{
+			config: { access: "teacher" },
+			schema: {
+				summary: "The sum and count of each student's grades in the teacher's subjects",
+				params: idParamsSchema,
+				response: { 200: classTotalsSchema },
+			},
+		},
+		(request) => readClassTotals(readingOfClass(school, request, metClassIds), request.params.id),
+	)
+
+	api.get(
+		"/classes/:id/attendance",
+		{
+			config: { access: "teacher" },
+			schema: {
+				summary: "A class's attendance on a date, for its homeroom teacher",
+				params: idParamsSchema,
+				querystring: dateQuerySchema,
+				response: { 200: classAttendanceSchema },
+			},
+		},
+		(request) => {
+			const { db, today } = readingOfClass(school, request, homeroomClassIds)
+			return readAttendance(db, { classGroupId: request.params.id, date: request.query.date ?? today })
+		},
+	)
+}

@@ -1,0 +1,17 @@
+import { classDayId, datesBetween, mondayOf, splitClassDayId, type classViews } from "@school-diary/core"
+import { homeroomClassIds, metClassIds, taughtClassIds } from "../school/teaching"
+import type { ViewSources } from "../sync/source"
+import { readAttendance } from "./attendance"
+import { readClassFinals, readClassTotals } from "./results"
+
+export const classSources: ViewSources<typeof classViews> = {
+	classFinals: { ids: taughtClassIds, read: readClassFinals, daily: true },
+	classTotals: { ids: metClassIds, read: readClassTotals, daily: true },
+	attendance: {
+		ids: (reading) =>
+			homeroomClassIds(reading).flatMap((id) =>
+				datesBetween(mondayOf(reading.today), reading.today).map((date) => classDayId(id, date)),
+			),
+		read: ({ db }, id) => readAttendance(db, splitClassDayId(id)),
+	},
+}

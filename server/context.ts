@@ -1,0 +1,33 @@
+import { EventEmitter } from "node:events"
+import type { Clock } from "@school-diary/core"
+import { openDatabase, type Db } from "./database/open"
+import { createWriter, type Write } from "./database/writer"
+import type { PaymentSettings } from "./tuition/settings"
+
+/** One school's data and clock: what every route and command works on. */
+export interface School {
+	db: Db
+	clock: Clock
+	/** Every change to `db` goes through here. */
+	write: Write
+	payments: PaymentSettings
+	/** Tells of this process's own commits. */
+	events: EventEmitter<{ commit: [] }>
+}
+
+export type SchoolOptions = Partial<Pick<School, "clock" | "payments">>
+
+export function openSchool(
+	file: string,
+	{ clock = (): number => Date.now(), payments = {} }: SchoolOptions = {},
+): School {
+	const db = openDatabase(file)
+	const events = new EventEmitter<{ commit: [] }>()
+	return { db, clock, payments, events, write: createWriter(db, () => events.emit("commit")) }
+}
+
+/** Waits for the writes already asked for, then closes the database. */
+export async function closeSchool(school: School): Promise<void> {
+	await school.write(() => undefined)
+	school.db.$client.close()
+}

@@ -1,0 +1,109 @@
+import {
+	addTotals,
+	rankStudents,
+	rosterOf,
+	type GradeTotal,
+	type QuarterSpan,
+	type Standing,
+	type Term,
+} from "@school-diary/core"
+import { and, between, count, eq, isNotNull, sql } from "drizzle-orm"
+import type { Db } from "../database/open"
+import { prepared } from "../database/prepared"
+import { entries } from "../lessons/tables"
+import { listQuarters } from "../school/calendar"
+import { membersOf, type ClassMember } from "../school/enrolments"
+import { findClass } from "../school/lookups"
+import { touch } from "../sync/changes"
+import { ChangeMemo } from "../sync/memo"
+
+/** A student's grades as sums, by the subject's `no`. */
+export type SubjectTotals = Map<number, GradeTotal>
+
+export interface TermStandings {
+	term: Term
+	/** The class at the term's end, or today while the term runs. */
+	students: { member: ClassMember; standing: Standing | null }[]
+}
+
+const totalsInSpan = prepared((db) =>
+	db
+		.select({ subjectNo: entries.subjectNo, sum: sql<number>`sum(${entries.grade})`, count: count() })
+		.from(entries)
+		.where(
+			and(
+				eq(entries.studentNo, sql.placeholder("studentNo")),
+				between(entries.date, sql.placeholder("start"), sql.placeholder("end")),
+				isNotNull(entries.grade),
+			),
+		)
+		.groupBy(entries.subjectNo)
+		.prepare(),
+)
+// One grade makes thirty families ask for their rank at once.
+const memo = prepared((db) => new ChangeMemo<TermStandings[]>(db, 200))
+
+export function subjectTotals(
+	db: Db,
+	studentNo: number,
+	{ start, end }: Pick<QuarterSpan, "start" | "end">,
+): SubjectTotals {
+	return new Map(
+		totalsInSpan(db)
+			.all({ studentNo, start, end })
+			.map((row) => [row.subjectNo, row]),
+	)
+}
+
+function sumOfTotals(all: SubjectTotals[]): SubjectTotals {
+	const sums: SubjectTotals = new Map()
+	for (const [subjectNo, total] of all.flatMap((totals) => [...totals])) {
+		sums.set(subjectNo, addTotals(total, sums.get(subjectNo) ?? { sum: 0, count: 0 }))
+	}
+	return sums
+}
+
+function computeStandings(db: Db, classGroupId: string, today: string): TermStandings[] {
+	const { year } = findClass(db, classGroupId)
+	const ofYear = listQuarters(db).filter((quarter) => quarter.year === year)
+	const begun = ofYear.filter((quarter) => quarter.start <= today)
+	if (begun.length === 0) return []
+	const members = membersOf(db, classGroupId)
+	const totals = new Map(
+		members.map(({ studentNo }) => [
+			studentNo,
+			begun.map((quarter) => subjectTotals(db, studentNo, quarter)),
+		]),
+	)
+
+	function rank(
+		term: Term,
+		end: string,
+		counted: (byQuarter: SubjectTotals[]) => SubjectTotals[],
+	): TermStandings {
+		const roster = rosterOf(members, { date: end < today ? end : today, group: null })
+		const standings = rankStudents(
+			roster.map(({ studentNo }) => [...sumOfTotals(counted(totals.get(studentNo) ?? [])).values()]),
+		)
+		return { term, students: roster.map((member, index) => ({ member, standing: standings[index] ?? null })) }
+	}
+
+	return [
+		...begun.map(({ term, end }, index) => rank(term, end, (byQuarter) => byQuarter.slice(index, index + 1))),
+		rank("year", ofYear.at(-1)?.end ?? today, (byQuarter) => byQuarter),
+	]
+}
+
+/** A class's ranking for each quarter begun, and for the year. */
+export function classStandings(db: Db, classGroupId: string, today: string): TermStandings[] {
+	return memo(db).get(`${classGroupId} ${today}`, ["school", `staff:${classGroupId}`], () =>
+		computeStandings(db, classGroupId, today),
+	)
+}
+
+/** Tells a class and its teachers that its grades or members changed. */
+export function touchStandings(db: Db, classGroupId: string): void {
+	touch(db, `class:${classGroupId}`, "finals")
+	touch(db, `staff:${classGroupId}`, "classFinals", classGroupId)
+	touch(db, `staff:${classGroupId}`, "classTotals", classGroupId)
+}

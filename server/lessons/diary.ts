@@ -1,0 +1,96 @@
+import { attends, type Lesson } from "@school-diary/core"
+import { and, eq, sql, type SQL } from "drizzle-orm"
+import { alias } from "drizzle-orm/sqlite-core"
+import type { Viewer } from "../accounts/sessions"
+import { users } from "../accounts/tables"
+import type { Db } from "../database/open"
+import { prepared } from "../database/prepared"
+import { stayOn } from "../school/enrolments"
+import { bells, classGroups, subjects } from "../school/tables"
+import { entries, lessons } from "./tables"
+
+type LessonQuery = (values: Record<string, unknown> & { studentNo: number | null }) => Lesson[]
+
+const plannedSubjects = alias(subjects, "planned_subjects")
+const plannedTeachers = alias(users, "planned_teachers")
+
+function lessonQuery(db: Db, which: SQL | undefined): LessonQuery {
+	const query = db
+		.select({
+			id: lessons.id,
+			classGroupId: lessons.classGroupId,
+			className: classGroups.name,
+			group: lessons.group,
+			subjectId: lessons.subjectId,
+			subjectName: subjects.name,
+			teacherId: lessons.teacherId,
+			teacherName: users.displayName,
+			date: lessons.date,
+			period: lessons.period,
+			start: bells.start,
+			end: bells.end,
+			room: lessons.room,
+			topic: lessons.topic,
+			homework: lessons.homework,
+			cancelled: sql`${lessons.cancelledAt} is not null`.mapWith(Boolean),
+			addedInFreePeriod: lessons.addedInFreePeriod,
+			logStatus: lessons.logStatus,
+			logVersion: lessons.version,
+			planned: {
+				subjectName: plannedSubjects.name,
+				teacherName: plannedTeachers.displayName,
+				room: lessons.plannedRoom,
+			},
+			entry: { attendance: entries.attendance, grade: entries.grade, comment: entries.comment },
+		})
+		.from(lessons)
+		.innerJoin(classGroups, eq(classGroups.id, lessons.classGroupId))
+		.innerJoin(bells, and(eq(bells.shift, classGroups.shift), eq(bells.period, lessons.period)))
+		.innerJoin(subjects, eq(subjects.id, lessons.subjectId))
+		.innerJoin(users, eq(users.id, lessons.teacherId))
+		.leftJoin(plannedSubjects, eq(plannedSubjects.id, lessons.plannedSubjectId))
+		.leftJoin(plannedTeachers, eq(plannedTeachers.id, lessons.plannedTeacherId))
+		.leftJoin(
+			entries,
+			and(eq(entries.lessonNo, lessons.no), eq(entries.studentNo, sql.placeholder("studentNo"))),
+		)
+		.where(which)
+		.orderBy(bells.start, lessons.no)
+		.prepare()
+	return (values) =>
+		query.all(values).map((row) => {
+			const { subjectName, teacherName, room } = row.planned
+			const isSubstitution = subjectName !== null && teacherName !== null && room !== null
+			return { ...row, isSubstitution, planned: isSubstitution ? { subjectName, teacherName, room } : null }
+		})
+}
+
+const onDate = and(eq(lessons.date, sql.placeholder("date")), eq(lessons.retired, false))
+const ofClass = prepared((db) =>
+	lessonQuery(db, and(eq(lessons.classGroupId, sql.placeholder("id")), onDate)),
+)
+const ofTeacher = prepared((db) => lessonQuery(db, and(eq(lessons.teacherId, sql.placeholder("id")), onDate)))
+const withId = prepared((db) => lessonQuery(db, eq(lessons.id, sql.placeholder("id"))))
+
+export function readLesson(db: Db, id: string): Lesson | undefined {
+	return withId(db)({ id, studentNo: null })[0]
+}
+
+/** The lessons of every group of a class on a date. */
+export function readClassDay(db: Db, classGroupId: string, date: string): Lesson[] {
+	return ofClass(db)({ id: classGroupId, date, studentNo: null })
+}
+
+export function readTeacherDay(db: Db, teacherId: string, date: string): Lesson[] {
+	return ofTeacher(db)({ id: teacherId, date, studentNo: null })
+}
+
+/** The viewer's own lessons on a date, in order of time. */
+export function readDay(db: Db, viewer: Viewer, date: string): Lesson[] {
+	if (viewer.role === "teacher") return readTeacherDay(db, viewer.id, date)
+	const stay = stayOn(db, viewer.id, date)
+	if (!stay) return []
+	return ofClass(db)({ id: stay.classGroupId, date, studentNo: viewer.no }).filter((lesson) =>
+		attends(stay, lesson),
+	)
+}

@@ -1,0 +1,36 @@
+import { datesBetween, type lessonViews } from "@school-diary/core"
+import { and, between, eq, gt, sql } from "drizzle-orm"
+import { prepared } from "../database/prepared"
+import type { ViewSources } from "../sync/source"
+import { readDay } from "./diary"
+import { findLesson, readLog } from "./log"
+import { lessons } from "./tables"
+
+const loggedByTeacher = prepared((db) =>
+	db
+		.select({ id: lessons.id })
+		.from(lessons)
+		.where(
+			and(
+				eq(lessons.teacherId, sql.placeholder("teacherId")),
+				between(lessons.date, sql.placeholder("from"), sql.placeholder("until")),
+				gt(lessons.version, 0),
+			),
+		)
+		.prepare(),
+)
+
+export const lessonSources: ViewSources<typeof lessonViews> = {
+	day: {
+		ids: ({ range }) => datesBetween(range.from, range.until),
+		read: ({ db, viewer }, date) => ({ lessons: readDay(db, viewer, date) }),
+	},
+	// A lesson that was never saved has no view: the phone starts it from an empty log.
+	log: {
+		ids: ({ db, viewer, range }) =>
+			loggedByTeacher(db)
+				.all({ teacherId: viewer.id, ...range })
+				.map((row) => row.id),
+		read: ({ db }, id) => readLog(db, findLesson(db, id)),
+	},
+}

@@ -1,0 +1,131 @@
+import { ATTENDANCE } from "@school-diary/core"
+import { sql } from "drizzle-orm"
+import { index, integer, primaryKey, sqliteTable, text } from "drizzle-orm/sqlite-core"
+import { devices, users } from "../accounts/tables"
+import { classGroups, subjects } from "../school/tables"
+
+/** Dated lessons. They are cancelled, never deleted, since a phone may hold a log for one. */
+export const lessons = sqliteTable(
+	"lessons",
+	{
+		/** A compact key for the tables that hold millions of rows. It never leaves the server. */
+		no: integer().primaryKey(),
+		id: text().notNull().unique(),
+		classGroupId: text()
+			.notNull()
+			.references(() => classGroups.id),
+		group: text(),
+		date: text().notNull(),
+		period: integer().notNull(),
+		subjectId: text()
+			.notNull()
+			.references(() => subjects.id),
+		teacherId: text()
+			.notNull()
+			.references(() => users.id),
+		room: text().notNull(),
+		/** What the timetable had here. All three are set on a substitution, and none otherwise. */
+		plannedSubjectId: text().references(() => subjects.id),
+		plannedTeacherId: text().references(() => users.id),
+		plannedRoom: text(),
+		cancelledAt: integer(),
+		/** Cancelled because the timetable or calendar no longer has it. Diaries leave it out. */
+		retired: integer({ mode: "boolean" }).notNull().default(false),
+		addedInFreePeriod: integer({ mode: "boolean" }).notNull().default(false),
+		/** How many saves have changed the log. */
+		version: integer().notNull().default(0),
+		logStatus: text({ enum: ["incomplete", "complete"] })
+			.notNull()
+			.default("incomplete"),
+		topic: text(),
+		topicEditedAt: integer(),
+		homework: text(),
+		homeworkEditedAt: integer(),
+	},
+	(table) => [
+		index("lessons_by_class").on(table.classGroupId, table.date),
+		index("lessons_by_teacher").on(table.teacherId, table.date),
+	],
+)
+
+/** Who had a lesson, and as which subject, until the office gave it to someone else. */
+export const handovers = sqliteTable(
+	"handovers",
+	{
+		lessonNo: integer()
+			.notNull()
+			.references(() => lessons.no),
+		teacherId: text()
+			.notNull()
+			.references(() => users.id),
+		subjectId: text()
+			.notNull()
+			.references(() => subjects.id),
+		endedAt: integer().notNull(),
+	},
+	(table) => [index("handovers_by_lesson").on(table.lessonNo)],
+)
+
+export const entries = sqliteTable(
+	"entries",
+	{
+		lessonNo: integer()
+			.notNull()
+			.references(() => lessons.no),
+		studentNo: integer()
+			.notNull()
+			.references(() => users.no),
+		/** The lesson's date, which never changes: a quarter's grades are then one range of an index. */
+		date: text().notNull(),
+		/** The subject that the teacher was teaching, which a later substitution does not alter. */
+		subjectNo: integer()
+			.notNull()
+			.references(() => subjects.no),
+		attendance: text({ enum: ATTENDANCE }).notNull(),
+		grade: integer(),
+		comment: text(),
+		editedAt: integer(),
+	},
+	(table) => [
+		primaryKey({ columns: [table.lessonNo, table.studentNo] }),
+		index("grades_by_student")
+			.on(table.studentNo, table.date, table.lessonNo, table.subjectNo, table.grade)
+			.where(sql`grade is not null`),
+	],
+)
+
+/** Every save that was applied, so that a repeat of it is known. */
+export const saves = sqliteTable(
+	"saves",
+	{
+		no: integer().primaryKey(),
+		lessonNo: integer()
+			.notNull()
+			.references(() => lessons.no),
+		clientId: text().notNull(),
+		deviceId: text()
+			.notNull()
+			.references(() => devices.id),
+		arrivedAt: integer().notNull(),
+		/** The version that this save made, or 0 if it changed nothing. */
+		version: integer().notNull(),
+	},
+	(table) => [index("saves_by_lesson").on(table.lessonNo)],
+)
+
+/** Every change of a grade or attendance. Its save says who made it, on which device, and when it arrived. */
+export const entryHistory = sqliteTable(
+	"entry_history",
+	{
+		saveNo: integer()
+			.notNull()
+			.references(() => saves.no),
+		studentNo: integer()
+			.notNull()
+			.references(() => users.no),
+		attendance: text({ enum: ATTENDANCE }).notNull(),
+		grade: integer(),
+		editedAt: integer(),
+	},
+	(table) => [primaryKey({ columns: [table.saveNo, table.studentNo] })],
+)

@@ -1,0 +1,89 @@
+import { QUARTERS } from "@school-diary/core"
+import { index, integer, primaryKey, sqliteTable, text, unique } from "drizzle-orm/sqlite-core"
+import { users } from "../accounts/tables"
+
+export const quarters = sqliteTable(
+	"quarters",
+	{
+		year: integer().notNull(),
+		term: text({ enum: QUARTERS }).notNull(),
+		start: text().notNull(),
+		end: text().notNull(),
+	},
+	(table) => [primaryKey({ columns: [table.year, table.term] })],
+)
+
+export const bells = sqliteTable(
+	"bells",
+	{ shift: integer().notNull(), period: integer().notNull(), start: text().notNull(), end: text().notNull() },
+	(table) => [primaryKey({ columns: [table.shift, table.period] })],
+)
+
+export const subjects = sqliteTable("subjects", {
+	no: integer().primaryKey(),
+	id: text().notNull().unique(),
+	name: text().notNull().unique(),
+})
+
+export const classGroups = sqliteTable(
+	"class_groups",
+	{
+		id: text().primaryKey(),
+		year: integer().notNull(),
+		name: text().notNull(),
+		shift: integer().notNull(),
+		homeroomId: text().references(() => users.id),
+	},
+	(table) => [unique().on(table.year, table.name), index("class_groups_by_homeroom").on(table.homeroomId)],
+)
+
+/** A row with no class is the whole school's. */
+export const daysOff = sqliteTable("days_off", {
+	date: text().notNull(),
+	classGroupId: text().references(() => classGroups.id),
+})
+
+/** A student's stays in classes. They never overlap, and both ends are included. */
+export const enrolments = sqliteTable(
+	"enrolments",
+	{
+		studentId: text()
+			.notNull()
+			.references(() => users.id),
+		classGroupId: text()
+			.notNull()
+			.references(() => classGroups.id),
+		groups: text({ mode: "json" }).$type<string[]>().notNull(),
+		from: text().notNull(),
+		until: text(),
+	},
+	(table) => [
+		primaryKey({ columns: [table.studentId, table.from] }),
+		index("enrolments_by_class").on(table.classGroupId),
+	],
+)
+
+/** The slots of one class with the same `from` are one weekly timetable, in force until the next one. */
+export const timetableSlots = sqliteTable(
+	"timetable_slots",
+	{
+		classGroupId: text()
+			.notNull()
+			.references(() => classGroups.id),
+		from: text().notNull(),
+		weekday: integer().notNull(),
+		period: integer().notNull(),
+		group: text(),
+		subjectId: text()
+			.notNull()
+			.references(() => subjects.id),
+		teacherId: text()
+			.notNull()
+			.references(() => users.id),
+		room: text().notNull(),
+	},
+	(table) => [
+		index("timetable_by_class").on(table.classGroupId, table.from),
+		index("timetable_by_teacher").on(table.teacherId),
+	],
+)

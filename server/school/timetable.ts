@@ -1,0 +1,57 @@
+import { schoolYearOn, type TimetableSlot } from "@school-diary/core"
+import { and, eq, sql, type SQL } from "drizzle-orm"
+import { users } from "../accounts/tables"
+import type { Db } from "../database/open"
+import type { Reading } from "../sync/source"
+import { stayOn } from "./enrolments"
+import { bells, classGroups, subjects, timetableSlots } from "./tables"
+
+/** The `from` of the slot's class's timetable on the `date` placeholder: the last begun, or else its first. */
+export const startOfTimetableInForce = sql<string>`(
+	select coalesce(max(other."from") filter (where other."from" <= ${sql.placeholder("date")}), min(other."from"))
+	from ${timetableSlots} other where other.class_group_id = ${timetableSlots.classGroupId}
+)`
+
+function slotsInForce(db: Db, date: string, whose: SQL | undefined): TimetableSlot[] {
+	return db
+		.select({
+			weekday: timetableSlots.weekday,
+			period: timetableSlots.period,
+			start: bells.start,
+			end: bells.end,
+			className: classGroups.name,
+			group: timetableSlots.group,
+			subjectName: subjects.name,
+			teacherName: users.displayName,
+			room: timetableSlots.room,
+		})
+		.from(timetableSlots)
+		.innerJoin(classGroups, eq(classGroups.id, timetableSlots.classGroupId))
+		.innerJoin(bells, and(eq(bells.shift, classGroups.shift), eq(bells.period, timetableSlots.period)))
+		.innerJoin(subjects, eq(subjects.id, timetableSlots.subjectId))
+		.innerJoin(users, eq(users.id, timetableSlots.teacherId))
+		.where(and(whose, eq(timetableSlots.from, startOfTimetableInForce)))
+		.orderBy(timetableSlots.weekday, bells.start, timetableSlots.group)
+		.all({ date })
+}
+
+export function classTimetable({ db, today }: Reading, classGroupId: string): TimetableSlot[] {
+	return slotsInForce(db, today, eq(timetableSlots.classGroupId, classGroupId))
+}
+
+/** The weekly timetable of a teacher, or of a student's class and groups. */
+export function ownTimetable(reading: Reading): TimetableSlot[] {
+	const { db, viewer, quarters, today } = reading
+	if (viewer.role === "teacher") {
+		return slotsInForce(
+			db,
+			today,
+			and(eq(timetableSlots.teacherId, viewer.id), eq(classGroups.year, schoolYearOn(quarters, today) ?? 0)),
+		)
+	}
+	const stay = stayOn(db, viewer.id, today)
+	if (!stay) return []
+	return classTimetable(reading, stay.classGroupId).filter(
+		(slot) => slot.group === null || stay.groups.includes(slot.group),
+	)
+}

@@ -1,0 +1,75 @@
+import { viewKey, type ViewKind } from "@school-diary/core"
+import { and, eq, gt, max, sql } from "drizzle-orm"
+import type { Db } from "../database/open"
+import { prepared } from "../database/prepared"
+import { changes } from "./tables"
+
+/** Who hears of a change: everyone, one account, a class's students, or a class's teachers. */
+export type Scope = "school" | `user:${string}` | `class:${string}` | `staff:${string}`
+
+/** The key that stands for every view of an audience. */
+export const EVERYTHING = "*"
+
+const upsert = prepared((db) =>
+	db
+		.insert(changes)
+		.values({
+			scope: sql.placeholder("scope"),
+			key: sql.placeholder("key"),
+			seq: sql`(select coalesce(max(seq), 0) + 1 from ${changes})`,
+		})
+		.onConflictDoUpdate({ target: [changes.scope, changes.key], set: { seq: sql`excluded.seq` } })
+		.prepare(),
+)
+const latest = prepared((db) =>
+	db
+		.select({ seq: max(changes.seq) })
+		.from(changes)
+		.prepare(),
+)
+const inScope = prepared((db) =>
+	db
+		.select({ key: changes.key })
+		.from(changes)
+		.where(and(eq(changes.scope, sql.placeholder("scope")), gt(changes.seq, sql.placeholder("seq"))))
+		.prepare(),
+)
+const anywhere = prepared((db) =>
+	db
+		.select()
+		.from(changes)
+		.where(gt(changes.seq, sql.placeholder("seq")))
+		.orderBy(changes.seq)
+		.prepare(),
+)
+
+/**
+ * Says that a view changed for an audience: their open sockets hear of it, and their next sync brings it.
+ * Call it in the same `school.write` as the change, from any process.
+ */
+export function touch(db: Db, scope: Scope, kind: ViewKind, id?: string): void {
+	upsert(db).run({ scope, key: viewKey(kind, id) })
+}
+
+/** Makes an audience download all of its views again. */
+export function touchEverything(db: Db, scope: Scope): void {
+	upsert(db).run({ scope, key: EVERYTHING })
+}
+
+export function latestSeq(db: Db): number {
+	return latest(db).get()?.seq ?? 0
+}
+
+export function keysChangedSince(db: Db, scopes: readonly Scope[], seq: number): Set<string> {
+	return new Set(
+		scopes.flatMap((scope) =>
+			inScope(db)
+				.all({ scope, seq })
+				.map((row) => row.key),
+		),
+	)
+}
+
+export function changesSince(db: Db, seq: number): (typeof changes.$inferSelect)[] {
+	return anywhere(db).all({ seq })
+}

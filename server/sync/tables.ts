@@ -1,0 +1,15 @@
+import { index, integer, primaryKey, sqliteTable, text } from "drizzle-orm/sqlite-core"
+
+/** One row. A restore replaces it, which voids every cursor handed out before. */
+export const syncEpoch = sqliteTable("sync_epoch", { epoch: text().primaryKey() })
+
+/** When each view last changed for each audience, on one counter for the whole school. */
+export const changes = sqliteTable(
+	"changes",
+	{ scope: text().notNull(), key: text().notNull(), seq: integer().notNull() },
+	(table) => [
+		primaryKey({ columns: [table.scope, table.key] }),
+		index("changes_by_scope").on(table.scope, table.seq),
+		index("changes_by_seq").on(table.seq),
+	],
+)

@@ -1,0 +1,55 @@
+import { PAYMENT_STATUSES, PROVIDERS } from "@school-diary/core"
+import { sql } from "drizzle-orm"
+import { index, integer, sqliteTable, text, unique, uniqueIndex } from "drizzle-orm/sqlite-core"
+import { users } from "../accounts/tables"
+
+/** An invoice stores no status: that follows from its payments and the date. */
+export const invoices = sqliteTable(
+	"invoices",
+	{
+		id: text().primaryKey(),
+		number: text().notNull().unique(),
+		studentId: text()
+			.notNull()
+			.references(() => users.id),
+		title: text().notNull(),
+		amountTiyin: integer().notNull(),
+		dueDate: text().notNull(),
+		withdrawn: integer({ mode: "boolean" }).notNull(),
+	},
+	(table) => [index("invoices_by_student").on(table.studentId)],
+)
+
+export const payments = sqliteTable(
+	"payments",
+	{
+		no: integer().primaryKey(),
+		id: text().notNull().unique(),
+		/** The id in the checkout link. A second try on the provider's page is a new payment of the same order. */
+		orderId: text().notNull(),
+		invoiceId: text()
+			.notNull()
+			.references(() => invoices.id),
+		provider: text({ enum: PROVIDERS }).notNull(),
+		providerTxnId: text(),
+		/** When the provider says that it began. */
+		providerTime: integer(),
+		amountTiyin: integer().notNull(),
+		status: text({ enum: PAYMENT_STATUSES }).notNull(),
+		createdAt: integer().notNull(),
+		reservedAt: integer(),
+		paidAt: integer(),
+		cancelledAt: integer(),
+		cancelReason: integer(),
+		/** Money arrived after the reservation had lapsed. */
+		refundDue: integer({ mode: "boolean" }).notNull().default(false),
+	},
+	(table) => [
+		index("payments_by_invoice").on(table.invoiceId),
+		index("payments_by_status").on(table.status),
+		unique().on(table.provider, table.providerTxnId),
+		uniqueIndex("one_payment_holds_an_invoice")
+			.on(table.invoiceId)
+			.where(sql`status in ('pending', 'paid')`),
+	],
+)
