@@ -1,0 +1,80 @@
+import { HOUR } from "@school-diary/core"
+import type { Command } from "commander"
+import { startCheckoutPages } from "../demo/checkoutPages"
+import { DEMO_PASSWORD, DEMO_SIGN_INS, openDemoSchool } from "../demo/demoSchool"
+import { backUp, backUpDaily, restore } from "../folder/backup"
+import { hasSchool, openFolder, readPaymentSettings } from "../folder/dataFolder"
+import { DEFAULT_RATE_LIMIT } from "../http/limits"
+import { repeatWhileOpen, runLogged } from "../http/repeat"
+import { wholeNumber } from "../office/sheets/cells"
+import { listen, serverWithWebApp, type Address } from "./listen"
+import { dataOption, readAs, withSchool, type WithData } from "./options"
+
+function withAddress(command: Command): Command {
+	return command
+		.option("--port <n>", "the port to listen on; 0 takes any free one", readAs(wholeNumber(0, 65_535)), 8080)
+		.option("--host <h>", "the address to listen on", "127.0.0.1")
+}
+
+async function demo(address: Address): Promise<void> {
+	const pages = await startCheckoutPages(
+		() => url,
+		() => Date.now(),
+	)
+	const school = await openDemoSchool(pages.settings)
+	const server = serverWithWebApp(school).addHook("onClose", pages.close)
+	const url: string = await listen(server, school, address)
+	console.log(
+		`School Diary demo: ${url}\nThe school and its people are made up, and nothing is kept when it stops.\n`,
+	)
+	for (const { username, who } of DEMO_SIGN_INS)
+		console.log(`  ${username.padEnd(7)} / ${DEMO_PASSWORD}   ${who}`)
+}
+
+async function serve(options: WithData & Address & { rateLimit: number }): Promise<void> {
+	if (!hasSchool(options.data)) console.log(`${options.data} has no school yet. Load one with "import".`)
+	const school = openFolder(options.data, { payments: readPaymentSettings(options.data) })
+	const server = serverWithWebApp(school, options.rateLimit)
+	const backUpIfDue = (): Promise<void> => backUpDaily(school, options.data)
+	repeatWhileOpen(server, HOUR, backUpIfDue)
+	console.log(`School Diary is listening on ${await listen(server, school, options)}`)
+	await runLogged(server, backUpIfDue)
+}
+
+export function addServerCommands(program: Command): void {
+	withAddress(
+		program.command("demo").description("run a made-up school around today's date, with the web app"),
+	).action(demo)
+
+	withAddress(
+		program
+			.command("serve")
+			.description("run the school's API, WebSocket and web app")
+			.addOption(dataOption()),
+	)
+		.option(
+			"--rate-limit <n>",
+			"requests a minute for each device",
+			readAs(wholeNumber(1, 1e12)),
+			DEFAULT_RATE_LIMIT,
+		)
+		.action(serve)
+
+	program
+		.command("backup <file>")
+		.description("write a consistent copy of the school, also while the server runs")
+		.addOption(dataOption())
+		.action(async (file: string, options: WithData) => {
+			await withSchool(options, ({ db }) => backUp(db, file))
+			console.log(`Backed up to ${file}`)
+		})
+
+	program
+		.command("restore <file>")
+		.description("restore a backup into an empty folder")
+		.addOption(dataOption())
+		.action((file: string, { data }: WithData) => {
+			restore(file, data)
+			console.log(`Restored into ${data}`)
+		})
+}

@@ -1,0 +1,36 @@
+import { chmodSync, existsSync, mkdirSync, readFileSync } from "node:fs"
+import { join } from "node:path"
+import { z } from "zod"
+import { openSchool, type School, type SchoolOptions } from "../context"
+import { paymentSettingsSchema, type PaymentSettings } from "../tuition/settings"
+
+export function databaseIn(folder: string): string {
+	return join(folder, "school.sqlite")
+}
+
+export function hasSchool(folder: string): boolean {
+	return existsSync(databaseIn(folder))
+}
+
+export function makePrivateFolder(folder: string): void {
+	mkdirSync(folder, { recursive: true })
+	chmodSync(folder, 0o700)
+}
+
+/** Opens the school in a data folder, starting an empty one if there is none. */
+export function openFolder(folder: string, options?: SchoolOptions): School {
+	makePrivateFolder(folder)
+	return openSchool(databaseIn(folder), options)
+}
+
+export function readPaymentSettings(folder: string): PaymentSettings {
+	const file = join(folder, "payments.json")
+	if (!existsSync(file)) return {}
+	try {
+		return paymentSettingsSchema.parse(JSON.parse(readFileSync(file, "utf8")))
+	} catch (error) {
+		// The JSON parser's own message quotes the file, keys and all.
+		if (error instanceof SyntaxError) throw new Error(`${file} is not valid JSON.`)
+		throw error instanceof z.ZodError ? new Error(`${file}:\n${z.prettifyError(error)}`) : error
+	}
+}

@@ -1,0 +1,115 @@
+import { overlaps, type News } from "@school-diary/core"
+import { findUser } from "../../accounts/users"
+import { touchLesson } from "../../lessons/announce"
+import { readTeacherDay } from "../../lessons/diary"
+import type { LessonRow } from "../../lessons/log"
+import { notify } from "../../notifications/notify"
+import { findSubject } from "../../school/lookups"
+import { touch } from "../../sync/changes"
+import { BadValue, type Place } from "../problems"
+import type { Row } from "../sheets/rows"
+import { alterLesson, lessonsOfClass, type HeldLesson } from "./lessonChanges"
+import type { Loading } from "./loading"
+
+function lessonsNamed({ db, directory }: Loading, row: Row<"substitutions">): HeldLesson[] {
+	const { id, name } = directory.classNamed(row.class, directory.yearFrom(row.date))
+	const named = lessonsOfClass(db, id, row.date, row.date).filter(
+		({ period, group }) => period === row.period && (!row.group || group === row.group),
+	)
+	if (named.length === 0)
+		throw new BadValue(
+			`${[name, row.group].join(" ").trim()} has no lesson in period ${row.period} on ${row.date}.`,
+			"period",
+		)
+
+	// A row whose lesson has since left the timetable does nothing, not even to a lesson that a teacher put in its place.
+	const timetabled = named.filter((lesson) => !lesson.addedInFreePeriod)
+	const current = (timetabled.length > 0 ? timetabled : named).filter((lesson) => !lesson.retired)
+	if (current.length > 1 && !row.cancelled) {
+		throw new BadValue(
+			`The class is split in this period. Name the group: ${current.map((lesson) => lesson.group).join(" or ")}.`,
+			"group",
+		)
+	}
+	return current
+}
+
+function substituted(
+	{ directory, now }: Loading,
+	lesson: HeldLesson,
+	row: Row<"substitutions">,
+): Partial<LessonRow> {
+	const planned = {
+		plannedSubjectId: lesson.plannedSubjectId ?? lesson.subjectId,
+		plannedTeacherId: lesson.plannedTeacherId ?? lesson.teacherId,
+		plannedRoom: lesson.plannedRoom ?? lesson.room,
+	}
+	const subjectId = row.subject ? directory.subjectOrNew(row.subject).id : planned.plannedSubjectId
+	const teacherId = row.teacher
+		? directory.person(row.teacher, "teacher", "teacher").id
+		: planned.plannedTeacherId
+	const room = row.room ?? planned.plannedRoom
+	const isAsPlanned =
+		subjectId === planned.plannedSubjectId &&
+		teacherId === planned.plannedTeacherId &&
+		room === planned.plannedRoom
+	return {
+		subjectId,
+		teacherId,
+		room,
+		...(isAsPlanned ? { plannedSubjectId: null, plannedTeacherId: null, plannedRoom: null } : planned),
+		cancelledAt: row.cancelled ? (lesson.cancelledAt ?? now) : null,
+	}
+}
+
+function announce({ school, db, today }: Loading, before: LessonRow, after: LessonRow): void {
+	const { id, classGroupId, group, date, period } = after
+	const news: News = {
+		type: "substitution",
+		date,
+		period,
+		subjectName: findSubject(db, after.subjectId).name,
+		cancelled: after.cancelledAt !== null,
+	}
+	if (date >= today) notify(school, { scope: `class:${classGroupId}`, group }, id, news)
+	for (const teacherId of new Set([before.teacherId, after.teacherId])) {
+		const scope = `user:${teacherId}` as const
+		touchLesson(db, { ...after, teacherId })
+		touch(db, scope, "log", id)
+		touch(db, scope, "enrolments", classGroupId)
+		touch(db, scope, "classTotals", classGroupId)
+		if (date >= today) notify(school, { scope }, id, news)
+	}
+}
+
+export function loadSubstitutions(loading: Loading, rows: Row<"substitutions">[]): void {
+	const { db, problems } = loading
+	const altered: (LessonRow & { place: Place })[] = []
+	problems.each(rows, (row) => {
+		for (const lesson of lessonsNamed(loading, row)) {
+			if (row.cancelled && lesson.wasTaught) {
+				loading.notes.push(
+					`Period ${row.period} of ${row.class} on ${row.date} is already logged, so it is not cancelled.`,
+				)
+				continue
+			}
+			const change = substituted(loading, lesson, row)
+			if (!loading.differs("substituted lessons", lesson, change)) continue
+			const after = alterLesson(loading, lesson, change)
+			announce(loading, lesson, after)
+			altered.push({ ...after, place: row.place })
+		}
+	})
+
+	// Checked once all are applied, since two teachers may swap.
+	problems.each(altered, ({ id, teacherId, date }) => {
+		const day = readTeacherDay(db, teacherId, date).filter((lesson) => !lesson.cancelled)
+		const own = day.find((lesson) => lesson.id === id)
+		const other = own && day.find((lesson) => lesson !== own && overlaps(lesson, own))
+		if (other)
+			throw new BadValue(
+				`${findUser(db, teacherId).username} already has ${other.className} at ${other.start} in room ${other.room}.`,
+				"teacher",
+			)
+	})
+}

@@ -1,0 +1,164 @@
+import { ROOM_LIMIT, TITLE_LIMIT } from "@school-diary/core"
+import * as cell from "./cells"
+import { parseDate } from "./dates"
+
+export interface Column<Value> {
+	/** Other headings for it, separated by `|`. Its key is always one. */
+	headings: string
+	read: cell.CellReader<Value>
+	/** A `rare` column is optional, and most sheets are expected to lack it. */
+	need: "required" | "optional" | "rare"
+}
+
+export interface Layout {
+	names: string
+	/** The columns that tell one row from another. */
+	key: readonly string[]
+	columns: Record<string, Column<unknown>>
+}
+
+function required<Value>(headings: string, read: cell.CellReader<Value>): Column<Value> {
+	return { headings, read, need: "required" }
+}
+
+/** Null for an empty cell, and undefined when the file has no such column. */
+function optional<Value>(
+	headings: string,
+	read: cell.CellReader<Value>,
+	need: "optional" | "rare" = "optional",
+): Column<Value | null | undefined> {
+	return { headings, read, need }
+}
+
+const YEAR = "school year|год|учебный год|yil|o‘quv yili"
+const TERM = "quarter|четверть|chorak"
+const CLASS = "класс|sinf"
+const SUBJECT = "предмет|fan"
+const TEACHER = "учитель|преподаватель|o‘qituvchi|ustoz"
+const START = "начало|boshlanishi|boshlanish|boshi"
+const END = "конец|окончание|tugashi|tugash|oxiri"
+const UNTIL = "to|по|до|дата выбытия|gacha"
+const CANCELLED = "canceled|отменён|отмена|bekor|bekor qilingan|bekor qilindi"
+
+const username = required("login|логин|foydalanuvchi|foydalanuvchi nomi", cell.username)
+const date = required("дата|sana", parseDate)
+const period = required("lesson|урок|номер урока|№ урока|dars|soat", cell.wholeNumber(0, 20))
+const shift = required("смена|smena|navbat", cell.wholeNumber(1, 9))
+const from = optional("с|от|действует с|дата зачисления|dan|boshlab", parseDate)
+const group = optional("группа|подгруппа|guruh", cell.group)
+const room = optional("classroom|кабинет|каб|xona", cell.name(ROOM_LIMIT))
+const personName = required("full name|ФИО|имя|FISH|FIO|ism|ismi|ism familiya|to‘liq ism", cell.name(120))
+const account = {
+	locale: optional("language|язык|til", cell.locale),
+	password: optional("пароль|parol", cell.plainText(200)),
+}
+
+/** The sheets that `import` knows. */
+export const LAYOUTS = {
+	terms: {
+		names: "quarters|четверти|choraklar",
+		key: ["year", "term"],
+		columns: {
+			year: required(YEAR, cell.year),
+			term: required(TERM, cell.quarter),
+			start: required(START, parseDate),
+			end: required(END, parseDate),
+		},
+	},
+	bells: {
+		names: "bell schedule|звонки|расписание звонков|qo‘ng‘iroqlar|qo‘ng‘iroqlar jadvali",
+		key: ["shift", "period"],
+		columns: { shift, period, start: required(START, cell.clockTime), end: required(END, cell.clockTime) },
+	},
+	teachers: {
+		names: "учителя|преподаватели|o‘qituvchilar|ustozlar",
+		key: ["username"],
+		columns: { username, name: personName, ...account, until: optional(UNTIL, parseDate, "rare") },
+	},
+	classes: {
+		names: "классы|sinflar",
+		key: ["year", "class"],
+		columns: {
+			year: optional(YEAR, cell.year),
+			class: required(CLASS, cell.className),
+			shift,
+			homeroom: optional("homeroom teacher|классный руководитель|sinf rahbari", cell.username),
+		},
+	},
+	"days-off": {
+		names: "holidays|выходные|праздники|нерабочие дни|dam olish kunlari|bayramlar",
+		key: ["date", "class"],
+		columns: {
+			date,
+			class: optional(CLASS, cell.className),
+			cancelled: optional(CANCELLED, cell.yesOrNo, "rare"),
+		},
+	},
+	students: {
+		names: "pupils|ученики|учащиеся|o‘quvchilar",
+		key: ["username", "from"],
+		columns: {
+			username,
+			name: personName,
+			class: required(CLASS, cell.className),
+			groups: optional("group|группы|группа|подгруппы|guruhlar|guruh", cell.groups),
+			from,
+			until: optional(UNTIL, parseDate),
+			...account,
+		},
+	},
+	timetable: {
+		names: "schedule|расписание|jadval|dars jadvali",
+		key: ["class", "from", "weekday", "period", "group"],
+		columns: {
+			class: required(CLASS, cell.className),
+			weekday: required("day|день|день недели|kun|hafta kuni", cell.weekday),
+			period,
+			subject: required(SUBJECT, cell.name(120)),
+			teacher: required(TEACHER, cell.username),
+			room,
+			group,
+			from,
+		},
+	},
+	substitutions: {
+		names: "замены|almashtirishlar|almashtirish",
+		key: ["date", "class", "period", "group"],
+		columns: {
+			date,
+			class: required(CLASS, cell.className),
+			period,
+			group,
+			teacher: optional(TEACHER, cell.username),
+			subject: optional(SUBJECT, cell.name(120)),
+			room,
+			cancelled: optional(CANCELLED, cell.yesOrNo),
+		},
+	},
+	finals: {
+		names: "final grades|итоги|итоговые|yakuniy",
+		key: ["year", "term", "username", "subject"],
+		columns: {
+			year: optional(YEAR, cell.year),
+			term: required(TERM, cell.term),
+			username,
+			subject: required(SUBJECT, cell.name(120)),
+			grade: optional("оценка|baho", cell.wholeNumber(2, 5)),
+		},
+	},
+	invoices: {
+		names: "счета|hisoblar|to‘lov hisoblari",
+		key: ["number"],
+		columns: {
+			number: required("invoice|номер|номер счёта|№ счёта|raqam|raqami|hisob raqami", cell.plainText(40)),
+			username,
+			title: required("название|назначение|nomi|nom", cell.name(TITLE_LIMIT)),
+			amount: required("сумма|summa|miqdor", cell.amount),
+			due: required("due date|срок|срок оплаты|muddat|muddati|to‘lov muddati", parseDate),
+			withdrawn: optional("отозван|qaytarib olingan|bekor qilingan", cell.yesOrNo),
+		},
+	},
+} satisfies Record<string, Layout>
+
+export type SheetName = keyof typeof LAYOUTS
+export const SHEET_NAMES = Object.keys(LAYOUTS) as SheetName[]

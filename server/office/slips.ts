@@ -1,0 +1,46 @@
+import { randomBytes } from "node:crypto"
+import { writeFileSync } from "node:fs"
+import { join } from "node:path"
+import { groupBy, schoolDate, schoolTime } from "@school-diary/core"
+import escapeHtml from "escape-html"
+import type { Credentials } from "./newAccounts"
+import { toCsv } from "./spreadsheet"
+
+const STYLE = `
+body { font-family: sans-serif }
+section { display: grid; grid-template-columns: 1fr 1fr; break-after: page }
+h1 { grid-column: 1 / -1 }
+article { border: 1px dashed #555; padding: 4mm; break-inside: avoid; overflow-wrap: anywhere }
+p { margin: 1mm 0 }
+code { font-size: 14pt }`
+
+function slip({ name, className, username, password }: Credentials): string {
+	return `<article><p><b>${escapeHtml(name)}</b> ${escapeHtml(className ?? "")}</p>
+<p>Login / Логин / Username: <code>${escapeHtml(username)}</code></p>
+<p>Parol / Пароль / Password: <code>${escapeHtml(password)}</code></p></article>`
+}
+
+/** A page of slips to cut apart for each class. */
+function slipsPage(issued: Credentials[]): string {
+	const sections = [
+		...groupBy(issued, ({ className }) => className ?? "O‘qituvchilar / Учителя / Teachers"),
+	].map(([title, own]) => `<section><h1>${escapeHtml(title)}</h1>\n${own.map(slip).join("\n")}</section>`)
+	return `<!doctype html><meta charset="utf-8"><title>School Diary</title><style>${STYLE}</style>\n${sections.join("\n")}\n`
+}
+
+/** Writes new passwords as a list and as slips to print, for the owner's eyes only. Returns the two paths. */
+export function writePasswordFiles(folder: string, now: number, issued: Credentials[]): string[] {
+	const stem = join(
+		folder,
+		`passwords-${schoolDate(now)}-${schoolTime(now).replace(":", "")}-${randomBytes(2).toString("hex")}`,
+	)
+	const list = toCsv([
+		["username", "password", "name", "class"],
+		...issued.map((one) => [one.username, one.password, one.name, one.className]),
+	])
+	return Object.entries({ csv: list, html: slipsPage(issued) }).map(([extension, content]) => {
+		const file = `${stem}.${extension}`
+		writeFileSync(file, content, { flag: "wx", mode: 0o600, flush: true })
+		return file
+	})
+}
