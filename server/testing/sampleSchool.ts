@@ -1,0 +1,99 @@
+import { fileURLToPath } from "node:url"
+import { eq } from "drizzle-orm"
+import { openSession } from "../accounts/sessions"
+import { users } from "../accounts/tables"
+import { closeSchool, openSchool, type SchoolOptions } from "../context"
+import { buildServer, type ServerOptions } from "../http/server"
+import { importPaths } from "../office/import"
+
+export const SAMPLE_SHEETS = fileURLToPath(new URL("./fixtures/sample-school/clean", import.meta.url))
+/** Monday 18 January 2027, 08:40 at the school: t.math is teaching 7-A. */
+export const SCHOOL_MORNING = "2027-01-18T03:40:00Z"
+
+const checkout = { checkoutUrl: "http://127.0.0.1/checkout", merchantId: "7" }
+export const TEST_PROVIDERS = {
+	providerA: {
+		...checkout,
+		label: "Provider A",
+		login: "cashbox",
+		key: "key-of-a",
+		accountField: "order_id",
+	},
+	providerB: { ...checkout, label: "Provider B", serviceId: "77", key: "key-of-b" },
+}
+
+/** The real server on the sample school, loaded by the real importer, with a clock that the test moves. */
+export async function startSampleSchool({
+	now = SCHOOL_MORNING,
+	file = ":memory:",
+	ticking = false,
+	payments = TEST_PROVIDERS,
+	sheets = SAMPLE_SHEETS,
+	...options
+}: ServerOptions &
+	Pick<SchoolOptions, "payments"> & {
+		now?: string
+		sheets?: string
+		file?: string
+		ticking?: boolean
+	} = {}) {
+	let setTo = Date.parse(now)
+	let setAt = performance.now()
+	const clock = () => setTo + (ticking ? Math.round(performance.now() - setAt) : 0)
+	const setTime = (time: string | number) => {
+		setTo = new Date(time).getTime()
+		setAt = performance.now()
+	}
+
+	const school = openSchool(file, { clock, payments })
+	const report = await importPaths(school, [sheets])
+	const server = buildServer(school, options)
+	const user = (username: string) => school.db.select().from(users).where(eq(users.username, username)).get()!
+
+	/** Calls the API with a token, or with none. */
+	function clientFor(token?: string) {
+		const call =
+			(method: "GET" | "POST" | "PUT" | "PATCH" | "DELETE") => async (url: string, payload?: object) => {
+				const reply = await server.inject({
+					method,
+					url,
+					payload,
+					headers: token ? { authorization: `Bearer ${token}` } : {},
+				})
+				return { status: reply.statusCode, body: reply.body ? reply.json() : undefined }
+			}
+		return {
+			get: call("GET"),
+			post: call("POST"),
+			put: call("PUT"),
+			patch: call("PATCH"),
+			delete: call("DELETE"),
+		}
+	}
+
+	return {
+		school,
+		server,
+		user,
+		clientFor,
+		setTime,
+		listen: () => server.listen({ host: "127.0.0.1", port: 0 }),
+		advance: (ms: number) => setTime(clock() + ms),
+		passwordOf: (username: string) =>
+			report.passwords.find((issued) => issued.username === username)!.password,
+		/** A new device of this user, without the cost of a password check. */
+		async as(username: string) {
+			const { id } = user(username)
+			const session = await school.write(() =>
+				openSession(school, { userId: id, name: "Test phone", platform: "android" }),
+			)
+			return { token: session.token, deviceId: session.device.id, userId: id, ...clientFor(session.token) }
+		},
+		async close() {
+			await server.close()
+			await closeSchool(school)
+		},
+	}
+}
+
+export type SampleSchool = Awaited<ReturnType<typeof startSampleSchool>>
