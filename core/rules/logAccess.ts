@@ -1,6 +1,7 @@
 import type { Lesson } from "../contract/lessons"
 import type { QuarterSpan } from "../contract/school"
 import { quarterOn } from "./calendar"
+import { hasBegun } from "./lessonTime"
 import { addDays, DAY, momentOf, schoolDate } from "./time"
 
 /** What a teacher may change in a log: everything, the topic and homework alone, or nothing. */
@@ -22,4 +23,11 @@ export function logAccess(
 	if (lesson.cancelled) return "cancelled"
 	if (now >= logLocksAt(quarters, lesson.date)) return "locked"
 	return lesson.date > schoolDate(now) ? "planOnly" : "full"
+}
+
+/** Whether a lesson counts among the "journals to complete": begun, incomplete, and still open to edits. */
+export function needsCompleting(lesson: Lesson, quarters: readonly QuarterSpan[], now: number): boolean {
+	return (
+		lesson.logStatus === "incomplete" && hasBegun(lesson, now) && logAccess(lesson, quarters, now) === "full"
+	)
 }

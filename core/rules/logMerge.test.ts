@@ -50,6 +50,6 @@ test("a new stamp or a filled gap is not a change that a reader sees", () => {
 	const after = logOf(graded("a", 5, "09:05"), graded("b", null, null), graded("c", 3, "09:05"))
 	expect(logChanges(logOf(graded("a", 5, "09:00")), after)).toEqual({
 		texts: [],
-		entries: [after.entries[2]],
+		studentIds: ["c"],
 	})
 })

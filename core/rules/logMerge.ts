@@ -66,19 +66,18 @@ export function tidyLog(content: LogContent): LogContent {
 }
 
 export interface LogChanges {
-	texts: { field: LogText; value: string | null }[]
-	entries: LogEntry[]
+	texts: LogText[]
+	studentIds: string[]
 }
 
-/** The values of `after` that a reader of `before` would see as different. Stamps do not count. */
+/** Where a reader of `before` would see `after` as different. Stamps do not count. */
 export function logChanges(before: LogContent, after: LogContent): LogChanges {
 	const held = new Map(before.entries.map((entry) => [entry.studentId, entry]))
 	return {
-		texts: LOG_TEXTS.filter((field) => before[field] !== after[field]).map((field) => ({
-			field,
-			value: after[field],
-		})),
-		entries: after.entries.filter((entry) => !sameMark(entry, held.get(entry.studentId) ?? UNTOUCHED_MARK)),
+		texts: LOG_TEXTS.filter((field) => before[field] !== after[field]),
+		studentIds: after.entries
+			.filter((entry) => !sameMark(entry, held.get(entry.studentId) ?? UNTOUCHED_MARK))
+			.map((entry) => entry.studentId),
 	}
 }
 

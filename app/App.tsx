@@ -1,0 +1,73 @@
+import { Nunito_400Regular } from "@expo-google-fonts/nunito/400Regular"
+import { Nunito_700Bold } from "@expo-google-fonts/nunito/700Bold"
+import Ionicons from "@expo/vector-icons/Ionicons"
+import { useFonts } from "expo-font"
+import { StatusBar } from "expo-status-bar"
+import { setBackgroundColorAsync } from "expo-system-ui"
+import { useEffect, type ReactElement } from "react"
+import { GestureHandlerRootView } from "react-native-gesture-handler"
+import { SafeAreaProvider } from "react-native-safe-area-context"
+import { SWRConfig, type SWRConfiguration } from "swr"
+import useSWRImmutable from "swr/immutable"
+import { WelcomePage } from "./components/account/WelcomePage"
+import { Gate } from "./components/shell/Gate"
+import { Button } from "./components/ui/Button"
+import { Notice } from "./components/ui/Notice"
+import { usePalette, useScheme } from "./hooks/useTheme"
+import { useWords } from "./hooks/useWords"
+import { hideFromAppSwitcher } from "./services/phone/appSwitcher"
+import { onForeground } from "./services/phone/foreground"
+import { onNetworkChange } from "./services/phone/network"
+import { serverAddress } from "./services/phone/serverAddress"
+import { startUp } from "./services/startUp"
+
+const READS: SWRConfiguration = {
+	provider: () => new Map(),
+	initFocus: onForeground,
+	initReconnect: onNetworkChange,
+	isOnline: () => true,
+	isVisible: () => true,
+	errorRetryCount: 1,
+}
+
+function Launch(): ReactElement | null {
+	const { t } = useWords()
+	const [hasFonts, fontError] = useFonts({ Nunito_400Regular, Nunito_700Bold, ...Ionicons.font })
+	const {
+		data: hasStarted,
+		error,
+		mutate,
+	} = useSWRImmutable<boolean, unknown>("startUp", () => startUp().then(() => true))
+
+	if (!hasFonts && !fontError) return null
+	if (serverAddress() === null)
+		return (
+			<WelcomePage>
+				<Notice tone="alert" text={t("app.noServer")} />
+			</WelcomePage>
+		)
+	if (hasStarted) return <Gate />
+	if (!error) return null
+	return (
+		<WelcomePage>
+			<Notice tone="alert" text={t("app.cannotStart")} />
+			<Button label={t("common.retry")} onPress={() => void mutate()} />
+		</WelcomePage>
+	)
+}
+
+export function App(): ReactElement {
+	const { canvas } = usePalette()
+	useEffect(() => void setBackgroundColorAsync(canvas), [canvas])
+	useEffect(() => void hideFromAppSwitcher(), [])
+	return (
+		<GestureHandlerRootView>
+			<SafeAreaProvider>
+				<StatusBar style={useScheme() === "dark" ? "light" : "dark"} />
+				<SWRConfig value={READS}>
+					<Launch />
+				</SWRConfig>
+			</SafeAreaProvider>
+		</GestureHandlerRootView>
+	)
+}

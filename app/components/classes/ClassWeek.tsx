@@ -1,0 +1,34 @@
+import { addDays, groupBy, mondayOf } from "@school-diary/core"
+import type { ReactElement } from "react"
+import { clockSpan, dotted } from "../../helpers/format"
+import { useNow } from "../../hooks/useNow"
+import { useView } from "../../hooks/useView"
+import { useWords } from "../../hooks/useWords"
+import type { ClassRoute } from "../../types/navigation"
+import { Awaited, Blank } from "../ui/Blank"
+import { RowsCard } from "../ui/Card"
+import { ListRow } from "../ui/ListRow"
+
+/** A class's weekly timetable, with every group's lessons. */
+export function ClassWeek({ classGroupId }: ClassRoute): ReactElement {
+	const { t, format } = useWords()
+	const monday = mondayOf(useNow().today)
+	const view = useView("classTimetable", classGroupId)
+	if (!view.data) return <Awaited source={view} />
+	if (view.data.slots.length === 0) return <Blank icon="calendar-outline" title={t("diary.noLessons")} />
+	return (
+		<>
+			{[...groupBy(view.data.slots, (slot) => slot.weekday)].map(([weekday, slots]) => (
+				<RowsCard key={weekday} title={format.weekday(addDays(monday, weekday - 1))}>
+					{slots.map(({ period, group, room, ...slot }) => (
+						<ListRow
+							key={`${period} ${group}`}
+							title={`${period}. ${dotted(slot.subjectName, group)}`}
+							detail={dotted(clockSpan(slot), slot.teacherName, room && t("lesson.room", { room }))}
+						/>
+					))}
+				</RowsCard>
+			))}
+		</>
+	)
+}

@@ -1,0 +1,72 @@
+import { classDayId, groupBy, type StudentDay } from "@school-diary/core"
+import { useState, type ReactElement } from "react"
+import { useNow } from "../../hooks/useNow"
+import { useView } from "../../hooks/useView"
+import { useWords } from "../../hooks/useWords"
+import type { ClassRoute } from "../../types/navigation"
+import { NoLessons } from "../diary/NoLessons"
+import { Hint } from "../ui/AppText"
+import { Awaited } from "../ui/Blank"
+import { Card, RowsCard } from "../ui/Card"
+import { Row } from "../ui/Flex"
+import { ListRow } from "../ui/ListRow"
+import { Pager } from "../ui/Pager"
+import { StateBadge } from "../ui/StateBadge"
+
+/** A student's day counts as the first of these that any of their lessons has. */
+const DAY_STATES = ["absent", "late", "present", "notMarked"] as const
+
+function dayStateOf({ marks }: StudentDay): (typeof DAY_STATES)[number] {
+	return DAY_STATES.find((state) => marks.some((mark) => mark.attendance === state)) ?? "notMarked"
+}
+
+function StudentDayRow({ student }: { student: StudentDay }): ReactElement {
+	const byState = groupBy(student.marks, (mark) => mark.attendance ?? ("notMarked" as const))
+	return (
+		<ListRow title={student.displayName}>
+			<Row wrap gap="hair">
+				{[...byState].map(([state, marks]) => (
+					<StateBadge key={state} state={state} detail={marks.map((mark) => mark.period).join(", ")} />
+				))}
+			</Row>
+		</ListRow>
+	)
+}
+
+/** A class's attendance on a day, as its lesson logs have it. Those missing come first. */
+export function DayAttendance({ classGroupId }: ClassRoute): ReactElement {
+	const { t, format } = useWords()
+	const [date, setDate] = useState(useNow().today)
+	const view = useView("attendance", classDayId(classGroupId, date))
+	const expected = (view.data?.students ?? []).filter((student) => student.marks.length > 0)
+	const byState = groupBy(
+		format.sorted(expected, (student) => student.displayName),
+		dayStateOf,
+	)
+	return (
+		<>
+			<Pager step="day" date={date} onChange={setDate} />
+			{!view.data ? (
+				<Awaited source={view} />
+			) : expected.length === 0 ? (
+				<NoLessons date={date} />
+			) : (
+				<>
+					<Card>
+						<Row wrap gap="hair">
+							{DAY_STATES.map((state) => (
+								<StateBadge key={state} state={state} detail={String(byState.get(state)?.length ?? 0)} />
+							))}
+						</Row>
+					</Card>
+					<Hint centered>{t("myClass.periodsHelp")}</Hint>
+					<RowsCard>
+						{DAY_STATES.flatMap((state) => byState.get(state) ?? []).map((student) => (
+							<StudentDayRow key={student.studentId} student={student} />
+						))}
+					</RowsCard>
+				</>
+			)}
+		</>
+	)
+}

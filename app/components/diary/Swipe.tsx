@@ -1,0 +1,34 @@
+import type { ReactElement, ReactNode } from "react"
+import { StyleSheet, View } from "react-native"
+import { Gesture, GestureDetector } from "react-native-gesture-handler"
+import { SPACE } from "../../helpers/theme"
+
+interface SwipeProps {
+	/** 1 for a swipe to the left, which goes forward, and -1 for the other way. */
+	onSwipe: (direction: number) => void
+	children: ReactNode
+}
+
+const INTENT = 20
+const DISTANCE = 50
+
+export function Swipe({ onSwipe, children }: SwipeProps): ReactElement {
+	const pan = Gesture.Pan()
+		.runOnJS(true)
+		.activeOffsetX([-INTENT, INTENT])
+		.failOffsetY([-INTENT, INTENT])
+		.onEnd(({ translationX }, isFinished) => {
+			if (isFinished && Math.abs(translationX) >= DISTANCE) onSwipe(-Math.sign(translationX))
+		})
+	return (
+		<GestureDetector gesture={pan} touchAction="pan-y">
+			<View collapsable={false} style={styles.area}>
+				{children}
+			</View>
+		</GestureDetector>
+	)
+}
+
+const styles = StyleSheet.create({
+	area: { gap: SPACE.snug },
+})

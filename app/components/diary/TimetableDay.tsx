@@ -1,0 +1,66 @@
+import type { ReactElement } from "react"
+import { View } from "react-native"
+import { dotted } from "../../helpers/format"
+import { RADIUS, SPACE } from "../../helpers/theme"
+import { themedStyles } from "../../hooks/useTheme"
+import { useView } from "../../hooks/useView"
+import { useWords } from "../../hooks/useWords"
+import { AppText, Hint } from "../ui/AppText"
+import { Column } from "../ui/Flex"
+import { Tappable } from "../ui/Tappable"
+
+interface TimetableDayProps {
+	date: string
+	isToday: boolean
+	onPress: () => void
+}
+
+/** One cell of the week's grid. */
+export function TimetableDay({ date, isToday, onPress }: TimetableDayProps): ReactElement {
+	const { t, format } = useWords()
+	const styles = useStyles()
+	const { data, failure } = useView("day", date)
+	return (
+		<Tappable onPress={onPress} style={[styles.cell, isToday && styles.today]}>
+			<View style={[styles.band, isToday && styles.todayBand]}>
+				<AppText size="small" bold centered color={isToday ? "onBright" : "brand"}>
+					{dotted(`${format.shortWeekday(date)} ${Number(date.slice(-2))}`, isToday && t("diary.today"))}
+				</AppText>
+			</View>
+			<Column gap="tight" style={styles.lessons}>
+				{!data && <Hint centered>{t(failure ? "common.notDownloaded" : "common.loading")}</Hint>}
+				{data?.lessons.length === 0 && <Hint centered>{t("diary.noLessons")}</Hint>}
+				{data?.lessons.map(({ id, period, start, room, subjectName, cancelled, isSubstitution }) => (
+					<View key={id}>
+						<Hint size="badge">{dotted(String(period), start, room && t("lesson.room", { room }))}</Hint>
+						<AppText size="small" bold color={cancelled ? "inkSoft" : "ink"}>
+							{subjectName}
+						</AppText>
+						{(cancelled || isSubstitution) && (
+							<AppText size="badge" bold color={cancelled ? "alertInk" : "infoInk"}>
+								{t(cancelled ? "lesson.cancelled" : "lesson.substitution")}
+							</AppText>
+						)}
+					</View>
+				))}
+			</Column>
+		</Tappable>
+	)
+}
+
+const useStyles = themedStyles((palette) => ({
+	cell: {
+		flex: 1,
+		alignSelf: "stretch",
+		justifyContent: "flex-start",
+		overflow: "hidden",
+		borderRadius: RADIUS.chip,
+		borderWidth: 1,
+		borderColor: palette.hairline,
+		backgroundColor: palette.panel,
+	},
+	today: { borderColor: palette.brand },
+	band: { padding: SPACE.tight, backgroundColor: palette.brandWash },
+	todayBand: { backgroundColor: palette.blush },
+	lessons: { padding: SPACE.snug },
+}))

@@ -1,0 +1,35 @@
+import type { SubjectGrades } from "@school-diary/core"
+import type { ReactElement } from "react"
+import { useWords } from "../../hooks/useWords"
+import { gradeKey } from "../../services/seenGrades"
+import { AppText, Hint } from "../ui/AppText"
+import { Card } from "../ui/Card"
+import { Column, Row } from "../ui/Flex"
+import { GradeChip } from "../ui/GradeChip"
+
+interface SubjectCardProps {
+	subject: SubjectGrades
+	newGrades: Set<string>
+	isMarked: boolean
+	onPress: () => void
+}
+
+export function SubjectCard({ subject, newGrades, ...card }: SubjectCardProps): ReactElement {
+	const { t } = useWords()
+	return (
+		<Card {...card}>
+			<Row>
+				<Column fill>
+					<AppText bold>{subject.name}</AppText>
+				</Column>
+				<GradeChip value={subject.average} isAverage />
+			</Row>
+			<Row wrap gap="hair">
+				{subject.grades.length === 0 && <Hint>{t("grades.none")}</Hint>}
+				{subject.grades.map((given) => (
+					<GradeChip key={given.lessonId} value={given.grade} isNew={newGrades.has(gradeKey(given))} />
+				))}
+			</Row>
+		</Card>
+	)
+}

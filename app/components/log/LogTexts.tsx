@@ -1,0 +1,55 @@
+import { HOMEWORK_LIMIT, LOG_TEXTS, TOPIC_LIMIT, type Lesson } from "@school-diary/core"
+import { useMemo, type ReactElement } from "react"
+import { dotted } from "../../helpers/format"
+import { useKeptLessons } from "../../hooks/useLessons"
+import type { LogEditor } from "../../hooks/useLogEditor"
+import { useWords } from "../../hooks/useWords"
+import { Card } from "../ui/Card"
+import { Fact } from "../ui/Fact"
+import { Field } from "../ui/Field"
+
+const LIMITS = { topic: TOPIC_LIMIT, homework: HOMEWORK_LIMIT }
+
+function precedes(earlier: Lesson, lesson: Lesson): boolean {
+	const isSameCourse =
+		earlier.classGroupId === lesson.classGroupId &&
+		earlier.subjectId === lesson.subjectId &&
+		earlier.group === lesson.group
+	return (
+		isSameCourse &&
+		earlier.date + earlier.start < lesson.date + lesson.start &&
+		(earlier.topic ?? earlier.homework) !== null
+	)
+}
+
+/** The topic and homework, under those of the last lesson with this class. */
+export function LogTexts({ lesson, editor }: { lesson: Lesson; editor: LogEditor }): ReactElement {
+	const { t, format } = useWords()
+	const lessons = useKeptLessons()
+	const previous = useMemo(
+		() => lessons.filter((earlier) => precedes(earlier, lesson)).at(-1),
+		[lesson, lessons],
+	)
+	const isEditable = editor.access === "full" || editor.access === "planOnly"
+	return (
+		<Card>
+			{previous && (
+				<Fact
+					label={dotted(t("log.previous"), format.dayAndMonth(previous.date))}
+					text={dotted(previous.topic, previous.homework)}
+				/>
+			)}
+			{LOG_TEXTS.map((field) => (
+				<Field
+					key={field}
+					label={t(`lesson.${field}`)}
+					multiline
+					readOnly={!isEditable}
+					maxLength={LIMITS[field]}
+					value={editor.log[field] ?? ""}
+					onChangeText={(text) => editor.changeText(field, text)}
+				/>
+			))}
+		</Card>
+	)
+}

@@ -1,0 +1,51 @@
+import type { ReactElement } from "react"
+import { View } from "react-native"
+import { SPACE } from "../../helpers/theme"
+import { themedStyles } from "../../hooks/useTheme"
+import type { OutboxItem } from "../../services/sync/work"
+import { UnsentActions } from "../shell/UnsentActions"
+import { AppText } from "../ui/AppText"
+import { Column } from "../ui/Flex"
+import { StateBadge } from "../ui/StateBadge"
+
+export interface BubbleProps {
+	body: string
+	isOwn: boolean
+	time: string
+	/** Set while the message is still on this phone. */
+	unsent?: OutboxItem
+}
+
+export function Bubble({ body, isOwn, time, unsent }: BubbleProps): ReactElement {
+	const styles = useStyles()
+	return (
+		<Column gap="hair" style={isOwn ? styles.right : styles.left}>
+			<View style={[styles.bubble, isOwn && styles.own]}>
+				<AppText selectable color={isOwn ? "onBright" : "ink"}>
+					{body}
+				</AppText>
+				<AppText size="badge" color={isOwn ? "onBright" : "inkSoft"} style={styles.time}>
+					{time}
+				</AppText>
+			</View>
+			{unsent && <StateBadge state={unsent.state} />}
+			{unsent?.state === "failed" && <UnsentActions item={unsent} />}
+		</Column>
+	)
+}
+
+const useStyles = themedStyles((palette) => ({
+	left: { alignItems: "flex-start" },
+	right: { alignItems: "flex-end" },
+	bubble: {
+		maxWidth: "85%",
+		paddingHorizontal: SPACE.snug,
+		paddingVertical: SPACE.tight,
+		borderRadius: SPACE.gutter,
+		borderWidth: 1,
+		borderColor: palette.hairline,
+		backgroundColor: palette.panel,
+	},
+	own: { borderColor: palette.blush, backgroundColor: palette.blush },
+	time: { textAlign: "right" },
+}))

@@ -1,0 +1,92 @@
+import { useState, type ReactElement, type ReactNode } from "react"
+import { StyleSheet } from "react-native"
+import { dotted } from "../../helpers/format"
+import { SPACE } from "../../helpers/theme"
+import { useUser } from "../../hooks/useAccount"
+import { useRouter } from "../../hooks/useRouter"
+import { useView } from "../../hooks/useView"
+import { useWords } from "../../hooks/useWords"
+import { ChildSwitcher } from "../account/ChildSwitcher"
+import { AppText, Hint } from "../ui/AppText"
+import { Column, Row } from "../ui/Flex"
+import { Icon } from "../ui/Icon"
+import { IconButton } from "../ui/IconButton"
+import { Initial } from "../ui/Initial"
+import { Tappable } from "../ui/Tappable"
+
+interface HeaderProps {
+	title: string
+	action?: ReactNode
+}
+
+/** A tab's title over whose account it is. For a family, a tap on it switches child. */
+export function TabHeader({ title, action }: HeaderProps): ReactElement {
+	const { t } = useWords()
+	const navigation = useRouter()
+	const user = useUser()
+	const [isSwitching, setSwitching] = useState(false)
+	const unread = useView("feed").data?.notifications.filter((item) => !item.read).length
+	const isFamily = user.role === "student"
+
+	const heading = (
+		<Column fill>
+			<AppText role="heading" size="title" bold color="brand">
+				{title}
+			</AppText>
+			<Row gap="hair">
+				<Hint>{dotted(user.displayName, user.className)}</Hint>
+				{isFamily && <Icon name="chevron-down" size={16} color="inkSoft" />}
+			</Row>
+		</Column>
+	)
+	return (
+		<Row gap="hair" style={[styles.bar, styles.tab]}>
+			{isFamily ? (
+				<Tappable
+					aria-label={dotted(title, user.displayName, t("children.switch"))}
+					onPress={() => setSwitching(true)}
+					style={styles.switcher}
+				>
+					<Initial name={user.displayName.split(" ")[1] ?? user.displayName} />
+					{heading}
+				</Tappable>
+			) : (
+				heading
+			)}
+			{action}
+			<IconButton
+				icon="notifications-outline"
+				label={t("feed.title")}
+				count={unread}
+				onPress={() => navigation.navigate("Feed")}
+			/>
+			{isSwitching && <ChildSwitcher onClose={() => setSwitching(false)} />}
+		</Row>
+	)
+}
+
+/** A way back, and a title. A family also sees which child it is about. */
+export function DetailHeader({ title, subtitle, action }: HeaderProps & { subtitle?: string }): ReactElement {
+	const { t } = useWords()
+	const navigation = useRouter()
+	const user = useUser()
+	const line = dotted(user.role === "student" && user.displayName, subtitle)
+	return (
+		<Row gap="hair" style={styles.bar}>
+			<IconButton icon="chevron-back" label={t("common.back")} onPress={() => navigation.goBack()} />
+			<Column fill>
+				<AppText role="heading" size="section" bold>
+					{title}
+				</AppText>
+				{line !== "" && <Hint>{line}</Hint>}
+			</Column>
+			{action}
+		</Row>
+	)
+}
+
+const styles = StyleSheet.create({
+	bar: { minHeight: 66, paddingVertical: SPACE.tight, paddingRight: SPACE.tight },
+	tab: { paddingLeft: SPACE.gutter },
+	switcher: { flex: 1, flexDirection: "row", alignItems: "center", gap: SPACE.snug },
+})

@@ -1,0 +1,56 @@
+import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs"
+import { use, type ReactElement, type ReactNode } from "react"
+import { KeyboardAvoidingView, ScrollView, View } from "react-native"
+import { useSafeAreaInsets } from "react-native-safe-area-context"
+import { COLUMN_WIDTH, SPACE } from "../../helpers/theme"
+import { themedStyles } from "../../hooks/useTheme"
+import { PullToSync } from "./PullToSync"
+import { StatusStrip } from "./StatusStrip"
+
+interface ScreenProps {
+	header: ReactNode
+	children: ReactNode
+	/** Stays above the keyboard. */
+	footer?: ReactNode
+	/** The children are a list that scrolls by itself. */
+	isList?: boolean
+}
+
+/** The frame of every screen of an account. */
+export function Screen({ header, children, footer, isList }: ScreenProps): ReactElement {
+	const styles = useStyles()
+	const insets = useSafeAreaInsets()
+	const bottomInset = use(BottomTabBarHeightContext) ? 0 : insets.bottom
+	return (
+		<KeyboardAvoidingView behavior="padding" style={styles.screen}>
+			<View style={[styles.header, { paddingTop: insets.top }]}>{header}</View>
+			<StatusStrip />
+			{isList ? (
+				children
+			) : (
+				<ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" refreshControl={<PullToSync />}>
+					<View style={[styles.column, !footer && { marginBottom: bottomInset }]}>{children}</View>
+				</ScrollView>
+			)}
+			{footer && (
+				<View style={[styles.footer, { paddingBottom: bottomInset }]}>
+					<View style={[styles.column, styles.footerColumn]}>{footer}</View>
+				</View>
+			)}
+		</KeyboardAvoidingView>
+	)
+}
+
+const useStyles = themedStyles((palette) => ({
+	screen: { flex: 1, backgroundColor: palette.canvas },
+	header: { borderBottomWidth: 1, borderColor: palette.hairline, backgroundColor: palette.panel },
+	column: {
+		width: "100%",
+		maxWidth: COLUMN_WIDTH,
+		alignSelf: "center",
+		gap: SPACE.snug,
+		padding: SPACE.snug,
+	},
+	footer: { borderTopWidth: 1, borderColor: palette.hairline, backgroundColor: palette.panel },
+	footerColumn: { gap: SPACE.tight, paddingVertical: SPACE.tight },
+}))

@@ -1,0 +1,43 @@
+import { schoolDate } from "@school-diary/core"
+import { createContext, use, type ReactElement } from "react"
+import { useStore } from "zustand"
+import { SPACE } from "../../helpers/theme"
+import { useCanWrite, useReplica } from "../../hooks/useAccount"
+import { useRouter } from "../../hooks/useRouter"
+import { themedStyles } from "../../hooks/useTheme"
+import { useWords } from "../../hooks/useWords"
+import { AppText } from "../ui/AppText"
+import { Button } from "../ui/Button"
+import { Column } from "../ui/Flex"
+
+/** True in a detail that stands beside its list, which shows the strip for both. */
+export const IsBesideList = createContext(false)
+
+/** Says when the screen shows saved data only: offline, or signed out. */
+export function StatusStrip(): ReactElement | null {
+	const { t, format } = useWords()
+	const styles = useStyles()
+	const navigation = useRouter()
+	const replica = useReplica()
+	const isSignedIn = useCanWrite()
+	const isOffline = useStore(replica.connection.store, (state) => state.isOffline)
+	const syncedAt = useStore(replica.times.store, (times) => times.syncedAt)
+	if ((isSignedIn && !isOffline) || use(IsBesideList)) return null
+
+	const offline =
+		syncedAt === undefined
+			? t("status.nothingSaved")
+			: t("status.offline", { time: format.moment(syncedAt, schoolDate(replica.now())) })
+	return (
+		<Column gap="hair" role="status" aria-live="polite" style={styles.strip}>
+			<AppText size="badge" bold centered color="cautionInk">
+				{isSignedIn ? offline : t("status.signedOut")}
+			</AppText>
+			{!isSignedIn && <Button label={t("signIn.again")} onPress={() => navigation.navigate("SignInAgain")} />}
+		</Column>
+	)
+}
+
+const useStyles = themedStyles((palette) => ({
+	strip: { paddingHorizontal: SPACE.snug, paddingVertical: 6, backgroundColor: palette.cautionWash },
+}))

@@ -1,0 +1,33 @@
+import type { ReactElement } from "react"
+import { wordFailure } from "../../helpers/failures"
+import { useReplica } from "../../hooks/useAccount"
+import { useAction } from "../../hooks/useAction"
+import { useWords } from "../../hooks/useWords"
+import type { OutboxItem } from "../../services/sync/work"
+import { Hint } from "../ui/AppText"
+import { Button } from "../ui/Button"
+import { ConfirmButton } from "../ui/Dialog"
+import { Column, Row } from "../ui/Flex"
+
+/** Why an item has not gone, with Retry and Discard. */
+export function UnsentActions({ item }: { item: OutboxItem }): ReactElement {
+	const { t } = useWords()
+	const { outbox } = useReplica()
+	const retry = useAction(() => outbox.retry(item.id))
+	return (
+		<Column gap="tight">
+			{item.reason !== null && (
+				<Hint color={item.state === "failed" ? "alertInk" : "inkSoft"}>{wordFailure(item.reason, t)}</Hint>
+			)}
+			<Row wrap>
+				<Button grow look="soft" label={t("common.retry")} isBusy={retry.isBusy} onPress={retry.run} />
+				<ConfirmButton
+					grow
+					label={t("unsent.discard")}
+					text={t("unsent.discardEffect")}
+					onPress={() => void outbox.discard(item.id)}
+				/>
+			</Row>
+		</Column>
+	)
+}

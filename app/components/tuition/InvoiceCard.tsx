@@ -1,0 +1,70 @@
+import type { Invoice, Invoices, Provider } from "@school-diary/core"
+import { useState, type ReactElement } from "react"
+import { dotted } from "../../helpers/format"
+import { useCanWrite } from "../../hooks/useAccount"
+import { usePayment } from "../../hooks/usePayment"
+import { useWords } from "../../hooks/useWords"
+import { AppText, Hint } from "../ui/AppText"
+import { Button } from "../ui/Button"
+import { Card, RowsCard } from "../ui/Card"
+import { Dialog } from "../ui/Dialog"
+import { Column } from "../ui/Flex"
+import { ListRow } from "../ui/ListRow"
+import { FailureNotice } from "../ui/Notice"
+import { MoneyStatus } from "./MoneyStatus"
+
+interface InvoiceCardProps {
+	invoice: Invoice
+	providers: Invoices["providers"]
+	isMarked: boolean
+}
+
+export function InvoiceCard({ invoice, providers, isMarked }: InvoiceCardProps): ReactElement {
+	const { t, format } = useWords()
+	const [isChoosing, setChoosing] = useState(false)
+	const pay = usePayment(invoice)
+	// An attempt that no provider has begun holds nothing, so the payer may start again.
+	const isPayable = useCanWrite() && invoice.status !== "paid" && invoice.payment?.status !== "pending"
+
+	function payWith(provider: Provider): void {
+		setChoosing(false)
+		pay.run(provider)
+	}
+
+	return (
+		<Card isMarked={isMarked}>
+			<Column gap="hair" role="group" aria-label={invoice.title}>
+				<AppText bold>{invoice.title}</AppText>
+				<MoneyStatus of={invoice} />
+				<Hint>
+					{dotted(
+						t("tuition.number", { number: invoice.number }),
+						t("tuition.due", { date: format.fullDate(invoice.dueDate) }),
+					)}
+				</Hint>
+			</Column>
+			<FailureNotice failure={pay.failure} />
+			{isPayable &&
+				(providers.length === 0 ? (
+					<Hint>{t("tuition.atDesk")}</Hint>
+				) : (
+					<Button
+						icon="card-outline"
+						label={t("tuition.pay")}
+						isBusy={pay.isBusy}
+						onPress={() => setChoosing(true)}
+					/>
+				))}
+			{isChoosing && (
+				<Dialog title={t("tuition.chooseProvider")} onClose={() => setChoosing(false)}>
+					<RowsCard>
+						{providers.map(({ id, label }) => (
+							<ListRow key={id} icon="card-outline" title={label} onPress={() => payWith(id)} />
+						))}
+					</RowsCard>
+					<Hint centered>{t("tuition.cardHelp")}</Hint>
+				</Dialog>
+			)}
+		</Card>
+	)
+}

@@ -1,0 +1,30 @@
+import type { Invoice, Payment } from "@school-diary/core"
+import type { ReactElement } from "react"
+import { useWords } from "../../hooks/useWords"
+import { AppText } from "../ui/AppText"
+import { Badge, type BadgeLook } from "../ui/Badge"
+import { Row } from "../ui/Flex"
+
+const WAITING: BadgeLook = { tone: "caution", icon: "hourglass-outline" }
+const LOOKS: Record<Invoice["status"] | Payment["status"], BadgeLook> = {
+	open: { tone: "info", icon: "document-text-outline" },
+	overdue: { tone: "alert", icon: "alert-circle" },
+	created: WAITING,
+	pending: WAITING,
+	paid: { tone: "good", icon: "checkmark-circle" },
+	failed: { tone: "alert", icon: "close-circle" },
+	cancelled: { tone: "quiet", icon: "ban" },
+}
+
+/** The amount and status of an invoice or a payment. */
+export function MoneyStatus({ of: { amountTiyin, status } }: { of: Invoice | Payment }): ReactElement {
+	const { t, format } = useWords()
+	return (
+		<Row wrap>
+			<AppText size="section" bold>
+				{t("tuition.money", { amount: format.amount(amountTiyin) })}
+			</AppText>
+			<Badge {...LOOKS[status]} label={t(`tuition.status.${status === "created" ? "pending" : status}`)} />
+		</Row>
+	)
+}

@@ -1,0 +1,38 @@
+import type { ReactElement } from "react"
+import { Text, type TextProps } from "react-native"
+import type { ColorName, TEXT_SIZES } from "../../helpers/theme"
+import { useFont, usePalette } from "../../hooks/useTheme"
+
+interface AppTextProps extends TextProps {
+	size?: keyof typeof TEXT_SIZES
+	color?: ColorName
+	bold?: boolean
+	centered?: boolean
+}
+
+export function AppText({
+	size = "body",
+	color = "ink",
+	bold,
+	centered,
+	style,
+	...rest
+}: AppTextProps): ReactElement {
+	const font = useFont(size, bold)
+	return (
+		<Text
+			{...rest}
+			style={[
+				font,
+				{ color: usePalette()[color], flexShrink: 1 },
+				centered && { textAlign: "center" },
+				style,
+			]}
+		/>
+	)
+}
+
+/** A secondary line. */
+export function Hint(props: AppTextProps): ReactElement {
+	return <AppText size="small" color="inkSoft" {...props} />
+}

@@ -1,0 +1,33 @@
+import type { ReactElement } from "react"
+import { StyleSheet } from "react-native"
+import { RADIUS, SPACE, TONES, type Tone } from "../../helpers/theme"
+import { usePalette } from "../../hooks/useTheme"
+import { AppText } from "./AppText"
+import { Row } from "./Flex"
+import { Icon, type IconName } from "./Icon"
+
+export interface BadgeLook {
+	tone: Tone
+	icon?: IconName
+}
+
+export function Badge({ label, tone, icon }: BadgeLook & { label: string }): ReactElement {
+	const { ink, wash } = TONES[tone]
+	return (
+		<Row gap="hair" style={[styles.badge, { backgroundColor: usePalette()[wash] }]}>
+			{icon && <Icon name={icon} size={16} color={ink} />}
+			<AppText size="badge" bold color={ink}>
+				{label}
+			</AppText>
+		</Row>
+	)
+}
+
+const styles = StyleSheet.create({
+	badge: {
+		maxWidth: "100%",
+		paddingHorizontal: SPACE.tight,
+		paddingVertical: SPACE.hair,
+		borderRadius: RADIUS.tile,
+	},
+})

@@ -1,0 +1,59 @@
+import { Children, type ReactElement, type ReactNode } from "react"
+import { View } from "react-native"
+import { RADIUS, SPACE } from "../../helpers/theme"
+import { themedStyles } from "../../hooks/useTheme"
+import { AppText } from "./AppText"
+import { Tappable } from "./Tappable"
+
+interface CardProps {
+	children: ReactNode
+	onPress?: () => void
+	/** Outlined, as the one open beside the list or the one that matters now. */
+	isMarked?: boolean
+}
+
+export function Card({ children, onPress, isMarked }: CardProps): ReactElement {
+	const styles = useStyles()
+	const style = [styles.card, styles.padded, isMarked && styles.marked]
+	return onPress ? (
+		<Tappable onPress={onPress} style={style}>
+			{children}
+		</Tappable>
+	) : (
+		<View style={style}>{children}</View>
+	)
+}
+
+/** Rows divided by lines, under a pink band when there is a title. */
+export function RowsCard({ title, children }: { title?: string; children: ReactNode }): ReactElement {
+	const styles = useStyles()
+	return (
+		<View style={[styles.card, styles.clipped]}>
+			{title !== undefined && (
+				<View style={styles.band}>
+					<AppText role="heading" bold centered color="onBright">
+						{title}
+					</AppText>
+				</View>
+			)}
+			{Children.map(Children.toArray(children), (row, index) => (
+				<View style={index > 0 && styles.divided}>{row}</View>
+			))}
+		</View>
+	)
+}
+
+const useStyles = themedStyles((palette) => ({
+	card: {
+		borderRadius: RADIUS.card,
+		borderWidth: 1,
+		borderColor: palette.hairline,
+		backgroundColor: palette.panel,
+		boxShadow: `0 4px 12px ${palette.shadow}`,
+	},
+	padded: { padding: SPACE.gutter, gap: SPACE.snug },
+	marked: { borderColor: palette.brand, borderWidth: 2, padding: SPACE.gutter - 1 },
+	clipped: { overflow: "hidden" },
+	band: { padding: SPACE.snug, backgroundColor: palette.blush },
+	divided: { borderTopWidth: 1, borderTopColor: palette.hairline },
+}))

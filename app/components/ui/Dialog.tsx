@@ -1,0 +1,77 @@
+import { useState, type ComponentProps, type ReactElement, type ReactNode } from "react"
+import { Modal, ScrollView, View } from "react-native"
+import { RADIUS, SPACE } from "../../helpers/theme"
+import { themedStyles } from "../../hooks/useTheme"
+import { useIsUncovered } from "../../hooks/useVisibility"
+import { useWords } from "../../hooks/useWords"
+import { AppText } from "./AppText"
+import { Button } from "./Button"
+
+interface DialogProps {
+	title: string
+	onClose: () => void
+	children: ReactNode
+}
+
+export function Dialog({ title, onClose, children }: DialogProps): ReactElement {
+	const { t } = useWords()
+	const styles = useStyles()
+	// A modal is drawn above everything, the lock included.
+	const isVisible = useIsUncovered()
+	return (
+		<Modal transparent statusBarTranslucent visible={isVisible} onRequestClose={onClose} aria-label={title}>
+			<View style={styles.scrim}>
+				<ScrollView style={styles.dialog} contentContainerStyle={styles.content}>
+					<AppText role="heading" size="section" bold centered>
+						{title}
+					</AppText>
+					{children}
+					<Button look="bare" label={t("common.cancel")} onPress={onClose} />
+				</ScrollView>
+			</View>
+		</Modal>
+	)
+}
+
+/** A button that first says what it will do, and asks. */
+export function ConfirmButton({
+	text,
+	onPress,
+	...button
+}: ComponentProps<typeof Button> & { text: string }): ReactElement {
+	const [isAsking, setAsking] = useState(false)
+	function confirm(): void {
+		setAsking(false)
+		onPress()
+	}
+	return (
+		<>
+			<Button look="danger" {...button} onPress={() => setAsking(true)} />
+			{isAsking && (
+				<Dialog title={`${button.label}?`} onClose={() => setAsking(false)}>
+					<AppText centered>{text}</AppText>
+					<Button look="danger" label={button.label} onPress={confirm} />
+				</Dialog>
+			)}
+		</>
+	)
+}
+
+const useStyles = themedStyles((palette) => ({
+	scrim: {
+		flex: 1,
+		alignItems: "center",
+		justifyContent: "center",
+		paddingHorizontal: SPACE.gutter,
+		paddingVertical: 56,
+		backgroundColor: palette.scrim,
+	},
+	dialog: {
+		flexGrow: 0,
+		width: "100%",
+		maxWidth: 420,
+		borderRadius: RADIUS.dialog,
+		backgroundColor: palette.panel,
+	},
+	content: { gap: SPACE.snug, padding: SPACE.gutter, paddingTop: SPACE.roomy },
+}))

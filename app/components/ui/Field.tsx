@@ -1,0 +1,69 @@
+import type { ReactElement, ReactNode, Ref } from "react"
+import { Platform, TextInput, type TextInputProps } from "react-native"
+import { RADIUS, SPACE } from "../../helpers/theme"
+import { themedStyles, useFont, usePalette } from "../../hooks/useTheme"
+import { AppText, Hint } from "./AppText"
+import { Column, Row } from "./Flex"
+
+interface FieldProps extends TextInputProps {
+	label: string
+	/** Shows the label as the placeholder, where a line above would take too much room. */
+	labelInside?: boolean
+	value: string
+	end?: ReactNode
+	ref?: Ref<TextInput>
+}
+
+/** The count of characters appears from this share of the limit. */
+const NEAR_LIMIT = 0.8
+
+export function Field({ label, labelInside, end, ...input }: FieldProps): ReactElement {
+	const styles = useStyles()
+	const { fontFamily, fontSize } = useFont("body")
+	const { value, maxLength } = input
+	return (
+		<Column gap="hair">
+			{!labelInside && (
+				<AppText size="small" bold>
+					{label}
+				</AppText>
+			)}
+			<Row style={styles.box}>
+				<TextInput
+					aria-label={label}
+					placeholder={labelInside ? label : undefined}
+					placeholderTextColor={usePalette().inkSoft}
+					{...input}
+					style={[styles.input, { fontFamily, fontSize }]}
+				/>
+				{end}
+			</Row>
+			{maxLength !== undefined && value.length >= maxLength * NEAR_LIMIT && (
+				<Hint style={styles.count}>
+					{value.length} / {maxLength}
+				</Hint>
+			)}
+		</Column>
+	)
+}
+
+const useStyles = themedStyles((palette) => ({
+	box: {
+		borderRadius: RADIUS.chip,
+		borderWidth: 1,
+		borderColor: palette.edge,
+		backgroundColor: palette.panel,
+	},
+	input: {
+		flex: 1,
+		minWidth: 0,
+		minHeight: 46,
+		maxHeight: 160,
+		padding: SPACE.snug,
+		borderRadius: RADIUS.chip,
+		color: palette.ink,
+		// A phone's field grows with its text by itself.
+		...Platform.select<object>({ web: { fieldSizing: "content" } }),
+	},
+	count: { textAlign: "right" },
+}))

@@ -1,0 +1,55 @@
+import { formatAverage } from "@school-diary/core"
+import type { ReactElement } from "react"
+import { View } from "react-native"
+import { RADIUS, SPACE, toneOfGrade, TONES } from "../../helpers/theme"
+import { themedStyles, usePalette } from "../../hooks/useTheme"
+import { useWords } from "../../hooks/useWords"
+import { AppText } from "./AppText"
+
+interface GradeChipProps {
+	value: number | null
+	isAverage?: boolean
+	isNew?: boolean
+}
+
+export function GradeChip({ value, isAverage, isNew }: GradeChipProps): ReactElement {
+	const { t } = useWords()
+	const styles = useStyles()
+	const { ink, wash } = TONES[toneOfGrade(value)]
+	const shown = isAverage || value === null ? formatAverage(value) : String(value)
+	const meaning = isAverage ? t("grades.average") : t(isNew ? "grades.newGrade" : "grades.grade")
+	return (
+		<View
+			accessible
+			role="img"
+			aria-label={`${meaning} ${shown}`}
+			style={[styles.chip, { backgroundColor: usePalette()[wash] }]}
+		>
+			<AppText size="section" bold centered color={ink}>
+				{shown}
+			</AppText>
+			{isNew && <View style={styles.dot} />}
+		</View>
+	)
+}
+
+const useStyles = themedStyles((palette) => ({
+	chip: {
+		minWidth: 36,
+		minHeight: 36,
+		justifyContent: "center",
+		paddingHorizontal: SPACE.tight,
+		borderRadius: RADIUS.tile,
+	},
+	dot: {
+		position: "absolute",
+		top: -4,
+		right: -4,
+		width: 14,
+		height: 14,
+		borderRadius: RADIUS.pill,
+		borderWidth: 2,
+		borderColor: palette.panel,
+		backgroundColor: palette.brand,
+	},
+}))

@@ -1,0 +1,27 @@
+import type { ReactElement } from "react"
+import { View } from "react-native"
+import { RADIUS, TARGET } from "../../helpers/theme"
+import { themedStyles } from "../../hooks/useTheme"
+import { AppText } from "./AppText"
+
+/** A name's first letter on a disc. */
+export function Initial({ name }: { name: string }): ReactElement {
+	return (
+		<View style={useStyles().disc} aria-hidden>
+			<AppText size="section" bold color="onBright">
+				{[...name][0]}
+			</AppText>
+		</View>
+	)
+}
+
+const useStyles = themedStyles((palette) => ({
+	disc: {
+		minWidth: TARGET,
+		minHeight: TARGET,
+		alignItems: "center",
+		justifyContent: "center",
+		borderRadius: RADIUS.pill,
+		backgroundColor: palette.blush,
+	},
+}))

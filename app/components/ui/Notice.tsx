@@ -1,0 +1,40 @@
+import type { ReactElement, ReactNode } from "react"
+import { StyleSheet } from "react-native"
+import { wordFailure } from "../../helpers/failures"
+import { RADIUS, SPACE, TONES, type Tone } from "../../helpers/theme"
+import { usePalette } from "../../hooks/useTheme"
+import { useWords } from "../../hooks/useWords"
+import { AppText } from "./AppText"
+import { Column } from "./Flex"
+
+interface NoticeProps {
+	tone: Tone
+	text: string
+	children?: ReactNode
+}
+
+export function Notice({ tone, text, children }: NoticeProps): ReactElement {
+	const { ink, wash } = TONES[tone]
+	return (
+		<Column
+			gap="tight"
+			role="alert"
+			aria-live="polite"
+			style={[styles.notice, { backgroundColor: usePalette()[wash] }]}
+		>
+			<AppText size="small" bold color={ink}>
+				{text}
+			</AppText>
+			{children}
+		</Column>
+	)
+}
+
+export function FailureNotice({ failure }: { failure: { code: string } | undefined }): ReactElement | null {
+	const { t } = useWords()
+	return failure ? <Notice tone="alert" text={wordFailure(failure.code, t)} /> : null
+}
+
+const styles = StyleSheet.create({
+	notice: { padding: SPACE.snug, borderRadius: RADIUS.chip },
+})

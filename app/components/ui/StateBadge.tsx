@@ -1,0 +1,28 @@
+import type { ReactElement } from "react"
+import { useWords } from "../../hooks/useWords"
+import { Badge, type BadgeLook } from "./Badge"
+
+const LOOKS = {
+	unsaved: { tone: "brand", icon: "create-outline" },
+	pending: { tone: "caution", icon: "cloud-upload-outline" },
+	failed: { tone: "alert", icon: "alert-circle" },
+	sent: { tone: "good", icon: "cloud-done-outline" },
+	complete: { tone: "good", icon: "checkmark-circle" },
+	incomplete: { tone: "quiet", icon: "ellipse-outline" },
+	present: { tone: "good", icon: "checkmark" },
+	late: { tone: "caution", icon: "time-outline" },
+	absent: { tone: "alert", icon: "close" },
+	notMarked: { tone: "quiet", icon: "remove" },
+} satisfies Record<string, BadgeLook>
+
+interface StateBadgeProps {
+	state: keyof typeof LOOKS
+	/** Follows the state's name. */
+	detail?: string
+}
+
+/** The state of a log, of unsent work, or of a student's attendance. */
+export function StateBadge({ state, detail }: StateBadgeProps): ReactElement {
+	const name = useWords().t(`state.${state}`)
+	return <Badge {...LOOKS[state]} label={detail === undefined ? name : `${name}: ${detail}`} />
+}

@@ -1,0 +1,23 @@
+import type { ReactElement } from "react"
+import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from "react-native"
+import { TARGET } from "../../helpers/theme"
+
+export interface TappableProps extends Omit<PressableProps, "style"> {
+	style?: StyleProp<ViewStyle>
+}
+
+/** Large enough for a thumb, and dimmed while pressed. */
+export function Tappable({ style, ...rest }: TappableProps): ReactElement {
+	return (
+		<Pressable
+			role="button"
+			{...rest}
+			style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
+		/>
+	)
+}
+
+const styles = StyleSheet.create({
+	target: { minWidth: TARGET, minHeight: TARGET, justifyContent: "center" },
+	pressed: { opacity: 0.7 },
+})

@@ -1,0 +1,36 @@
+import { needsCompleting, type Lesson } from "@school-diary/core"
+import { useMemo } from "react"
+import { useStore } from "zustand"
+import { useReplica } from "./useAccount"
+import { useKeptLessons } from "./useLessons"
+import { useNow } from "./useNow"
+import { useQueued } from "./useUnsent"
+import { useCalendar } from "./useView"
+
+export type UnsentState = "unsaved" | "pending" | "failed"
+
+/** How far a lesson's latest changes are from the server, or null when it has them all. */
+export function useUnsentState(lessonId: string): UnsentState | null {
+	const hasDraft = useStore(useReplica().drafts.store, (drafts) => lessonId in drafts)
+	const queued = useQueued("lessonLog", lessonId)
+	if (queued.some((item) => item.state === "failed")) return "failed"
+	if (hasDraft) return "unsaved"
+	return queued.length > 0 ? "pending" : null
+}
+
+/** The journals to complete, latest first. One that was completed offline is done, though the server has not heard. */
+export function useJournals(): Lesson[] {
+	const lessons = useKeptLessons()
+	const { quarters } = useCalendar()
+	const { now } = useNow()
+	const queued = useQueued("lessonLog")
+	const incomplete = useMemo(
+		() => lessons.filter((lesson) => needsCompleting(lesson, quarters, now)).reverse(),
+		[lessons, now, quarters],
+	)
+	const completed = queued.filter(
+		({ state, payload: { shown, edits } }) =>
+			state === "pending" && shown.topic?.trim() && edits.entries.length > 0,
+	)
+	return incomplete.filter((lesson) => !completed.some((item) => item.payload.lesson.id === lesson.id))
+}

@@ -1,0 +1,25 @@
+import { useStore } from "zustand"
+import { useShallow } from "zustand/react/shallow"
+import type { Draft } from "../services/sync/logBook"
+import { valuesOf } from "../services/sync/shelf"
+import { inOrder, itemsOf, type ItemOf, type OutboxItem, type Work } from "../services/sync/work"
+import { useReplica } from "./useAccount"
+
+/** The queued items of a kind, oldest first: all of them, or those of one lesson, thread or announcement. */
+export function useQueued<Kind extends Work["kind"]>(kind: Kind, lane?: string): ItemOf<Kind>[] {
+	return useStore(
+		useReplica().outbox.shelf.store,
+		useShallow((items) => itemsOf(valuesOf(items), kind, lane)),
+	)
+}
+
+export function useUnsent(): { items: OutboxItem[]; drafts: Draft[] } {
+	const { outbox, drafts } = useReplica()
+	return { items: inOrder(valuesOf(useStore(outbox.shelf.store))), drafts: valuesOf(useStore(drafts.store)) }
+}
+
+export function useUnsentCount(): number {
+	const { outbox, drafts } = useReplica()
+	const count = (contents: object): number => Object.keys(contents).length
+	return useStore(outbox.shelf.store, count) + useStore(drafts.store, count)
+}

@@ -1,0 +1,52 @@
+import { viewKey, VIEWS, type Calendar, type ViewData, type ViewKind } from "@school-diary/core"
+import useSWR from "swr"
+import { useStore } from "zustand"
+import { useShallow } from "zustand/react/shallow"
+import type { Failure } from "../services/sync/failure"
+import { keptViewsIn } from "../services/sync/viewCache"
+import { useCanWrite, useReplica } from "./useAccount"
+
+/** With neither data nor a failure, it is still on its way. */
+export interface Loaded<Data> {
+	data: Data | undefined
+	failure: Failure | undefined
+	retry: () => void
+}
+
+const NO_CALENDAR: Calendar = { quarters: [], daysOff: [], bells: [] }
+
+/** Saved data at once. A view that sync does not keep is fetched, and saved too. A null id asks for nothing. */
+export function useView<Kind extends ViewKind>(kind: Kind, id: string | null = ""): Loaded<ViewData<Kind>> {
+	const { userId, cache, connection, times } = useReplica()
+	const key = viewKey(kind, id ?? "")
+	const stored = useStore(cache.views.store, (views) => (id === null ? undefined : views[key]))
+	const isOffline = useStore(connection.store, (state) => state.isOffline)
+	const hasSynced = useStore(times.store, (held) => held.syncedAt !== undefined)
+	const isSignedIn = useCanWrite()
+	const isLeftToSync = stored ? !stored.adHoc : !hasSynced && !isOffline && isSignedIn
+
+	const { error, mutate } = useSWR<null, Failure>(
+		id === null || isLeftToSync ? null : [userId, key, isSignedIn],
+		async () => {
+			const { path, schema } = VIEWS[kind]
+			await cache.putAdHoc(
+				key,
+				await connection.ask<unknown>({ method: "GET", path: path(id ?? "") }, schema),
+			)
+			return null
+		},
+	)
+	return { data: stored?.data as ViewData<Kind> | undefined, failure: error, retry: () => void mutate() }
+}
+
+/** Every view of a kind that sync keeps, in order of id. */
+export function useKeptViews<Kind extends ViewKind>(kind: Kind): ViewData<Kind>[] {
+	return useStore(
+		useReplica().cache.views.store,
+		useShallow((views) => keptViewsIn(views, kind)),
+	)
+}
+
+export function useCalendar(): Calendar {
+	return useView("calendar").data ?? NO_CALENDAR
+}

@@ -1,0 +1,119 @@
+import {
+	DefaultTheme,
+	NavigationContainer,
+	useNavigationContainerRef,
+	type Theme,
+} from "@react-navigation/native"
+import { createNativeStackNavigator } from "@react-navigation/native-stack"
+import { memo, useEffect, useMemo, useState, type ReactElement } from "react"
+import { destinationOf } from "../helpers/news"
+import { ShownAccount } from "../hooks/useAccount"
+import { usePalette, useScheme } from "../hooks/useTheme"
+import { useWords } from "../hooks/useWords"
+import { DevicesScreen } from "../screens/account/DevicesScreen"
+import { ChangePasscodeScreen } from "../screens/account/PasscodeScreens"
+import { SettingsScreen } from "../screens/account/SettingsScreen"
+import { AddAccountScreen, SignInAgainScreen } from "../screens/account/SignInScreens"
+import { BoardPostScreen, BoardScreen } from "../screens/shared/BoardScreens"
+import { FeedScreen } from "../screens/shared/FeedScreen"
+import { ThreadScreen } from "../screens/shared/ThreadScreen"
+import { UnsentScreen } from "../screens/shared/UnsentScreen"
+import { HomeworkScreen } from "../screens/student/HomeworkScreen"
+import { LessonScreen } from "../screens/student/LessonScreen"
+import { TuitionScreen } from "../screens/student/TuitionScreen"
+import { AddLessonScreen } from "../screens/teacher/AddLessonScreen"
+import { AnnouncementEditorScreen } from "../screens/teacher/AnnouncementEditorScreen"
+import { ClassFinalsScreen, MyClassScreen } from "../screens/teacher/ClassScreens"
+import { JournalsScreen } from "../screens/teacher/JournalsScreen"
+import { LogScreen } from "../screens/teacher/LogScreen"
+import { NewThreadScreen } from "../screens/teacher/NewThreadScreen"
+import { useLock } from "../stores/lock"
+import { changeSession, useSession, type Account } from "../stores/session"
+import { useTappedNews } from "../stores/tappedNews"
+import type { AppRoutes } from "../types/navigation"
+import { RoleTabs } from "./RoleTabs"
+
+const Stack = createNativeStackNavigator<AppRoutes>()
+
+function useNavigationTheme(): Theme {
+	const { brand, canvas, panel, ink, hairline } = usePalette()
+	const dark = useScheme() === "dark"
+	return useMemo(
+		() => ({
+			...DefaultTheme,
+			dark,
+			colors: {
+				primary: brand,
+				background: canvas,
+				card: panel,
+				text: ink,
+				border: hairline,
+				notification: brand,
+			},
+		}),
+		[brand, canvas, dark, hairline, ink, panel],
+	)
+}
+
+/** All the screens of one account. */
+export const AccountNavigator = memo(function AccountNavigator({
+	account,
+}: {
+	account: Account
+}): ReactElement {
+	const { t } = useWords()
+	const navigation = useNavigationContainerRef<AppRoutes>()
+	const [isReady, setReady] = useState(false)
+	const tapped = useTappedNews((state) => state.item)
+	const canOpenTapped = useLock((state) => tapped !== null && !state.isLocked) && isReady
+
+	// A tapped notification opens its target once the app is unlocked, under the child that it is about.
+	useEffect(() => {
+		if (!tapped || !canOpenTapped) return
+		const owner = useSession.getState().accounts.find(({ user }) => user.id === tapped.userId)
+		if (owner && owner !== account) return void changeSession({ currentId: tapped.userId })
+		useTappedNews.setState({ item: null })
+		if (owner) navigation.navigate(...destinationOf(tapped, owner.user.role))
+	}, [account, canOpenTapped, navigation, tapped])
+
+	return (
+		<ShownAccount value={account}>
+			<NavigationContainer
+				ref={navigation}
+				theme={useNavigationTheme()}
+				onReady={() => setReady(true)}
+				documentTitle={{ formatter: () => t("app.name") }}
+			>
+				<Stack.Navigator screenOptions={{ headerShown: false }}>
+					<Stack.Screen name="Tabs" component={RoleTabs} />
+					<Stack.Screen name="Lesson">{({ route }) => <LessonScreen {...route.params} />}</Stack.Screen>
+					<Stack.Screen name="Homework" component={HomeworkScreen} />
+					<Stack.Screen name="Tuition">{({ route }) => <TuitionScreen {...route.params} />}</Stack.Screen>
+					<Stack.Screen name="Log">{({ route }) => <LogScreen {...route.params} />}</Stack.Screen>
+					<Stack.Screen name="Journals" component={JournalsScreen} />
+					<Stack.Screen name="AddLesson">{({ route }) => <AddLessonScreen {...route.params} />}</Stack.Screen>
+					<Stack.Screen name="ClassFinals">
+						{({ route }) => <ClassFinalsScreen {...route.params} />}
+					</Stack.Screen>
+					<Stack.Screen name="MyClass">{({ route }) => <MyClassScreen {...route.params} />}</Stack.Screen>
+					<Stack.Screen name="AnnouncementEditor">
+						{({ route }) => <AnnouncementEditorScreen {...route.params} />}
+					</Stack.Screen>
+					<Stack.Screen name="NewThread" component={NewThreadScreen} />
+					<Stack.Screen name="Thread">{({ route }) => <ThreadScreen {...route.params} />}</Stack.Screen>
+					<Stack.Screen name="Feed" component={FeedScreen} />
+					<Stack.Screen name="Board" component={BoardScreen} />
+					<Stack.Screen name="Announcement">
+						{({ route }) => <BoardPostScreen {...route.params} />}
+					</Stack.Screen>
+					<Stack.Screen name="Unsent" component={UnsentScreen} />
+					<Stack.Screen name="Settings" component={SettingsScreen} />
+					<Stack.Screen name="Devices" component={DevicesScreen} />
+					<Stack.Screen name="ChangePasscode" component={ChangePasscodeScreen} />
+					<Stack.Screen name="AddAccount" component={AddAccountScreen} />
+					<Stack.Screen name="SignInAgain" component={SignInAgainScreen} />
+				</Stack.Navigator>
+			</NavigationContainer>
+		</ShownAccount>
+	)
+})

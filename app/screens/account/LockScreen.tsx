@@ -1,0 +1,45 @@
+import { useCallback, useEffect, useState, type ReactElement } from "react"
+import { PasscodeCheck } from "../../components/account/PasscodeCheck"
+import { WelcomePage } from "../../components/account/WelcomePage"
+import { Button } from "../../components/ui/Button"
+import { Notice } from "../../components/ui/Notice"
+import { useWords } from "../../hooks/useWords"
+import { signOutEveryAccount } from "../../services/accounts"
+import { checkBiometrics } from "../../services/phone/biometrics"
+import { changePasscode, unlock, useLock } from "../../stores/lock"
+
+export function LockScreen(): ReactElement {
+	const { t } = useWords()
+	const usesBiometrics = useLock((state) => state.passcode?.biometricEnabled)
+	const [hasForgotten, setForgotten] = useState(false)
+
+	// Nothing waits for the prompt, so the passcode works even if it never answers.
+	const promptBiometrics = useCallback(async () => {
+		if (!(await checkBiometrics(t("passcode.unlock"), t("passcode.usePasscode")))) return
+		unlock()
+		await changePasscode({ wrongTries: 0 })
+	}, [t])
+	useEffect(() => {
+		if (usesBiometrics) void promptBiometrics()
+	}, [promptBiometrics, usesBiometrics])
+
+	return (
+		<WelcomePage>
+			<PasscodeCheck onPassed={unlock} />
+			{usesBiometrics && (
+				<Button
+					look="soft"
+					icon="finger-print"
+					label={t("passcode.biometrics")}
+					onPress={() => void promptBiometrics()}
+				/>
+			)}
+			<Button look="bare" label={t("passcode.forgot")} onPress={() => setForgotten(!hasForgotten)} />
+			{hasForgotten && (
+				<Notice tone="caution" text={t("passcode.forgotHelp")}>
+					<Button label={t("signOut.here")} onPress={() => void signOutEveryAccount()} />
+				</Notice>
+			)}
+		</WelcomePage>
+	)
+}

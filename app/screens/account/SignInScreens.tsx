@@ -1,0 +1,49 @@
+import type { ReactElement } from "react"
+import { LanguageChoices } from "../../components/account/LanguageChoices"
+import { SignInForm } from "../../components/account/SignInForm"
+import { WelcomePage } from "../../components/account/WelcomePage"
+import { DetailHeader } from "../../components/shell/Headers"
+import { Screen } from "../../components/shell/Screen"
+import { Button } from "../../components/ui/Button"
+import { Notice } from "../../components/ui/Notice"
+import { useUser } from "../../hooks/useAccount"
+import { useRouter } from "../../hooks/useRouter"
+import { useWords } from "../../hooks/useWords"
+import { BehindPasscode } from "./PasscodeScreens"
+
+interface SignInScreenProps {
+	/** Given when this device was signed out from elsewhere, and still holds the account's data. */
+	onReadSaved?: () => void
+}
+
+export function SignInScreen({ onReadSaved }: SignInScreenProps): ReactElement {
+	const { t } = useWords()
+	return (
+		<WelcomePage>
+			<LanguageChoices />
+			{onReadSaved && <Notice tone="caution" text={t("error.revoked")} />}
+			<SignInForm />
+			{onReadSaved && <Button look="soft" label={t("signIn.readSaved")} onPress={onReadSaved} />}
+		</WelcomePage>
+	)
+}
+
+export function SignInAgainScreen(): ReactElement {
+	const { t } = useWords()
+	const navigation = useRouter()
+	return (
+		<Screen header={<DetailHeader title={t("signIn.again")} />}>
+			<SignInForm knownUsername={useUser().username} onDone={() => navigation.goBack()} />
+		</Screen>
+	)
+}
+
+export function AddAccountScreen(): ReactElement {
+	const { t } = useWords()
+	const navigation = useRouter()
+	return (
+		<BehindPasscode title={t("children.add")}>
+			<SignInForm hasShownPasscode onDone={() => navigation.goBack()} />
+		</BehindPasscode>
+	)
+}

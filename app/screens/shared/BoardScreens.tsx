@@ -1,0 +1,27 @@
+import type { ReactElement } from "react"
+import { Board } from "../../components/messages/Board"
+import { BoardPost } from "../../components/messages/BoardPost"
+import { DetailHeader } from "../../components/shell/Headers"
+import { Screen } from "../../components/shell/Screen"
+import { Awaited } from "../../components/ui/Blank"
+import { useView } from "../../hooks/useView"
+import { useWords } from "../../hooks/useWords"
+
+export function BoardScreen(): ReactElement {
+	const { t } = useWords()
+	return (
+		<Screen header={<DetailHeader title={t("board.title")} />}>
+			<Board />
+		</Screen>
+	)
+}
+
+export function BoardPostScreen({ announcementId }: { announcementId: string }): ReactElement {
+	const { t } = useWords()
+	const view = useView("announcement", announcementId)
+	return (
+		<Screen header={<DetailHeader title={t("board.one")} />}>
+			{view.data ? <BoardPost post={view.data} /> : <Awaited source={view} />}
+		</Screen>
+	)
+}

@@ -1,0 +1,83 @@
+import { NOTIFICATION_TYPES, type FeedItem } from "@school-diary/core"
+import { useState, type ReactElement } from "react"
+import { DetailHeader } from "../../components/shell/Headers"
+import { Screen } from "../../components/shell/Screen"
+import { AppText, Hint } from "../../components/ui/AppText"
+import { Badge } from "../../components/ui/Badge"
+import { Awaited, Blank } from "../../components/ui/Blank"
+import { RowsCard } from "../../components/ui/Card"
+import { Choices } from "../../components/ui/Choices"
+import { Row } from "../../components/ui/Flex"
+import { ListRow } from "../../components/ui/ListRow"
+import { OlderButton } from "../../components/ui/OlderButton"
+import { destinationOf, wordNews } from "../../helpers/news"
+import { useUser } from "../../hooks/useAccount"
+import { useNow } from "../../hooks/useNow"
+import { usePages } from "../../hooks/useOnline"
+import { useRouter } from "../../hooks/useRouter"
+import { useView } from "../../hooks/useView"
+import { useMarkRead } from "../../hooks/useVisibility"
+import { useWords } from "../../hooks/useWords"
+
+const ICONS = {
+	homework: "book-outline",
+	substitution: "swap-horizontal",
+	announcement: "megaphone-outline",
+	invoice: "wallet-outline",
+	message: "chatbubble-outline",
+} as const
+
+function FeedList({ type, isNew }: { type: string; isNew: (item: FeedItem) => boolean }): ReactElement {
+	const { t, format } = useWords()
+	const navigation = useRouter()
+	const { today } = useNow()
+	const { role } = useUser()
+	const pages = usePages("feed", type)
+	const items = pages.data?.flatMap((page) => page.notifications)
+	if (!items) return <Awaited source={pages} />
+	if (items.length === 0) return <Blank icon="notifications-outline" title={t("feed.none")} />
+	return (
+		<>
+			<RowsCard>
+				{items.map((item) => {
+					const { title, body } = wordNews(item.news, t, format)
+					return (
+						<ListRow
+							key={item.id}
+							icon={ICONS[item.type]}
+							title={title}
+							onPress={() => navigation.navigate(...destinationOf(item, role))}
+						>
+							<AppText size="small">{body}</AppText>
+							<Row wrap>
+								<Hint size="badge">{format.moment(item.createdAt, today)}</Hint>
+								{isNew(item) && <Badge tone="brand" label={t("feed.new")} />}
+							</Row>
+						</ListRow>
+					)
+				})}
+			</RowsCard>
+			<OlderButton older={pages.older} />
+		</>
+	)
+}
+
+export function FeedScreen(): ReactElement {
+	const { t } = useWords()
+	const [type, setType] = useState("")
+	const latest = useView("feed").data?.notifications ?? []
+	// Opening the feed reads all of it, but what was new then stays marked while it is open.
+	const [readBefore] = useState(latest.find((item) => item.read)?.seq ?? (latest.at(-1)?.seq ?? 1) - 1)
+	useMarkRead("/notifications/read", latest.find((item) => !item.read)?.seq)
+
+	const options = [
+		{ value: "", label: t("feed.all") },
+		...NOTIFICATION_TYPES.map((value) => ({ value, label: t(`feed.${value}`) })),
+	]
+	return (
+		<Screen header={<DetailHeader title={t("feed.title")} />}>
+			<Choices label={t("feed.title")} options={options} chosen={type} onChoose={setType} />
+			<FeedList key={type} type={type} isNew={(item) => item.seq > readBefore} />
+		</Screen>
+	)
+}

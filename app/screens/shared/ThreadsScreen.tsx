@@ -1,0 +1,75 @@
+import type { ReactElement } from "react"
+import { TabHeader } from "../../components/shell/Headers"
+import { Screen } from "../../components/shell/Screen"
+import { AppText } from "../../components/ui/AppText"
+import { Awaited, Blank } from "../../components/ui/Blank"
+import { RowsCard } from "../../components/ui/Card"
+import { Count } from "../../components/ui/Count"
+import { Row } from "../../components/ui/Flex"
+import { IconButton } from "../../components/ui/IconButton"
+import { Initial } from "../../components/ui/Initial"
+import { ListRow } from "../../components/ui/ListRow"
+import { OlderButton } from "../../components/ui/OlderButton"
+import { dotted } from "../../helpers/format"
+import { useCanWrite, useUser } from "../../hooks/useAccount"
+import { useNow } from "../../hooks/useNow"
+import { usePages } from "../../hooks/useOnline"
+import { useRouter } from "../../hooks/useRouter"
+import { useWords } from "../../hooks/useWords"
+
+export function ThreadsScreen(): ReactElement {
+	const { t, format } = useWords()
+	const navigation = useRouter()
+	const { today } = useNow()
+	const { role } = useUser()
+	const canStart = useCanWrite() && role === "teacher"
+	const pages = usePages("threads")
+	const threads = pages.data?.flatMap((page) => page.threads)
+	return (
+		<Screen
+			header={
+				<TabHeader
+					title={t("tab.Messages")}
+					action={
+						canStart && (
+							<IconButton
+								icon="create-outline"
+								label={t("messages.new")}
+								onPress={() => navigation.navigate("NewThread")}
+							/>
+						)
+					}
+				/>
+			}
+		>
+			{!threads ? (
+				<Awaited source={pages} />
+			) : threads.length === 0 ? (
+				<Blank icon="chatbubbles-outline" title={t("messages.none")} text={t(`messages.noneHelp.${role}`)} />
+			) : (
+				<RowsCard>
+					{threads.map(({ id, withName, subject, preview, unread, updatedAt }) => {
+						const name = withName ?? t("messages.office")
+						return (
+							<ListRow
+								key={id}
+								title={name}
+								detail={dotted(subject, format.moment(updatedAt, today))}
+								start={<Initial name={name} />}
+								onPress={() => navigation.navigate("Thread", { threadId: id })}
+							>
+								<Row>
+									<Count value={unread} />
+									<AppText size="small" bold={unread > 0} numberOfLines={1}>
+										{preview}
+									</AppText>
+								</Row>
+							</ListRow>
+						)
+					})}
+				</RowsCard>
+			)}
+			<OlderButton older={pages.older} />
+		</Screen>
+	)
+}

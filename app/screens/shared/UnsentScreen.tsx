@@ -1,0 +1,83 @@
+import type { Lesson } from "@school-diary/core"
+import type { ReactElement } from "react"
+import { DetailHeader } from "../../components/shell/Headers"
+import { Screen } from "../../components/shell/Screen"
+import { UnsentActions } from "../../components/shell/UnsentActions"
+import { Blank } from "../../components/ui/Blank"
+import { Button } from "../../components/ui/Button"
+import { Card } from "../../components/ui/Card"
+import { ConfirmButton } from "../../components/ui/Dialog"
+import { Fact } from "../../components/ui/Fact"
+import { Row } from "../../components/ui/Flex"
+import { StateBadge } from "../../components/ui/StateBadge"
+import { classAndGroup, dotted } from "../../helpers/format"
+import { useReplica } from "../../hooks/useAccount"
+import { useRouter } from "../../hooks/useRouter"
+import { useUnsent } from "../../hooks/useUnsent"
+import { useWords } from "../../hooks/useWords"
+import type { Work } from "../../services/sync/work"
+
+function UnsentLog({ lesson }: { lesson: Lesson }): ReactElement {
+	const { t, format } = useWords()
+	const navigation = useRouter()
+	const { id: lessonId, date, period } = lesson
+	return (
+		<>
+			<Fact
+				label={t("log.title")}
+				text={dotted(
+					classAndGroup(lesson),
+					lesson.subjectName,
+					format.dayAndMonth(date),
+					t("lesson.period", { period }),
+				)}
+			/>
+			<Button label={t("common.open")} onPress={() => navigation.navigate("Log", { lessonId, date })} />
+		</>
+	)
+}
+
+function UnsentContent({ work: { kind, payload } }: { work: Work }): ReactElement {
+	const { t } = useWords()
+	if (kind === "lessonLog") return <UnsentLog lesson={payload.lesson} />
+	if (kind === "message") return <Fact label={t("messages.text")} text={payload.body} />
+	return (
+		<Fact
+			label={t(payload.action === "delete" ? "board.deletion" : "board.one")}
+			text={`${payload.title}\n${payload.body}`}
+		/>
+	)
+}
+
+export function UnsentScreen(): ReactElement {
+	const { t } = useWords()
+	const replica = useReplica()
+	const { items, drafts } = useUnsent()
+	return (
+		<Screen header={<DetailHeader title={t("unsent.title")} />}>
+			{items.length + drafts.length === 0 && <Blank icon="cloud-done-outline" title={t("unsent.none")} />}
+			{items.map((item) => (
+				<Card key={item.id}>
+					<Row>
+						<StateBadge state={item.state} />
+					</Row>
+					<UnsentContent work={item} />
+					<UnsentActions item={item} />
+				</Card>
+			))}
+			{drafts.map(({ lesson }) => (
+				<Card key={lesson.id}>
+					<Row>
+						<StateBadge state="unsaved" />
+					</Row>
+					<UnsentLog lesson={lesson} />
+					<ConfirmButton
+						label={t("unsent.discard")}
+						text={t("unsent.discardEffect")}
+						onPress={() => void replica.drafts.set(lesson.id, undefined)}
+					/>
+				</Card>
+			))}
+		</Screen>
+	)
+}

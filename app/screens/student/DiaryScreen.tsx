@@ -1,0 +1,59 @@
+import { addDays, isUnderWay, weekdayOf } from "@school-diary/core"
+import type { ReactElement } from "react"
+import { DiaryCard } from "../../components/diary/DiaryCard"
+import { NoLessons } from "../../components/diary/NoLessons"
+import { Swipe } from "../../components/diary/Swipe"
+import { WeekStrip } from "../../components/diary/WeekStrip"
+import { TabHeader } from "../../components/shell/Headers"
+import { Screen } from "../../components/shell/Screen"
+import { Awaited } from "../../components/ui/Blank"
+import { Button } from "../../components/ui/Button"
+import { Row } from "../../components/ui/Flex"
+import { useAssignments } from "../../hooks/useLessons"
+import { useNow } from "../../hooks/useNow"
+import { useRouter } from "../../hooks/useRouter"
+import { useView } from "../../hooks/useView"
+import { useWords } from "../../hooks/useWords"
+import { usePlace } from "../../stores/place"
+import type { LessonRoute, ListPaneProps } from "../../types/navigation"
+
+export function DiaryScreen({ opened, onOpen }: ListPaneProps<LessonRoute>): ReactElement {
+	const { t } = useWords()
+	const navigation = useRouter()
+	const { now, today } = useNow()
+	const date = usePlace((place) => place.diaryDate) ?? today
+	const day = useView("day", date)
+	const assignments = useAssignments()
+
+	const goTo = (chosen: string): void => usePlace.setState({ diaryDate: chosen === today ? null : chosen })
+	const step = (direction: number): void =>
+		goTo(addDays(date, weekdayOf(addDays(date, direction)) === 7 ? 2 * direction : direction))
+
+	return (
+		<Screen header={<TabHeader title={t("tab.Diary")} />}>
+			<WeekStrip date={date} today={today} onChange={goTo} />
+			<Row wrap>
+				<Button
+					grow
+					icon="checkbox-outline"
+					label={t("homework.title")}
+					onPress={() => navigation.navigate("Homework")}
+				/>
+				{date !== today && <Button grow look="soft" label={t("diary.today")} onPress={() => goTo(today)} />}
+			</Row>
+			<Swipe onSwipe={step}>
+				{!day.data && <Awaited source={day} />}
+				{day.data?.lessons.length === 0 && <NoLessons date={date} onGoTo={goTo} />}
+				{day.data?.lessons.map((lesson) => (
+					<DiaryCard
+						key={lesson.id}
+						lesson={lesson}
+						assignments={assignments}
+						isMarked={opened ? opened.lessonId === lesson.id : isUnderWay(lesson, now)}
+						onPress={() => onOpen({ lessonId: lesson.id, date })}
+					/>
+				))}
+			</Swipe>
+		</Screen>
+	)
+}

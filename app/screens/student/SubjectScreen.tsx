@@ -1,0 +1,64 @@
+import { totalOf } from "@school-diary/core"
+import type { ReactElement } from "react"
+import { GoalCard } from "../../components/grades/GoalCard"
+import { TrendChart } from "../../components/grades/TrendChart"
+import { DetailHeader } from "../../components/shell/Headers"
+import { Screen } from "../../components/shell/Screen"
+import { AppText } from "../../components/ui/AppText"
+import { Blank } from "../../components/ui/Blank"
+import { Card, RowsCard } from "../../components/ui/Card"
+import { Column, Row } from "../../components/ui/Flex"
+import { GradeChip } from "../../components/ui/GradeChip"
+import { ListRow } from "../../components/ui/ListRow"
+import { useNewGrades } from "../../hooks/useMarks"
+import { useView } from "../../hooks/useView"
+import { useWords } from "../../hooks/useWords"
+import { gradeKey } from "../../services/seenGrades"
+import type { SubjectRoute } from "../../types/navigation"
+
+export function SubjectScreen({ subjectId, quarter }: SubjectRoute): ReactElement {
+	const { t, format } = useWords()
+	const newGrades = useNewGrades()
+	const { data } = useView("grades", quarter)
+	const subject = data?.subjects.find((candidate) => candidate.subjectId === subjectId)
+	const header = (
+		<DetailHeader
+			title={subject?.name ?? t("tab.Grades")}
+			subtitle={data?.term ? t(`term.${data.term}`) : undefined}
+		/>
+	)
+	if (!subject?.grades.length)
+		return (
+			<Screen header={header}>
+				<Blank icon="star-outline" title={t("grades.none")} text={t("grades.noneHelp")} />
+			</Screen>
+		)
+
+	const values = subject.grades.map((given) => given.grade)
+	return (
+		<Screen header={header}>
+			<Card>
+				<Row>
+					<Column fill>
+						<AppText bold>{t("grades.average")}</AppText>
+					</Column>
+					<GradeChip value={subject.average} isAverage />
+				</Row>
+				<TrendChart grades={values} />
+			</Card>
+			<GoalCard total={totalOf(values)} />
+			<RowsCard title={t("tab.Grades")}>
+				{[...subject.grades].reverse().map((given) => (
+					<ListRow
+						key={given.lessonId}
+						title={format.dayAndMonth(given.date)}
+						detail={given.topic}
+						end={<GradeChip value={given.grade} isNew={newGrades.has(gradeKey(given))} />}
+					>
+						{given.comment !== null && <AppText size="small">{given.comment}</AppText>}
+					</ListRow>
+				))}
+			</RowsCard>
+		</Screen>
+	)
+}

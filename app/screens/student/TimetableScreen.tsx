@@ -1,0 +1,47 @@
+import { groupBy, schoolWeekOf, weekdayOf } from "@school-diary/core"
+import { useState, type ReactElement } from "react"
+import { useWindowDimensions } from "react-native"
+import { TimetableDay } from "../../components/diary/TimetableDay"
+import { TabHeader } from "../../components/shell/Headers"
+import { Screen } from "../../components/shell/Screen"
+import { Row } from "../../components/ui/Flex"
+import { Pager } from "../../components/ui/Pager"
+import { COLUMN_WIDTH } from "../../helpers/theme"
+import { useNow } from "../../hooks/useNow"
+import { useRouter } from "../../hooks/useRouter"
+import { useFont } from "../../hooks/useTheme"
+import { useWords } from "../../hooks/useWords"
+import { usePlace } from "../../stores/place"
+
+/** A cell is this many letters' heights wide at least, which fits the longest word of a subject's name. */
+const CELL_EMS = 12
+const MOST_ACROSS = 3
+
+export function TimetableScreen(): ReactElement {
+	const { t } = useWords()
+	const navigation = useRouter()
+	const { today } = useNow()
+	const [chosen, setChosen] = useState<string>()
+	const { width, fontScale } = useWindowDimensions()
+	const cellWidth = CELL_EMS * useFont("small").fontSize * fontScale
+	const across = Math.max(1, Math.min(MOST_ACROSS, Math.floor(Math.min(width, COLUMN_WIDTH) / cellWidth)))
+	const rows = groupBy(schoolWeekOf(chosen ?? today), (date) => Math.ceil(weekdayOf(date) / across))
+
+	function openDay(diaryDate: string): void {
+		usePlace.setState({ diaryDate })
+		navigation.navigate("Tabs", { screen: "Diary", params: { screen: "List", pop: true } })
+	}
+
+	return (
+		<Screen header={<TabHeader title={t("tab.Timetable")} />}>
+			<Pager step="week" date={chosen ?? today} onChange={setChosen} />
+			{[...rows].map(([row, dates]) => (
+				<Row key={row}>
+					{dates.map((date) => (
+						<TimetableDay key={date} date={date} isToday={date === today} onPress={() => openDay(date)} />
+					))}
+				</Row>
+			))}
+		</Screen>
+	)
+}

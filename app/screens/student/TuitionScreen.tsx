@@ -1,0 +1,69 @@
+import { DAY } from "@school-diary/core"
+import type { ReactElement } from "react"
+import { DetailHeader } from "../../components/shell/Headers"
+import { Screen } from "../../components/shell/Screen"
+import { InvoiceCard } from "../../components/tuition/InvoiceCard"
+import { MoneyStatus } from "../../components/tuition/MoneyStatus"
+import { Awaited, Blank } from "../../components/ui/Blank"
+import { RowsCard } from "../../components/ui/Card"
+import { ListRow } from "../../components/ui/ListRow"
+import { OlderButton } from "../../components/ui/OlderButton"
+import { dotted } from "../../helpers/format"
+import { useNow } from "../../hooks/useNow"
+import { usePages } from "../../hooks/useOnline"
+import { useView } from "../../hooks/useView"
+import { useWords } from "../../hooks/useWords"
+
+export function TuitionScreen({ invoiceId }: { invoiceId?: string }): ReactElement {
+	const { t, format } = useWords()
+	const { now } = useNow()
+	const view = useView("invoices")
+	const history = usePages("payments")
+	const { invoices = [], providers = [] } = view.data ?? {}
+	const payments = history.data?.flatMap((page) => page.payments) ?? []
+
+	// A paid invoice stays for a day, so that the payer sees it turn. The one asked for comes first.
+	const shown = invoices
+		.filter(
+			({ id, status, payment }) =>
+				status !== "paid" || id === invoiceId || now - Date.parse(payment?.paidAt ?? "") < DAY,
+		)
+		.sort((one, other) => Number(other.id === invoiceId) - Number(one.id === invoiceId))
+
+	return (
+		<Screen header={<DetailHeader title={t("tuition.title")} />}>
+			{!view.data ? (
+				<Awaited source={view} />
+			) : (
+				shown.length === 0 && (
+					<Blank icon="wallet-outline" title={t("tuition.none")} text={t("tuition.noneHelp")} />
+				)
+			)}
+			{shown.map((invoice) => (
+				<InvoiceCard
+					key={invoice.id}
+					invoice={invoice}
+					providers={providers}
+					isMarked={invoice.id === invoiceId}
+				/>
+			))}
+			{payments.length > 0 && (
+				<RowsCard title={t("tuition.history")}>
+					{payments.map((payment) => (
+						<ListRow
+							key={payment.id}
+							title={payment.title}
+							detail={dotted(
+								format.moment(payment.paidAt ?? payment.createdAt),
+								providers.find(({ id }) => id === payment.provider)?.label,
+							)}
+						>
+							<MoneyStatus of={payment} />
+						</ListRow>
+					))}
+				</RowsCard>
+			)}
+			<OlderButton older={history.older} />
+		</Screen>
+	)
+}

@@ -1,0 +1,102 @@
+import { lessonSchema, newLessonSchema, ROOM_LIMIT, slotsSchema, type NewLesson } from "@school-diary/core"
+import { useState, type ReactElement } from "react"
+import { DetailHeader } from "../../components/shell/Headers"
+import { Screen } from "../../components/shell/Screen"
+import { Hint } from "../../components/ui/AppText"
+import { Button } from "../../components/ui/Button"
+import { Card } from "../../components/ui/Card"
+import { Choices } from "../../components/ui/Choices"
+import { Field } from "../../components/ui/Field"
+import { FailureNotice } from "../../components/ui/Notice"
+import { Pager } from "../../components/ui/Pager"
+import { dotted } from "../../helpers/format"
+import { useReplica } from "../../hooks/useAccount"
+import { useAction } from "../../hooks/useAction"
+import { useClassChoice } from "../../hooks/useClassChoice"
+import { useClientId } from "../../hooks/useClientId"
+import { useOnline } from "../../hooks/useOnline"
+import { useRouter } from "../../hooks/useRouter"
+import { useWords } from "../../hooks/useWords"
+
+const formSchema = newLessonSchema.omit({ clientId: true })
+
+export function AddLessonScreen(route: { date: string }): ReactElement {
+	const { t } = useWords()
+	const navigation = useRouter()
+	const { connection, pull } = useReplica()
+	const withClientId = useClientId()
+	const { taught, choices } = useClassChoice((candidate) => candidate.subjects.length > 0)
+	const [date, setDate] = useState(route.date)
+	const [subjectLabel, setSubjectLabel] = useState<string>()
+	const [chosenPeriod, setPeriod] = useState<number>()
+	const [room, setRoom] = useState("")
+
+	const subjects = (taught?.subjects ?? []).map((one) => ({
+		...one,
+		value: dotted(one.name, one.group),
+		label: dotted(one.name, one.group),
+	}))
+	const subject = subjects.find(({ value }) => value === subjectLabel) ?? subjects[0]
+	const slots = useOnline(taught ? `/classes/${taught.id}/slots?date=${date}` : null, slotsSchema)
+	const free = slots.data?.slots.filter((slot) => slot.free)
+	const period = free?.find((slot) => slot.period === chosenPeriod)?.period
+	const request = formSchema.safeParse({
+		classGroupId: taught?.id,
+		subjectId: subject?.id,
+		group: subject?.group,
+		date,
+		period,
+		room,
+	}).data
+
+	const add = useAction(async (lesson: Omit<NewLesson, "clientId">) => {
+		await connection
+			.ask({ method: "POST", path: "/lessons", body: withClientId(lesson) }, lessonSchema)
+			.finally(slots.retry)
+		await pull()
+		navigation.goBack()
+	})
+
+	return (
+		<Screen
+			header={<DetailHeader title={t("addLesson.title")} />}
+			footer={
+				<>
+					<FailureNotice failure={slots.failure ?? add.failure} />
+					<Button
+						label={t("addLesson.submit")}
+						disabled={!request}
+						isBusy={add.isBusy}
+						onPress={() => request && add.run(request)}
+					/>
+				</>
+			}
+		>
+			<Pager step="day" date={date} onChange={setDate} />
+			<Card>
+				<Choices {...choices} />
+				<Choices
+					label={t("field.subjectName")}
+					showLabel
+					options={subjects}
+					chosen={subject?.value}
+					onChoose={setSubjectLabel}
+				/>
+				<Choices
+					label={t("addLesson.period")}
+					showLabel
+					options={(free ?? []).map((slot) => ({
+						value: slot.period,
+						label: dotted(String(slot.period), slot.start),
+					}))}
+					chosen={period}
+					onChoose={setPeriod}
+				/>
+				{!slots.failure && !free?.length && (
+					<Hint>{t(free || !taught ? "addLesson.noneFree" : "common.loading")}</Hint>
+				)}
+				<Field label={t("field.room")} maxLength={ROOM_LIMIT} value={room} onChangeText={setRoom} />
+			</Card>
+		</Screen>
+	)
+}

@@ -1,0 +1,85 @@
+import { isUnderWay } from "@school-diary/core"
+import type { ReactElement } from "react"
+import { useStore } from "zustand"
+import { NoLessons } from "../../components/diary/NoLessons"
+import { TabHeader } from "../../components/shell/Headers"
+import { Screen } from "../../components/shell/Screen"
+import { AddLessonButton } from "../../components/teacher/AddLessonButton"
+import { JournalCard } from "../../components/teacher/JournalCard"
+import { AppText } from "../../components/ui/AppText"
+import { Awaited } from "../../components/ui/Blank"
+import { RowsCard } from "../../components/ui/Card"
+import { Count } from "../../components/ui/Count"
+import { ListRow } from "../../components/ui/ListRow"
+import { classAndGroup, dotted } from "../../helpers/format"
+import { useReplica } from "../../hooks/useAccount"
+import { useJournals } from "../../hooks/useJournals"
+import { useNow } from "../../hooks/useNow"
+import { useRouter } from "../../hooks/useRouter"
+import { useUnsentCount } from "../../hooks/useUnsent"
+import { useView } from "../../hooks/useView"
+import { useWords } from "../../hooks/useWords"
+import { valuesOf } from "../../services/sync/shelf"
+import type { LessonRoute, ListPaneProps } from "../../types/navigation"
+
+/** What waits for the teacher, from any day. */
+function Reminders({ onOpen }: ListPaneProps<LessonRoute>): ReactElement | null {
+	const { t, format } = useWords()
+	const navigation = useRouter()
+	const count = useJournals().length
+	const unsent = useUnsentCount()
+	const notices = valuesOf(useStore(useReplica().notices.store))
+	if (count + unsent + notices.length === 0) return null
+	return (
+		<RowsCard>
+			{count > 0 && (
+				<ListRow
+					icon="reader-outline"
+					title={t("journals.count", { count })}
+					onPress={() => navigation.navigate("Journals")}
+				/>
+			)}
+			{unsent > 0 && (
+				<ListRow
+					icon="cloud-upload-outline"
+					title={t("unsent.title")}
+					end={<Count value={unsent} />}
+					onPress={() => navigation.navigate("Unsent")}
+				/>
+			)}
+			{notices.map(({ lesson, elsewhere }) => (
+				<ListRow
+					key={lesson.id}
+					icon="information-circle-outline"
+					title={t(elsewhere ? "log.updatedElsewhere" : "log.rosterChanged")}
+					detail={dotted(classAndGroup(lesson), format.dayAndMonth(lesson.date))}
+					onPress={() => onOpen({ lessonId: lesson.id, date: lesson.date })}
+				/>
+			))}
+		</RowsCard>
+	)
+}
+
+export function TodayScreen({ opened, onOpen }: ListPaneProps<LessonRoute>): ReactElement {
+	const { t, format } = useWords()
+	const { now, today } = useNow()
+	const day = useView("day", today)
+	return (
+		<Screen header={<TabHeader title={t("tab.Today")} action={<AddLessonButton date={today} />} />}>
+			<Reminders onOpen={onOpen} />
+			<AppText size="section" bold centered>
+				{format.weekdayAndDate(today)}
+			</AppText>
+			{!day.data && <Awaited source={day} />}
+			{day.data?.lessons.length === 0 && <NoLessons date={today} />}
+			{day.data?.lessons.map((lesson) => (
+				<JournalCard
+					key={lesson.id}
+					lesson={lesson}
+					isMarked={opened ? opened.lessonId === lesson.id : isUnderWay(lesson, now)}
+					onOpen={onOpen}
+				/>
+			))}
+		</Screen>
+	)
+}

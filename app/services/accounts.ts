@@ -1,0 +1,87 @@
+import { okSchema, signedInSchema, type SignIn } from "@school-diary/core"
+import { Platform } from "react-native"
+import { lock, storePasscode, tryPasscode } from "../stores/lock"
+import { changeSession, replicaOf, useSession, type Account } from "../stores/session"
+import { deviceName } from "./phone/device"
+import { phonePorts } from "./phone/ports"
+import { schoolChannel } from "./pushChannel"
+import { ask, Failure } from "./sync/failure"
+
+export type Credentials = Pick<SignIn, "username" | "password" | "revokeDeviceId">
+
+/** Frees the device's slot if the server can be reached. Nothing waits for it. */
+function releaseDevice(deviceId: string, token: string | null): void {
+	if (token !== null)
+		ask(phonePorts.transport, { method: "DELETE", path: `/devices/${deviceId}`, token }, okSchema).catch(
+			() => undefined,
+		)
+}
+
+/** Erases these accounts' tokens and saved data. Their unsent work stays, for when they sign in again. */
+export async function signOut(leaving: readonly Account[]): Promise<void> {
+	const ids = leaving.map(({ user }) => user.id)
+	for (const { user, deviceId } of leaving) releaseDevice(deviceId, replicaOf(user.id).connection.token)
+	const accounts = useSession.getState().accounts.filter(({ user }) => !ids.includes(user.id))
+	await Promise.all([changeSession({ accounts }), ...ids.map((id) => replicaOf(id).erase())])
+	if (accounts.length === 0) await storePasscode(null)
+}
+
+export function signOutEveryAccount(): Promise<void> {
+	return signOut(useSession.getState().accounts)
+}
+
+export async function signOutAllDevices(account: Account): Promise<void> {
+	const token = replicaOf(account.user.id).connection.requireToken()
+	// Not through the account's connection, which drops its answers once the socket tells of the revocation.
+	await ask(phonePorts.transport, { method: "POST", path: "/auth/logout-all", token }, okSchema)
+	await signOut([account])
+}
+
+/** `hasShownPasscode`: whoever signs in has just entered this phone's passcode. */
+export async function signIn(credentials: Credentials, hasShownPasscode: boolean): Promise<void> {
+	const body: SignIn = {
+		...credentials,
+		deviceName: deviceName(),
+		platform: Platform.OS,
+		installationId: useSession.getState().installationId,
+	}
+	const { token, user, device } = await ask(
+		phonePorts.transport,
+		{ method: "POST", path: "/auth/login", body },
+		signedInSchema,
+	)
+
+	const others = useSession.getState().accounts.filter((account) => account.user.id !== user.id)
+	if (
+		others.length > 0 &&
+		[user, ...others.map((account) => account.user)].some(({ role }) => role === "teacher")
+	) {
+		if (others.some((account) => account.status !== "revoked")) {
+			releaseDevice(device.id, token)
+			throw new Failure("teacher_alone")
+		}
+		await signOut(others)
+	}
+
+	const replica = replicaOf(user.id)
+	await replica.load()
+	replica.connection.token = token
+	const { accounts } = useSession.getState()
+	const account: Account = { user, deviceId: device.id, status: "active" }
+	const known = accounts.find((held) => held.user.id === user.id)
+	if (!known && !hasShownPasscode) lock()
+	await changeSession({
+		accounts: known ? accounts.map((held) => (held === known ? account : held)) : [...accounts, account],
+		currentId: user.id,
+	})
+	schoolChannel(replica)
+		.register(device.id)
+		.catch(() => undefined)
+}
+
+/** Whether the code is right. The last wrong try signs every account out. */
+export async function checkPasscode(code: string): Promise<boolean> {
+	const verdict = await tryPasscode(code)
+	if (verdict === "exhausted") await signOutEveryAccount()
+	return verdict === "right"
+}

@@ -1,0 +1,2 @@
+/** A closed page does not run. */
+export function runInBackground(): void {}

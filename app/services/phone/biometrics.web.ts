@@ -1,0 +1,5 @@
+export async function hasBiometrics(): Promise<boolean> {
+	return false
+}
+
+export const checkBiometrics = hasBiometrics

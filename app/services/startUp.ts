@@ -1,0 +1,73 @@
+import { followLanguage } from "../locales/language"
+import { loadLock, PASSCODE_TRIES, useLock } from "../stores/lock"
+import { loadSession, replicaOf, useSession, type Account } from "../stores/session"
+import { loadSettings } from "../stores/settings"
+import { noteBannerTap } from "../stores/tappedNews"
+import { signOutEveryAccount } from "./accounts"
+import { lockWhenLongAway } from "./autoLock"
+import { listenLive } from "./liveUpdates"
+import { showNewsAsBanners } from "./newsBanners"
+import { onBannerTap } from "./phone/banners"
+import { onForeground } from "./phone/foreground"
+import { onNetworkChange } from "./phone/network"
+import { schoolChannel } from "./pushChannel"
+import { takeFirstGradesAsSeen } from "./seenGrades"
+
+const running = new Map<Account, (() => void)[]>()
+let started: Promise<void> | null = null
+
+/** Every signed-in account is kept up to date, not only the one on screen. */
+function runActiveAccounts(): void {
+	const active = useSession.getState().accounts.filter((account) => account.status === "active")
+	for (const [account, stops] of running) {
+		if (active.includes(account)) continue
+		for (const stop of stops) stop()
+		running.delete(account)
+	}
+	for (const account of active.filter((candidate) => !running.has(candidate))) {
+		const replica = replicaOf(account.user.id)
+		const name = (): string => (replica.cache.get("me") ?? account.user).displayName
+		running.set(account, [
+			takeFirstGradesAsSeen(replica),
+			showNewsAsBanners(schoolChannel(replica), name),
+			listenLive(replica),
+		])
+		void replica.sync()
+	}
+}
+
+async function syncActiveAccounts(): Promise<void> {
+	await Promise.all([...running.keys()].map(({ user }) => replicaOf(user.id).sync()))
+}
+
+async function start(): Promise<void> {
+	await Promise.all([loadSettings(), loadLock()])
+	await loadSession()
+	// Accounts are never left on the phone without a passcode in front of them.
+	const { passcode } = useLock.getState()
+	if (!passcode || passcode.wrongTries >= PASSCODE_TRIES || useSession.getState().accounts.length === 0)
+		await signOutEveryAccount()
+
+	runActiveAccounts()
+	useSession.subscribe(runActiveAccounts)
+	lockWhenLongAway()
+	onForeground(() => void syncActiveAccounts())
+	onNetworkChange(() => void syncActiveAccounts())
+	onBannerTap(noteBannerTap)
+}
+
+followLanguage()
+
+/** Loads what the phone holds and sets sync going, once. After a failure the next call tries again. */
+export function startUp(): Promise<void> {
+	started ??= start().catch((error: unknown) => {
+		started = null
+		throw error
+	})
+	return started
+}
+
+export async function syncInBackground(): Promise<void> {
+	await startUp()
+	await syncActiveAccounts()
+}

@@ -1,0 +1,156 @@
+import { retryDelay, SECOND, syncPageSchema, toInstant } from "@school-diary/core"
+import { coalesce } from "./coalesce"
+import { Connection, type Lapse } from "./connection"
+import { deliver, type LogNotice } from "./deliveries"
+import { dropSavedEdits, type Draft } from "./logBook"
+import { Outbox } from "./outbox"
+import { KEY_ROOT, type KeyValueStorage, type Ports } from "./ports"
+import { Shelf } from "./shelf"
+import { ViewCache } from "./viewCache"
+import { itemsOf, type Work } from "./work"
+
+/** A slower round trip says too little of when the server read its clock. */
+const TRUSTED_ROUND_TRIP = 2 * SECOND
+
+/** A storage for what must not be lost: when it is full, the cache gives way. */
+function withPriority(storage: KeyValueStorage, cache: ViewCache): KeyValueStorage {
+	async function setItem(key: string, value: string): Promise<void> {
+		try {
+			await storage.setItem(key, value)
+		} catch (error) {
+			if (!(await cache.makeRoom())) throw error
+			await setItem(key, value)
+		}
+	}
+	return { ...storage, setItem }
+}
+
+/** All that a phone holds for one account, and the exchange of it with the server. */
+export class Replica {
+	readonly connection: Connection
+	readonly cache: ViewCache
+	readonly outbox: Outbox
+	readonly drafts: Shelf<Draft>
+	readonly notices: Shelf<LogNotice>
+	/** What only this phone knows: homework ticks, grades seen, news announced, text typed but not sent. */
+	readonly marks: Shelf<string[]>
+	/** `syncedAt`, and `offset`: how far the server's clock is ahead of the phone's. */
+	readonly times: Shelf<number>
+	/** Brings what changed on the server. It never rejects: a failure is retried. */
+	readonly pull: () => Promise<void> = coalesce(() => this.pullOrRetry())
+
+	private readonly shelves: Pick<Shelf<unknown>, "load">[] = []
+	private readonly syncListeners = new Set<() => void>()
+	private loading: Promise<void> | null = null
+	private storingPage: Promise<void> = Promise.resolve()
+	private failedPulls = 0
+	private cancelPullRetry?: () => void
+
+	constructor(
+		readonly userId: string,
+		private readonly ports: Ports,
+		onLapse: (lapse: Lapse) => void,
+	) {
+		const shelf = <Value>(name: string, storage: KeyValueStorage = ports.storage): Shelf<Value> => {
+			const made = new Shelf<Value>(storage, `${KEY_ROOT}/${userId}/${name}/`)
+			this.shelves.push(made)
+			return made
+		}
+		this.connection = new Connection(ports.transport, onLapse)
+		this.cache = new ViewCache(shelf("view"), shelf("sync"))
+		const priority = withPriority(ports.storage, this.cache)
+		this.outbox = new Outbox(
+			shelf("outbox", priority),
+			{ ...ports, clock: (): number => this.now() },
+			(item) => deliver(this, item),
+		)
+		this.drafts = shelf("draft", priority)
+		this.notices = shelf("notice", priority)
+		this.marks = shelf("mark")
+		this.times = shelf("time")
+	}
+
+	/** Reads the storage, once. After a failure the next call tries again. */
+	load(): Promise<void> {
+		this.loading ??= this.readStorage().catch((error: unknown) => {
+			this.loading = null
+			throw error
+		})
+		return this.loading
+	}
+
+	/** The school's time, as well as this phone knows it. */
+	now(): number {
+		return this.ports.clock() + (this.times.get("offset") ?? 0)
+	}
+
+	get syncedAt(): string | null {
+		const time = this.times.get("syncedAt")
+		return time === undefined ? null : toInstant(time)
+	}
+
+	/** Calls back after each whole sync. Returns what stops that. */
+	onSynced(listener: () => void): () => void {
+		this.syncListeners.add(listener)
+		return () => void this.syncListeners.delete(listener)
+	}
+
+	async queue(work: Work, beforeSending?: () => Promise<void>): Promise<void> {
+		await this.load()
+		this.connection.requireToken()
+		await this.outbox.add(work, beforeSending)
+	}
+
+	/** Sends and fetches at once: at launch, on reconnect, on foreground and from the background task. */
+	async sync(): Promise<void> {
+		await this.load()
+		await Promise.all([this.outbox.drain(), this.pull()])
+	}
+
+	/** Forgets all but the unsent work, which waits for its owner. */
+	async erase(): Promise<void> {
+		this.connection.token = null
+		await this.storingPage
+		for (const part of [this.cache, this.times, this.notices, this.marks]) await part.clear()
+	}
+
+	private async readStorage(): Promise<void> {
+		const keys = await this.ports.storage.getAllKeys()
+		await Promise.all(this.shelves.map((shelf) => shelf.load(keys)))
+		// The app may have been killed between storing a save and clearing its draft.
+		for (const item of itemsOf(this.outbox.items(), "lessonLog")) await dropSavedEdits(this, item.payload)
+	}
+
+	private async pullPage(): Promise<boolean> {
+		const sentAt = this.ports.clock()
+		const page = await this.connection.ask(
+			{ method: "GET", path: `/sync?since=${this.cache.cursor ?? ""}` },
+			syncPageSchema,
+		)
+		const roundTrip = this.ports.clock() - sentAt
+		const serverTime = Date.parse(page.serverTime)
+		if (roundTrip >= 0 && roundTrip < TRUSTED_ROUND_TRIP)
+			void this.times.set("offset", Math.round(serverTime - sentAt - roundTrip / 2))
+		this.storingPage = this.cache.applyPage(page).then(async () => {
+			if (page.more) return
+			for (const listener of this.syncListeners) listener()
+			await this.times.set("syncedAt", serverTime)
+		})
+		await this.storingPage
+		return page.more
+	}
+
+	private async pullOrRetry(): Promise<void> {
+		this.cancelPullRetry?.()
+		try {
+			await this.load()
+			while (await this.pullPage());
+			// The server answers again, whatever the phone says of its network.
+			if (this.failedPulls > 0) void this.outbox.drain()
+			this.failedPulls = 0
+		} catch {
+			if (this.connection.token !== null)
+				this.cancelPullRetry = this.ports.after(retryDelay(++this.failedPulls), () => void this.pull())
+		}
+	}
+}

@@ -1,0 +1,76 @@
+import AsyncStorage from "@react-native-async-storage/async-storage"
+import type { User } from "@school-diary/core"
+import { create } from "zustand"
+import { newId, phonePorts } from "../services/phone/ports"
+import { readSecret, writeSecret } from "../services/phone/vault"
+import { coalesce } from "../services/sync/coalesce"
+import type { Lapse } from "../services/sync/connection"
+import { KEY_ROOT } from "../services/sync/ports"
+import { Replica } from "../services/sync/replica"
+
+export interface Account {
+	/** As at sign-in. Sync keeps a fresher copy. */
+	user: User
+	deviceId: string
+	status: "active" | Lapse
+}
+
+/** The accounts on this phone: a teacher's, or those of a family's children. */
+interface Session {
+	installationId: string
+	accounts: Account[]
+	currentId: string | null
+}
+
+const SESSION_KEY = `${KEY_ROOT}/session`
+const TOKENS_KEY = `${KEY_ROOT}.tokens`
+
+const replicas = new Map<string, Replica>()
+
+export const useSession = create<Session>(() => ({ installationId: newId(), accounts: [], currentId: null }))
+
+export function currentAccount({ accounts, currentId }: Session): Account | undefined {
+	return accounts.find((account) => account.user.id === currentId) ?? accounts[0]
+}
+
+const storeSession = coalesce(async () => {
+	const session = useSession.getState()
+	const tokens = session.accounts.map(({ user }) => [user.id, replicaOf(user.id).connection.token])
+	await writeSecret(TOKENS_KEY, tokens.length > 0 ? JSON.stringify(Object.fromEntries(tokens)) : null)
+	await AsyncStorage.setItem(SESSION_KEY, JSON.stringify(session))
+})
+
+/** The change holds until the app closes even if it cannot be stored. */
+export function changeSession(change: Partial<Session>): Promise<void> {
+	useSession.setState(change)
+	return storeSession().catch(() => undefined)
+}
+
+export function replicaOf(userId: string): Replica {
+	const onLapse = (status: Lapse): void =>
+		void changeSession({
+			accounts: useSession
+				.getState()
+				.accounts.map((account) => (account.user.id === userId ? { ...account, status } : account)),
+		})
+	const replica = replicas.get(userId) ?? new Replica(userId, phonePorts, onLapse)
+	replicas.set(userId, replica)
+	return replica
+}
+
+export async function loadSession(): Promise<void> {
+	const stored = await AsyncStorage.getItem(SESSION_KEY)
+	// A keychain outlives an uninstall, so a new installation clears what it finds there.
+	if (stored === null) return changeSession({})
+
+	const session = JSON.parse(stored) as Session
+	const tokens = JSON.parse((await readSecret(TOKENS_KEY)) ?? "{}") as Partial<Record<string, string | null>>
+	for (const account of session.accounts) {
+		const replica = replicaOf(account.user.id)
+		await replica.load()
+		replica.connection.token = tokens[account.user.id] ?? null
+		if (replica.connection.token !== null) account.status = "active"
+		else if (account.status === "active") account.status = "expired"
+	}
+	useSession.setState(session)
+}

@@ -1,0 +1,51 @@
+import type { NavigatorScreenParams } from "@react-navigation/native"
+import type { AnnouncementText } from "@school-diary/core"
+
+export type LessonRoute = { lessonId: string; date: string }
+export type SubjectRoute = { subjectId: string; quarter: string }
+export type ClassRoute = { classGroupId: string }
+export type AnnouncementEditorRoute = ClassRoute & { editing?: AnnouncementText & { id: string } }
+
+/** A tab that shows a list and its detail: stacked on a phone, side by side on a wide screen. */
+export type PaneRoutes<Params extends object = object> = { List: undefined; Detail: Params }
+
+export interface ListPaneProps<Params> {
+	/** The detail that stands beside the list. */
+	opened?: Params
+	onOpen: (params: Params) => void
+}
+
+export type TabRoutes = {
+	Timetable: undefined
+	Grades: undefined
+	Diary: NavigatorScreenParams<PaneRoutes<LessonRoute>> | undefined
+	Week: undefined
+	Classes: undefined
+	Today: undefined
+	Messages: undefined
+	More: undefined
+}
+
+export type AppRoutes = {
+	Tabs: NavigatorScreenParams<TabRoutes> | undefined
+	Lesson: LessonRoute
+	Homework: undefined
+	Tuition: { invoiceId?: string }
+	Log: LessonRoute
+	Journals: undefined
+	AddLesson: { date: string }
+	ClassFinals: ClassRoute
+	MyClass: ClassRoute
+	AnnouncementEditor: AnnouncementEditorRoute
+	NewThread: undefined
+	Thread: { threadId: string }
+	Feed: undefined
+	Board: undefined
+	Announcement: { announcementId: string }
+	Unsent: undefined
+	Settings: undefined
+	Devices: undefined
+	ChangePasscode: undefined
+	AddAccount: undefined
+	SignInAgain: undefined
+}
