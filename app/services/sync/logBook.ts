@@ -79,6 +79,11 @@ export function editText(replica: Replica, lesson: Lesson, field: LogText, text:
 	})
 }
 
+/** A phone writes all of its stamps in UTC, so they compare as text. */
+function isCovered(stamp: string | null, savedStamp: string | null): boolean {
+	return (stamp ?? "") <= (savedStamp ?? "")
+}
+
 /** Takes what a save holds out of its lesson's draft. Edits made since then stay. */
 export async function dropSavedEdits({ drafts }: Replica, { lesson, edits: saved }: Draft): Promise<void> {
 	const draft = drafts.get(lesson.id)
@@ -87,11 +92,13 @@ export async function dropSavedEdits({ drafts }: Replica, { lesson, edits: saved
 		...draft.edits,
 		entries: draft.edits.entries.filter(
 			(entry) =>
-				!saved.entries.some((sent) => sent.studentId === entry.studentId && sent.editedAt === entry.editedAt),
+				!saved.entries.some(
+					(sent) => sent.studentId === entry.studentId && isCovered(entry.editedAt, sent.editedAt),
+				),
 		),
 	}
 	for (const field of LOG_TEXTS) {
-		if (edits[`${field}EditedAt`] === saved[`${field}EditedAt`])
+		if (isCovered(edits[`${field}EditedAt`], saved[`${field}EditedAt`]))
 			edits[field] = edits[`${field}EditedAt`] = null
 	}
 	const isEmpty =

@@ -1,0 +1,74 @@
+import { freshPhone } from "../../testing/phone"
+
+let phone
+beforeEach(async () => {
+	phone = await freshPhone()
+})
+afterEach(() => jest.restoreAllMocks())
+
+test.each([
+	["https://school.example/", false, "https://school.example"],
+	["http://school.example", false, null],
+	["http://school.example", true, "http://school.example"],
+	["", true, null],
+])("the address %j, in development: %s, gives %j", (given, isDevelopment, expected) => {
+	jest.replaceProperty(globalThis, "__DEV__", isDevelopment)
+	jest.replaceProperty(process.env, "EXPO_PUBLIC_SCHOOL_URL", given)
+	expect(require("./serverAddress").serverAddress()).toBe(expected)
+})
+
+test("NetInfo is pointed at the school's server before anything listens to it", () => {
+	require("./network")
+	const NetInfo = require("@react-native-community/netinfo")
+	expect(NetInfo.configure).toHaveBeenCalledWith(
+		expect.objectContaining({ reachabilityUrl: "https://school.example/health" }),
+	)
+	expect(NetInfo.addEventListener).not.toHaveBeenCalled()
+})
+
+test("a call that gets no answer at all is given up on our own timer", async () => {
+	phone.request.mockImplementation(
+		({ signal }) => new Promise((_resolve, reject) => signal.addEventListener("abort", reject)),
+	)
+	const gaveUp = jest.fn()
+	require("./ports").phonePorts.transport({ method: "GET", path: "/sync" }).catch(gaveUp)
+	await jest.advanceTimersByTimeAsync(10_000)
+	expect(gaveUp).not.toHaveBeenCalled()
+	await jest.advanceTimersByTimeAsync(5_000)
+	expect(gaveUp).toHaveBeenCalled()
+})
+
+test("on Android the payer is back at the next foreground, not when the browser's promise ends", async () => {
+	jest.replaceProperty(require("react-native").Platform, "OS", "android")
+	const isBack = jest.fn()
+	require("./checkoutPage").visitCheckoutPage("https://provider.example").then(isBack)
+	await jest.advanceTimersByTimeAsync(1000)
+	phone.moveTo("background")
+	await jest.advanceTimersByTimeAsync(1000)
+	expect(isBack).not.toHaveBeenCalled()
+	phone.moveTo("active")
+	await jest.advanceTimersByTimeAsync(0)
+	expect(isBack).toHaveBeenCalled()
+})
+
+test.each([
+	["granted", ["Jasur · Счёт на оплату: Январь · 4\u00a0500\u00a0000,50 сум · Срок оплаты: 10 января"]],
+	["denied", []],
+])("a scripted channel with permission %s shows %j", async (permission, expected) => {
+	phone.language = "ru"
+	require("../../locales/language").followLanguage()
+	const script = [
+		{ news: { type: "invoice", title: "Январь", amountTiyin: 450_000_050, dueDate: "2027-01-10" } },
+	]
+	const channel = {
+		onNotification: (listener) => script.forEach(listener),
+		permissionState: async () => permission,
+	}
+	require("../newsBanners").showNewsAsBanners(channel, () => "Jasur")
+	await jest.advanceTimersByTimeAsync(0)
+	expect(
+		require("expo-notifications").scheduleNotificationAsync.mock.calls.map(
+			([{ content }]) => `${content.title}: ${content.body}`,
+		),
+	).toEqual(expected)
+})
