@@ -1,0 +1,137 @@
+import { sendOfficeMessage } from "../server/office/mail"
+import { logLesson } from "../server/testing/actions"
+import { expect, test } from "./support/fixtures"
+
+/** Stands in for the browser's own notifications, which a headless one does not show. */
+const recordBanners = (permission) => (page) =>
+	page.addInitScript((permission) => {
+		window.banners = []
+		window.Notification = Object.assign(
+			function (title, { body }) {
+				window.banners.push(Object.assign(this, { text: `${title}: ${body}` }))
+			},
+			{ permission },
+		)
+	}, permission)
+const bannersOn = (phone) => phone.page.evaluate(() => window.banners.map((banner) => banner.text))
+
+test("check 12: an announcement written offline reaches the class as a notification and a feed item", async ({
+	newPhone,
+}) => {
+	const [teacher, student] = [
+		await newPhone("t.math"),
+		await newPhone("s0701", { before: recordBanners("granted") }),
+	]
+	await teacher.goOffline()
+	await teacher.tab("Classes")
+	await teacher.tap(/^My class/)
+	await teacher.choice("Announcements").click()
+	await teacher.tap("New announcement")
+	await teacher.field("Title").fill("Museum trip")
+	await teacher.field("Text").fill("On Friday")
+	await teacher.tap("Publish", "Edit")
+	await teacher.field("Text").fill("On Saturday")
+	await teacher.tap("Save")
+	await expect(teacher.text("Pending")).toBeVisible()
+	await teacher.goOnline()
+
+	await expect.poll(() => bannersOn(student)).toEqual(["Aliyev Jasur · Announcement: Museum trip"])
+	await student.tap(/^Notifications/)
+	await student.choice("Announcements").click()
+	await expect(student.button(/^(Announcement|Invoice) /)).toHaveCount(1)
+	await student.tap(/Museum trip/)
+	await expect(student.text("On Saturday")).toBeVisible()
+
+	await teacher.confirm("Delete")
+	await student.back()
+	await expect(student.text("No notifications")).toBeVisible()
+})
+
+test("200 old items bring no banner, a new one brings one, and a double tap opens it once after the lock", async ({
+	world,
+	newPhone,
+}) => {
+	const write = (body) => sendOfficeMessage(world.school, ["s0701"], { subject: "News", body })
+	for (let count = 0; count < 200; count++) await write(`Old ${count}`)
+	const phone = await newPhone("s0701", { before: recordBanners("granted") })
+	expect(await bannersOn(phone)).toEqual([])
+
+	await phone.page.reload()
+	await write("Fresh")
+	await expect.poll(() => bannersOn(phone)).toHaveLength(1)
+	await Promise.all([
+		phone.page.waitForResponse(/sync/),
+		phone.page.evaluate(() => document.dispatchEvent(new Event("visibilitychange"))),
+	])
+	await phone.page.evaluate(() => [1, 2].forEach(() => window.banners[0].onclick()))
+	await expect(phone.text("Fresh")).toBeHidden()
+	await phone.unlock()
+	await expect(phone.text("Fresh")).toBeVisible()
+	await phone.back()
+
+	await phone.tap(/^Notifications/, "Show earlier")
+	await expect(phone.button(/^School office/)).toHaveCount(60)
+	await expect(phone.text("Fresh")).toHaveCount(1)
+	expect(await bannersOn(phone)).toEqual(["Aliyev Jasur · School office: Fresh"])
+})
+
+test("with notifications denied the feed still fills, and Settings has a hint", async ({
+	world,
+	newPhone,
+}) => {
+	const phone = await newPhone("s0701", { before: recordBanners("denied") })
+	await logLesson(world, await world.as("t.math"), "2027-01-18", {}, { homework: "p. 14" })
+	await phone.tap(/^Notifications/, /^Homework: Matematika/)
+	await expect(phone.text("Monday, 18 January")).toBeVisible()
+	await phone.tap("Back", "Back")
+	await phone.openSettings()
+	await expect(phone.text(/Notifications are turned off/)).toBeVisible()
+	expect(await bannersOn(phone)).toEqual([])
+})
+
+test("a teacher starts a thread, and replies written offline are sent once each, in order", async ({
+	newPhone,
+}) => {
+	const [teacher, student] = [await newPhone("t.eng1"), await newPhone("s0701")]
+	await teacher.tab("Messages")
+	await expect(teacher.text("No messages")).toBeVisible()
+	await teacher.tap("New message", "Aliyev Jasur")
+	await teacher.field("Subject").fill("Essay")
+	await teacher.field("Message").fill("Where is it?")
+	await teacher.tap("Send")
+
+	await student.tab("Messages, 1")
+	await student.tap(/Where is it/)
+	await student.goOffline()
+	for (const text of ["Reply one", "Reply two", "Reply two"]) {
+		await student.field("Message").fill(text)
+		await student.tap("Send")
+	}
+	await expect(student.text("Pending")).toHaveCount(3)
+	await student.goOnline()
+	await expect(student.text("Pending")).toHaveCount(0)
+	// The list is drawn from the bottom up.
+	for (const phone of [teacher, student])
+		await expect(phone.text(/^Reply/)).toHaveText(["Reply two", "Reply two", "Reply one"])
+	await student.back()
+	await expect(student.page.getByRole("tab", { name: "Messages", exact: true })).toBeVisible()
+})
+
+test("My Class takes attendance from the logs, and shows the timetable and ranking offline", async ({
+	world,
+	newPhone,
+}) => {
+	await logLesson(world, await world.as("t.eng1"), "2027-01-18", {
+		s0701: { attendance: "absent" },
+		s0703: 5,
+	})
+	const teacher = await newPhone("t.math")
+	await teacher.goOffline()
+	await teacher.tab("Classes")
+	await teacher.tap(/^My class/)
+	await expect(teacher.text("Aliyev Jasur").locator("..")).toContainText(/Not marked: 1, 3.*Absent: 2/)
+	await teacher.choice("Timetable").click()
+	await expect(teacher.text("2. English · eng2")).toHaveCount(3)
+	await teacher.choice("Ranking").click()
+	await expect(teacher.chip(/^Average/)).toHaveText(["5.00", "—", "—"])
+})

@@ -1,0 +1,12 @@
+import { defineConfig } from "@playwright/test"
+import { LAUNCH_OPTIONS } from "./support/chromium"
+
+export default defineConfig({
+	outputDir: "../test-results",
+	fullyParallel: true,
+	forbidOnly: !!process.env.CI,
+	timeout: 120_000,
+	expect: { timeout: 15_000 },
+	reporter: "list",
+	use: { launchOptions: LAUNCH_OPTIONS, actionTimeout: 15_000, screenshot: "only-on-failure" },
+})
