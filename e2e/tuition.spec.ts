@@ -14,7 +14,7 @@ for (const provider of ["Provider A", "Provider B"]) {
 			await phone.tab("More")
 			await phone.tap(/^Tuition/)
 			const invoice = phone.page.getByRole("group", { name: "Обучение, февраль" })
-			await expect(invoice).toContainText(/4,500,000.50 UZS.*Open/)
+			await expect(invoice).toContainText(/4,500,000.50\sUZS.*Open/)
 
 			const [page] = await Promise.all([
 				phone.page.context().waitForEvent("page"),

@@ -86,3 +86,8 @@ export function clockSpan({ start, end }: { start: string; end: string }): strin
 export function classAndGroup({ className, group }: { className: string; group: string | null }): string {
 	return group === null ? className : `${className} (${group})`
 }
+
+/** The surname and given name, without the father's name that follows them. */
+export function briefName(name: string): string {
+	return name.split(" ").slice(0, 2).join(" ")
+}

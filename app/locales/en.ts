@@ -231,7 +231,7 @@ export const en = {
 	"tuition.title": "Tuition",
 	"tuition.none": "No invoices",
 	"tuition.noneHelp": "There is nothing to pay now.",
-	"tuition.money": "{{amount}} UZS",
+	"tuition.money": "{{amount}}\u00a0UZS",
 	"tuition.number": "No. {{number}}",
 	"tuition.due": "Due {{date}}",
 	"tuition.pay": "Pay",

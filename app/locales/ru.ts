@@ -244,7 +244,7 @@ export const ru: Strings<"one" | "few" | "many" | "other"> = {
 	"tuition.title": "Оплата обучения",
 	"tuition.none": "Счетов нет",
 	"tuition.noneHelp": "Сейчас оплачивать нечего.",
-	"tuition.money": "{{amount}} сум",
+	"tuition.money": "{{amount}}\u00a0сум",
 	"tuition.number": "№ {{number}}",
 	"tuition.due": "Срок оплаты: {{date}}",
 	"tuition.pay": "Оплатить",

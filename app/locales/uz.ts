@@ -235,7 +235,7 @@ export const uz: Strings<"one" | "other"> = {
 	"tuition.title": "O‘qish uchun to‘lov",
 	"tuition.none": "Hisoblar yo‘q",
 	"tuition.noneHelp": "Hozir to‘lanadigan narsa yo‘q.",
-	"tuition.money": "{{amount}} so‘m",
+	"tuition.money": "{{amount}}\u00a0so‘m",
 	"tuition.number": "№ {{number}}",
 	"tuition.due": "To‘lov muddati: {{date}}",
 	"tuition.pay": "To‘lash",

@@ -2,18 +2,44 @@ import type { Term } from "@school-diary/core"
 import { useState, type ReactElement } from "react"
 import { StyleSheet } from "react-native"
 import { dotted } from "../../helpers/format"
+import { SPACE } from "../../helpers/theme"
 import { useView } from "../../hooks/useView"
 import { useWords } from "../../hooks/useWords"
 import type { ClassRoute } from "../../types/navigation"
-import { AppText } from "../ui/AppText"
+import { Hint } from "../ui/AppText"
 import { Awaited, Blank } from "../ui/Blank"
 import { RowsCard } from "../ui/Card"
 import { Choices } from "../ui/Choices"
+import { Column, Row } from "../ui/Flex"
 import { GradeChip } from "../ui/GradeChip"
 import { ListRow } from "../ui/ListRow"
 
-/** A class's ranking and final grades, a term at a time. */
-export function ClassResults({ classGroupId }: ClassRoute): ReactElement {
+function FinalsByGrade({
+	subjects,
+	finals,
+}: {
+	subjects: { name: string }[]
+	finals: (number | null)[]
+}): ReactElement[] {
+	const grades = [...new Set(finals.filter((grade) => grade !== null))].sort().reverse()
+	return grades.map((grade) => (
+		<Row key={grade} style={styles.finals}>
+			<GradeChip value={grade} />
+			<Hint>
+				{subjects
+					.filter((_, index) => finals[index] === grade)
+					.map(({ name }) => name)
+					.join(", ")}
+			</Hint>
+		</Row>
+	))
+}
+
+/** A class's ranking, a term at a time. */
+export function ClassResults({
+	classGroupId,
+	withFinals,
+}: ClassRoute & { withFinals?: boolean }): ReactElement {
 	const { t, format } = useWords()
 	const view = useView("classFinals", classGroupId)
 	const [chosen, setChosen] = useState<Term>()
@@ -37,19 +63,13 @@ export function ClassResults({ classGroupId }: ClassRoute): ReactElement {
 			/>
 			<RowsCard title={dotted(t("finals.ranking"), t(`term.${shown.term}`))}>
 				{students.map(({ studentId, displayName, rank, average, finals }) => (
-					<ListRow
-						key={studentId}
-						title={displayName}
-						detail={dotted(
-							...subjects.map(({ name }, index) => !!finals[index] && `${name}\u00a0${finals[index]}`),
-						)}
-						start={
-							<AppText bold centered color="brand" style={styles.rank}>
-								{rank ?? "—"}
-							</AppText>
-						}
-						end={<GradeChip value={average} isAverage />}
-					/>
+					<Column key={studentId}>
+						<ListRow
+							title={rank ? `${rank}. ${displayName}` : displayName}
+							end={<GradeChip value={average} isAverage />}
+						/>
+						{withFinals && <FinalsByGrade subjects={subjects} finals={finals} />}
+					</Column>
 				))}
 			</RowsCard>
 		</>
@@ -57,5 +77,5 @@ export function ClassResults({ classGroupId }: ClassRoute): ReactElement {
 }
 
 const styles = StyleSheet.create({
-	rank: { minWidth: 24, flexShrink: 0 },
+	finals: { paddingHorizontal: SPACE.gutter, paddingBottom: SPACE.snug },
 })

@@ -1,5 +1,6 @@
 import { isUnderWay, type Lesson } from "@school-diary/core"
 import type { ReactElement, ReactNode } from "react"
+import { StyleSheet } from "react-native"
 import { clockSpan, dotted } from "../../helpers/format"
 import { useNow } from "../../hooks/useNow"
 import { useWords } from "../../hooks/useWords"
@@ -24,28 +25,29 @@ export function LessonSummary({ lesson, title, detail, badge }: LessonSummaryPro
 	const { entry, cancelled, room, period } = lesson
 	return (
 		<Column gap="hair">
-			<Row>
-				<Row fill wrap gap="hair">
-					<Hint bold color="brand">
-						{dotted(t("lesson.period", { period }), clockSpan(lesson))}{" "}
-					</Hint>
-					{!cancelled && isUnderWay(lesson, now) && (
-						<Badge tone="brand" icon="play" label={t("lesson.now")} />
-					)}
-					{cancelled && <Badge tone="alert" icon="ban" label={t("lesson.cancelled")} />}
-					{lesson.isSubstitution && (
-						<Badge tone="info" icon="swap-horizontal" label={t("lesson.substitution")} />
-					)}
-					{lesson.addedInFreePeriod && <Badge tone="info" icon="add" label={t("lesson.added")} />}
-					{entry && entry.attendance !== "present" && <StateBadge state={entry.attendance} />}
-					{badge}
-				</Row>
-				{!!entry?.grade && <GradeChip value={entry.grade} />}
+			<Row wrap gap="hair">
+				<Hint bold color="brand">
+					{dotted(t("lesson.period", { period }), clockSpan(lesson))}{" "}
+				</Hint>
+				{!cancelled && isUnderWay(lesson, now) && <Badge tone="brand" icon="play" label={t("lesson.now")} />}
+				{cancelled && <Badge tone="alert" icon="ban" label={t("lesson.cancelled")} />}
+				{lesson.isSubstitution && (
+					<Badge tone="info" icon="swap-horizontal" label={t("lesson.substitution")} />
+				)}
+				{lesson.addedInFreePeriod && <Badge tone="info" icon="add" label={t("lesson.added")} />}
+				{entry && entry.attendance !== "present" && <StateBadge state={entry.attendance} />}
 			</Row>
-			<AppText size="section" bold color={cancelled ? "inkSoft" : "ink"}>
-				{title}
-			</AppText>
+			<Row wrap={!!badge} style={styles.heading}>
+				<AppText size="section" bold color={cancelled ? "inkSoft" : "ink"}>
+					{title}
+				</AppText>
+				{entry?.grade ? <GradeChip value={entry.grade} /> : badge}
+			</Row>
 			<Hint>{dotted(detail, room && t("lesson.room", { room }))}</Hint>
 		</Column>
 	)
 }
+
+const styles = StyleSheet.create({
+	heading: { justifyContent: "space-between" },
+})

@@ -39,7 +39,7 @@ export function Gate(): ReactElement {
 		return (
 			<>
 				{/* Hidden, not removed, so that unlocking returns to the same place. */}
-				<View style={isLocked ? styles.hidden : styles.ground}>
+				<View testID={isLocked ? "locked" : "unlocked"} style={isLocked ? styles.hidden : styles.ground}>
 					<AccountNavigator key={account.user.id} account={account} />
 				</View>
 				{isLocked && <LockScreen />}

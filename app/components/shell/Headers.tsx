@@ -1,6 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from "react"
 import { StyleSheet } from "react-native"
-import { dotted } from "../../helpers/format"
+import { briefName, dotted } from "../../helpers/format"
 import { SPACE } from "../../helpers/theme"
 import { useUser } from "../../hooks/useAccount"
 import { useRouter } from "../../hooks/useRouter"
@@ -34,7 +34,7 @@ export function TabHeader({ title, action }: HeaderProps): ReactElement {
 				{title}
 			</AppText>
 			<Row gap="hair">
-				<Hint>{dotted(user.displayName, user.className)}</Hint>
+				<Hint>{dotted(briefName(user.displayName), user.className)}</Hint>
 				{isFamily && <Icon name="chevron-down" size={16} color="inkSoft" />}
 			</Row>
 		</Column>
@@ -70,7 +70,7 @@ export function DetailHeader({ title, subtitle, action }: HeaderProps & { subtit
 	const { t } = useWords()
 	const navigation = useRouter()
 	const user = useUser()
-	const line = dotted(user.role === "student" && user.displayName, subtitle)
+	const line = dotted(user.role === "student" && briefName(user.displayName), subtitle)
 	return (
 		<Row gap="hair" style={styles.bar}>
 			<IconButton icon="chevron-back" label={t("common.back")} onPress={() => navigation.goBack()} />

@@ -1,6 +1,8 @@
 import type { Lesson } from "@school-diary/core"
 import type { ReactElement } from "react"
+import { StyleSheet } from "react-native"
 import { classAndGroup, dotted } from "../../helpers/format"
+import { SPACE } from "../../helpers/theme"
 import { useUnsentState } from "../../hooks/useJournals"
 import { useRouter } from "../../hooks/useRouter"
 import { useWords } from "../../hooks/useWords"
@@ -8,29 +10,44 @@ import type { LessonRoute } from "../../types/navigation"
 import { LessonSummary } from "../diary/LessonSummary"
 import { Card } from "../ui/Card"
 import { StateBadge } from "../ui/StateBadge"
+import { Tappable } from "../ui/Tappable"
 
 interface JournalCardProps {
 	lesson: Lesson
 	showDate?: boolean
 	isMarked?: boolean
+	/** A row of a day's card, in place of a card of its own. */
+	isRow?: boolean
 	/** Otherwise the log opens as a screen of its own. */
 	onOpen?: (route: LessonRoute) => void
 }
 
 /** A teacher's lesson, with the state of its log. */
-export function JournalCard({ lesson, showDate, isMarked, onOpen }: JournalCardProps): ReactElement {
+export function JournalCard({ lesson, showDate, isMarked, isRow, onOpen }: JournalCardProps): ReactElement {
 	const { format } = useWords()
 	const navigation = useRouter()
 	const state = useUnsentState(lesson.id) ?? (lesson.cancelled ? null : lesson.logStatus)
 	const route = { lessonId: lesson.id, date: lesson.date }
-	return (
-		<Card isMarked={isMarked} onPress={() => (onOpen ? onOpen(route) : navigation.navigate("Log", route))}>
-			<LessonSummary
-				lesson={lesson}
-				title={dotted(classAndGroup(lesson), showDate && format.dayAndMonth(lesson.date))}
-				detail={lesson.subjectName}
-				badge={state && <StateBadge state={state} />}
-			/>
+	const open = (): void => (onOpen ? onOpen(route) : navigation.navigate("Log", route))
+	const summary = (
+		<LessonSummary
+			lesson={lesson}
+			title={dotted(classAndGroup(lesson), showDate && format.dayAndMonth(lesson.date))}
+			detail={lesson.subjectName}
+			badge={state && <StateBadge state={state} />}
+		/>
+	)
+	return isRow ? (
+		<Tappable onPress={open} style={styles.row}>
+			{summary}
+		</Tappable>
+	) : (
+		<Card isMarked={isMarked} onPress={open}>
+			{summary}
 		</Card>
 	)
 }
+
+const styles = StyleSheet.create({
+	row: { paddingHorizontal: SPACE.gutter, paddingVertical: SPACE.snug },
+})

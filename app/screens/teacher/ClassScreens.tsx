@@ -89,7 +89,7 @@ export function ClassFinalsScreen({ classGroupId }: ClassRoute): ReactElement {
 	const { t } = useWords()
 	return (
 		<Screen header={<DetailHeader title={t("classes.finals")} subtitle={useClassName(classGroupId)} />}>
-			<ClassResults classGroupId={classGroupId} />
+			<ClassResults classGroupId={classGroupId} withFinals />
 		</Screen>
 	)
 }

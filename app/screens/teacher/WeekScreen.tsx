@@ -1,10 +1,11 @@
-import { isUnderWay, schoolWeekOf } from "@school-diary/core"
+import { schoolWeekOf } from "@school-diary/core"
 import { useState, type ReactElement } from "react"
 import { TabHeader } from "../../components/shell/Headers"
 import { Screen } from "../../components/shell/Screen"
 import { AddLessonButton } from "../../components/teacher/AddLessonButton"
 import { JournalCard } from "../../components/teacher/JournalCard"
-import { AppText, Hint } from "../../components/ui/AppText"
+import { RowsCard } from "../../components/ui/Card"
+import { ListRow } from "../../components/ui/ListRow"
 import { Pager } from "../../components/ui/Pager"
 import { dotted } from "../../helpers/format"
 import { useNow } from "../../hooks/useNow"
@@ -13,22 +14,17 @@ import { useWords } from "../../hooks/useWords"
 
 function WeekDay({ date }: { date: string }): ReactElement {
 	const { t, format } = useWords()
-	const { now, today } = useNow()
+	const { today } = useNow()
 	const { data, failure } = useView("day", date)
 	return (
-		<>
-			<AppText role="heading" bold centered color="brand">
-				{dotted(format.weekdayAndDate(date), date === today && t("diary.today"))}
-			</AppText>
+		<RowsCard title={dotted(format.weekdayAndDate(date), date === today && t("diary.today"))}>
 			{!data?.lessons.length && (
-				<Hint centered>
-					{t(data ? "diary.noLessons" : failure ? "common.notDownloaded" : "common.loading")}
-				</Hint>
+				<ListRow title={t(data ? "diary.noLessons" : failure ? "common.notDownloaded" : "common.loading")} />
 			)}
 			{data?.lessons.map((lesson) => (
-				<JournalCard key={lesson.id} lesson={lesson} isMarked={isUnderWay(lesson, now)} />
+				<JournalCard key={lesson.id} lesson={lesson} isRow />
 			))}
-		</>
+		</RowsCard>
 	)
 }
 

@@ -1,0 +1,219 @@
+import { AxeBuilder } from "@axe-core/playwright"
+import { openSession } from "../server/accounts/sessions"
+import { closeSchool } from "../server/context"
+import { DEMO_PASSWORD, openDemoSchool } from "../server/demo/demoSchool"
+import { buildServer } from "../server/http/server"
+import { accountNamed } from "../server/office/accounts"
+import { loadFiles } from "../server/testing/actions"
+import { TEST_PROVIDERS } from "../server/testing/sampleSchool"
+import { test as base, expect } from "./support/fixtures"
+import { layoutFaults } from "./support/layoutFaults"
+import { WEB_ROOT } from "./support/phone"
+
+const STUDENT = "s7a.1"
+
+/** The demo school on a Tuesday noon, with long names. */
+const test = base.extend({
+	world: async ({ now }, provide) => {
+		const ahead = Date.parse(now) - Date.now()
+		const school = await openDemoSchool(TEST_PROVIDERS, () => Date.now() + ahead, { classSize: 6 })
+		await loadFiles(
+			{ school },
+			{
+				"students.csv": `username,name,class\n${STUDENT},Abdurahmonova Mohinurbonu Shamsiddin qizi,7-A\ns7a.2,Константинова Александра Владимировна,7-A`,
+				"teachers.csv":
+					"username,name\nt.math,Преображенская Екатерина Александровна\nt.art,Muhammadaliyeva Gulchehra Abdug‘aniyevna",
+				"substitutions.csv": "date,class,period,room\n2027-01-19,7-A,6,Актовый зал",
+			},
+		)
+		const server = buildServer(school, { webRoot: WEB_ROOT })
+		await provide({ school, url: await server.listen({ host: "127.0.0.1", port: 0 }) })
+		server.server.closeAllConnections()
+		await server.close()
+		await closeSchool(school)
+	},
+})
+
+test.use({ now: "2027-01-19T07:00:00Z" })
+
+const starting = (text) => new RegExp(`^${text}`)
+
+async function studentInDepth(phone, look) {
+	const { t } = phone
+	await look("diary")
+	await phone.tap(/Изобразительное искусство/)
+	await look("lesson")
+	await phone.tap(t("common.back"), t("homework.title"))
+	await look("homework")
+	await phone.back()
+	await phone.tab(t("tab.Timetable"))
+	await look("timetable")
+	await phone.tab(t("tab.Grades"))
+	await look("grades")
+	await phone.tap(/Изобразительное искусство/)
+	await look("subject")
+	await phone.back()
+	await phone.choice(t("finals.title")).click()
+	await look("finals")
+	await phone.tap(new RegExp(t("children.switch")))
+	await look("children")
+	await phone.tap(t("common.cancel"))
+}
+
+async function studentRest(phone, look) {
+	const { t } = phone
+	await phone.tab(t("tab.Messages"))
+	await look("threads")
+	await phone.tap(/olimpiadasi/)
+	await look("thread")
+	await phone.tap(t("common.back"), starting(t("feed.title")))
+	await look("feed")
+	await phone.tap(/Ota-onalar majlisi/)
+	await look("announcement")
+	await phone.tap(t("common.back"), t("common.back"), new RegExp(t("children.switch")), t("children.add"))
+	await phone.unlock()
+	await look("add-child")
+	await phone.back()
+	await phone.tab(t("tab.More"))
+	await look("more")
+	await phone.tap(starting(t("tuition.title")))
+	await look("tuition")
+	await phone.tap(t("tuition.pay"))
+	await look("providers")
+	await phone.tap(t("common.cancel"), t("common.back"), t("board.title"))
+	await look("announcements")
+	await phone.tap(t("common.back"), t("settings.title"))
+	await look("settings")
+	await phone.tap(t("passcode.change"))
+	await look("change-passcode")
+	await phone.tap(t("common.back"), t("devices.title"))
+	await look("devices", t("devices.thisOne"))
+	await phone.tap(t("signOut.everywhere"))
+	await look("sign-out")
+}
+
+async function teacherInDepth(phone, look) {
+	const { t } = phone
+	await look("today")
+	await phone.goOffline()
+	await phone.tap(/7-A/)
+	for (const key of [t("state.late"), `${t("grades.grade")} 3`, `${t("grades.grade")} 2`, t("state.absent")])
+		await phone.key("Abdurahmonova Mohinurbonu", key).click()
+	await look("log")
+	await phone.tap(t("common.save"))
+	await look("log-pending")
+	await phone.tap(t("common.back"), starting(t("unsent.title")))
+	await look("unsent")
+	await phone.goOnline()
+	await phone.tap(t("common.back"), /\d.*(journal|журнал|jurnal)/)
+	await look("journals")
+	await phone.tap(t("common.back"), t("addLesson.title"))
+	await look("add-lesson", /^7 · /)
+	await phone.back()
+	await phone.tab(t("tab.Week"))
+	await look("week")
+}
+
+async function teacherRest(phone, look) {
+	const { t } = phone
+	await phone.tab(t("tab.Classes"))
+	await look("classes")
+	await phone.tap(/^7-A/)
+	await phone.choice(t("term.short.q1")).click()
+	await look("class-finals")
+	await phone.tap(t("common.back"), starting(t("myClass.title")))
+	for (const section of ["attendance", "timetable", "ranking", "announcements"]) {
+		await phone.choice(t(`myClass.${section}`)).click()
+		await look(`my-class-${section}`)
+	}
+	await phone.tap(t("common.edit"))
+	await look("announcement-editor")
+	await phone.tap(t("common.back"), t("common.back"))
+	await phone.tab(t("tab.Messages"))
+	await look("teacher-threads")
+	await phone.tap(t("messages.new"))
+	await look("choose-student")
+	await phone.tap(/Константинова/)
+	await look("new-thread")
+}
+
+const LARGEST = { language: "ru", theme: "dark", textScale: 1.3 }
+const LOOKS = [
+	...[320, 360, 700].map((width) => ({ ...LARGEST, width, everyScreen: true })),
+	{ ...LARGEST, width: 1024 },
+	{ ...LARGEST, width: 320, language: "uz" },
+	...[360, 1024].flatMap((width) =>
+		["ru", "uz", "en"].map((language) => ({ width, language, theme: "light", textScale: 0.9 })),
+	),
+]
+
+for (const { width, everyScreen, ...settings } of LOOKS) {
+	const name = [width, ...Object.values(settings)].join("-")
+	for (const [username, inDepth, rest] of [
+		[STUDENT, studentInDepth, studentRest],
+		["t.math", teacherInDepth, teacherRest],
+	]) {
+		test(`check 10: ${username}'s screens at ${name} have nothing clipped and no serious access fault`, async ({
+			world,
+			newPhone,
+		}) => {
+			test.slow()
+			const before = (page) =>
+				page.addInitScript((stored) => localStorage.setItem("sd1/settings", stored), JSON.stringify(settings))
+			const phone = await newPhone(undefined, { width, language: settings.language, before })
+			const { page, t } = phone
+
+			async function look(screen, awaitedText?) {
+				if (awaitedText) await expect(phone.text(awaitedText)).toBeVisible()
+				await page.screenshot({ path: `test-results/screens/${name}/${screen}.png` })
+				expect.soft(await page.evaluate(layoutFaults), screen).toEqual([])
+				const { violations } = await new AxeBuilder({ page })
+					.options({ resultTypes: ["violations"] })
+					.analyze()
+				const serious = violations.filter(({ impact }) => impact === "serious" || impact === "critical")
+				expect
+					.soft(
+						serious.map(
+							({ id, nodes }) => `${id}: ${nodes[0].html.replace(/ (class|style)=".*?"/g, "").slice(0, 160)}`,
+						),
+						screen,
+					)
+					.toEqual([])
+			}
+
+			await look("sign-in", t("signIn.help"))
+			const userId = accountNamed(world.school.db, username).id
+			await world.school.write(() =>
+				[1, 2, 3].map(() =>
+					openSession(world.school, {
+						userId,
+						name: "Samsung Galaxy Z Fold Special Edition",
+						platform: "android",
+					}),
+				),
+			)
+			await phone.submitCredentials(username, DEMO_PASSWORD)
+			await look("device-limit", t("error.device_limit"))
+			await phone.tap(t("devices.signOutOne"))
+			await look("passcode", t("passcode.choose"))
+			await phone.choosePasscode()
+			await page.reload()
+			await look("lock", t("passcode.enter"))
+			await phone.unlock()
+			await inDepth(phone, look)
+			if (everyScreen) await rest(phone, look)
+		})
+	}
+}
+
+test("the layout check itself notices each kind of fault", async ({ page }) => {
+	await page.setContent(`<div style="width: 30px; overflow: hidden">Clipped</div><p>Under</p><p style="margin-top: -30px">Over</p>
+		<p style="width: 30px; overflow-wrap: anywhere">Broken</p><div style="width: 3000px" role="button">Wide</div>`)
+	expect((await page.evaluate(layoutFaults)).map((fault) => fault.split(":")[0])).toEqual([
+		"clipped",
+		"broken word",
+		"overlap",
+		"sideways scroll",
+		"small target",
+	])
+})
