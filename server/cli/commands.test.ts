@@ -83,7 +83,7 @@ test(
 		const dice = new Dice(50)
 		const today = schoolDate(Date.now())
 		for (const { sheet, rows } of madeUpSheets(
-			{ today, quarterIndex: 0, classes: 4, classSize: 30, password: "secret" },
+			{ today, quarterIndex: 0, weeksGone: 1, classes: 4, classSize: 30, password: "secret" },
 			dice,
 		))
 			writeFileSync(join(sheets, `${sheet}.csv`), toCsv(rows))
