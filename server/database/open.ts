@@ -29,6 +29,11 @@ export function openDatabase(file: string): Db {
 	}
 	client.pragma("journal_mode = WAL")
 	client.pragma("synchronous = FULL")
+	// Saves keep rewriting the same pages, so a longer log means fewer writes to the main file.
+	client.pragma("wal_autocheckpoint = 5000")
+	// Otherwise each savepoint copies the pages that it changes to a temporary file.
+	client.pragma("temp_store = MEMORY")
+	client.pragma("cache_size = -32000")
 	client.pragma("foreign_keys = ON")
 	const db = drizzle({ client, casing: "snake_case" })
 	migrate(db, { migrationsFolder: MIGRATIONS })

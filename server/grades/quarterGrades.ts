@@ -1,34 +1,34 @@
 import { averageOf, groupBy, totalOf, type Grades, type QuarterSpan } from "@school-diary/core"
-import { and, between, eq, isNotNull, lte, sql } from "drizzle-orm"
+import { and, eq, lte, sql } from "drizzle-orm"
 import type { Viewer } from "../accounts/sessions"
+import { flatRows } from "../database/flatRows"
 import type { Db } from "../database/open"
 import { prepared } from "../database/prepared"
+import { GRADES_OF_STUDENT, gradesOf } from "../lessons/gradeIndex"
 import { entries, lessons } from "../lessons/tables"
 import { staysOf } from "../school/enrolments"
 import { listSubjects } from "../school/lookups"
 import { timetableSlots } from "../school/tables"
 
+const GRADE = {
+	subjectNo: entries.subjectNo,
+	lessonId: lessons.id,
+	date: entries.date,
+	grade: sql<number>`${entries.grade}`,
+	topic: lessons.topic,
+	comment: entries.comment,
+}
 const gradesInSpan = prepared((db) =>
-	db
-		.select({
-			subjectNo: entries.subjectNo,
-			lessonId: lessons.id,
-			date: entries.date,
-			grade: sql<number>`${entries.grade}`,
-			topic: lessons.topic,
-			comment: entries.comment,
-		})
-		.from(entries)
-		.innerJoin(lessons, eq(lessons.no, entries.lessonNo))
-		.where(
-			and(
-				eq(entries.studentNo, sql.placeholder("studentNo")),
-				between(entries.date, sql.placeholder("start"), sql.placeholder("end")),
-				isNotNull(entries.grade),
-			),
-		)
-		.orderBy(entries.date, entries.lessonNo)
-		.prepare(),
+	flatRows(
+		GRADE,
+		db
+			.select(GRADE)
+			.from(entries)
+			.innerJoin(lessons, eq(lessons.no, entries.lessonNo))
+			.where(GRADES_OF_STUDENT)
+			.orderBy(entries.week, entries.date, entries.lessonNo)
+			.prepare(),
+	),
 )
 const subjectsOfClass = prepared((db) =>
 	db
@@ -70,10 +70,7 @@ export function studiedSubjectIds(
 
 export function readGrades(db: Db, student: Viewer, quarter: QuarterSpan | undefined): Grades {
 	if (!quarter) return { year: null, term: null, subjects: [] }
-	const bySubject = groupBy(
-		gradesInSpan(db).all({ studentNo: student.no, ...quarter }),
-		(row) => row.subjectNo,
-	)
+	const bySubject = groupBy(gradesInSpan(db)(gradesOf(student.no, quarter)), (row) => row.subjectNo)
 	const studied = studiedSubjectIds(db, student.id, quarter)
 	const subjects = listSubjects(db)
 		.filter((subject) => studied.has(subject.id) || bySubject.has(subject.no))

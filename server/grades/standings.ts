@@ -3,13 +3,13 @@ import {
 	rankStudents,
 	rosterOf,
 	type GradeTotal,
-	type QuarterSpan,
 	type Standing,
 	type Term,
 } from "@school-diary/core"
-import { and, between, count, eq, isNotNull, sql } from "drizzle-orm"
+import { count, sql } from "drizzle-orm"
 import type { Db } from "../database/open"
 import { prepared } from "../database/prepared"
+import { GRADES_OF_STUDENT, gradesOf, type Span } from "../lessons/gradeIndex"
 import { entries } from "../lessons/tables"
 import { listQuarters } from "../school/calendar"
 import { membersOf, type ClassMember } from "../school/enrolments"
@@ -30,27 +30,17 @@ const totalsInSpan = prepared((db) =>
 	db
 		.select({ subjectNo: entries.subjectNo, sum: sql<number>`sum(${entries.grade})`, count: count() })
 		.from(entries)
-		.where(
-			and(
-				eq(entries.studentNo, sql.placeholder("studentNo")),
-				between(entries.date, sql.placeholder("start"), sql.placeholder("end")),
-				isNotNull(entries.grade),
-			),
-		)
+		.where(GRADES_OF_STUDENT)
 		.groupBy(entries.subjectNo)
 		.prepare(),
 )
 // One grade makes thirty families ask for their rank at once.
 const memo = prepared((db) => new ChangeMemo<TermStandings[]>(db, 200))
 
-export function subjectTotals(
-	db: Db,
-	studentNo: number,
-	{ start, end }: Pick<QuarterSpan, "start" | "end">,
-): SubjectTotals {
+export function subjectTotals(db: Db, studentNo: number, span: Span): SubjectTotals {
 	return new Map(
 		totalsInSpan(db)
-			.all({ studentNo, start, end })
+			.all(gradesOf(studentNo, span))
 			.map((row) => [row.subjectNo, row]),
 	)
 }

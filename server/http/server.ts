@@ -3,7 +3,7 @@ import swagger from "@fastify/swagger"
 import websocket from "@fastify/websocket"
 import { okSchema } from "@school-diary/core"
 import Fastify, { type FastifyServerOptions } from "fastify"
-import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from "fastify-type-provider-zod"
+import type { ZodTypeProvider } from "fastify-type-provider-zod"
 import { guardRoutes } from "../accounts/guard"
 import { accountRoutes } from "../accounts/routes"
 import { announcementRoutes } from "../announcements/routes"
@@ -23,6 +23,7 @@ import { sendError } from "./errors"
 import { BODY_LIMIT, limitRate, REQUEST_TIME_LIMIT, SOCKET_MESSAGE_LIMIT } from "./limits"
 import { OPENAPI_OPTIONS } from "./openapi"
 import { Refusal } from "./refusal"
+import { compileSerializer, compileValidator } from "./schemas"
 import { serveWebApp } from "./webApp"
 
 export interface ServerOptions {
@@ -75,14 +76,20 @@ export function buildServer(school: School, options: ServerOptions = {}): Api {
 		bodyLimit: BODY_LIMIT,
 		requestTimeout: REQUEST_TIME_LIMIT,
 	}).withTypeProvider<ZodTypeProvider>()
-	server.setValidatorCompiler(validatorCompiler)
-	server.setSerializerCompiler(serializerCompiler)
+	server.setValidatorCompiler(compileValidator)
+	server.setSerializerCompiler(compileSerializer)
 	server.setErrorHandler(sendError)
 	server.setNotFoundHandler((request, reply) =>
 		sendError(new Refusal(404, "not_found", "There is nothing at this address."), request, reply),
 	)
 
-	void server.register(compress, { encodings: ["gzip"], globalDecompression: false })
+	// In one go, not as a stream: a thousand replies at once would each hold a compressor's memory.
+	void server.register(compress, {
+		encodings: ["gzip"],
+		zlibOptions: { level: 3 },
+		syncThreshold: 4 * 2 ** 20,
+		globalDecompression: false,
+	})
 	void server.register(websocket, { options: { maxPayload: SOCKET_MESSAGE_LIMIT } })
 	void server.register(swagger, OPENAPI_OPTIONS)
 	void server.register((api: Api) => registerApi(api, school, options))

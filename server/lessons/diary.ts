@@ -3,6 +3,7 @@ import { and, eq, sql, type SQL } from "drizzle-orm"
 import { alias } from "drizzle-orm/sqlite-core"
 import type { Viewer } from "../accounts/sessions"
 import { users } from "../accounts/tables"
+import { flatRows } from "../database/flatRows"
 import type { Db } from "../database/open"
 import { prepared } from "../database/prepared"
 import { stayOn } from "../school/enrolments"
@@ -14,35 +15,37 @@ type LessonQuery = (values: Record<string, unknown> & { studentNo: number | null
 const plannedSubjects = alias(subjects, "planned_subjects")
 const plannedTeachers = alias(users, "planned_teachers")
 
+const LESSON = {
+	id: lessons.id,
+	classGroupId: lessons.classGroupId,
+	className: classGroups.name,
+	group: lessons.group,
+	subjectId: lessons.subjectId,
+	subjectName: subjects.name,
+	teacherId: lessons.teacherId,
+	teacherName: users.displayName,
+	date: lessons.date,
+	period: lessons.period,
+	start: bells.start,
+	end: bells.end,
+	room: lessons.room,
+	topic: lessons.topic,
+	homework: lessons.homework,
+	cancelledAt: lessons.cancelledAt,
+	addedInFreePeriod: lessons.addedInFreePeriod,
+	logStatus: lessons.logStatus,
+	logVersion: lessons.version,
+	plannedSubject: plannedSubjects.name,
+	plannedTeacher: plannedTeachers.displayName,
+	plannedRoom: lessons.plannedRoom,
+	attendance: entries.attendance,
+	grade: entries.grade,
+	comment: entries.comment,
+}
+
 function lessonQuery(db: Db, which: SQL | undefined): LessonQuery {
 	const query = db
-		.select({
-			id: lessons.id,
-			classGroupId: lessons.classGroupId,
-			className: classGroups.name,
-			group: lessons.group,
-			subjectId: lessons.subjectId,
-			subjectName: subjects.name,
-			teacherId: lessons.teacherId,
-			teacherName: users.displayName,
-			date: lessons.date,
-			period: lessons.period,
-			start: bells.start,
-			end: bells.end,
-			room: lessons.room,
-			topic: lessons.topic,
-			homework: lessons.homework,
-			cancelled: sql`${lessons.cancelledAt} is not null`.mapWith(Boolean),
-			addedInFreePeriod: lessons.addedInFreePeriod,
-			logStatus: lessons.logStatus,
-			logVersion: lessons.version,
-			planned: {
-				subjectName: plannedSubjects.name,
-				teacherName: plannedTeachers.displayName,
-				room: lessons.plannedRoom,
-			},
-			entry: { attendance: entries.attendance, grade: entries.grade, comment: entries.comment },
-		})
+		.select(LESSON)
 		.from(lessons)
 		.innerJoin(classGroups, eq(classGroups.id, lessons.classGroupId))
 		.innerJoin(bells, and(eq(bells.shift, classGroups.shift), eq(bells.period, lessons.period)))
@@ -57,11 +60,42 @@ function lessonQuery(db: Db, which: SQL | undefined): LessonQuery {
 		.where(which)
 		.orderBy(bells.start, lessons.no)
 		.prepare()
+	const rows = flatRows(LESSON, query)
 	return (values) =>
-		query.all(values).map((row) => {
-			const { subjectName, teacherName, room } = row.planned
+		rows(values).map((row) => {
+			const {
+				plannedSubject: subjectName,
+				plannedTeacher: teacherName,
+				plannedRoom: room,
+				attendance,
+				grade,
+				comment,
+			} = row
 			const isSubstitution = subjectName !== null && teacherName !== null && room !== null
-			return { ...row, isSubstitution, planned: isSubstitution ? { subjectName, teacherName, room } : null }
+			return {
+				id: row.id,
+				classGroupId: row.classGroupId,
+				className: row.className,
+				group: row.group,
+				subjectId: row.subjectId,
+				subjectName: row.subjectName,
+				teacherId: row.teacherId,
+				teacherName: row.teacherName,
+				date: row.date,
+				period: row.period,
+				start: row.start,
+				end: row.end,
+				room: row.room,
+				topic: row.topic,
+				homework: row.homework,
+				addedInFreePeriod: row.addedInFreePeriod,
+				logStatus: row.logStatus,
+				logVersion: row.logVersion,
+				cancelled: row.cancelledAt !== null,
+				isSubstitution,
+				planned: isSubstitution ? { subjectName, teacherName, room } : null,
+				entry: attendance === null ? null : { attendance, grade, comment },
+			}
 		})
 }
 

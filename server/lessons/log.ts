@@ -1,6 +1,7 @@
 import { rosterOf, toInstant, type Log, type LogReply } from "@school-diary/core"
 import { eq, sql } from "drizzle-orm"
 import { users } from "../accounts/tables"
+import { flatRows } from "../database/flatRows"
 import type { Db } from "../database/open"
 import { prepared } from "../database/prepared"
 import { found } from "../http/refusal"
@@ -16,19 +17,23 @@ const lessonById = prepared((db) =>
 		.where(eq(lessons.id, sql.placeholder("id")))
 		.prepare(),
 )
+const ENTRY = {
+	studentId: users.id,
+	attendance: entries.attendance,
+	grade: entries.grade,
+	comment: entries.comment,
+	editedAt: entries.editedAt,
+}
 const entriesOfLesson = prepared((db) =>
-	db
-		.select({
-			studentId: users.id,
-			attendance: entries.attendance,
-			grade: entries.grade,
-			comment: entries.comment,
-			editedAt: entries.editedAt,
-		})
-		.from(entries)
-		.innerJoin(users, eq(users.no, entries.studentNo))
-		.where(eq(entries.lessonNo, sql.placeholder("lessonNo")))
-		.prepare(),
+	flatRows(
+		ENTRY,
+		db
+			.select(ENTRY)
+			.from(entries)
+			.innerJoin(users, eq(users.no, entries.studentNo))
+			.where(eq(entries.lessonNo, sql.placeholder("lessonNo")))
+			.prepare(),
+	),
 )
 
 function toStamp(time: number | null): string | null {
@@ -46,9 +51,10 @@ export function readLog(db: Db, lesson: LessonRow): Log {
 		topicEditedAt: toStamp(lesson.topicEditedAt),
 		homework: lesson.homework,
 		homeworkEditedAt: toStamp(lesson.homeworkEditedAt),
-		entries: entriesOfLesson(db)
-			.all({ lessonNo: lesson.no })
-			.map((entry) => ({ ...entry, editedAt: toStamp(entry.editedAt) })),
+		entries: entriesOfLesson(db)({ lessonNo: lesson.no }).map((entry) => ({
+			...entry,
+			editedAt: toStamp(entry.editedAt),
+		})),
 	}
 }
 

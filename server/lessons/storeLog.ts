@@ -5,6 +5,7 @@ import { devices } from "../accounts/tables"
 import type { Db } from "../database/open"
 import { placeholders, prepared } from "../database/prepared"
 import type { ClassMember } from "../school/enrolments"
+import { weekNumber } from "./gradeIndex"
 import type { LessonRow } from "./log"
 import { entries, entryHistory, lessons, saves } from "./tables"
 
@@ -53,6 +54,7 @@ const upsertEntry = prepared((db) =>
 				"lessonNo",
 				"studentNo",
 				"date",
+				"week",
 				"subjectNo",
 				"attendance",
 				"grade",
@@ -126,6 +128,7 @@ export function storeEntries(
 		const row = {
 			lessonNo,
 			date,
+			week: weekNumber(date),
 			subjectNo,
 			saveNo,
 			studentNo: member.studentNo,

@@ -75,8 +75,9 @@ export const entries = sqliteTable(
 		studentNo: integer()
 			.notNull()
 			.references(() => users.no),
-		/** The lesson's date, which never changes: a quarter's grades are then one range of an index. */
+		/** The lesson's, which never change. */
 		date: text().notNull(),
+		week: integer().notNull(),
 		/** The subject that the teacher was teaching, which a later substitution does not alter. */
 		subjectNo: integer()
 			.notNull()
@@ -88,8 +89,17 @@ export const entries = sqliteTable(
 	},
 	(table) => [
 		primaryKey({ columns: [table.lessonNo, table.studentNo] }),
+		// By week first, so that one lesson's grades share a few pages where they would each have their own.
 		index("grades_by_student")
-			.on(table.studentNo, table.date, table.lessonNo, table.subjectNo, table.grade)
+			.on(
+				table.week,
+				table.studentNo,
+				table.date,
+				table.lessonNo,
+				table.subjectNo,
+				table.grade,
+				table.comment,
+			)
 			.where(sql`grade is not null`),
 	],
 )

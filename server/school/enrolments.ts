@@ -1,6 +1,7 @@
 import { addDays, momentOf, type Enrolment } from "@school-diary/core"
 import { eq, getTableColumns, sql } from "drizzle-orm"
 import { users } from "../accounts/tables"
+import { flatRows } from "../database/flatRows"
 import type { Db } from "../database/open"
 import { prepared } from "../database/prepared"
 import { classGroups, enrolments } from "./tables"
@@ -17,21 +18,25 @@ const byStudent = prepared((db) =>
 		.orderBy(enrolments.from)
 		.prepare(),
 )
+const MEMBER = {
+	studentId: users.id,
+	studentNo: users.no,
+	displayName: users.displayName,
+	groups: enrolments.groups,
+	from: enrolments.from,
+	until: enrolments.until,
+}
 const byClass = prepared((db) =>
-	db
-		.select({
-			studentId: users.id,
-			studentNo: users.no,
-			displayName: users.displayName,
-			groups: enrolments.groups,
-			from: enrolments.from,
-			until: enrolments.until,
-		})
-		.from(enrolments)
-		.innerJoin(users, eq(users.id, enrolments.studentId))
-		.where(eq(enrolments.classGroupId, sql.placeholder("classGroupId")))
-		.orderBy(users.displayName)
-		.prepare(),
+	flatRows(
+		MEMBER,
+		db
+			.select(MEMBER)
+			.from(enrolments)
+			.innerJoin(users, eq(users.id, enrolments.studentId))
+			.where(eq(enrolments.classGroupId, sql.placeholder("classGroupId")))
+			.orderBy(users.displayName)
+			.prepare(),
+	),
 )
 
 /** A student's stays in classes, earliest first. */
@@ -47,7 +52,7 @@ export function stayOn(db: Db, studentId: string, date: string): Stay | undefine
 
 /** Every stay in a class, past and coming. `rosterOf` narrows them to a date. */
 export function membersOf(db: Db, classGroupId: string): ClassMember[] {
-	return byClass(db).all({ classGroupId })
+	return byClass(db)({ classGroupId })
 }
 
 /** The moment at which a stay's last day ends. */

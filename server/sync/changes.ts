@@ -1,8 +1,8 @@
 import { viewKey, type ViewKind } from "@school-diary/core"
-import { and, eq, gt, max, sql } from "drizzle-orm"
+import { and, eq, gt, max, not, sql } from "drizzle-orm"
 import type { Db } from "../database/open"
 import { prepared } from "../database/prepared"
-import { changes } from "./tables"
+import { ABOUT_GRADES, changes } from "./tables"
 
 /** Who hears of a change: everyone, one account, a class's students, or a class's teachers. */
 export type Scope = "school" | `user:${string}` | `class:${string}` | `staff:${string}`
@@ -27,13 +27,15 @@ const latest = prepared((db) =>
 		.from(changes)
 		.prepare(),
 )
-const inScope = prepared((db) =>
-	db
-		.select({ key: changes.key })
+const inScope = prepared((db) => {
+	const isNew = and(eq(changes.scope, sql.placeholder("scope")), gt(changes.seq, sql.placeholder("seq")))
+	const keys = db.select({ key: changes.key })
+	return keys
 		.from(changes)
-		.where(and(eq(changes.scope, sql.placeholder("scope")), gt(changes.seq, sql.placeholder("seq"))))
-		.prepare(),
-)
+		.where(and(isNew, not(ABOUT_GRADES)))
+		.unionAll(keys.from(changes).where(and(isNew, ABOUT_GRADES)))
+		.prepare()
+})
 const anywhere = prepared((db) =>
 	db
 		.select()

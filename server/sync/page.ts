@@ -7,6 +7,7 @@ import {
 	type SyncPage,
 	type ViewKind,
 } from "@school-diary/core"
+import { z } from "zod"
 import type { Viewer } from "../accounts/sessions"
 import type { School } from "../context"
 import { prepared } from "../database/prepared"
@@ -28,6 +29,7 @@ interface Plan extends Pick<SyncPage, "gone" | "keep"> {
 
 const VIEWS_PER_PAGE = 250
 const KINDS = Object.keys(SOURCES) as ViewKind[]
+const SHAPES = new Map(KINDS.map((kind) => [kind, z.compile(VIEWS[kind].schema)]))
 
 const epochRow = prepared((db) => db.select().from(syncEpoch).prepare())
 
@@ -94,7 +96,7 @@ export function syncPage(school: School, viewer: Viewer, since: string | undefin
 		views: Object.fromEntries(
 			page.map((view) => [
 				keyOf(view),
-				VIEWS[view.kind].schema.parse(SOURCES[view.kind].read(reading, view.id)),
+				SHAPES.get(view.kind)?.parse(SOURCES[view.kind].read(reading, view.id)),
 			]),
 		),
 		gone: cutAt ? [] : plan.gone,

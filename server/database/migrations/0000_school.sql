@@ -58,6 +58,7 @@ CREATE TABLE `entries` (
 	`lesson_no` integer NOT NULL,
 	`student_no` integer NOT NULL,
 	`date` text NOT NULL,
+	`week` integer NOT NULL,
 	`subject_no` integer NOT NULL,
 	`attendance` text NOT NULL,
 	`grade` integer,
@@ -69,7 +70,7 @@ CREATE TABLE `entries` (
 	FOREIGN KEY (`subject_no`) REFERENCES `subjects`(`no`) ON UPDATE no action ON DELETE no action
 );
 --> statement-breakpoint
-CREATE INDEX `grades_by_student` ON `entries` (`student_no`,`date`,`lesson_no`,`subject_no`,`grade`) WHERE grade is not null;--> statement-breakpoint
+CREATE INDEX `grades_by_student` ON `entries` (`week`,`student_no`,`date`,`lesson_no`,`subject_no`,`grade`,`comment`) WHERE grade is not null;--> statement-breakpoint
 CREATE TABLE `entry_history` (
 	`save_no` integer NOT NULL,
 	`student_no` integer NOT NULL,
@@ -260,7 +261,7 @@ CREATE TABLE `changes` (
 	PRIMARY KEY(`scope`, `key`)
 );
 --> statement-breakpoint
-CREATE INDEX `changes_by_scope` ON `changes` (`scope`,`seq`);--> statement-breakpoint
+CREATE INDEX `changes_by_scope` ON `changes` (`scope`,`seq`) WHERE not (key glob 'grades:*');--> statement-breakpoint
 CREATE INDEX `changes_by_seq` ON `changes` (`seq`);--> statement-breakpoint
 CREATE TABLE `sync_epoch` (
 	`epoch` text PRIMARY KEY NOT NULL
