@@ -2,8 +2,6 @@ import { Nunito_400Regular } from "@expo-google-fonts/nunito/400Regular"
 import { Nunito_700Bold } from "@expo-google-fonts/nunito/700Bold"
 import Ionicons from "@expo/vector-icons/Ionicons"
 import { useFonts } from "expo-font"
-import { StatusBar } from "expo-status-bar"
-import { setBackgroundColorAsync } from "expo-system-ui"
 import { useEffect, type ReactElement } from "react"
 import { GestureHandlerRootView } from "react-native-gesture-handler"
 import { SafeAreaProvider } from "react-native-safe-area-context"
@@ -11,9 +9,9 @@ import { SWRConfig, type SWRConfiguration } from "swr"
 import useSWRImmutable from "swr/immutable"
 import { WelcomePage } from "./components/account/WelcomePage"
 import { Gate } from "./components/shell/Gate"
+import { Presentation } from "./components/shell/Presentation"
 import { Button } from "./components/ui/Button"
 import { Notice } from "./components/ui/Notice"
-import { usePalette, useScheme } from "./hooks/useTheme"
 import { useWords } from "./hooks/useWords"
 import { hideFromAppSwitcher } from "./services/phone/appSwitcher"
 import { onForeground } from "./services/phone/foreground"
@@ -57,16 +55,15 @@ function Launch(): ReactElement | null {
 }
 
 export function App(): ReactElement {
-	const { canvas } = usePalette()
-	useEffect(() => void setBackgroundColorAsync(canvas), [canvas])
 	useEffect(() => void hideFromAppSwitcher(), [])
 	return (
 		<GestureHandlerRootView>
 			<SafeAreaProvider>
-				<StatusBar style={useScheme() === "dark" ? "light" : "dark"} />
-				<SWRConfig value={READS}>
-					<Launch />
-				</SWRConfig>
+				<Presentation>
+					<SWRConfig value={READS}>
+						<Launch />
+					</SWRConfig>
+				</Presentation>
 			</SafeAreaProvider>
 		</GestureHandlerRootView>
 	)

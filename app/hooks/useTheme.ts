@@ -1,15 +1,12 @@
-import { StyleSheet, useColorScheme, useWindowDimensions, type TextStyle } from "react-native"
+import { createContext, use } from "react"
+import { StyleSheet, useWindowDimensions, type TextStyle } from "react-native"
 import { FONT, LINE_HEIGHT, PALETTES, TEXT_SIZES, TWO_PANE_WIDTH, type Palette } from "../helpers/theme"
-import { useSettings } from "../stores/settings"
 
-export function useScheme(): keyof typeof PALETTES {
-	const choice = useSettings((settings) => settings.theme)
-	const ofSystem = useColorScheme() === "dark" ? "dark" : "light"
-	return choice === "system" ? ofSystem : choice
-}
+export const Scheme = createContext<keyof typeof PALETTES>("light")
+export const TextScale = createContext(1)
 
 export function usePalette(): Palette {
-	return PALETTES[useScheme()]
+	return PALETTES[use(Scheme)]
 }
 
 /** Makes a hook that gives a component its style sheet in the current theme. */
@@ -21,7 +18,7 @@ export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
 		dark: StyleSheet.create(build(PALETTES.dark)),
 	}
 	return function useStyles(): Styles {
-		return sheets[useScheme()]
+		return sheets[use(Scheme)]
 	}
 }
 
@@ -30,7 +27,7 @@ export function useFont(
 	size: keyof typeof TEXT_SIZES,
 	isBold: boolean = false,
 ): Required<Pick<TextStyle, "fontFamily" | "fontSize" | "lineHeight">> {
-	const fontSize = TEXT_SIZES[size] * useSettings((settings) => settings.textScale)
+	const fontSize = TEXT_SIZES[size] * use(TextScale)
 	return {
 		fontFamily: isBold ? FONT.bold : FONT.regular,
 		fontSize,

@@ -1,7 +1,7 @@
 import { viewKey, VIEWS, type Calendar, type ViewData, type ViewKind } from "@school-diary/core"
+import { useMemo } from "react"
 import useSWR from "swr"
 import { useStore } from "zustand"
-import { useShallow } from "zustand/react/shallow"
 import type { Failure } from "../services/sync/failure"
 import { keptViewsIn } from "../services/sync/viewCache"
 import { useCanWrite, useReplica } from "./useAccount"
@@ -41,10 +41,8 @@ export function useView<Kind extends ViewKind>(kind: Kind, id: string | null = "
 
 /** Every view of a kind that sync keeps, in order of id. */
 export function useKeptViews<Kind extends ViewKind>(kind: Kind): ViewData<Kind>[] {
-	return useStore(
-		useReplica().cache.views.store,
-		useShallow((views) => keptViewsIn(views, kind)),
-	)
+	const views = useStore(useReplica().cache.views.store)
+	return useMemo(() => keptViewsIn(views, kind), [kind, views])
 }
 
 export function useCalendar(): Calendar {

@@ -1,10 +1,16 @@
 import type { Locale } from "@school-diary/core"
-import type { TFunction } from "i18next"
-import { useTranslation } from "react-i18next"
+import { t, type TFunction } from "i18next"
+import { createContext, use } from "react"
 import { FORMATS, type Format } from "../helpers/format"
 
-export function useWords(): { t: TFunction; format: Format; language: Locale } {
-	const { t, i18n } = useTranslation()
-	const language = i18n.language as Locale
-	return { t, format: FORMATS[language], language }
+interface Wording {
+	t: TFunction
+	format: Format
+	language: Locale
+}
+
+export const Words = createContext<Wording>({ t, format: FORMATS.en, language: "en" })
+
+export function useWords(): Wording {
+	return use(Words)
 }

@@ -5,10 +5,10 @@ import {
 	type Theme,
 } from "@react-navigation/native"
 import { createNativeStackNavigator } from "@react-navigation/native-stack"
-import { memo, useEffect, useMemo, useState, type ReactElement } from "react"
+import { memo, use, useEffect, useMemo, useState, type ReactElement } from "react"
 import { destinationOf } from "../helpers/news"
 import { ShownAccount } from "../hooks/useAccount"
-import { usePalette, useScheme } from "../hooks/useTheme"
+import { Scheme, usePalette } from "../hooks/useTheme"
 import { useWords } from "../hooks/useWords"
 import { DevicesScreen } from "../screens/account/DevicesScreen"
 import { ChangePasscodeScreen } from "../screens/account/PasscodeScreens"
@@ -37,7 +37,7 @@ const Stack = createNativeStackNavigator<AppRoutes>()
 
 function useNavigationTheme(): Theme {
 	const { brand, canvas, panel, ink, hairline } = usePalette()
-	const dark = useScheme() === "dark"
+	const dark = use(Scheme) === "dark"
 	return useMemo(
 		() => ({
 			...DefaultTheme,

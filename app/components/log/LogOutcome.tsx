@@ -1,23 +1,21 @@
-import type { Lesson, Log } from "@school-diary/core"
 import type { ReactElement } from "react"
-import { useStore } from "zustand"
 import { dotted } from "../../helpers/format"
 import { useReplica } from "../../hooks/useAccount"
+import { useShownLog } from "../../hooks/useShownLog"
 import { useView } from "../../hooks/useView"
 import { useWords } from "../../hooks/useWords"
+import type { LogNotice } from "../../services/sync/deliveries"
 import { AppText } from "../ui/AppText"
 import { Button } from "../ui/Button"
 import { Notice } from "../ui/Notice"
 
 /** What another device changed in this log, and whose marks were left out, until the teacher has read it. */
-export function LogOutcome({ lesson, log }: { lesson: Lesson; log: Log }): ReactElement | null {
+export function LogOutcome({ notice: { lesson, elsewhere, leftOut } }: { notice: LogNotice }): ReactElement {
 	const { t } = useWords()
 	const { notices } = useReplica()
-	const notice = useStore(notices.store, (held) => held[lesson.id])
+	const log = useShownLog(lesson.id, (whole) => whole)
 	const members = useView("enrolments", lesson.classGroupId).data?.enrolments
-	if (!notice) return null
 
-	const { elsewhere, leftOut } = notice
 	const nameOf = (id: string): string =>
 		members?.find((member) => member.studentId === id)?.displayName ?? "—"
 	const changes = [

@@ -3,6 +3,7 @@ import { useMemo, type ReactElement } from "react"
 import { dotted } from "../../helpers/format"
 import { useKeptLessons } from "../../hooks/useLessons"
 import type { LogEditor } from "../../hooks/useLogEditor"
+import { useShownLog } from "../../hooks/useShownLog"
 import { useWords } from "../../hooks/useWords"
 import { Card } from "../ui/Card"
 import { Fact } from "../ui/Fact"
@@ -23,7 +24,9 @@ function precedes(earlier: Lesson, lesson: Lesson): boolean {
 }
 
 /** The topic and homework, under those of the last lesson with this class. */
-export function LogTexts({ lesson, editor }: { lesson: Lesson; editor: LogEditor }): ReactElement {
+export function LogTexts({ editor }: { editor: LogEditor }): ReactElement {
+	const { lesson } = editor
+	const texts = useShownLog(lesson.id, ({ topic, homework }) => ({ topic, homework }))
 	const { t, format } = useWords()
 	const lessons = useKeptLessons()
 	const previous = useMemo(
@@ -46,7 +49,7 @@ export function LogTexts({ lesson, editor }: { lesson: Lesson; editor: LogEditor
 					multiline
 					readOnly={!isEditable}
 					maxLength={LIMITS[field]}
-					value={editor.log[field] ?? ""}
+					value={texts[field] ?? ""}
 					onChangeText={(text) => editor.changeText(field, text)}
 				/>
 			))}

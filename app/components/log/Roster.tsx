@@ -1,31 +1,56 @@
-import { ATTENDANCE } from "@school-diary/core"
-import type { ReactElement } from "react"
+import { ATTENDANCE, quarterId, quarterOn } from "@school-diary/core"
+import { memo, useDeferredValue, type ReactElement } from "react"
 import { StyleSheet } from "react-native"
 import { SPACE } from "../../helpers/theme"
 import type { LogEditor } from "../../hooks/useLogEditor"
+import { useShownLog } from "../../hooks/useShownLog"
+import { useCalendar, useView } from "../../hooks/useView"
+import { markIn, type RosterMember } from "../../services/sync/logBook"
 import { Awaited } from "../ui/Blank"
 import { RowsCard } from "../ui/Card"
 import { Row } from "../ui/Flex"
 import { StateBadge } from "../ui/StateBadge"
 import { RosterRow } from "./RosterRow"
 
-export function Roster({ editor: { roster, access, changeMark } }: { editor: LogEditor }): ReactElement {
-	const lines = roster.data
-	if (!lines) return <Awaited source={roster} />
+const Badges = memo(function Badges({ counts }: { counts: number[] }): ReactElement {
+	return (
+		<Row wrap gap="hair" style={styles.counts}>
+			{ATTENDANCE.map((state, index) => (
+				<StateBadge key={state} state={state} detail={String(counts[index])} />
+			))}
+		</Row>
+	)
+})
+
+/** The counts also explain the keys' icons. They follow a moment after the key that was tapped. */
+function HeadCounts({ lessonId, members }: { lessonId: string; members: RosterMember[] }): ReactElement {
+	const counts = useShownLog(lessonId, (log) => {
+		const marks = members.map(({ studentId }) => markIn(log, studentId))
+		return ATTENDANCE.map((state) => marks.filter((mark) => mark.attendance === state).length)
+	})
+	return <Badges counts={useDeferredValue(counts)} />
+}
+
+export function Roster({ editor }: { editor: LogEditor }): ReactElement {
+	const { lesson, roster, access, changeMark } = editor
+	const quarter = quarterOn(useCalendar().quarters, lesson.date)
+	const totals = useView("classTotals", lesson.classGroupId).data?.subjects.find(
+		(subject) => subject.subjectId === lesson.subjectId && quarter && subject.quarter === quarterId(quarter),
+	)
+	if (!roster.data) return <Awaited source={roster} />
 	return (
 		<RowsCard>
-			{/* The counts also explain the keys' icons. */}
-			<Row wrap gap="hair" style={styles.counts}>
-				{ATTENDANCE.map((state) => (
-					<StateBadge
-						key={state}
-						state={state}
-						detail={String(lines.filter((line) => line.attendance === state).length)}
-					/>
-				))}
-			</Row>
-			{lines.map((line) => (
-				<RosterRow key={line.studentId} {...line} isEditable={access === "full"} onChange={changeMark} />
+			<HeadCounts lessonId={lesson.id} members={roster.data} />
+			{roster.data.map(({ studentId, displayName }) => (
+				<RosterRow
+					key={studentId}
+					lessonId={lesson.id}
+					studentId={studentId}
+					name={displayName}
+					ofQuarter={totals?.students[studentId]}
+					isEditable={access === "full"}
+					onChange={changeMark}
+				/>
 			))}
 		</RowsCard>
 	)

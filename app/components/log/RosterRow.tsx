@@ -1,94 +1,110 @@
-import { COMMENT_LIMIT, formatAverage, type Mark } from "@school-diary/core"
-import { memo, useState, type ReactElement } from "react"
-import { RADIUS, SPACE, TARGET } from "../../helpers/theme"
-import type { RosterLine } from "../../hooks/useLogEditor"
-import { themedStyles } from "../../hooks/useTheme"
+import { COMMENT_LIMIT, formatAverage, type GradeTotal, type Mark } from "@school-diary/core"
+import { memo, useCallback, useState, type ReactElement } from "react"
+import { Platform, StyleSheet } from "react-native"
+import { SPACE, TARGET } from "../../helpers/theme"
+import { useShownMark } from "../../hooks/useShownLog"
 import { useWords } from "../../hooks/useWords"
 import { AppText, Hint } from "../ui/AppText"
 import { Field } from "../ui/Field"
 import { Column, Row } from "../ui/Flex"
 import { Icon } from "../ui/Icon"
 import { Tappable } from "../ui/Tappable"
+import { AttendanceKey, GradeKey } from "./MarkKeys"
 
-interface RosterRowProps extends RosterLine {
+interface RosterRowProps {
+	lessonId: string
+	studentId: string
+	name: string
+	ofQuarter: GradeTotal | undefined
 	isEditable: boolean
 	onChange: (studentId: string, change: Partial<Mark>) => void
 }
 
 const GRADES = [2, 3, 4, 5]
-const ATTENDANCE_KEYS = [
-	{ value: "absent", icon: "close" },
-	{ value: "late", icon: "time-outline" },
-] as const
 
-/** One student. Each key is a toggle: a second tap makes them present again, or takes the grade back. */
-export const RosterRow = memo(function RosterRow({
-	studentId,
+interface NameLineProps {
+	name: string
+	average: number | null
+	hasComment: boolean
+	isCommenting: boolean
+	isEditable: boolean
+	onCommenting: (isCommenting: boolean) => void
+}
+
+const NameLine = memo(function NameLine({
 	name,
 	average,
-	attendance,
-	grade,
-	comment,
+	hasComment,
+	isCommenting,
+	isEditable,
+	onCommenting,
+}: NameLineProps): ReactElement {
+	const { t } = useWords()
+	return (
+		<Row style={styles.person}>
+			<Column fill>
+				<AppText bold>{name}</AppText>
+			</Column>
+			<Hint role="img" aria-label={`${t("grades.average")} ${formatAverage(average)}`}>
+				{formatAverage(average)}
+			</Hint>
+			<Tappable
+				aria-label={t("log.comment")}
+				aria-expanded={isCommenting}
+				disabled={!isEditable}
+				onPress={() => onCommenting(!isCommenting)}
+				style={styles.comment}
+			>
+				<Icon
+					name={hasComment ? "chatbubble" : "chatbubble-outline"}
+					size={20}
+					color={hasComment ? "brand" : "inkSoft"}
+				/>
+			</Tappable>
+		</Row>
+	)
+})
+
+export const RosterRow = memo(function RosterRow({
+	lessonId,
+	studentId,
+	name,
+	ofQuarter,
 	isEditable,
 	onChange,
 }: RosterRowProps): ReactElement {
 	const { t } = useWords()
-	const styles = useStyles()
 	const [isCommenting, setCommenting] = useState(false)
-	const isAbsent = attendance === "absent"
+	const { attendance, grade, comment, average } = useShownMark(lessonId, studentId, ofQuarter)
+	const change = useCallback((part: Partial<Mark>) => onChange(studentId, part), [onChange, studentId])
 
 	return (
 		<Column role="group" aria-label={name} gap="hair" style={styles.student}>
 			<Row wrap style={styles.parts}>
-				<Row style={styles.person}>
-					<Column fill>
-						<AppText bold>{name}</AppText>
-					</Column>
-					<Hint role="img" aria-label={`${t("grades.average")} ${formatAverage(average)}`}>
-						{formatAverage(average)}
-					</Hint>
-					<Tappable
-						aria-label={t("log.comment")}
-						aria-expanded={isCommenting}
-						disabled={!isEditable}
-						onPress={() => setCommenting(!isCommenting)}
-						style={styles.comment}
-					>
-						<Icon
-							name={comment ? "chatbubble" : "chatbubble-outline"}
-							size={20}
-							color={comment ? "brand" : "inkSoft"}
-						/>
-					</Tappable>
-				</Row>
+				<NameLine
+					name={name}
+					average={average}
+					hasComment={!!comment}
+					isCommenting={isCommenting}
+					isEditable={isEditable}
+					onCommenting={setCommenting}
+				/>
 				<Row style={styles.keys}>
-					{ATTENDANCE_KEYS.map(({ value, icon }) => (
-						<Tappable
-							key={value}
-							role="checkbox"
-							aria-label={t(`state.${value}`)}
-							aria-checked={attendance === value}
-							disabled={!isEditable}
-							onPress={() => onChange(studentId, { attendance: attendance === value ? "present" : value })}
-							style={[styles.key, attendance === value && styles[value]]}
-						>
-							<Icon name={icon} size={22} color={attendance === value ? "onBright" : "inkSoft"} />
-						</Tappable>
-					))}
+					<AttendanceKey
+						value="absent"
+						isOn={attendance === "absent"}
+						isEnabled={isEditable}
+						onChange={change}
+					/>
+					<AttendanceKey value="late" isOn={attendance === "late"} isEnabled={isEditable} onChange={change} />
 					{GRADES.map((value) => (
-						<Tappable
+						<GradeKey
 							key={value}
-							role="checkbox"
-							aria-label={`${t("grades.grade")} ${value}`}
-							aria-checked={grade === value}
-							disabled={!isEditable || isAbsent}
-							onPress={() => onChange(studentId, { grade: grade === value ? null : value })}
-							style={[styles.key, isAbsent && styles.off, grade === value && styles.given]}
-						>
-							<AppText size="section" bold color={grade === value ? "onBrand" : isAbsent ? "edge" : "ink"}>
-								{value}
-							</AppText>
-						</Tappable>
+							value={value}
+							isOn={grade === value}
+							isEnabled={isEditable && attendance !== "absent"}
+							onChange={change}
+						/>
 					))}
 				</Row>
 			</Row>
@@ -100,7 +116,7 @@ export const RosterRow = memo(function RosterRow({
 					multiline
 					maxLength={COMMENT_LIMIT}
 					value={comment ?? ""}
-					onChangeText={(text) => onChange(studentId, { comment: text })}
+					onChangeText={(text) => change({ comment: text })}
 				/>
 			) : (
 				!!comment && <Hint style={styles.note}>{comment}</Hint>
@@ -111,22 +127,17 @@ export const RosterRow = memo(function RosterRow({
 
 const KEY_GAP = 3
 
-const useStyles = themedStyles((palette) => ({
-	student: { paddingHorizontal: 6, paddingBottom: SPACE.tight, paddingTop: SPACE.hair },
+const styles = StyleSheet.create({
+	student: {
+		paddingHorizontal: 6,
+		paddingBottom: SPACE.tight,
+		paddingTop: SPACE.hair,
+		// A browser would otherwise paint all forty rows again on each tap.
+		...Platform.select<object>({ web: { contentVisibility: "auto", containIntrinsicHeight: "auto 88px" } }),
+	},
 	parts: { rowGap: 0 },
 	person: { flexGrow: 20, flexShrink: 1, flexBasis: 260, paddingLeft: SPACE.tight },
 	comment: { alignItems: "center" },
 	note: { paddingHorizontal: SPACE.tight },
 	keys: { flexGrow: 1, flexBasis: 6 * TARGET + 5 * KEY_GAP, gap: KEY_GAP },
-	key: {
-		flex: 1,
-		alignItems: "center",
-		borderRadius: RADIUS.chip,
-		borderWidth: 1,
-		borderColor: palette.edge,
-	},
-	absent: { borderWidth: 2, borderColor: palette.alertInk, backgroundColor: palette.absentFill },
-	late: { borderWidth: 2, borderColor: palette.cautionInk, backgroundColor: palette.lateFill },
-	given: { borderColor: palette.brand, backgroundColor: palette.brand },
-	off: { borderColor: palette.hairline },
-}))
+})

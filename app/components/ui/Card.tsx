@@ -1,6 +1,7 @@
 import { Children, type ReactElement, type ReactNode } from "react"
 import { View } from "react-native"
 import { RADIUS, SPACE } from "../../helpers/theme"
+import { useFirstThenAll } from "../../hooks/useFirstThenAll"
 import { themedStyles } from "../../hooks/useTheme"
 import { AppText } from "./AppText"
 import { Tappable } from "./Tappable"
@@ -11,6 +12,8 @@ interface CardProps {
 	/** Outlined, as the one open beside the list or the one that matters now. */
 	isMarked?: boolean
 }
+
+const ROWS_IN_VIEW = 7
 
 export function Card({ children, onPress, isMarked }: CardProps): ReactElement {
 	const styles = useStyles()
@@ -27,6 +30,7 @@ export function Card({ children, onPress, isMarked }: CardProps): ReactElement {
 /** Rows divided by lines, under a pink band when there is a title. */
 export function RowsCard({ title, children }: { title?: string; children: ReactNode }): ReactElement {
 	const styles = useStyles()
+	const rows = useFirstThenAll(Children.toArray(children), ROWS_IN_VIEW)
 	return (
 		<View style={[styles.card, styles.clipped]}>
 			{title !== undefined && (
@@ -36,7 +40,7 @@ export function RowsCard({ title, children }: { title?: string; children: ReactN
 					</AppText>
 				</View>
 			)}
-			{Children.map(Children.toArray(children), (row, index) => (
+			{Children.map(rows, (row, index) => (
 				<View style={index > 0 && styles.divided}>{row}</View>
 			))}
 		</View>

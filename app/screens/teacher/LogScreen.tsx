@@ -4,6 +4,7 @@ import { useStore } from "zustand"
 import { LogTexts } from "../../components/log/LogTexts"
 import { Roster } from "../../components/log/Roster"
 import { SaveBar } from "../../components/log/SaveBar"
+import { SaveReports } from "../../components/log/SaveReports"
 import { DetailHeader } from "../../components/shell/Headers"
 import { Screen } from "../../components/shell/Screen"
 import { Notice } from "../../components/ui/Notice"
@@ -28,10 +29,15 @@ function LessonLog({ lesson }: { lesson: Lesson }): ReactElement {
 					subtitle={dotted(t("lesson.period", { period: lesson.period }), lesson.subjectName)}
 				/>
 			}
-			footer={<SaveBar lesson={lesson} editor={editor} />}
+			footer={
+				<>
+					<SaveReports editor={editor} />
+					<SaveBar editor={editor} />
+				</>
+			}
 		>
 			{access !== "full" && <Notice tone="info" text={t(`log.access.${access}`)} />}
-			<LogTexts lesson={lesson} editor={editor} />
+			<LogTexts editor={editor} />
 			{access !== "planOnly" && <Roster editor={editor} />}
 		</Screen>
 	)

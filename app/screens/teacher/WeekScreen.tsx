@@ -8,6 +8,7 @@ import { RowsCard } from "../../components/ui/Card"
 import { ListRow } from "../../components/ui/ListRow"
 import { Pager } from "../../components/ui/Pager"
 import { dotted } from "../../helpers/format"
+import { useFirstThenAll } from "../../hooks/useFirstThenAll"
 import { useNow } from "../../hooks/useNow"
 import { useView } from "../../hooks/useView"
 import { useWords } from "../../hooks/useWords"
@@ -32,10 +33,11 @@ export function WeekScreen(): ReactElement {
 	const { t } = useWords()
 	const { today } = useNow()
 	const [date = today, setDate] = useState<string>()
+	const days = useFirstThenAll(schoolWeekOf(date), 2)
 	return (
 		<Screen header={<TabHeader title={t("tab.Week")} action={<AddLessonButton date={date} />} />}>
 			<Pager step="week" date={date} onChange={setDate} />
-			{schoolWeekOf(date).map((day) => (
+			{days.map((day) => (
 				<WeekDay key={day} date={day} />
 			))}
 		</Screen>

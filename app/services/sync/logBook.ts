@@ -5,12 +5,14 @@ import {
 	NO_CONTENT,
 	stampAfter,
 	UNTOUCHED_MARK,
+	type Enrolment,
 	type Lesson,
 	type Log,
 	type LogContent,
 	type LogText,
 	type Mark,
 } from "@school-diary/core"
+import { shallow } from "zustand/vanilla/shallow"
 import type { Replica } from "./replica"
 import { itemsOf, type ItemOf } from "./work"
 
@@ -20,8 +22,10 @@ export interface Draft {
 	edits: LogContent
 }
 
+export type RosterMember = Pick<Enrolment, "studentId" | "displayName">
+
 /** The log as the teacher sees it: the server's, then the saves on their way, then the draft. */
-export function layerLog(
+function layerLog(
 	held: Log | undefined,
 	queued: readonly ItemOf<"lessonLog">[],
 	draft: Draft | undefined,
@@ -36,12 +40,24 @@ function queuedFor({ outbox }: Replica, lessonId: string): ItemOf<"lessonLog">[]
 	return itemsOf(outbox.items(), "lessonLog", lessonId)
 }
 
+let lastShown = { sources: [] as unknown[], log: EMPTY_LOG }
+
+/** Every row of a roster asks for it after each change, so the last answer is kept. */
 export function shownLog(replica: Replica, lessonId: string): Log {
-	return layerLog(
+	const [held, queued, draft] = [
 		replica.cache.get("log", lessonId),
 		queuedFor(replica, lessonId),
 		replica.drafts.get(lessonId),
-	)
+	]
+	const sources = [held, draft, ...queued]
+	if (!shallow(sources, lastShown.sources)) lastShown = { sources, log: layerLog(held, queued, draft) }
+	return lastShown.log
+}
+
+export function markIn(log: Log | undefined, studentId: string): Mark {
+	const { attendance, grade, comment } =
+		log?.entries.find((entry) => entry.studentId === studentId) ?? UNTOUCHED_MARK
+	return { attendance, grade, comment }
 }
 
 function addToDraft({ drafts }: Replica, lesson: Lesson, edit: Partial<LogContent>): Promise<boolean> {
@@ -113,7 +129,7 @@ export async function dropSavedEdits({ drafts }: Replica, { lesson, edits: saved
 export async function saveLog(
 	replica: Replica,
 	lesson: Lesson,
-	roster: readonly { studentId: string; name: string }[],
+	roster: readonly RosterMember[],
 ): Promise<void> {
 	await replica.load()
 	const queued = queuedFor(replica, lesson.id)
@@ -129,7 +145,7 @@ export async function saveLog(
 	)
 	const names = {
 		...replaced[0]?.payload.names,
-		...Object.fromEntries(marked.map(({ studentId, name }) => [studentId, name])),
+		...Object.fromEntries(marked.map(({ studentId, displayName }) => [studentId, displayName])),
 	}
 
 	await replica.queue(

@@ -19,7 +19,7 @@ async function inClass(skew = 0) {
 		saveLog(
 			device.replica,
 			lesson,
-			["s0701", "s0702"].map((name) => ({ studentId: world.user(name).id, name })),
+			["s0701", "s0702"].map((name) => ({ studentId: world.user(name).id, displayName: name })),
 		)
 	const gradeAndSave = (device, value, lesson = today) =>
 		grade(device, "s0701", value, lesson).then(() => save(device, lesson))

@@ -40,7 +40,8 @@ export class Outbox {
 			reason: null,
 			createdAt: this.ports.clock(),
 		}
-		await this.shelf.commit(item.id, item).catch(() => Promise.reject(new Failure("storage_refused")))
+		await this.shelf.write(item.id, item).catch(() => Promise.reject(new Failure("storage_refused")))
+		this.shelf.show([[item.id, item]])
 		await beforeSending?.()
 		void this.lane(item).send()
 	}
@@ -78,7 +79,8 @@ export class Outbox {
 			if (item?.state !== "pending") return
 			try {
 				await this.deliver(item)
-				await this.shelf.commit(item.id, undefined)
+				await this.shelf.write(item.id, undefined)
+				this.shelf.show([[item.id, undefined]])
 			} catch (error) {
 				if (!this.shelf.get(item.id)) continue
 				const { code, status, isFinal } = toFailure(error)

@@ -5,8 +5,8 @@ import { deliver, type LogNotice } from "./deliveries"
 import { dropSavedEdits, type Draft } from "./logBook"
 import { Outbox } from "./outbox"
 import { KEY_ROOT, type KeyValueStorage, type Ports } from "./ports"
-import { Shelf } from "./shelf"
-import { ViewCache } from "./viewCache"
+import { Shelf, type Packing } from "./shelf"
+import { VIEW_PACKING, ViewCache } from "./viewCache"
 import { itemsOf, type Work } from "./work"
 
 /** A slower round trip says too little of when the server read its clock. */
@@ -51,13 +51,17 @@ export class Replica {
 		private readonly ports: Ports,
 		onLapse: (lapse: Lapse) => void,
 	) {
-		const shelf = <Value>(name: string, storage: KeyValueStorage = ports.storage): Shelf<Value> => {
-			const made = new Shelf<Value>(storage, `${KEY_ROOT}/${userId}/${name}/`)
+		const shelf = <Value>(
+			name: string,
+			storage: KeyValueStorage = ports.storage,
+			packing?: Packing<Value>,
+		): Shelf<Value> => {
+			const made = new Shelf<Value>(storage, `${KEY_ROOT}/${userId}/${name}/`, packing)
 			this.shelves.push(made)
 			return made
 		}
 		this.connection = new Connection(ports.transport, onLapse)
-		this.cache = new ViewCache(shelf("view"), shelf("sync"))
+		this.cache = new ViewCache(shelf("view", ports.storage, VIEW_PACKING), shelf("sync"))
 		const priority = withPriority(ports.storage, this.cache)
 		this.outbox = new Outbox(
 			shelf("outbox", priority),

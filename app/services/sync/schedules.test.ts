@@ -52,7 +52,10 @@ async function play(world, { skews, mayChangeClocks, steps }) {
 	const lessons = ["2027-01-16", "2027-01-18"].map(
 		(date) => phones[0].replica.cache.get("day", date).lessons[0],
 	)
-	const roster = ["s0701", "s0702", "s0703"].map((name) => ({ studentId: world.user(name).id, name }))
+	const roster = ["s0701", "s0702", "s0703"].map((name) => ({
+		studentId: world.user(name).id,
+		displayName: name,
+	}))
 	const edits = []
 	const pendingIds = new Set()
 

@@ -3,6 +3,12 @@ import type { KeyValueStorage } from "./ports"
 
 export type Contents<Value> = Readonly<Partial<Record<string, Value>>>
 
+/** How a value is turned into what is stored as JSON, and back. */
+export interface Packing<Value> {
+	pack: (value: Value, key: string) => unknown
+	unpack: (stored: unknown, key: string) => Value
+}
+
 /** Values under one storage prefix, a key each, mirrored in a store that screens read without waiting. */
 export class Shelf<Value> {
 	readonly store: StoreApi<Contents<Value>> = createStore(() => ({}))
@@ -11,16 +17,20 @@ export class Shelf<Value> {
 	constructor(
 		private readonly storage: KeyValueStorage,
 		private readonly prefix: string,
+		private readonly packing: Packing<Value> = {
+			pack: (value) => value,
+			unpack: (stored) => stored as Value,
+		},
 	) {}
 
 	async load(allKeys: readonly string[]): Promise<void> {
 		const keys = allKeys.filter((key) => key.startsWith(this.prefix))
 		const stored = keys.length > 0 ? await this.storage.multiGet(keys) : []
 		this.show(
-			stored.map(([key, text]) => [
-				key.slice(this.prefix.length),
-				text === null ? undefined : (JSON.parse(text) as Value),
-			]),
+			stored.map(([fullKey, text]) => {
+				const key = fullKey.slice(this.prefix.length)
+				return [key, text === null ? undefined : this.packing.unpack(JSON.parse(text), key)]
+			}),
 		)
 	}
 
@@ -44,7 +54,7 @@ export class Shelf<Value> {
 		const done = this.lastWrite.then(() =>
 			value === undefined
 				? this.storage.removeItem(this.prefix + key)
-				: this.storage.setItem(this.prefix + key, JSON.stringify(value)),
+				: this.storage.setItem(this.prefix + key, JSON.stringify(this.packing.pack(value, key))),
 		)
 		this.lastWrite = done.catch(() => undefined)
 		return done
@@ -57,12 +67,6 @@ export class Shelf<Value> {
 			() => true,
 			() => false,
 		)
-	}
-
-	/** Shows the value only once it is stored. */
-	async commit(key: string, value: Value | undefined): Promise<void> {
-		await this.write(key, value)
-		this.show([[key, value]])
 	}
 
 	async clear(): Promise<void> {

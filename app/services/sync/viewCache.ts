@@ -2,11 +2,12 @@ import {
 	splitViewKey,
 	viewKey,
 	type Log,
+	type LogEntry,
 	type SyncPage,
 	type ViewData,
 	type ViewKind,
 } from "@school-diary/core"
-import type { Contents, Shelf } from "./shelf"
+import type { Contents, Packing, Shelf } from "./shelf"
 
 export interface StoredView {
 	data: unknown
@@ -15,6 +16,7 @@ export interface StoredView {
 }
 
 const EVICTION_BATCH = 25
+const ENTRY_FIELDS = ["studentId", "attendance", "grade", "comment", "editedAt"] as const
 
 export function viewIn<Kind extends ViewKind>(
 	views: Contents<StoredView>,
@@ -35,6 +37,21 @@ export function keptViewsIn<Kind extends ViewKind>(
 
 function isOfKind(kind: ViewKind): (key: string) => boolean {
 	return (key) => key.startsWith(viewKey(kind))
+}
+
+function withEntries<From, To>(view: StoredView, key: string, convert: (entry: From) => To): StoredView {
+	if (!isOfKind("log")(key)) return view
+	const log = view.data as { entries: From[] }
+	return { ...view, data: { ...log, entries: log.entries.map(convert) } }
+}
+
+/** Entries are most of a teacher's storage, and without their field names they take half the room. */
+export const VIEW_PACKING: Packing<StoredView> = {
+	pack: (view, key) => withEntries(view, key, (entry: LogEntry) => ENTRY_FIELDS.map((field) => entry[field])),
+	unpack: (view, key) =>
+		withEntries(view as StoredView, key, (cells: unknown[]) =>
+			Object.fromEntries(ENTRY_FIELDS.map((field, index) => [field, cells[index]])),
+		),
 }
 
 /** An account's downloaded data. The stored cursor never claims more than the storage holds. */

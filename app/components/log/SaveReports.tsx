@@ -1,0 +1,56 @@
+import type { ReactElement } from "react"
+import { ScrollView, StyleSheet } from "react-native"
+import { useStore } from "zustand"
+import { SPACE } from "../../helpers/theme"
+import { useReplica } from "../../hooks/useAccount"
+import type { LogEditor } from "../../hooks/useLogEditor"
+import { useQueued } from "../../hooks/useUnsent"
+import { useWords } from "../../hooks/useWords"
+import { UnsentActions } from "../shell/UnsentActions"
+import { AppText } from "../ui/AppText"
+import { Button } from "../ui/Button"
+import { Column, Row } from "../ui/Flex"
+import { FailureNotice } from "../ui/Notice"
+import { LogOutcome } from "./LogOutcome"
+
+/** What the teacher must know of the log. It stands by Save, so that no row moves under a finger. */
+export function SaveReports({
+	editor: { lesson, cleared, failure, changeMark },
+}: {
+	editor: LogEditor
+}): ReactElement | null {
+	const { t } = useWords()
+	const notice = useStore(useReplica().notices.store, (held) => held[lesson.id])
+	const failed = useQueued("lessonLog", lesson.id).find((item) => item.state === "failed")
+	if (!notice && !failed && !failure && !cleared) return null
+	return (
+		<ScrollView
+			style={styles.reports}
+			contentContainerStyle={styles.spaced}
+			keyboardShouldPersistTaps="handled"
+		>
+			<FailureNotice failure={failure} />
+			{cleared && (
+				<Row role="status" aria-live="polite">
+					<Column fill>
+						<AppText size="small">{t("log.gradeCleared", { grade: String(cleared.grade) })}</AppText>
+					</Column>
+					<Button
+						look="soft"
+						label={t("log.undo")}
+						onPress={() =>
+							changeMark(cleared.studentId, { attendance: cleared.attendance, grade: cleared.grade })
+						}
+					/>
+				</Row>
+			)}
+			{failed && <UnsentActions item={failed} />}
+			{notice && <LogOutcome notice={notice} />}
+		</ScrollView>
+	)
+}
+
+const styles = StyleSheet.create({
+	reports: { maxHeight: 220 },
+	spaced: { gap: SPACE.tight },
+})

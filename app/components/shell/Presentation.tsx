@@ -1,0 +1,32 @@
+import type { Locale } from "@school-diary/core"
+import { StatusBar } from "expo-status-bar"
+import { setBackgroundColorAsync } from "expo-system-ui"
+import { useEffect, useMemo, type ReactElement, type ReactNode } from "react"
+import { useTranslation } from "react-i18next"
+import { useColorScheme } from "react-native"
+import { FORMATS } from "../../helpers/format"
+import { PALETTES } from "../../helpers/theme"
+import { Scheme, TextScale } from "../../hooks/useTheme"
+import { Words } from "../../hooks/useWords"
+import { useSettings } from "../../stores/settings"
+
+/** Gives every screen its theme, text size and language. They are watched here once, not by each of thousands of texts. */
+export function Presentation({ children }: { children: ReactNode }): ReactElement {
+	const { theme, textScale } = useSettings()
+	const isSystemDark = useColorScheme() === "dark"
+	const scheme = theme === "system" ? (isSystemDark ? "dark" : "light") : theme
+	useEffect(() => void setBackgroundColorAsync(PALETTES[scheme].canvas), [scheme])
+
+	const { t, i18n } = useTranslation()
+	const language = i18n.language as Locale
+	const words = useMemo(() => ({ t, language, format: FORMATS[language] }), [language, t])
+
+	return (
+		<Scheme value={scheme}>
+			<StatusBar style={scheme === "dark" ? "light" : "dark"} />
+			<TextScale value={textScale}>
+				<Words value={words}>{children}</Words>
+			</TextScale>
+		</Scheme>
+	)
+}
