@@ -7,6 +7,10 @@ export default defineConfig({
 	forbidOnly: !!process.env.CI,
 	timeout: 120_000,
 	expect: { timeout: 15_000 },
+	projects: [
+		{ name: "app", testIgnore: "package.spec.ts" },
+		{ name: "package", testMatch: "package.spec.ts" },
+	],
 	reporter: "list",
 	use: { launchOptions: LAUNCH_OPTIONS, actionTimeout: 15_000, screenshot: "only-on-failure" },
 })
