@@ -17,7 +17,7 @@ export default defineConfig(
 	{ files: ["app/**"], extends: [expo] },
 	{ ignores: ["app/**"], extends: [typescript.configs.base] },
 	{
-		files: ["**/*.{ts,tsx,mjs}"],
+		files: ["**/*.{ts,tsx}", "*.mjs", "scripts/*.mjs"],
 		rules: Object.assign({}, ...typescript.configs.strict.map((config) => config.rules)),
 	},
 	{
