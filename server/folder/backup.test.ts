@@ -1,10 +1,11 @@
-import { readdirSync, readFileSync, truncateSync, writeFileSync } from "node:fs"
+import { chmodSync, readdirSync, readFileSync, truncateSync, writeFileSync } from "node:fs"
 import { join } from "node:path"
 import { DAY } from "@school-diary/core"
 import { expect, test } from "vitest"
 import { openDatabase } from "../database/open"
 import { sampleSchool, scratchFolder } from "../testing/eachTest"
 import { backUp, backUpDaily, restore } from "./backup"
+import { openFolder } from "./dataFolder"
 
 test("one backup is made a day, and the last 14 are kept", async () => {
 	const [world, folder] = [await sampleSchool(), scratchFolder()]
@@ -46,4 +47,10 @@ test("a database from a newer release is refused untouched", () => {
 	expect(() => openDatabase(file)).toThrow("newer release")
 	expect(() => restore(file, scratchFolder())).toThrow("newer release")
 	expect(readFileSync(file).equals(before)).toBe(true)
+})
+
+test("a folder that all users share is not taken as a data folder", () => {
+	const shared = scratchFolder()
+	chmodSync(shared, 0o1777)
+	expect(() => openFolder(shared)).toThrow("shared with other users")
 })

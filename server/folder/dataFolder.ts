@@ -1,8 +1,10 @@
-import { chmodSync, existsSync, mkdirSync, readFileSync } from "node:fs"
+import { chmodSync, existsSync, mkdirSync, readFileSync, statSync } from "node:fs"
 import { join } from "node:path"
 import { z } from "zod"
 import { openSchool, type School, type SchoolOptions } from "../context"
 import { paymentSettingsSchema, type PaymentSettings } from "../tuition/settings"
+
+const STICKY_BIT = 0o1000
 
 export function databaseIn(folder: string): string {
 	return join(folder, "school.sqlite")
@@ -14,6 +16,9 @@ export function hasSchool(folder: string): boolean {
 
 export function makePrivateFolder(folder: string): void {
 	mkdirSync(folder, { recursive: true })
+	// Closing a folder such as /tmp to everyone else would break the machine.
+	if (statSync(folder).mode & STICKY_BIT)
+		throw new Error(`${folder} is shared with other users. Give the school a folder of its own.`)
 	chmodSync(folder, 0o700)
 }
 

@@ -73,6 +73,8 @@ async function registerApi(api: Api, school: School, options: ServerOptions): Pr
 export function buildServer(school: School, options: ServerOptions = {}): Api {
 	const server = Fastify({
 		logger: options.logger ?? false,
+		// The TLS proxy in front tells each caller's address, which the rate limit counts by.
+		trustProxy: "loopback",
 		bodyLimit: BODY_LIMIT,
 		requestTimeout: REQUEST_TIME_LIMIT,
 	}).withTypeProvider<ZodTypeProvider>()

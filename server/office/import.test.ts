@@ -165,3 +165,10 @@ test("users' text stays text in a spreadsheet and on a slip", async () => {
 	])
 	expect(readFileSync(slips, "utf8")).toContain("<b>&lt;script&gt;</b>")
 })
+
+test("a student whose group is on no timetable of a split class is pointed out", async () => {
+	const { notes } = await loadFiles(await sampleSchool(), {
+		"students.csv": "username,name,class,groups\nx1,New Pupil,7-A,eng3",
+	})
+	expect(notes).toEqual(["In none of the groups of 7-A (eng1, eng2): New Pupil."])
+})

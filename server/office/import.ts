@@ -3,6 +3,7 @@ import { loadBells, loadDaysOff, loadTerms } from "./load/calendar"
 import { checkClashes } from "./load/clashes"
 import { loadClasses } from "./load/classes"
 import { loadFinals } from "./load/finals"
+import { noteUngrouped } from "./load/groups"
 import { loadInvoices } from "./load/invoices"
 import { Loading, type Tally } from "./load/loading"
 import { loadTeachers, type HashOf } from "./load/people"
@@ -43,8 +44,10 @@ function load(school: School, sheets: Sheets, readingProblems: Problems, hashOf:
 	loadTeachers(loading, sheets.teachers, hashOf)
 	const reshifted = loadClasses(loading, sheets.classes)
 	loadDaysOff(loading, sheets["days-off"])
-	loadStudents(loading, sheets.students, hashOf)
-	checkClashes(loading, [...reshifted, ...loadTimetables(loading, sheets.timetable)])
+	const regrouped = loadStudents(loading, sheets.students, hashOf)
+	const retimed = loadTimetables(loading, sheets.timetable)
+	checkClashes(loading, [...reshifted, ...retimed])
+	noteUngrouped(loading, [...regrouped, ...retimed.map((suspect) => suspect.classGroupId)])
 	planLessons(loading)
 	loadSubstitutions(loading, sheets.substitutions)
 	loadFinals(loading, sheets.finals)

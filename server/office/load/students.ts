@@ -87,7 +87,8 @@ function placeStudent(
 		})
 }
 
-export function loadStudents(loading: Loading, rows: Row<"students">[], hashOf: HashOf): void {
+/** Returns the classes whose members changed. */
+export function loadStudents(loading: Loading, rows: Row<"students">[], hashOf: HashOf): Set<string> {
 	const { db, problems } = loading
 	const changedClassIds = new Set<string>()
 
@@ -124,4 +125,5 @@ export function loadStudents(loading: Loading, rows: Row<"students">[], hashOf: 
 		const { homeroomId } = findClass(db, id)
 		if (homeroomId) touchEverything(db, `user:${homeroomId}`)
 	}
+	return changedClassIds
 }

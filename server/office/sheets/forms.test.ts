@@ -89,6 +89,7 @@ describe("the same school comes of", () => {
 				]),
 			"a column of row numbers and one of notes": () =>
 				asCsv((rows) => rows.map((row, index) => [index || "№", ...row, index ? "checked" : "Notes"])),
+			"a row of totals": () => asCsv((rows) => [...rows, ["Итого:", rows.length]]),
 			"day-first dates with slashes": () => dates("$3/$2/$1"),
 			"month-first dates with slashes": () => dates("$2/$3/$1"),
 			"backticks for apostrophes": () => asCsv(eachCell((text) => text.replace(/[‘’]/g, "`"))),

@@ -14,11 +14,13 @@ export type Sheets = { [Name in SheetName]: Row<Name>[] }
 
 type LooseRow = { place: Place } & Record<string, unknown>
 
+const TOTAL_ROW = /^(total|итого|всего|jami):?$/i
+
 /** A lone dash is how people type "nothing", and our own exports put ' before a text that looks like a formula. */
 function tidyCell(cell: string): string {
 	return cell
 		.normalize()
-		.replace(/\p{Cf}/gu, "")
+		.replace(/(?!\u200d)\p{Cf}/gu, "")
 		.trim()
 		.replace(/^\p{Pd}$|^'(?=[=+@-])/u, "")
 }
@@ -50,7 +52,9 @@ function readRows({ source, sheet, rows }: Table, dateOrder: SlashOrder, problem
 
 	return rows.flatMap((cells, index) => {
 		const isEmpty = !cells.some((cell, at) => cell && header.columns[at])
-		if (index <= header.index || isEmpty || isDeepStrictEqual(cells, headingRow)) return []
+		const isTotal =
+			TOTAL_ROW.test(cells.find(Boolean) ?? "") && cells.filter((cell) => /\p{L}/u.test(cell)).length === 1
+		if (index <= header.index || isEmpty || isTotal || isDeepStrictEqual(cells, headingRow)) return []
 		const row: LooseRow = { place: { source, row: index + 1, headings } }
 		if (cells.slice(headingRow.length).some(Boolean)) {
 			problems.add(
