@@ -22,8 +22,10 @@ export async function signOut(leaving: readonly Account[]): Promise<void> {
 	const ids = leaving.map(({ user }) => user.id)
 	for (const { user, deviceId } of leaving) releaseDevice(deviceId, replicaOf(user.id).connection.token)
 	const accounts = useSession.getState().accounts.filter(({ user }) => !ids.includes(user.id))
-	await Promise.all([changeSession({ accounts }), ...ids.map((id) => replicaOf(id).erase())])
-	if (accounts.length === 0) await storePasscode(null)
+	useSession.setState({ accounts })
+	// Stored last, so that a kill in between leaves no data that belongs to no account.
+	await Promise.all(ids.map((id) => replicaOf(id).erase())).finally(() => changeSession({}))
+	if (useSession.getState().accounts.length === 0) await storePasscode(null)
 }
 
 export function signOutEveryAccount(): Promise<void> {

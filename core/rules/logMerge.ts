@@ -1,4 +1,4 @@
-import type { Log, LogEntry, Mark } from "../contract/lessons"
+import type { Log, Mark } from "../contract/lessons"
 import { toInstant } from "./time"
 
 /** A log's values with their stamps. A set of edits has the same shape, with nulls for what it leaves alone. */

@@ -1,14 +1,8 @@
-import { announcementTextSchema, MESSAGE_LIMIT, TITLE_LIMIT, type AnnouncementText } from "@school-diary/core"
+import type { AnnouncementText } from "@school-diary/core"
 import type { ReactElement } from "react"
+import { TitledTextForm } from "../../components/messages/TitledTextForm"
 import { DetailHeader } from "../../components/shell/Headers"
-import { Screen } from "../../components/shell/Screen"
-import { Button } from "../../components/ui/Button"
-import { Card } from "../../components/ui/Card"
-import { Field } from "../../components/ui/Field"
-import { FailureNotice } from "../../components/ui/Notice"
 import { useReplica } from "../../hooks/useAccount"
-import { useAction } from "../../hooks/useAction"
-import { useKeptText } from "../../hooks/useMarks"
 import { useRouter } from "../../hooks/useRouter"
 import { useWords } from "../../hooks/useWords"
 import { newId } from "../../services/phone/ports"
@@ -18,11 +12,8 @@ export function AnnouncementEditorScreen({ classGroupId, editing }: Announcement
 	const { t } = useWords()
 	const navigation = useRouter()
 	const replica = useReplica()
-	const [title, setTitle] = useKeptText(`title/${editing?.id ?? classGroupId}`, editing?.title)
-	const [body, setBody] = useKeptText(`body/${editing?.id ?? classGroupId}`, editing?.body)
-	const content = announcementTextSchema.safeParse({ title, body }).data
 
-	const publish = useAction(async (text: AnnouncementText) => {
+	async function publish(text: AnnouncementText): Promise<void> {
 		await replica.queue({
 			kind: "announcement",
 			payload: {
@@ -33,38 +24,19 @@ export function AnnouncementEditorScreen({ classGroupId, editing }: Announcement
 			},
 		})
 		navigation.goBack()
-		setTitle(undefined)
-		setBody(undefined)
-	})
+	}
 
 	return (
-		<Screen
+		<TitledTextForm
 			header={<DetailHeader title={t(editing ? "board.one" : "board.new")} />}
-			footer={
-				<Button
-					label={t(editing ? "common.save" : "board.publish")}
-					disabled={!content}
-					onPress={() => content && publish.run(content)}
-				/>
-			}
-		>
-			<FailureNotice failure={publish.failure} />
-			<Card>
-				<Field
-					label={t("board.fieldTitle")}
-					multiline
-					maxLength={TITLE_LIMIT}
-					value={title}
-					onChangeText={setTitle}
-				/>
-				<Field
-					label={t("board.fieldBody")}
-					multiline
-					maxLength={MESSAGE_LIMIT}
-					value={body}
-					onChangeText={setBody}
-				/>
-			</Card>
-		</Screen>
+			keptAs={editing?.id ?? classGroupId}
+			initial={editing}
+			labels={{
+				title: t("board.fieldTitle"),
+				body: t("board.fieldBody"),
+				submit: t(editing ? "common.save" : "board.publish"),
+			}}
+			onSubmit={publish}
+		/>
 	)
 }

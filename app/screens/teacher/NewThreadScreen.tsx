@@ -1,26 +1,15 @@
-import {
-	MESSAGE_LIMIT,
-	studentsTaught,
-	threadSchema,
-	threadTextSchema,
-	TITLE_LIMIT,
-	type Enrolment,
-} from "@school-diary/core"
+import { studentsTaught, threadSchema, type Enrolment } from "@school-diary/core"
 import { useState, type ReactElement } from "react"
+import { TitledTextForm } from "../../components/messages/TitledTextForm"
 import { DetailHeader } from "../../components/shell/Headers"
 import { Screen } from "../../components/shell/Screen"
 import { Blank } from "../../components/ui/Blank"
-import { Button } from "../../components/ui/Button"
-import { Card, RowsCard } from "../../components/ui/Card"
+import { RowsCard } from "../../components/ui/Card"
 import { Choices } from "../../components/ui/Choices"
-import { Field } from "../../components/ui/Field"
 import { ListRow } from "../../components/ui/ListRow"
-import { FailureNotice } from "../../components/ui/Notice"
 import { useReplica } from "../../hooks/useAccount"
-import { useAction } from "../../hooks/useAction"
-import { useClassChoice } from "../../hooks/useClassChoice"
+import { useClassChoice } from "../../hooks/useClasses"
 import { useClientId } from "../../hooks/useClientId"
-import { useKeptText } from "../../hooks/useMarks"
 import { useNow } from "../../hooks/useNow"
 import { useRouter } from "../../hooks/useRouter"
 import { useView } from "../../hooks/useView"
@@ -31,45 +20,23 @@ function FirstMessage({ student: { studentId, displayName } }: { student: Enrolm
 	const navigation = useRouter()
 	const { connection, pull } = useReplica()
 	const withClientId = useClientId()
-	const [subject, setSubject] = useKeptText(`subject/${studentId}`)
-	const [body, setBody] = useKeptText(`body/${studentId}`)
-	const content = threadTextSchema.safeParse({ subject, body }).data
 
-	const send = useAction(async () => {
+	async function send({ title: subject, body }: { title: string; body: string }): Promise<void> {
 		const thread = await connection.ask(
-			{ method: "POST", path: "/threads", body: withClientId({ ...content, studentId }) },
+			{ method: "POST", path: "/threads", body: withClientId({ studentId, subject, body }) },
 			threadSchema,
 		)
 		void pull()
 		navigation.replace("Thread", { threadId: thread.id })
-		setSubject(undefined)
-		setBody(undefined)
-	})
+	}
 
 	return (
-		<Screen
+		<TitledTextForm
 			header={<DetailHeader title={t("messages.new")} subtitle={displayName} />}
-			footer={
-				<Button label={t("messages.send")} disabled={!content} isBusy={send.isBusy} onPress={send.run} />
-			}
-		>
-			<FailureNotice failure={send.failure} />
-			<Card>
-				<Field
-					label={t("messages.subject")}
-					maxLength={TITLE_LIMIT}
-					value={subject}
-					onChangeText={setSubject}
-				/>
-				<Field
-					label={t("messages.text")}
-					multiline
-					maxLength={MESSAGE_LIMIT}
-					value={body}
-					onChangeText={setBody}
-				/>
-			</Card>
-		</Screen>
+			keptAs={studentId}
+			labels={{ title: t("messages.subject"), body: t("messages.text"), submit: t("messages.send") }}
+			onSubmit={send}
+		/>
 	)
 }
 

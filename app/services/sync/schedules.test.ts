@@ -1,5 +1,5 @@
 import { HOUR, logSchema, MINUTE, SECOND } from "@school-diary/core"
-import fc from "fast-check"
+import * as fc from "fast-check"
 import { expect, test } from "vitest"
 import { loadFiles } from "../../../server/testing/actions"
 import { sampleSchool } from "../../../server/testing/eachTest"

@@ -19,3 +19,7 @@ export function useClassChoice(isOffered: (taught: TaughtClass) => boolean = () 
 		choices: { label: t("field.class"), showLabel: true, options, chosen: taught?.id, onChoose },
 	}
 }
+
+export function useClassName(classGroupId: string): string | undefined {
+	return useView("classes").data?.classes.find(({ id }) => id === classGroupId)?.name
+}

@@ -1,0 +1,50 @@
+import { type ReactElement } from "react"
+import { TabHeader } from "../../components/shell/Headers"
+import { Screen } from "../../components/shell/Screen"
+import { Awaited, Blank } from "../../components/ui/Blank"
+import { RowsCard } from "../../components/ui/Card"
+import { ListRow } from "../../components/ui/ListRow"
+import { dotted } from "../../helpers/format"
+import { useRouter } from "../../hooks/useRouter"
+import { useView } from "../../hooks/useView"
+import { useWords } from "../../hooks/useWords"
+
+export function ClassesScreen(): ReactElement {
+	const { t, format } = useWords()
+	const navigation = useRouter()
+	const view = useView("classes")
+	const classes = format.sorted(view.data?.classes ?? [], ({ name }) => name)
+	return (
+		<Screen header={<TabHeader title={t("tab.Classes")} />}>
+			{classes
+				.filter((taught) => taught.isHomeroom)
+				.map(({ id, name }) => (
+					<RowsCard key={id}>
+						<ListRow
+							icon="people"
+							title={dotted(t("myClass.title"), name)}
+							detail={t("myClass.help")}
+							onPress={() => navigation.navigate("MyClass", { classGroupId: id })}
+						/>
+					</RowsCard>
+				))}
+			{!view.data ? (
+				<Awaited source={view} />
+			) : classes.length === 0 ? (
+				<Blank icon="people-outline" title={t("classes.none")} text={t("classes.noneHelp")} />
+			) : (
+				<RowsCard title={t("classes.finals")}>
+					{classes.map(({ id, name, subjects }) => (
+						<ListRow
+							key={id}
+							icon="podium-outline"
+							title={name}
+							detail={dotted(...new Set(subjects.map((subject) => subject.name)))}
+							onPress={() => navigation.navigate("ClassFinals", { classGroupId: id })}
+						/>
+					))}
+				</RowsCard>
+			)}
+		</Screen>
+	)
+}

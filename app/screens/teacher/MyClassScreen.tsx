@@ -1,0 +1,55 @@
+import { useState, type ReactElement } from "react"
+import { ClassResults } from "../../components/classes/ClassResults"
+import { ClassWeek } from "../../components/classes/ClassWeek"
+import { DayAttendance } from "../../components/classes/DayAttendance"
+import { Board } from "../../components/messages/Board"
+import { DetailHeader } from "../../components/shell/Headers"
+import { Screen } from "../../components/shell/Screen"
+import { Button } from "../../components/ui/Button"
+import { Choices } from "../../components/ui/Choices"
+import { useCanWrite } from "../../hooks/useAccount"
+import { useClassName } from "../../hooks/useClasses"
+import { useRouter } from "../../hooks/useRouter"
+import { useWords } from "../../hooks/useWords"
+import type { ClassRoute } from "../../types/navigation"
+
+const SECTIONS = {
+	attendance: DayAttendance,
+	timetable: ClassWeek,
+	ranking: ClassResults,
+	announcements: ClassBoard,
+}
+const SECTION_NAMES = Object.keys(SECTIONS) as (keyof typeof SECTIONS)[]
+
+function ClassBoard({ classGroupId }: ClassRoute): ReactElement {
+	const { t } = useWords()
+	const navigation = useRouter()
+	return (
+		<>
+			<Button
+				icon="add"
+				label={t("board.new")}
+				disabled={!useCanWrite()}
+				onPress={() => navigation.navigate("AnnouncementEditor", { classGroupId })}
+			/>
+			<Board />
+		</>
+	)
+}
+
+export function MyClassScreen({ classGroupId }: ClassRoute): ReactElement {
+	const { t } = useWords()
+	const [section, setSection] = useState<keyof typeof SECTIONS>("attendance")
+	const Section = SECTIONS[section]
+	return (
+		<Screen header={<DetailHeader title={t("myClass.title")} subtitle={useClassName(classGroupId)} />}>
+			<Choices
+				label={t("myClass.title")}
+				options={SECTION_NAMES.map((value) => ({ value, label: t(`myClass.${value}`) }))}
+				chosen={section}
+				onChoose={setSection}
+			/>
+			<Section classGroupId={classGroupId} />
+		</Screen>
+	)
+}
