@@ -5,7 +5,7 @@ import { loadFiles, logLesson } from "../server/testing/actions"
 import { expect, test } from "./support/fixtures"
 
 for (const language of ["ru", "uz", "en"]) {
-	test(`checks 3 and 11 (${language}): 5, 4 and 4 average 4.33, and saved screens open offline three days later`, async ({
+	test(`check 3 and check 11 (${language}): 5, 4 and 4 average 4.33, and saved screens open offline three days later`, async ({
 		world,
 		newPhone,
 	}) => {
