@@ -29,7 +29,6 @@ export const pageSchema = z.object({ next: z.int().nullable() })
 export type Locale = z.infer<typeof localeSchema>
 export type Quarter = z.infer<typeof quarterSchema>
 export type Term = z.infer<typeof termSchema>
-export type ErrorReply = z.infer<typeof errorSchema>
 
 export type CommonErrorCode =
 	| "invalid_request"

@@ -111,7 +111,6 @@ export const slotsSchema = z.object({
 })
 
 export type Mark = z.infer<typeof markSchema>
-export type Attendance = Mark["attendance"]
 export type Lesson = z.infer<typeof lessonSchema>
 export type LogEntry = z.infer<typeof logEntrySchema>
 export type Log = z.infer<typeof logSchema>

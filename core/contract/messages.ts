@@ -30,7 +30,10 @@ export const messageSchema = z.object({
 	sentAt: instantSchema,
 	clientId: idSchema,
 })
-export const threadPageSchema = pageSchema.extend({ thread: threadSchema, messages: z.array(messageSchema) })
+export const threadPageSchema = pageSchema.extend({
+	thread: threadSchema.omit({ unread: true }),
+	messages: z.array(messageSchema),
+})
 
 export const newMessageSchema = z.object({ clientId: idSchema, body: bodySchema })
 export const threadTextSchema = z.object({ subject: titleSchema, body: bodySchema })

@@ -59,7 +59,6 @@ export const timetableSchema = z.object({ slots: z.array(timetableSlotSchema) })
 export type QuarterSpan = z.infer<typeof quarterSpanSchema>
 export type Bell = z.infer<typeof bellSchema>
 export type Calendar = z.infer<typeof calendarSchema>
-export type ClassGroup = z.infer<typeof classGroupSchema>
 export type TaughtClass = z.infer<typeof taughtClassSchema>
 export type Enrolment = z.infer<typeof enrolmentSchema>
 export type TimetableSlot = z.infer<typeof timetableSlotSchema>
