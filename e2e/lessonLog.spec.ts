@@ -229,3 +229,14 @@ test("a save that the server refuses is failed, with its reason and content, unt
 	await teacher.back()
 	await expect(teacher.text("Everything has been sent")).toBeVisible()
 })
+
+test("when a keyboard takes half the screen, the comment being typed and Save both stay in view", async ({
+	newPhone,
+}) => {
+	const teacher = await newPhone("t.math")
+	await teacher.tap(MATHS)
+	await teacher.button("Comment").last().click()
+	await teacher.page.setViewportSize({ width: 360, height: 380 })
+	for (const part of [teacher.field("Comment"), teacher.button("Save")])
+		await expect(part).toBeInViewport({ ratio: 1 })
+})

@@ -6,6 +6,7 @@ import { backUp, backUpDaily, restore } from "../folder/backup"
 import { hasSchool, openFolder, readPaymentSettings } from "../folder/dataFolder"
 import { DEFAULT_RATE_LIMIT } from "../http/limits"
 import { repeatWhileOpen, runLogged } from "../http/repeat"
+import { accountNamed } from "../office/accounts"
 import { wholeNumber } from "../office/sheets/cells"
 import { listen, serverWithWebApp, type Address } from "./listen"
 import { dataOption, readAs, withSchool, type WithData } from "./options"
@@ -28,7 +29,9 @@ async function demo(address: Address): Promise<void> {
 		`School Diary demo: ${url}\nThe school and its people are made up, and nothing is kept when it stops.\n`,
 	)
 	for (const { username, who } of DEMO_SIGN_INS)
-		console.log(`  ${username.padEnd(7)} / ${DEMO_PASSWORD}   ${who}`)
+		console.log(
+			`  ${username.padEnd(7)} / ${DEMO_PASSWORD}   ${accountNamed(school.db, username).displayName}, ${who}`,
+		)
 }
 
 async function serve(options: WithData & Address & { rateLimit: number }): Promise<void> {

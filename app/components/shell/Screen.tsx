@@ -3,6 +3,7 @@ import { use, type ReactElement, type ReactNode } from "react"
 import { KeyboardAvoidingView, ScrollView, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { COLUMN_WIDTH, SPACE } from "../../helpers/theme"
+import { ReportFocus, useFieldInView } from "../../hooks/useFieldInView"
 import { themedStyles } from "../../hooks/useTheme"
 import { PullToSync } from "./PullToSync"
 import { StatusStrip } from "./StatusStrip"
@@ -19,6 +20,7 @@ interface ScreenProps {
 /** The frame of every screen of an account. */
 export function Screen({ header, children, footer, isList }: ScreenProps): ReactElement {
 	const styles = useStyles()
+	const { reportFocus, scrollProps, contentRef } = useFieldInView()
 	const insets = useSafeAreaInsets()
 	const bottomInset = use(BottomTabBarHeightContext) ? 0 : insets.bottom
 	return (
@@ -28,8 +30,19 @@ export function Screen({ header, children, footer, isList }: ScreenProps): React
 			{isList ? (
 				children
 			) : (
-				<ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" refreshControl={<PullToSync />}>
-					<View style={[styles.column, !footer && { marginBottom: bottomInset }]}>{children}</View>
+				<ScrollView
+					{...scrollProps}
+					tabIndex={0}
+					keyboardShouldPersistTaps="handled"
+					refreshControl={<PullToSync />}
+				>
+					<View
+						ref={contentRef}
+						collapsable={false}
+						style={[styles.column, !footer && { marginBottom: bottomInset }]}
+					>
+						<ReportFocus value={reportFocus}>{children}</ReportFocus>
+					</View>
 				</ScrollView>
 			)}
 			{footer && (

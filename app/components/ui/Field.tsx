@@ -1,9 +1,10 @@
-import type { ReactElement, ReactNode, Ref } from "react"
-import { Platform, TextInput, type TextInputProps } from "react-native"
+import { use, useRef, type ReactElement, type ReactNode, type Ref } from "react"
+import { Platform, TextInput, View, type TextInputProps } from "react-native"
 import { RADIUS, SPACE } from "../../helpers/theme"
+import { ReportFocus } from "../../hooks/useFieldInView"
 import { themedStyles, useFont, usePalette } from "../../hooks/useTheme"
 import { AppText, Hint } from "./AppText"
-import { Column, Row } from "./Flex"
+import { Row } from "./Flex"
 
 interface FieldProps extends TextInputProps {
 	label: string
@@ -21,8 +22,10 @@ export function Field({ label, labelInside, end, ...input }: FieldProps): ReactE
 	const styles = useStyles()
 	const { fontFamily, fontSize } = useFont("body")
 	const { value, maxLength } = input
+	const frame = useRef<View>(null)
+	const reportFocus = use(ReportFocus)
 	return (
-		<Column gap="hair">
+		<View ref={frame} collapsable={false} style={styles.field}>
 			{!labelInside && (
 				<AppText size="small" bold>
 					{label}
@@ -34,6 +37,8 @@ export function Field({ label, labelInside, end, ...input }: FieldProps): ReactE
 					placeholder={labelInside ? label : undefined}
 					placeholderTextColor={usePalette().inkSoft}
 					{...input}
+					onFocus={() => reportFocus(frame)}
+					onBlur={() => reportFocus(null)}
 					style={[styles.input, { fontFamily, fontSize }]}
 				/>
 				{end}
@@ -43,11 +48,12 @@ export function Field({ label, labelInside, end, ...input }: FieldProps): ReactE
 					{value.length} / {maxLength}
 				</Hint>
 			)}
-		</Column>
+		</View>
 	)
 }
 
 const useStyles = themedStyles((palette) => ({
+	field: { gap: SPACE.hair },
 	box: {
 		borderRadius: RADIUS.chip,
 		borderWidth: 1,

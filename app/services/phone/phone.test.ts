@@ -52,7 +52,7 @@ test("on Android the payer is back at the next foreground, not when the browser'
 })
 
 test.each([
-	["granted", ["Jasur · Счёт на оплату: Январь · 4\u00a0500\u00a0000,50 сум · Срок оплаты: 10 января"]],
+	["granted", ["Jasur · Счёт на оплату: Январь · 4\u00a0500\u00a0000,50\u00a0сум · Срок оплаты: 10 января"]],
 	["denied", []],
 ])("a scripted channel with permission %s shows %j", async (permission, expected) => {
 	phone.language = "ru"
