@@ -10,7 +10,7 @@ interface Waiting {
 	reject: (error: unknown) => void
 }
 
-const LOCK_RETRY_MS = 40
+const LOCK_RETRY_MS = 20
 
 /**
  * Jobs that arrive together share one transaction, and so one sync to disk; each has its own savepoint.

@@ -22,11 +22,15 @@ interface JournalCardProps {
 	onOpen?: (route: LessonRoute) => void
 }
 
+function LogState({ lesson }: { lesson: Lesson }): ReactElement | null {
+	const state = useUnsentState(lesson.id) ?? (lesson.cancelled ? null : lesson.logStatus)
+	return state && <StateBadge state={state} />
+}
+
 /** A teacher's lesson, with the state of its log. */
 export function JournalCard({ lesson, showDate, isMarked, isRow, onOpen }: JournalCardProps): ReactElement {
 	const { format } = useWords()
 	const navigation = useRouter()
-	const state = useUnsentState(lesson.id) ?? (lesson.cancelled ? null : lesson.logStatus)
 	const route = { lessonId: lesson.id, date: lesson.date }
 	const open = (): void => (onOpen ? onOpen(route) : navigation.navigate("Log", route))
 	const summary = (
@@ -34,7 +38,7 @@ export function JournalCard({ lesson, showDate, isMarked, isRow, onOpen }: Journ
 			lesson={lesson}
 			title={dotted(classAndGroup(lesson), showDate && format.dayAndMonth(lesson.date))}
 			detail={lesson.subjectName}
-			badge={state && <StateBadge state={state} />}
+			badge={<LogState lesson={lesson} />}
 		/>
 	)
 	return isRow ? (
