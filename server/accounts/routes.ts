@@ -4,6 +4,7 @@ import {
 	idParamsSchema,
 	okSchema,
 	pushTokenSchema,
+	SECOND,
 	signedInSchema,
 	signInSchema,
 	userSchema,
@@ -11,14 +12,17 @@ import {
 import type { School } from "../context"
 import { OK, type Api } from "../http/api"
 import { found, Refusal } from "../http/refusal"
+import { repeatWhileOpen } from "../http/repeat"
 import { readingOf } from "../sync/source"
 import { activeDevices, revokeDevices, storePushToken, toDevice } from "./devices"
 import { readProfile } from "./profile"
+import { storeSightings } from "./sessions"
 import { signIn } from "./signIn"
 import { PasswordThrottle } from "./throttle"
 
 export function accountRoutes(api: Api, school: School): void {
 	const throttle = new PasswordThrottle(school.clock)
+	repeatWhileOpen(api, 5 * SECOND, () => storeSightings(school))
 
 	api.post(
 		"/auth/login",
@@ -60,7 +64,10 @@ export function accountRoutes(api: Api, school: School): void {
 			config: { access: "account" },
 			schema: { summary: "Where the account is signed in", response: { 200: devicesSchema } },
 		},
-		({ viewer }) => ({ devices: activeDevices(school, viewer.id).map(toDevice) }),
+		async ({ viewer }) => {
+			await storeSightings(school)
+			return { devices: activeDevices(school, viewer.id).map(toDevice) }
+		},
 	)
 
 	api.delete(

@@ -45,6 +45,9 @@ const markSeen = prepared((db) =>
 		.prepare(),
 )
 
+/** By device, until `storeSightings`. */
+const sightings = prepared(() => new Map<string, number>())
+
 function hashToken(token: string): string {
 	return hash("sha256", token, "base64url")
 }
@@ -79,12 +82,18 @@ export function authenticate(school: School, token: string): Viewer {
 	if (found.revoked || hasLeft(found, now)) {
 		throw new Refusal(401, "revoked", "This device was signed out.")
 	}
-	if (now - found.lastSeenAt > TOKEN_LIFE) throw new Refusal(401, "expired", "Sign in again to continue.")
-	if (now - found.lastSeenAt > SEEN_STEP) {
-		// If this write fails, the next request repeats it.
-		school
-			.write(() => markSeen(school.db).run({ id: found.deviceId, lastSeenAt: now }))
-			.catch(() => undefined)
-	}
+	const unusedFor = now - Math.max(found.lastSeenAt, sightings(school.db).get(found.deviceId) ?? 0)
+	if (unusedFor > TOKEN_LIFE) throw new Refusal(401, "expired", "Sign in again to continue.")
+	if (unusedFor > SEEN_STEP) sightings(school.db).set(found.deviceId, now)
 	return found
+}
+
+/** Stores when devices were last seen, many in one write, so that no read waits for the disk. */
+export async function storeSightings({ db, write }: School): Promise<void> {
+	const unstored = sightings(db)
+	if (unstored.size === 0) return
+	await write(() => {
+		for (const [id, lastSeenAt] of unstored) markSeen(db).run({ id, lastSeenAt })
+		unstored.clear()
+	})
 }
