@@ -46,6 +46,7 @@ export const phonePorts: Ports = {
 	storage: AsyncStorage,
 	transport,
 	newId,
+	logError: console.error,
 	clock: () => Date.now(),
 	after(delay, work) {
 		const timer = setTimeout(work, delay)

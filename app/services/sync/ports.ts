@@ -26,6 +26,8 @@ export interface Ports {
 	/** Returns what cancels the wait. */
 	after: (delay: number, work: () => void) => () => void
 	newId: () => string
+	/** Takes what nobody expected to go wrong. */
+	logError: (error: unknown) => void
 }
 
 /** Every storage key starts with the number of its format. */
