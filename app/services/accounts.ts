@@ -68,6 +68,7 @@ export async function signIn(credentials: Credentials, hasShownPasscode: boolean
 	const replica = replicaOf(user.id)
 	await replica.load()
 	replica.connection.token = token
+	replica.connection.deviceId = device.id
 	const { accounts } = useSession.getState()
 	const account: Account = { user, deviceId: device.id, status: "active" }
 	const known = accounts.find((held) => held.user.id === user.id)

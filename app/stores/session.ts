@@ -69,6 +69,7 @@ export async function loadSession(): Promise<void> {
 		const replica = replicaOf(account.user.id)
 		await replica.load()
 		replica.connection.token = tokens[account.user.id] ?? null
+		replica.connection.deviceId = account.deviceId
 		if (replica.connection.token !== null) account.status = "active"
 		else if (account.status === "active") account.status = "expired"
 	}

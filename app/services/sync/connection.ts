@@ -10,6 +10,7 @@ export class Connection {
 	/** Whether the last call got no answer. A real request decides this, not the phone's word on its network. */
 	readonly store: StoreApi<{ isOffline: boolean }> = createStore(() => ({ isOffline: false as boolean }))
 	token: string | null = null
+	deviceId: string | null = null
 
 	constructor(
 		private readonly transport: Transport,
