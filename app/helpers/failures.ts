@@ -1,5 +1,5 @@
 import type { TFunction } from "i18next"
-import { en } from "../locales/en"
+import { en } from "../locales/strings"
 import type { FailureCode } from "../services/sync/failure"
 
 /** A failure in the user's language. A code from a newer server gets general words. */

@@ -1,8 +1,6 @@
 import { FORMATS } from "../helpers/format"
 import { freshPhone } from "../testing/phone"
-import { en } from "./en"
-import { ru } from "./ru"
-import { uz } from "./uz"
+import { AREAS, en, ru, uz } from "./strings"
 
 test("Russian counts are right with no built-in plural rules", async () => {
 	const phone = await freshPhone()
@@ -21,6 +19,10 @@ test("every translation has the placeholders of its English text, and only marks
 		expect([key, placeholders(text)]).toEqual([key, placeholders(en[key.replace(/_(few|many)$/, "_other")])])
 		expect(text).not.toMatch(/['ʻ\u202f→✓]/)
 	}
+})
+
+test("no key stands in two areas", () => {
+	expect(AREAS.flatMap((area) => Object.keys(area.en))).toEqual(Object.keys(en))
 })
 
 test.each([

@@ -7,9 +7,7 @@ import { initReactI18next } from "react-i18next"
 import { Platform } from "react-native"
 import { currentAccount, useSession } from "../stores/session"
 import { useSettings } from "../stores/settings"
-import { en } from "./en"
-import { ru } from "./ru"
-import { uz } from "./uz"
+import { en, ru, uz } from "./strings"
 
 /** Each language's name in itself. */
 export const LANGUAGE_NAMES: Record<Locale, string> = { ru: "Русский", uz: "O‘zbekcha", en: "English" }

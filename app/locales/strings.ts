@@ -1,10 +1,39 @@
-import type { en } from "./en"
+import type { Locale } from "@school-diary/core"
+import { account } from "./areas/account"
+import { classes } from "./areas/classes"
+import { common } from "./areas/common"
+import { diary } from "./areas/diary"
+import { errors } from "./areas/errors"
+import { grades } from "./areas/grades"
+import { log } from "./areas/log"
+import { messages } from "./areas/messages"
+import { tuition } from "./areas/tuition"
+import { unsent } from "./areas/unsent"
 
-type Key = keyof typeof en
-type Counted = Key extends infer Each ? (Each extends `${infer Stem}_other` ? Stem : never) : never
+export const AREAS = [
+	account,
+	classes,
+	common,
+	diary,
+	errors,
+	grades,
+	log,
+	messages,
+	tuition,
+	unsent,
+] as const
 
-/** A language's texts: every key of the English ones, and each counted text in each of its plural forms. */
-export type Strings<Form extends Intl.LDMLPluralRule> = Record<Key | `${Counted}_${Form}`, string>
+type AllOf<Union> = (Union extends unknown ? (each: Union) => void : never) extends (all: infer All) => void
+	? All
+	: never
+
+function textsIn<Language extends Locale>(language: Language): AllOf<(typeof AREAS)[number][Language]> {
+	return Object.assign({}, ...AREAS.map((area) => area[language]))
+}
+
+export const en = textsIn("en")
+export const ru = textsIn("ru")
+export const uz = textsIn("uz")
 
 declare module "i18next" {
 	interface CustomTypeOptions {

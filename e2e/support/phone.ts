@@ -2,9 +2,7 @@ import { fileURLToPath } from "node:url"
 import { expect, type Locator, type Page } from "@playwright/test"
 import type { Locale } from "@school-diary/core"
 import { createInstance, type TFunction } from "i18next"
-import { en } from "../../app/locales/en"
-import { ru } from "../../app/locales/ru"
-import { uz } from "../../app/locales/uz"
+import { en, ru, uz } from "../../app/locales/strings"
 
 export const WEB_ROOT = fileURLToPath(new URL("../../dist/web", import.meta.url))
 export const PASSCODE = "2580"

@@ -1,0 +1,40 @@
+import { inThreeLanguages } from "../area"
+
+export const classes = inThreeLanguages({
+	en: {
+		"classes.finals": "Finals and ranking",
+		"classes.none": "No classes",
+		"classes.noneHelp": "They show here once the office puts you on the timetable.",
+		"myClass.title": "My class",
+		"myClass.help": "Attendance, timetable, ranking and announcements",
+		"myClass.attendance": "Attendance",
+		"myClass.timetable": "Timetable",
+		"myClass.ranking": "Ranking",
+		"myClass.announcements": "Announcements",
+		"myClass.periodsHelp": "The numbers under a name are the day's lessons.",
+	},
+	ru: {
+		"classes.finals": "Итоги и рейтинг",
+		"classes.none": "Классов нет",
+		"classes.noneHelp": "Они появятся, когда администрация включит вас в расписание.",
+		"myClass.title": "Мой класс",
+		"myClass.help": "Посещаемость, расписание, рейтинг и объявления",
+		"myClass.attendance": "Посещаемость",
+		"myClass.timetable": "Расписание",
+		"myClass.ranking": "Рейтинг",
+		"myClass.announcements": "Объявления",
+		"myClass.periodsHelp": "Цифры под именем — номера уроков.",
+	},
+	uz: {
+		"classes.finals": "Yakunlar va reyting",
+		"classes.none": "Sinflar yo‘q",
+		"classes.noneHelp": "Ma’muriyat sizni jadvalga qo‘shgach, ular shu yerda ko‘rinadi.",
+		"myClass.title": "Mening sinfim",
+		"myClass.help": "Davomat, jadval, reyting va e’lonlar",
+		"myClass.attendance": "Davomat",
+		"myClass.timetable": "Jadval",
+		"myClass.ranking": "Reyting",
+		"myClass.announcements": "E’lonlar",
+		"myClass.periodsHelp": "Ism ostidagi raqamlar — darslar tartibi.",
+	},
+})
