@@ -33,7 +33,8 @@ export async function startSampleSchool({
 }: ServerOptions &
 	Pick<SchoolOptions, "payments"> & {
 		now?: string
-		sheets?: string
+		/** Null for a `file` that already holds a school. */
+		sheets?: string | null
 		file?: string
 		ticking?: boolean
 	} = {}) {
@@ -46,7 +47,7 @@ export async function startSampleSchool({
 	}
 
 	const school = openSchool(file, { clock, payments })
-	const report = await importPaths(school, [sheets])
+	const passwords = sheets ? (await importPaths(school, [sheets])).passwords : []
 	const server = buildServer(school, options)
 	const user = (username: string) => school.db.select().from(users).where(eq(users.username, username)).get()!
 
@@ -79,8 +80,7 @@ export async function startSampleSchool({
 		setTime,
 		listen: () => server.listen({ host: "127.0.0.1", port: 0 }),
 		advance: (ms: number) => setTime(clock() + ms),
-		passwordOf: (username: string) =>
-			report.passwords.find((issued) => issued.username === username)!.password,
+		passwordOf: (username: string) => passwords.find((issued) => issued.username === username)!.password,
 		/** A new device of this user, without the cost of a password check. */
 		async as(username: string) {
 			const { id } = user(username)
