@@ -18,10 +18,10 @@ export interface School {
 export type SchoolOptions = Partial<Pick<School, "clock" | "payments">>
 
 export function openSchool(
-	file: string,
+	source: string | Buffer,
 	{ clock = (): number => Date.now(), payments = {} }: SchoolOptions = {},
 ): School {
-	const db = openDatabase(file)
+	const db = openDatabase(source, clock)
 	const events = new EventEmitter<{ commit: [] }>()
 	return { db, clock, payments, events, write: createWriter(db, () => events.emit("commit")) }
 }

@@ -17,7 +17,7 @@ export const test = base.extend({
 		)
 		const world = await startSampleSchool({ now, ticking: true, webRoot: WEB_ROOT, payments: pages.settings })
 		const url = await world.listen()
-		await provide({ ...world, url })
+		await provide(Object.assign(world, { url }))
 		world.server.server.closeAllConnections()
 		await Promise.all([world.close(), pages.close()])
 	},

@@ -34,12 +34,16 @@ export async function using<Result>(
 	}
 }
 
+export function requireSchool(data: string): void {
+	if (!hasSchool(data))
+		throw new Error(`There is no school in ${data}. Check --data, or load the school with "import".`)
+}
+
 export function withSchool<Result>(
 	{ data }: WithData,
 	work: (school: School) => Result | Promise<Result>,
 ): Promise<Result> {
-	if (!hasSchool(data))
-		throw new Error(`There is no school in ${data}. Check --data, or load the school with "import".`)
+	requireSchool(data)
 	return using(openFolder(data), work)
 }
 

@@ -1,16 +1,15 @@
 import { setFlagsFromString } from "node:v8"
-import { HOUR } from "@school-diary/core"
 import type { Command } from "commander"
 import { startCheckoutPages } from "../demo/checkoutPages"
 import { DEMO_PASSWORD, DEMO_SIGN_INS, openDemoSchool } from "../demo/demoSchool"
-import { backUp, backUpDaily, restore } from "../folder/backup"
+import { backUp, restore } from "../folder/backup"
 import { hasSchool, openFolder, readPaymentSettings } from "../folder/dataFolder"
 import { DEFAULT_RATE_LIMIT } from "../http/limits"
-import { repeatWhileOpen, runLogged } from "../http/repeat"
 import { accountNamed } from "../office/accounts"
 import { wholeNumber } from "../office/sheets/cells"
+import { scheduleBackups } from "./backupSchedule"
 import { listen, serverWithWebApp, type Address } from "./listen"
-import { dataOption, readAs, withSchool, type WithData } from "./options"
+import { dataOption, readAs, requireSchool, type WithData } from "./options"
 
 function withAddress(command: Command): Command {
 	return command
@@ -41,10 +40,8 @@ async function serve(options: WithData & Address & { rateLimit: number }): Promi
 	if (!hasSchool(options.data)) console.log(`${options.data} has no school yet. Load one with "import".`)
 	const school = openFolder(options.data, { payments: readPaymentSettings(options.data) })
 	const server = serverWithWebApp(school, options.rateLimit)
-	const backUpIfDue = (): Promise<void> => backUpDaily(school, options.data)
-	repeatWhileOpen(server, HOUR, backUpIfDue)
+	scheduleBackups(server, school, options.data)
 	console.log(`School Diary is listening on ${await listen(server, school, options)}`)
-	await runLogged(server, backUpIfDue)
 }
 
 export function addServerCommands(program: Command): void {
@@ -68,16 +65,17 @@ export function addServerCommands(program: Command): void {
 
 	program
 		.command("backup <file>")
-		.description("write a consistent copy of the school, also while the server runs")
+		.description("write a checked copy of the school, also while the server runs")
 		.addOption(dataOption())
-		.action(async (file: string, options: WithData) => {
-			await withSchool(options, ({ db }) => backUp(db, file))
+		.action((file: string, { data }: WithData) => {
+			requireSchool(data)
+			backUp(data, file)
 			console.log(`Backed up to ${file}`)
 		})
 
 	program
 		.command("restore <file>")
-		.description("restore a backup into an empty folder")
+		.description("check a backup and restore it into an empty folder")
 		.addOption(dataOption())
 		.action((file: string, { data }: WithData) => {
 			restore(file, data)

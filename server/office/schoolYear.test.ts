@@ -2,18 +2,13 @@ import { randomUUID } from "node:crypto"
 import { readFileSync } from "node:fs"
 import { join } from "node:path"
 import { MINUTE } from "@school-diary/core"
-import { expect, onTestFinished, test } from "vitest"
-import { closeSchool } from "../context"
-import { backUp, restore } from "../folder/backup"
-import { openFolder } from "../folder/dataFolder"
-import { buildServer } from "../http/server"
+import { expect, test } from "vitest"
 import { lessonsOn, loadFiles, logLesson, saveOf, syncAll } from "../testing/actions"
-import { sampleSchool, scratchFolder } from "../testing/eachTest"
+import { sampleSchool } from "../testing/eachTest"
 import { SAMPLE_SHEETS } from "../testing/sampleSchool"
 
 test("a year of the office's changes and a restore lose no log, grade or queued save", async () => {
-	const folder = scratchFolder()
-	const world = await sampleSchool({ now: "2026-09-07T04:00:00Z", file: join(folder, "live.sqlite") })
+	const world = await sampleSchool({ now: "2026-09-07T04:00:00Z" })
 	const [teacher, student, mover] = [
 		await world.as("t.math"),
 		await world.as("s0701"),
@@ -130,19 +125,8 @@ test("a year of the office's changes and a restore lose no log, grade or queued 
 	).toEqual([[5, 4], [3], [2], []])
 
 	// A restore gives the same school, and an old cursor starts afresh.
-	await backUp(world.school.db, join(folder, "backup"))
-	restore(join(folder, "backup"), join(folder, "restored"))
-	const restored = openFolder(join(folder, "restored"), world.school)
-	const server = buildServer(restored)
-	onTestFinished(() => server.close().then(() => closeSchool(restored)))
-	const after = await syncAll(
-		{
-			get: async (url) => ({
-				body: (await server.inject({ url, headers: { authorization: `Bearer ${token}` } })).json(),
-			}),
-		},
-		before.cursor,
-	)
+	await world.restore(world.backUp())
+	const after = await syncAll(older, before.cursor)
 	expect(after.views).toEqual(before.views)
 	expect(after.epoch).not.toBe(before.epoch)
 })

@@ -2,12 +2,16 @@ import { execFile, spawn } from "node:child_process"
 import { once } from "node:events"
 import { fileURLToPath } from "node:url"
 
-const BUILT = fileURLToPath(new URL("../../dist/cli.js", import.meta.url))
+export const BUILT = fileURLToPath(new URL("../../dist/cli.js", import.meta.url))
 
 /** Runs the built command line to its end. */
 export function runCommand(...words: string[]) {
+	return runProgram([process.execPath, BUILT], ...words)
+}
+
+export function runProgram(program: string[], ...words: string[]) {
 	return new Promise<{ code: number; stdout: string; stderr: string }>((resolve) => {
-		execFile(process.execPath, [BUILT, ...words], { maxBuffer: 2 ** 28 }, (error, stdout, stderr) =>
+		execFile(program[0]!, [...program.slice(1), ...words], { maxBuffer: 2 ** 28 }, (error, stdout, stderr) =>
 			resolve({ code: Number(error?.code ?? 0), stdout, stderr }),
 		)
 	})

@@ -1,10 +1,13 @@
+import { writeFileSync } from "node:fs"
 import { fileURLToPath } from "node:url"
+import Sqlite from "better-sqlite3"
 import { eq } from "drizzle-orm"
 import { openSession } from "../accounts/sessions"
 import { users } from "../accounts/tables"
 import { closeSchool, openSchool, type SchoolOptions } from "../context"
 import { buildServer, type ServerOptions } from "../http/server"
 import { importPaths } from "../office/import"
+import { markAsBackup } from "../sync/epoch"
 
 export const SAMPLE_SHEETS = fileURLToPath(new URL("./fixtures/sample-school/clean", import.meta.url))
 /** Monday 18 January 2027, 08:40 at the school: t.math is teaching 7-A. */
@@ -46,15 +49,17 @@ export async function startSampleSchool({
 		setAt = performance.now()
 	}
 
-	const school = openSchool(file, { clock, payments })
+	let school = openSchool(file, { clock, payments })
 	const passwords = sheets ? (await importPaths(school, [sheets])).passwords : []
-	const server = buildServer(school, options)
+	let server = buildServer(school, options)
+	let restoring: Promise<void> | undefined
 	const user = (username: string) => school.db.select().from(users).where(eq(users.username, username)).get()!
 
 	/** Calls the API with a token, or with none. */
 	function clientFor(token?: string) {
 		const call =
 			(method: "GET" | "POST" | "PUT" | "PATCH" | "DELETE") => async (url: string, payload?: object) => {
+				if (restoring) await restoring
 				const reply = await server.inject({
 					method,
 					url,
@@ -72,13 +77,35 @@ export async function startSampleSchool({
 		}
 	}
 
+	const listen = (port = 0) => server.listen({ host: "127.0.0.1", port })
+
+	async function close() {
+		await server.close()
+		await closeSchool(school)
+	}
+
+	/** Stops the server, puts the backup in its database's place, and starts it at the same address. */
+	async function restartOn(backup: Buffer) {
+		const [address] = server.server.listening ? server.addresses() : []
+		server.server.closeAllConnections()
+		await close()
+		if (file !== ":memory:") writeFileSync(file, backup)
+		school = openSchool(file === ":memory:" ? backup : file, { clock, payments })
+		server = buildServer(school, options)
+		await (address ? listen(address.port) : server.ready())
+	}
+
 	return {
-		school,
-		server,
+		get school() {
+			return school
+		},
+		get server() {
+			return server
+		},
 		user,
 		clientFor,
 		setTime,
-		listen: () => server.listen({ host: "127.0.0.1", port: 0 }),
+		listen,
 		advance: (ms: number) => setTime(clock() + ms),
 		passwordOf: (username: string) => passwords.find((issued) => issued.username === username)!.password,
 		/** A new device of this user, without the cost of a password check. */
@@ -89,10 +116,18 @@ export async function startSampleSchool({
 			)
 			return { token: session.token, deviceId: session.device.id, userId: id, ...clientFor(session.token) }
 		},
-		async close() {
-			await server.close()
-			await closeSchool(school)
+		/** A marked copy of the school as it is now, which can be restored any number of times. */
+		backUp() {
+			// These two bytes of the header ask for a write-ahead log, which a database in memory cannot have.
+			const copy = new Sqlite(school.db.$client.serialize().fill(1, 18, 20))
+			markAsBackup(copy)
+			const backup = copy.serialize()
+			copy.close()
+			return backup
 		},
+		/** Replaces `school` and `server`. Clients made earlier call the new ones. */
+		restore: (backup: Buffer) => (restoring = restartOn(backup).finally(() => (restoring = undefined))),
+		close,
 	}
 }
 

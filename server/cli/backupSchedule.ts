@@ -1,0 +1,45 @@
+import { execFile } from "node:child_process"
+import { resolve as absolute } from "node:path"
+import { fileURLToPath } from "node:url"
+import { MINUTE } from "@school-diary/core"
+import type { School } from "../context"
+import { backUpDaily } from "../folder/dailyBackups"
+import type { Api } from "../http/api"
+import { repeatWhileOpen } from "../http/repeat"
+
+/** The build bundles this module into the command itself. */
+const COMMAND = fileURLToPath(import.meta.url)
+
+/** Copying and checking take seconds and much memory, so the `backup` command does them in its own process. */
+function runBackupCommand(dataFolder: string, file: string, signal: AbortSignal): Promise<void> {
+	const words = [COMMAND, "backup", absolute(file), "--data", absolute(dataFolder)]
+	return new Promise((resolve, reject) => {
+		execFile(process.execPath, words, { signal }, (error, _stdout, stderr) =>
+			error ? reject(new Error(stderr.trim() || error.message)) : resolve(),
+		)
+	})
+}
+
+/** Makes each day's backup while the server listens, and tries a failed one again every minute. */
+export function scheduleBackups(server: Api, school: School, dataFolder: string): void {
+	const closing = new AbortController()
+	let isUnderWay = false
+
+	async function backUpIfDue(): Promise<void> {
+		if (isUnderWay) return
+		isUnderWay = true
+		try {
+			await backUpDaily(dataFolder, school.clock(), (file) =>
+				runBackupCommand(dataFolder, file, closing.signal),
+			)
+		} catch (error) {
+			if (!closing.signal.aborted) server.log.error(error, "The daily backup failed.")
+		} finally {
+			isUnderWay = false
+		}
+	}
+
+	repeatWhileOpen(server, MINUTE, backUpIfDue)
+	server.addHook("onListen", async () => void backUpIfDue())
+	server.addHook("preClose", async () => closing.abort())
+}
