@@ -4,7 +4,8 @@ import { serverAddress } from "./serverAddress"
 // Left to itself, NetInfo would poll a host of Google's.
 NetInfo.configure({
 	reachabilityUrl: `${serverAddress()}/health`,
-	reachabilityTest: async (response) => response.status === 200,
+	// 503 tells of trouble with the server's disk or backups, and the server still answers.
+	reachabilityTest: async ({ status }) => status === 200 || status === 503,
 	reachabilityShouldRun: () => serverAddress() !== null,
 })
 

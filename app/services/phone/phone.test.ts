@@ -26,6 +26,13 @@ test("NetInfo is pointed at the school's server before anything listens to it", 
 	expect(NetInfo.addEventListener).not.toHaveBeenCalled()
 })
 
+test("a server that reports trouble of its own still counts as reachable", async () => {
+	require("./network")
+	const [{ reachabilityTest }] = require("@react-native-community/netinfo").configure.mock.lastCall
+	const verdicts = await Promise.all([200, 503, 502].map((status) => reachabilityTest({ status })))
+	expect(verdicts).toEqual([true, true, false])
+})
+
 test("a call that gets no answer at all is given up on our own timer", async () => {
 	phone.request.mockImplementation(
 		({ signal }) => new Promise((_resolve, reject) => signal.addEventListener("abort", reject)),
