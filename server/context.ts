@@ -4,6 +4,13 @@ import { openDatabase, type Db } from "./database/open"
 import { createWriter, type Write } from "./database/writer"
 import type { PaymentSettings } from "./tuition/settings"
 
+interface SchoolEvents {
+	commit: []
+	writeFailed: [error: unknown]
+	/** Why the daily backup failed, or null when it is there. */
+	backup: [fault: unknown]
+}
+
 /** One school's data and clock: what every route and command works on. */
 export interface School {
 	db: Db
@@ -11,8 +18,8 @@ export interface School {
 	/** Every change to `db` goes through here. */
 	write: Write
 	payments: PaymentSettings
-	/** Tells of this process's own commits. */
-	events: EventEmitter<{ commit: [] }>
+	/** Tells of this process's own work. */
+	events: EventEmitter<SchoolEvents>
 }
 
 export type SchoolOptions = Partial<Pick<School, "clock" | "payments">>
@@ -22,8 +29,14 @@ export function openSchool(
 	{ clock = (): number => Date.now(), payments = {} }: SchoolOptions = {},
 ): School {
 	const db = openDatabase(source, clock)
-	const events = new EventEmitter<{ commit: [] }>()
-	return { db, clock, payments, events, write: createWriter(db, () => events.emit("commit")) }
+	const events = new EventEmitter<SchoolEvents>()
+	const commit = createWriter(db, () => events.emit("commit"))
+	const write: Write = (job) =>
+		commit(job).catch((error: unknown) => {
+			events.emit("writeFailed", error)
+			throw error
+		})
+	return { db, clock, payments, events, write }
 }
 
 /** Waits for the writes already asked for, then closes the database. */

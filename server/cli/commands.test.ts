@@ -6,6 +6,7 @@ import { addDays, mondayOf, schoolDate } from "@school-diary/core"
 import { expect, onTestFinished, test, vi } from "vitest"
 import { Dice } from "../demo/random"
 import { madeUpSheets } from "../demo/sheets"
+import { lastGoodBackup } from "../folder/dailyBackups"
 import { toCsv } from "../office/spreadsheet"
 import { openSocket } from "../testing/actions"
 import { runCommand, startCommand } from "../testing/commandLine"
@@ -56,6 +57,7 @@ test("the office's commands reach a running server's phones, and SIGTERM ends it
 	expect(await closed).toBe(4401)
 	await openSocket(server.url, await server.signIn("s0701", password))
 
+	await vi.waitUntil(() => lastGoodBackup(data), 20_000)
 	const paths = [".", ...readdirSync(data, { recursive: true })]
 	expect(paths.filter((path) => statSync(join(data, path)).mode & 0o077)).toEqual([])
 	expect(paths.filter((path) => path.startsWith("backups/"))).toHaveLength(1)

@@ -2,6 +2,7 @@
 import { Command } from "commander"
 import { z } from "zod"
 import { version } from "../../package.json"
+import { explain } from "../database/faults"
 import { printable } from "./options"
 import { addPeopleCommands } from "./peopleCommands"
 import { addServerCommands } from "./serverCommands"
@@ -21,6 +22,6 @@ try {
 	await program.parseAsync()
 } catch (error) {
 	if (error instanceof z.ZodError) console.error(z.prettifyError(error))
-	else console.error(printable(error instanceof Error ? error.message : String(error)))
+	else console.error(printable(explain(error)))
 	process.exitCode = 1
 }

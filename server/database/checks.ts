@@ -1,4 +1,5 @@
 import type Sqlite from "better-sqlite3"
+import { DAMAGED } from "./faults"
 
 export function checkForeignKeys(client: Sqlite.Database): void {
 	const broken = client.prepare<[], { table: string; parent: string }>("pragma foreign_key_check").get()
@@ -8,6 +9,6 @@ export function checkForeignKeys(client: Sqlite.Database): void {
 /** Reads every page, and holds every index against its table. */
 export function checkInFull(client: Sqlite.Database): void {
 	const finding = String(client.pragma("integrity_check(1)", { simple: true }))
-	if (finding !== "ok") throw new Error(`The database is damaged (${finding.split("\n").at(-1)}).`)
+	if (finding !== "ok") throw new Error(`${DAMAGED} (${finding.split("\n").at(-1)})`)
 	checkForeignKeys(client)
 }

@@ -1,6 +1,8 @@
 import { statfsSync } from "node:fs"
 
 export const DISK_FULL = "The disk is full."
+export const DISK_FAULT = "The disk may be full or failing."
+export const DAMAGED = "The database is damaged."
 export const NOT_A_SCHOOL = "It is not a School Diary backup or database, or is damaged."
 /** With less than this left, the next few saves would fail. */
 const SPARE_BYTES = 2 ** 20
@@ -22,12 +24,16 @@ export function isDiskFault(error: unknown): boolean {
 	return isDiskFull(error) || hasCode(error, /^SQLITE_(IOERR|READONLY)/)
 }
 
+/** An error's message, in plain words where it is the disk's or the database's. */
+export function explain(error: unknown): string {
+	const message = error instanceof Error ? error.message : String(error)
+	if (isDiskFull(error)) return DISK_FULL
+	if (isDiskFault(error)) return `${DISK_FAULT} (${message})`
+	if (hasCode(error, /^SQLITE_CORRUPT/)) return DAMAGED
+	return hasCode(error, /^SQLITE_NOTADB/) ? NOT_A_SCHOOL : message
+}
+
 /** Says what could not be done, and then why. */
 export function failure(what: string, cause: unknown): Error {
-	let why = cause instanceof Error ? cause.message : String(cause)
-	if (isDiskFull(cause)) why = DISK_FULL
-	else if (isDiskFault(cause)) why = `The disk may be full or failing (${why}).`
-	else if (hasCode(cause, /^SQLITE_CORRUPT/)) why = `The database is damaged (${why}).`
-	else if (hasCode(cause, /^SQLITE_NOTADB/)) why = NOT_A_SCHOOL
-	return new Error(`${what} ${why}`, { cause })
+	return new Error(`${what} ${explain(cause)}`, { cause })
 }

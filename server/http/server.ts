@@ -1,7 +1,6 @@
 import compress from "@fastify/compress"
 import swagger from "@fastify/swagger"
 import websocket from "@fastify/websocket"
-import { okSchema } from "@school-diary/core"
 import Fastify, { type FastifyServerOptions } from "fastify"
 import type { ZodTypeProvider } from "fastify-type-provider-zod"
 import { guardRoutes } from "../accounts/guard"
@@ -18,8 +17,9 @@ import { schoolRoutes } from "../school/routes"
 import { syncRoutes } from "../sync/routes"
 import { callbackRoutes } from "../tuition/callbackRoutes"
 import { tuitionRoutes } from "../tuition/routes"
-import { OK, type Api } from "./api"
+import type { Api } from "./api"
 import { sendError } from "./errors"
+import { healthRoutes } from "./health"
 import { BODY_LIMIT, limitRate, REQUEST_TIME_LIMIT, SOCKET_MESSAGE_LIMIT } from "./limits"
 import { OPENAPI_OPTIONS } from "./openapi"
 import { Refusal } from "./refusal"
@@ -42,16 +42,9 @@ async function registerApi(api: Api, school: School, options: ServerOptions): Pr
 	guardRoutes(api, school)
 	await limitRate(api, options.rateLimit)
 
-	api.get(
-		"/health",
-		{
-			config: { access: "public" },
-			schema: { summary: "Whether the server is up", response: { 200: okSchema } },
-		},
-		() => OK,
-	)
 	api.get("/openapi.json", { config: { access: "public" }, schema: { hide: true } }, () => api.swagger())
 	for (const routes of [
+		healthRoutes,
 		accountRoutes,
 		schoolRoutes,
 		lessonRoutes,
