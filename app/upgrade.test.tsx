@@ -49,11 +49,10 @@ describe.each([1, 2])("what release 0.1.0 stored opens whole, offline, at launch
 
 	test("a family's diary and homework ticks", async () => {
 		await open("family")
-		expect(missing("Matematika", "English", "O‘zbek tili")).toEqual([])
+		expect(missing("Matematika", "English", "O‘zbek tili", "p. 12")).toEqual([])
 		expect(screen().getAllByLabelText("Grade 5")).toHaveLength(1)
 		await tap("Homework due")
 		expect(screen().getAllByRole("checkbox", { checked: true, name: /Learn ten verbs/ })).toHaveLength(1)
-		expect(screen().getAllByRole("checkbox", { checked: false, name: /p\. 12/ })).toHaveLength(1)
 	})
 
 	test("a family's grades, of which only the unseen one is new", async () => {
