@@ -1,7 +1,10 @@
 import { registerRootComponent } from "expo"
 import { App } from "./App"
 import { runInBackground } from "./services/phone/backgroundTask"
+import { onUncaughtError } from "./services/phone/uncaughtErrors"
 import { syncInBackground } from "./services/startUp"
+import { logError } from "./stores/errorLog"
 
+onUncaughtError(logError)
 runInBackground(syncInBackground)
 registerRootComponent(App)

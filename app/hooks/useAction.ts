@@ -1,5 +1,6 @@
 import { useRef, useState } from "react"
 import { toFailure, type Failure } from "../services/sync/failure"
+import { logUnlessExpected } from "../stores/errorLog"
 
 export interface Action<Input extends unknown[]> {
 	/** Does nothing while a run is under way, so a double tap acts once. */
@@ -18,7 +19,13 @@ export function useAction<Input extends unknown[]>(
 		if (isRunning.current) return
 		isRunning.current = true
 		setState((last) => ({ ...last, isBusy: true }))
-		const failure = await work(...input).then(() => undefined, toFailure)
+		let failure: Failure | undefined
+		try {
+			await work(...input)
+		} catch (error) {
+			logUnlessExpected(error)
+			failure = toFailure(error)
+		}
 		isRunning.current = false
 		setState({ isBusy: false, failure })
 	}

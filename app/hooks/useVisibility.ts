@@ -3,6 +3,7 @@ import { okSchema } from "@school-diary/core"
 import { useEffect, useSyncExternalStore } from "react"
 import { AppState } from "react-native"
 import { useStore } from "zustand"
+import { logUnlessExpected } from "../stores/errorLog"
 import { useLock } from "../stores/lock"
 import { useReplica } from "./useAccount"
 
@@ -36,6 +37,6 @@ export function useMarkRead(path: string, seq: number | undefined): void {
 	const isOnScreen = useIsOnScreen()
 	useEffect(() => {
 		if (isOnScreen && !isOffline && seq !== undefined)
-			connection.ask({ method: "POST", path, body: { seq } }, okSchema).catch(() => undefined)
+			connection.ask({ method: "POST", path, body: { seq } }, okSchema).catch(logUnlessExpected)
 	}, [connection, isOffline, isOnScreen, path, seq])
 }

@@ -1,5 +1,6 @@
 import { okSchema, signedInSchema, type SignIn } from "@school-diary/core"
 import { Platform } from "react-native"
+import { clearErrorLog, logUnlessExpected } from "../stores/errorLog"
 import { lock, storePasscode, tryPasscode } from "../stores/lock"
 import { changeSession, replicaOf, useSession, type Account } from "../stores/session"
 import { deviceName } from "./phone/device"
@@ -13,7 +14,7 @@ export type Credentials = Pick<SignIn, "username" | "password" | "revokeDeviceId
 function releaseDevice(deviceId: string, token: string | null): void {
 	if (token !== null)
 		ask(phonePorts.transport, { method: "DELETE", path: `/devices/${deviceId}`, token }, okSchema).catch(
-			() => undefined,
+			logUnlessExpected,
 		)
 }
 
@@ -25,7 +26,10 @@ export async function signOut(leaving: readonly Account[]): Promise<void> {
 	useSession.setState({ accounts })
 	// Stored last, so that a kill in between leaves no data that belongs to no account.
 	await Promise.all(ids.map((id) => replicaOf(id).erase())).finally(() => changeSession({}))
-	if (useSession.getState().accounts.length === 0) await storePasscode(null)
+	if (useSession.getState().accounts.length > 0) return
+	await storePasscode(null)
+	// An error's message can quote what its user read or typed.
+	if (leaving.length > 0) await clearErrorLog()
 }
 
 export function signOutEveryAccount(): Promise<void> {
@@ -77,9 +81,7 @@ export async function signIn(credentials: Credentials, hasShownPasscode: boolean
 		accounts: known ? accounts.map((held) => (held === known ? account : held)) : [...accounts, account],
 		currentId: user.id,
 	})
-	schoolChannel(replica)
-		.register(device.id)
-		.catch(() => undefined)
+	schoolChannel(replica).register(device.id).catch(logUnlessExpected)
 }
 
 /** Whether the code is right. The last wrong try signs every account out. */

@@ -2,6 +2,7 @@ import { t } from "i18next"
 import { FORMATS } from "../helpers/format"
 import { wordNews } from "../helpers/news"
 import { currentLanguage } from "../locales/language"
+import { logError } from "../stores/errorLog"
 import type { PushChannel } from "../types/news"
 import { showBanner } from "./phone/banners"
 
@@ -17,6 +18,6 @@ export function showNewsAsBanners(channel: PushChannel, accountName: () => strin
 					: undefined,
 			)
 			// The item is in the feed all the same.
-			.catch(() => undefined)
+			.catch(logError)
 	})
 }

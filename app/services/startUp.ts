@@ -1,4 +1,5 @@
 import { followLanguage } from "../locales/language"
+import { loadErrorLog } from "../stores/errorLog"
 import { loadLock, PASSCODE_TRIES, useLock } from "../stores/lock"
 import { loadSession, replicaOf, useSession, type Account } from "../stores/session"
 import { loadSettings } from "../stores/settings"
@@ -41,7 +42,7 @@ async function syncActiveAccounts(): Promise<void> {
 }
 
 async function start(): Promise<void> {
-	await Promise.all([loadSettings(), loadLock()])
+	await Promise.all([loadSettings(), loadLock(), loadErrorLog()])
 	await loadSession()
 	// Accounts are never left on the phone without a passcode in front of them.
 	const { passcode } = useLock.getState()

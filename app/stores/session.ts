@@ -7,6 +7,7 @@ import { coalesce } from "../services/sync/coalesce"
 import type { Lapse } from "../services/sync/connection"
 import { KEY_ROOT } from "../services/sync/ports"
 import { Replica } from "../services/sync/replica"
+import { logError } from "./errorLog"
 
 export interface Account {
 	/** As at sign-in. Sync keeps a fresher copy. */
@@ -43,7 +44,7 @@ const storeSession = coalesce(async () => {
 /** The change holds until the app closes even if it cannot be stored. */
 export function changeSession(change: Partial<Session>): Promise<void> {
 	useSession.setState(change)
-	return storeSession().catch(() => undefined)
+	return storeSession().catch(logError)
 }
 
 export function replicaOf(userId: string): Replica {

@@ -2,6 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage"
 import type { Locale } from "@school-diary/core"
 import { create } from "zustand"
 import { KEY_ROOT } from "../services/sync/ports"
+import { logError } from "./errorLog"
 
 export const THEME_CHOICES = ["system", "light", "dark"] as const
 export const TEXT_PERCENT = { least: 90, most: 130, step: 10 }
@@ -25,5 +26,5 @@ export async function loadSettings(): Promise<void> {
 export function changeSettings(change: Partial<Settings>): void {
 	useSettings.setState(change)
 	// With the storage full, the choice still holds until the app closes.
-	AsyncStorage.setItem(KEY, JSON.stringify(useSettings.getState())).catch(() => undefined)
+	AsyncStorage.setItem(KEY, JSON.stringify(useSettings.getState())).catch(logError)
 }

@@ -1,5 +1,6 @@
 import { BackgroundTaskResult, registerTaskAsync } from "expo-background-task"
 import { defineTask } from "expo-task-manager"
+import { logError } from "../../stores/errorLog"
 
 const TASK = "school-diary-sync"
 const LEAST_MINUTES_BETWEEN = 15
@@ -9,9 +10,9 @@ export function runInBackground(work: () => Promise<void>): void {
 	defineTask(TASK, () =>
 		work().then(
 			() => BackgroundTaskResult.Success,
-			() => BackgroundTaskResult.Failed,
+			(error: unknown) => logError(error).then(() => BackgroundTaskResult.Failed),
 		),
 	)
 	// Where the phone forbids background work, the app still syncs whenever it is open.
-	registerTaskAsync(TASK, { minimumInterval: LEAST_MINUTES_BETWEEN }).catch(() => undefined)
+	registerTaskAsync(TASK, { minimumInterval: LEAST_MINUTES_BETWEEN }).catch(logError)
 }

@@ -1,4 +1,5 @@
 import * as LocalAuthentication from "expo-local-authentication"
+import { logError } from "../../stores/errorLog"
 
 export async function hasBiometrics(): Promise<boolean> {
 	return (await LocalAuthentication.hasHardwareAsync()) && LocalAuthentication.isEnrolledAsync()
@@ -9,6 +10,6 @@ export async function checkBiometrics(promptMessage: string, cancelLabel: string
 	const options = { promptMessage, cancelLabel, disableDeviceFallback: true, fallbackLabel: "" }
 	return LocalAuthentication.authenticateAsync(options).then(
 		({ success }) => success,
-		() => false,
+		(error: unknown) => logError(error).then(() => false),
 	)
 }

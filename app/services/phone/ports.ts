@@ -3,6 +3,7 @@ import { SECOND } from "@school-diary/core"
 import axios from "axios"
 import { getRandomValues } from "expo-crypto"
 import { v4 } from "uuid"
+import { logError } from "../../stores/errorLog"
 import type { Ports, Transport } from "../sync/ports"
 import { serverAddress } from "./serverAddress"
 
@@ -46,7 +47,7 @@ export const phonePorts: Ports = {
 	storage: AsyncStorage,
 	transport,
 	newId,
-	logError: console.error,
+	logError,
 	clock: () => Date.now(),
 	after(delay, work) {
 		const timer = setTimeout(work, delay)
