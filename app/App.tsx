@@ -8,6 +8,7 @@ import { SafeAreaProvider } from "react-native-safe-area-context"
 import { SWRConfig, type SWRConfiguration } from "swr"
 import useSWRImmutable from "swr/immutable"
 import { WelcomePage } from "./components/account/WelcomePage"
+import { AppBoundary } from "./components/shell/Boundaries"
 import { Gate } from "./components/shell/Gate"
 import { Presentation } from "./components/shell/Presentation"
 import { Button } from "./components/ui/Button"
@@ -18,6 +19,7 @@ import { onForeground } from "./services/phone/foreground"
 import { onNetworkChange } from "./services/phone/network"
 import { serverAddress } from "./services/phone/serverAddress"
 import { startUp } from "./services/startUp"
+import { logUnlessExpected } from "./stores/errorLog"
 
 const READS: SWRConfiguration = {
 	provider: () => new Map(),
@@ -26,6 +28,7 @@ const READS: SWRConfiguration = {
 	isOnline: () => true,
 	isVisible: () => true,
 	errorRetryCount: 1,
+	onError: logUnlessExpected,
 }
 
 function Launch(): ReactElement | null {
@@ -56,14 +59,21 @@ function Launch(): ReactElement | null {
 
 export function App(): ReactElement {
 	useEffect(() => void hideFromAppSwitcher(), [])
+	// Unsent work goes out even if nothing below can be drawn.
+	useEffect(() => void startUp().catch(logUnlessExpected), [])
 	return (
 		<GestureHandlerRootView>
 			<SafeAreaProvider>
-				<Presentation>
-					<SWRConfig value={READS}>
-						<Launch />
-					</SWRConfig>
-				</Presentation>
+				{/* The inner boundary has the user's theme. The outer one holds if the theme itself breaks. */}
+				<AppBoundary>
+					<Presentation>
+						<AppBoundary>
+							<SWRConfig value={READS}>
+								<Launch />
+							</SWRConfig>
+						</AppBoundary>
+					</Presentation>
+				</AppBoundary>
 			</SafeAreaProvider>
 		</GestureHandlerRootView>
 	)

@@ -86,6 +86,11 @@ async function studentRest(phone, look) {
 	await look("settings")
 	await phone.tap(t("passcode.change"))
 	await look("change-passcode")
+	await phone.page.evaluate(() =>
+		dispatchEvent(new ErrorEvent("error", { error: new Error("A made-up fault") })),
+	)
+	await phone.tap(t("common.back"), t("errorLog.title"))
+	await look("error-log", /A made-up fault/)
 	await phone.tap(t("common.back"), t("devices.title"))
 	await look("devices", t("devices.thisOne"))
 	await phone.tap(t("signOut.everywhere"))

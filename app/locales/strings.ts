@@ -2,6 +2,7 @@ import type { Locale } from "@school-diary/core"
 import { account } from "./areas/account"
 import { classes } from "./areas/classes"
 import { common } from "./areas/common"
+import { crashes } from "./areas/crashes"
 import { diary } from "./areas/diary"
 import { errors } from "./areas/errors"
 import { grades } from "./areas/grades"
@@ -14,6 +15,7 @@ export const AREAS = [
 	account,
 	classes,
 	common,
+	crashes,
 	diary,
 	errors,
 	grades,

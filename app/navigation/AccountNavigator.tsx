@@ -6,11 +6,13 @@ import {
 } from "@react-navigation/native"
 import { createNativeStackNavigator } from "@react-navigation/native-stack"
 import { memo, use, useEffect, useMemo, useState, type ReactElement } from "react"
+import { containCrash } from "../components/shell/Boundaries"
 import { destinationOf } from "../helpers/news"
 import { ShownAccount } from "../hooks/useAccount"
 import { Scheme, usePalette } from "../hooks/useTheme"
 import { useWords } from "../hooks/useWords"
 import { DevicesScreen } from "../screens/account/DevicesScreen"
+import { ErrorLogScreen } from "../screens/account/ErrorLogScreen"
 import { ChangePasscodeScreen } from "../screens/account/PasscodeScreens"
 import { SettingsScreen } from "../screens/account/SettingsScreen"
 import { AddAccountScreen, SignInAgainScreen } from "../screens/account/SignInScreens"
@@ -85,7 +87,7 @@ export const AccountNavigator = memo(function AccountNavigator({
 				onReady={() => setReady(true)}
 				documentTitle={{ formatter: () => t("app.name") }}
 			>
-				<Stack.Navigator screenOptions={{ headerShown: false }}>
+				<Stack.Navigator screenLayout={containCrash} screenOptions={{ headerShown: false }}>
 					<Stack.Screen name="Tabs" component={RoleTabs} />
 					<Stack.Screen name="Lesson">{({ route }) => <LessonScreen {...route.params} />}</Stack.Screen>
 					<Stack.Screen name="Homework" component={HomeworkScreen} />
@@ -110,6 +112,7 @@ export const AccountNavigator = memo(function AccountNavigator({
 					<Stack.Screen name="Unsent" component={UnsentScreen} />
 					<Stack.Screen name="Settings" component={SettingsScreen} />
 					<Stack.Screen name="Devices" component={DevicesScreen} />
+					<Stack.Screen name="ErrorLog" component={ErrorLogScreen} />
 					<Stack.Screen name="ChangePasscode" component={ChangePasscodeScreen} />
 					<Stack.Screen name="AddAccount" component={AddAccountScreen} />
 					<Stack.Screen name="SignInAgain" component={SignInAgainScreen} />

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from "@react-navigation/bottom-tabs"
 import { getFocusedRouteNameFromRoute } from "@react-navigation/native"
 import { useEffect, type ReactElement } from "react"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
+import { containCrash } from "../components/shell/Boundaries"
 import { SPACE } from "../helpers/theme"
 import { useReplica, useUser } from "../hooks/useAccount"
 import { useNewGrades } from "../hooks/useMarks"
@@ -53,6 +54,7 @@ export function RoleTabs(): ReactElement {
 		<Tabs.Navigator
 			initialRouteName={isStudent ? "Diary" : "Today"}
 			backBehavior="initialRoute"
+			screenLayout={containCrash}
 			screenOptions={({ route }) => ({
 				headerShown: false,
 				tabBarShowLabel: false,

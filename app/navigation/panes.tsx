@@ -2,6 +2,7 @@ import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs"
 import { createNativeStackNavigator } from "@react-navigation/native-stack"
 import { use, type ComponentType, type ReactElement } from "react"
 import { View } from "react-native"
+import { containCrash } from "../components/shell/Boundaries"
 import { IsBesideList } from "../components/shell/StatusStrip"
 import { Blank } from "../components/ui/Blank"
 import { themedStyles, useIsWide } from "../hooks/useTheme"
@@ -26,15 +27,20 @@ export function withPanes<Params extends object>(
 		const tabBarHeight = use(BottomTabBarHeightContext)
 		return (
 			<Stack.Navigator
+				screenLayout={containCrash}
 				screenOptions={{ headerShown: false, animation: isWide ? "none" : "default" }}
 				layout={({ state, navigation, children }) => (
 					<View style={styles.panes}>
 						{isWide && (
 							<View style={styles.list}>
-								<List
-									opened={state.routes[1]?.params as Params | undefined}
-									onOpen={(params) => navigation.navigate("Detail", params)}
-								/>
+								{containCrash({
+									children: (
+										<List
+											opened={state.routes[1]?.params as Params | undefined}
+											onOpen={(params) => navigation.navigate("Detail", params)}
+										/>
+									),
+								})}
 							</View>
 						)}
 						<View style={styles.detail}>

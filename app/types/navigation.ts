@@ -45,6 +45,7 @@ export type AppRoutes = {
 	Unsent: undefined
 	Settings: undefined
 	Devices: undefined
+	ErrorLog: undefined
 	ChangePasscode: undefined
 	AddAccount: undefined
 	SignInAgain: undefined

@@ -57,6 +57,11 @@ export function SettingsScreen(): ReactElement {
 					title={t("devices.title")}
 					onPress={() => navigation.navigate("Devices")}
 				/>
+				<ListRow
+					icon="bug-outline"
+					title={t("errorLog.title")}
+					onPress={() => navigation.navigate("ErrorLog")}
+				/>
 			</RowsCard>
 			<BiometricsSwitch
 				isOn={usesBiometrics}
