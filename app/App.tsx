@@ -18,8 +18,10 @@ import { hideFromAppSwitcher } from "./services/phone/appSwitcher"
 import { onForeground } from "./services/phone/foreground"
 import { onNetworkChange } from "./services/phone/network"
 import { serverAddress } from "./services/phone/serverAddress"
+import { takeOverFromLiveTab } from "./services/phone/tabs"
 import { startUp } from "./services/startUp"
 import { logUnlessExpected } from "./stores/errorLog"
+import { useTab } from "./stores/tab"
 
 const READS: SWRConfiguration = {
 	provider: () => new Map(),
@@ -33,6 +35,7 @@ const READS: SWRConfiguration = {
 
 function Launch(): ReactElement | null {
 	const { t } = useWords()
+	const tab = useTab(({ state }) => state)
 	const [hasFonts, fontError] = useFonts({ Nunito_400Regular, Nunito_700Bold, ...Ionicons.font })
 	const {
 		data: hasStarted,
@@ -45,6 +48,13 @@ function Launch(): ReactElement | null {
 		return (
 			<WelcomePage>
 				<Notice tone="alert" text={t("app.noServer")} />
+			</WelcomePage>
+		)
+	if (tab === "waiting" || tab === "replaced")
+		return (
+			<WelcomePage>
+				<Notice tone="info" text={t("app.inAnotherTab")} />
+				<Button label={t("app.useHere")} onPress={takeOverFromLiveTab} />
 			</WelcomePage>
 		)
 	if (hasStarted) return <Gate />

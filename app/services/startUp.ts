@@ -3,6 +3,7 @@ import { loadErrorLog } from "../stores/errorLog"
 import { loadLock, PASSCODE_TRIES, useLock } from "../stores/lock"
 import { loadSession, replicaOf, useSession, type Account } from "../stores/session"
 import { loadSettings } from "../stores/settings"
+import { isLive, useTab, whenLive } from "../stores/tab"
 import { noteBannerTap } from "../stores/tappedNews"
 import { signOutEveryAccount } from "./accounts"
 import { lockWhenLongAway } from "./autoLock"
@@ -19,7 +20,7 @@ let started: Promise<void> | null = null
 
 /** Every signed-in account is kept up to date, not only the one on screen. */
 function runActiveAccounts(): void {
-	const active = useSession.getState().accounts.filter((account) => account.status === "active")
+	const active = useSession.getState().accounts.filter((account) => account.status === "active" && isLive())
 	for (const [account, stops] of running) {
 		if (active.includes(account)) continue
 		for (const stop of stops) stop()
@@ -42,6 +43,11 @@ async function syncActiveAccounts(): Promise<void> {
 }
 
 async function start(): Promise<void> {
+	if (!isLive()) {
+		// A tab that waits needs only the language and theme. All else is read once the other has stopped writing.
+		await loadSettings()
+		await whenLive()
+	}
 	await Promise.all([loadSettings(), loadLock(), loadErrorLog()])
 	await loadSession()
 	// Accounts are never left on the phone without a passcode in front of them.
@@ -51,6 +57,7 @@ async function start(): Promise<void> {
 
 	runActiveAccounts()
 	useSession.subscribe(runActiveAccounts)
+	useTab.subscribe(runActiveAccounts)
 	lockWhenLongAway()
 	onForeground(() => void syncActiveAccounts())
 	onNetworkChange(() => void syncActiveAccounts())

@@ -1,9 +1,11 @@
-import AsyncStorage from "@react-native-async-storage/async-storage"
 import { z } from "zod"
 import { create } from "zustand"
+import { storage } from "../services/phone/storage"
+import { readStored } from "../services/readStored"
 import { coalesce } from "../services/sync/coalesce"
 import { Failure } from "../services/sync/failure"
 import { KEY_ROOT } from "../services/sync/ports"
+import { whenLive } from "./tab"
 
 const KEY = `${KEY_ROOT}/errors`
 const LIMITS = { entries: 20, message: 300, stack: 1500 }
@@ -27,8 +29,9 @@ function setEntries(entries: LoggedError[]): void {
 
 /** Puts the stored errors after those of this launch. Only the console is left to hear of its own failure. */
 export async function loadErrorLog(): Promise<void> {
+	await whenLive()
 	try {
-		const stored = isLoaded ? null : await AsyncStorage.getItem(KEY)
+		const stored = isLoaded ? null : await readStored(KEY)
 		if (isLoaded) return
 		isLoaded = true
 		setEntries([...useErrorLog.getState().entries, ...entrySchema.array().parse(JSON.parse(stored ?? "[]"))])
@@ -41,9 +44,9 @@ const storeErrorLog = coalesce(async () => {
 	await loadErrorLog()
 	if (!isLoaded) return
 	const { entries } = useErrorLog.getState()
-	await (
-		entries.length > 0 ? AsyncStorage.setItem(KEY, JSON.stringify(entries)) : AsyncStorage.removeItem(KEY)
-	).catch(console.error)
+	await (entries.length > 0 ? storage.setItem(KEY, JSON.stringify(entries)) : storage.removeItem(KEY)).catch(
+		console.error,
+	)
 })
 
 /** Resolves once the storage has answered, and never rejects. */

@@ -1,8 +1,9 @@
-import AsyncStorage from "@react-native-async-storage/async-storage"
 import type { User } from "@school-diary/core"
 import { create } from "zustand"
 import { newId, phonePorts } from "../services/phone/ports"
+import { storage } from "../services/phone/storage"
 import { readSecret, writeSecret } from "../services/phone/vault"
+import { readStored } from "../services/readStored"
 import { coalesce } from "../services/sync/coalesce"
 import type { Lapse } from "../services/sync/connection"
 import { KEY_ROOT } from "../services/sync/ports"
@@ -38,7 +39,7 @@ const storeSession = coalesce(async () => {
 	const session = useSession.getState()
 	const tokens = session.accounts.map(({ user }) => [user.id, replicaOf(user.id).connection.token])
 	await writeSecret(TOKENS_KEY, tokens.length > 0 ? JSON.stringify(Object.fromEntries(tokens)) : null)
-	await AsyncStorage.setItem(SESSION_KEY, JSON.stringify(session))
+	await storage.setItem(SESSION_KEY, JSON.stringify(session))
 })
 
 /** The change holds until the app closes even if it cannot be stored. */
@@ -60,7 +61,7 @@ export function replicaOf(userId: string): Replica {
 }
 
 export async function loadSession(): Promise<void> {
-	const stored = await AsyncStorage.getItem(SESSION_KEY)
+	const stored = await readStored(SESSION_KEY)
 	// A keychain outlives an uninstall, so a new installation clears what it finds there.
 	if (stored === null) return changeSession({})
 

@@ -1,6 +1,7 @@
-import AsyncStorage from "@react-native-async-storage/async-storage"
 import type { Locale } from "@school-diary/core"
 import { create } from "zustand"
+import { storage } from "../services/phone/storage"
+import { readStored } from "../services/readStored"
 import { KEY_ROOT } from "../services/sync/ports"
 import { logError } from "./errorLog"
 
@@ -20,11 +21,11 @@ const KEY = `${KEY_ROOT}/settings`
 export const useSettings = create<Settings>(() => ({ language: null, theme: "system", textScale: 1 }))
 
 export async function loadSettings(): Promise<void> {
-	useSettings.setState(JSON.parse((await AsyncStorage.getItem(KEY)) ?? "{}") as Partial<Settings>)
+	useSettings.setState(JSON.parse((await readStored(KEY)) ?? "{}") as Partial<Settings>)
 }
 
 export function changeSettings(change: Partial<Settings>): void {
 	useSettings.setState(change)
 	// With the storage full, the choice still holds until the app closes.
-	AsyncStorage.setItem(KEY, JSON.stringify(useSettings.getState())).catch(logError)
+	storage.setItem(KEY, JSON.stringify(useSettings.getState())).catch(logError)
 }

@@ -43,12 +43,15 @@ export const test = base.extend({
 				...options,
 			})
 			contexts.push(context.on("request", watch))
+			context.on("page", (page) => {
+				page.on("websocket", watch).on("pageerror", (error) => faults.push(error.stack))
+				page.on(
+					"console",
+					(message) =>
+						void (message.text().includes("Content Security Policy") && faults.push(message.text())),
+				)
+			})
 			const page = await context.newPage()
-			page.on("websocket", watch).on("pageerror", (error) => faults.push(error.stack))
-			page.on(
-				"console",
-				(message) => void (message.text().includes("Content Security Policy") && faults.push(message.text())),
-			)
 			await before?.(page)
 			await page.goto(world.url)
 			const phone = new Phone(page, language)

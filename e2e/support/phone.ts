@@ -13,7 +13,7 @@ export class Phone {
 
 	constructor(
 		readonly page: Page,
-		language: Locale = "en",
+		private readonly language: Locale = "en",
 	) {
 		const i18n = createInstance()
 		void i18n.init({
@@ -102,8 +102,16 @@ export class Phone {
 			.toBe(accounts)
 	}
 
-	storedKeys(): Promise<string[]> {
-		return this.page.evaluate("Object.keys(localStorage)")
+	/** Leaves out the live tab's id, which is always there. */
+	async storedKeys(): Promise<string[]> {
+		const keys = await this.page.evaluate<string[]>("Object.keys(localStorage)")
+		return keys.filter((key) => key !== "sd1/liveTab")
+	}
+
+	async openAnotherTab(): Promise<Phone> {
+		const page = await this.page.context().newPage()
+		await page.goto(this.page.url())
+		return new Phone(page, this.language)
 	}
 
 	async unlock(code: string = PASSCODE): Promise<void> {

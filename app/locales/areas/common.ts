@@ -5,6 +5,9 @@ export const common = inThreeLanguages({
 		"app.name": "School Diary",
 		"app.noServer": "This build has no HTTPS address for the school's server. Ask the school for a new one.",
 		"app.cannotStart": "The data on this phone could not be read. Nothing is lost.",
+		"app.inAnotherTab":
+			"The diary is open in another tab. It works in one tab at a time, so that nothing is lost.",
+		"app.useHere": "Use it here",
 
 		"common.back": "Back",
 		"common.cancel": "Cancel",
@@ -59,6 +62,9 @@ export const common = inThreeLanguages({
 		"app.name": "Школьный дневник",
 		"app.noServer": "В этой сборке нет HTTPS-адреса школьного сервера. Попросите в школе новую.",
 		"app.cannotStart": "Не удалось прочитать данные на телефоне. Ничего не потеряно.",
+		"app.inAnotherTab":
+			"Дневник открыт в другой вкладке. Он работает только в одной, чтобы ничего не потерялось.",
+		"app.useHere": "Открыть здесь",
 
 		"common.back": "Назад",
 		"common.cancel": "Отмена",
@@ -113,6 +119,9 @@ export const common = inThreeLanguages({
 		"app.name": "Maktab kundaligi",
 		"app.noServer": "Bu nusxada maktab serverining HTTPS manzili yo‘q. Maktabdan yangisini so‘rang.",
 		"app.cannotStart": "Telefondagi ma’lumotlarni o‘qib bo‘lmadi. Hech narsa yo‘qolmadi.",
+		"app.inAnotherTab":
+			"Kundalik boshqa varaqda ochiq. Hech narsa yo‘qolmasligi uchun u faqat bitta varaqda ishlaydi.",
+		"app.useHere": "Shu yerda ochish",
 
 		"common.back": "Orqaga",
 		"common.cancel": "Bekor qilish",

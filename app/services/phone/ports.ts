@@ -1,16 +1,18 @@
-import AsyncStorage from "@react-native-async-storage/async-storage"
 import { SECOND } from "@school-diary/core"
 import axios from "axios"
 import { getRandomValues } from "expo-crypto"
 import { v4 } from "uuid"
 import { logError } from "../../stores/errorLog"
+import { whenLive } from "../../stores/tab"
 import type { Ports, Transport } from "../sync/ports"
 import { serverAddress } from "./serverAddress"
+import { storage } from "./storage"
 
 /** A call is given up after this long with nothing arriving, so a slow first sync is not cut short. */
 const SILENCE_LIMIT = 15 * SECOND
 
 const transport: Transport = async ({ method, path, body, token }) => {
+	await whenLive()
 	const address = serverAddress()
 	if (address === null) throw new Error("This build has no usable server address")
 	const silence = new AbortController()
@@ -44,7 +46,7 @@ export function newId(): string {
 }
 
 export const phonePorts: Ports = {
-	storage: AsyncStorage,
+	storage,
 	transport,
 	newId,
 	logError,

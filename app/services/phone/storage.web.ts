@@ -1,0 +1,10 @@
+import AsyncStorage from "@react-native-async-storage/async-storage"
+import { whenLive } from "../../stores/tab"
+import type { KeyValueStorage } from "../sync/ports"
+
+export const storage: KeyValueStorage = {
+	getAllKeys: AsyncStorage.getAllKeys,
+	multiGet: AsyncStorage.multiGet,
+	setItem: (key, value) => whenLive().then(() => AsyncStorage.setItem(key, value)),
+	removeItem: (key) => whenLive().then(() => AsyncStorage.removeItem(key)),
+}

@@ -1,0 +1,5 @@
+// A phone runs one copy of the app, which is always live.
+
+export function joinTabs(): void {}
+
+export function takeOverFromLiveTab(): void {}
