@@ -18,7 +18,7 @@ import { classesTaught } from "../school/teaching"
 import { touch } from "../sync/changes"
 import { readingOf } from "../sync/source"
 import { messages, threadMembers, threads } from "./tables"
-import { findThread, toMessage } from "./threads"
+import { findThread, toMessage, touchThread } from "./threads"
 
 /** Adds a message, once for each `clientId`. A null author is the school office. */
 export function postMessage(
@@ -47,8 +47,7 @@ export function postMessage(
 		.where(eq(threadMembers.threadId, threadId))
 		.all()) {
 		const scope = `user:${userId}` as const
-		touch(db, scope, "threads")
-		touch(db, scope, "thread", threadId)
+		touchThread(db, userId, threadId)
 		if (userId !== authorId)
 			notify(school, { scope }, threadId, { type: "message", authorName, preview: previewOf(body) })
 	}

@@ -7,6 +7,7 @@ import { NEWEST, PAGE_PROBE, pageOf } from "../database/paging"
 import { prepared } from "../database/prepared"
 import { found } from "../http/refusal"
 import { previewOf } from "../notifications/notify"
+import { touch } from "../sync/changes"
 import { messages, threadMembers, threads } from "./tables"
 
 type ThreadQuery = (values: Record<string, unknown> & { userId: string }) => (Thread & { seq: number })[]
@@ -83,4 +84,19 @@ export function readThread(db: Db, userId: string, threadId: string, before: num
 	const thread = findThread(db, userId, threadId)
 	const { rows, next } = pageOf(messagesBefore(db).all({ threadId, before }), (row) => row.seq)
 	return { thread, messages: rows.map(toMessage), next }
+}
+
+/** Tells everyone who has a thread with this user. */
+export function touchThreadsWith(db: Db, userId: string): void {
+	const partners = db
+		.select({ userId: others.userId, threadId: others.threadId })
+		.from(threadMembers)
+		.innerJoin(others, and(eq(others.threadId, threadMembers.threadId), ne(others.userId, userId)))
+		.where(eq(threadMembers.userId, userId))
+	for (const partner of partners.all()) touchThread(db, partner.userId, partner.threadId)
+}
+
+export function touchThread(db: Db, userId: string, threadId: string): void {
+	touch(db, `user:${userId}`, "threads")
+	touch(db, `user:${userId}`, "thread", threadId)
 }

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto"
 import type { News, NotificationType } from "@school-diary/core"
-import { and, eq } from "drizzle-orm"
+import { and, eq, sql } from "drizzle-orm"
 import type { School } from "../context"
 import type { Db } from "../database/open"
 import { placeholders, prepared } from "../database/prepared"
@@ -20,6 +20,16 @@ const insert = prepared((db) =>
 		.values(placeholders("id", "scope", "group", "type", "targetId", "news", "createdAt"))
 		.prepare(),
 )
+
+const ABOUT_TARGET = and(
+	eq(notifications.targetId, sql.placeholder("targetId")),
+	eq(notifications.scope, sql.placeholder("scope")),
+	eq(notifications.type, sql.placeholder("type")),
+)
+const reword = prepared((db) =>
+	db.update(notifications).set(placeholders("news")).where(ABOUT_TARGET).prepare(),
+)
+const remove = prepared((db) => db.delete(notifications).where(ABOUT_TARGET).prepare())
 
 /** The start of a long text, cut between characters. */
 export function previewOf(text: string): string {
@@ -58,12 +68,8 @@ export function reviseNotifications(
 	targetId: string,
 	news: News | null,
 ): void {
-	const about = and(
-		eq(notifications.scope, scope),
-		eq(notifications.type, type),
-		eq(notifications.targetId, targetId),
-	)
-	if (news) db.update(notifications).set({ news }).where(about).run()
-	else db.delete(notifications).where(about).run()
+	const about = { scope, type, targetId }
+	if (news) reword(db).run({ ...about, news: JSON.stringify(news) })
+	else remove(db).run(about)
 	touchFeed(db, scope, [type])
 }
