@@ -1,4 +1,4 @@
-import { needsCompleting, type Lesson } from "@school-diary/core"
+import { EMPTY_LOG, isLogComplete, mergeLog, needsCompleting, type Lesson } from "@school-diary/core"
 import { useMemo } from "react"
 import { useStore } from "zustand"
 import { useReplica } from "./useAccount"
@@ -29,8 +29,10 @@ export function useJournals(): Lesson[] {
 		[lessons, now, quarters],
 	)
 	const completed = queued.filter(
-		({ state, payload: { shown, edits } }) =>
-			state === "pending" && shown.topic?.trim() && edits.entries.length > 0,
+		({ state, payload: { shown, roster } }) =>
+			state === "pending" &&
+			roster.length > 0 &&
+			isLogComplete(mergeLog(EMPTY_LOG, { edits: shown ?? [], roster }), roster),
 	)
 	return incomplete.filter((lesson) => !completed.some((item) => item.payload.lesson.id === lesson.id))
 }

@@ -1,9 +1,19 @@
-import { logAccess, rosterOf, type Lesson, type LogAccess, type LogText, type Mark } from "@school-diary/core"
+import {
+	logAccess,
+	rosterOfLog,
+	type Lesson,
+	type LogAccess,
+	type LogText,
+	type Mark,
+	type RosterMember,
+} from "@school-diary/core"
 import { useCallback, useMemo, useRef, useState } from "react"
 import { Failure, toFailure } from "../services/sync/failure"
-import { editMark, editText, markIn, saveLog, shownLog, type RosterMember } from "../services/sync/logBook"
+import { editMark, editText, markIn, saveLog, shownLog } from "../services/sync/logBook"
+import { logUnlessExpected } from "../stores/errorLog"
 import { useCanWrite, useReplica } from "./useAccount"
 import { useNow } from "./useNow"
+import { useShownLog } from "./useShownLog"
 import { useCalendar, useView, type Loaded } from "./useView"
 import { useWords } from "./useWords"
 
@@ -12,6 +22,9 @@ export interface LogEditor {
 	lesson: Lesson
 	roster: Loaded<RosterMember[]>
 	access: LogAccess | "signedOut"
+	isEditable: boolean
+	/** The server has a log, and this phone has no copy of it. */
+	isMissing: boolean
 	/** The mark that an absence has just taken a grade from. */
 	cleared: (Mark & { studentId: string }) | null
 	/** Why the last edit or save was not stored. */
@@ -21,14 +34,20 @@ export interface LogEditor {
 	save: () => void
 }
 
-function useRoster({ classGroupId, date, group }: Lesson): Loaded<RosterMember[]> {
+function useRoster(
+	{ classGroupId, date, group }: Lesson,
+	formerStudents: RosterMember[] | undefined,
+): Loaded<RosterMember[]> {
 	const { format } = useWords()
 	const view = useView("enrolments", classGroupId)
 	const data = useMemo(
 		() =>
 			view.data &&
-			format.sorted(rosterOf(view.data.enrolments, { date, group }), (member) => member.displayName),
-		[date, format, group, view.data],
+			format.sorted(
+				rosterOfLog(view.data.enrolments, { date, group }, formerStudents ?? []),
+				(member) => member.displayName,
+			),
+		[date, format, formerStudents, group, view.data],
 	)
 	return { ...view, data }
 }
@@ -42,12 +61,14 @@ export function useLogEditor(lesson: Lesson): LogEditor {
 	const { quarters } = useCalendar()
 	const { now } = useNow()
 	const access = useCanWrite() ? logAccess(lesson, quarters, now) : "signedOut"
-	const roster = useRoster(lesson)
+	// Asked for only when the server has one, so that a first log never waits for the network.
+	const held = useView("log", lesson.logVersion > 0 ? lesson.id : null).data
+	const isMissing = useShownLog(lesson.id, (log) => log.version === 0) && lesson.logVersion > 0
+	const isEditable = access === "full" || access === "planOnly"
+	const roster = useRoster(lesson, held?.formerStudents)
 	const [cleared, setCleared] = useState<LogEditor["cleared"]>(null)
 	const [failure, setFailure] = useState<Failure>()
 	const isSaving = useRef(false)
-	// Asked for only when the server has one, so that a first log never waits for the network.
-	useView("log", lesson.logVersion > 0 ? lesson.id : null)
 
 	const changeMark = useCallback(
 		(studentId: string, change: Partial<Mark>) => {
@@ -65,12 +86,18 @@ export function useLogEditor(lesson: Lesson): LogEditor {
 		isSaving.current = true
 		setCleared(null)
 		void saveLog(replica, lesson, access === "planOnly" ? [] : (roster.data ?? []))
-			.then(() => undefined, toFailure)
+			.then(
+				() => undefined,
+				(error: unknown) => {
+					logUnlessExpected(error)
+					return toFailure(error)
+				},
+			)
 			.then(setFailure)
 			.finally(() => (isSaving.current = false))
 	}
 
 	const changeText = (field: LogText, text: string): void =>
 		void editText(replica, lesson, field, text).then(failureOfDraft).then(setFailure)
-	return { lesson, roster, access, cleared, failure, changeMark, changeText, save }
+	return { lesson, roster, access, isEditable, isMissing, cleared, failure, changeMark, changeText, save }
 }

@@ -1,4 +1,4 @@
-import { addTotals, averageOf, totalOf, type GradeTotal, type Log, type Mark } from "@school-diary/core"
+import type { Log, Mark } from "@school-diary/core"
 import { useCallback, useSyncExternalStore } from "react"
 import { useShallow } from "zustand/react/shallow"
 import { markIn, shownLog } from "../services/sync/logBook"
@@ -20,17 +20,6 @@ export function useShownLog<Part>(lessonId: string, pick: (log: Log) => Part): P
 	return useSyncExternalStore(subscribe, () => pickStably(shownLog(replica, lessonId)))
 }
 
-/** A student's mark, and their quarter's average with the grade now on screen in place of the server's. */
-export function useShownMark(
-	lessonId: string,
-	studentId: string,
-	ofQuarter: GradeTotal = totalOf([]),
-): Mark & { average: number | null } {
-	const { cache } = useReplica()
-	return useShownLog(lessonId, (log) => {
-		const mark = markIn(log, studentId)
-		const counted = totalOf(ofQuarter.count > 0 ? [markIn(cache.get("log", lessonId), studentId).grade] : [])
-		const ofOtherLessons = { sum: ofQuarter.sum - counted.sum, count: ofQuarter.count - counted.count }
-		return { ...mark, average: averageOf(addTotals(ofOtherLessons, totalOf([mark.grade]))) }
-	})
+export function useShownMark(lessonId: string, studentId: string): Mark {
+	return useShownLog(lessonId, (log) => markIn(log, studentId))
 }

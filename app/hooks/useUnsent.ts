@@ -1,8 +1,7 @@
 import { useStore } from "zustand"
 import { useShallow } from "zustand/react/shallow"
-import type { Draft } from "../services/sync/logBook"
 import { valuesOf } from "../services/sync/shelf"
-import { inOrder, itemsOf, type ItemOf, type OutboxItem, type Work } from "../services/sync/work"
+import { inOrder, itemsOf, type Draft, type ItemOf, type OutboxItem, type Work } from "../services/sync/work"
 import { useReplica } from "./useAccount"
 
 /** The queued items of a kind, oldest first: all of them, or those of one lesson, thread or announcement. */

@@ -1,5 +1,5 @@
 import { viewKey, VIEWS, type Calendar, type ViewData, type ViewKind } from "@school-diary/core"
-import { useMemo } from "react"
+import { useEffect, useMemo } from "react"
 import useSWR from "swr"
 import { useStore } from "zustand"
 import type { Failure } from "../services/sync/failure"
@@ -25,18 +25,23 @@ export function useView<Kind extends ViewKind>(kind: Kind, id: string | null = "
 	const isSignedIn = useCanWrite()
 	const isLeftToSync = stored ? !stored.adHoc : !hasSynced && !isOffline && isSignedIn
 
-	const { error, mutate } = useSWR<null, Failure>(
-		id === null || isLeftToSync ? null : [userId, key, isSignedIn],
-		async () => {
-			const { path, schema } = VIEWS[kind]
-			await cache.putAdHoc(
-				key,
-				await connection.ask<unknown>({ method: "GET", path: path(id ?? "") }, schema),
-			)
-			return null
-		},
+	const {
+		data: fetched,
+		error,
+		mutate,
+	} = useSWR<unknown, Failure>(id === null || isLeftToSync ? null : [userId, key, isSignedIn], async () => {
+		const { path, schema } = VIEWS[kind]
+		const data = await connection.ask<unknown>({ method: "GET", path: path(id ?? "") }, schema)
+		await cache.putAdHoc(key, data)
+		return data
+	})
+	// A sync may drop the view while it is on screen. It stays there until the server has been asked for it again.
+	useEffect(
+		() => cache.views.store.subscribe((views, before) => void (before[key] && !views[key] && mutate())),
+		[cache, key, mutate],
 	)
-	return { data: stored?.data as ViewData<Kind> | undefined, failure: error, retry: () => void mutate() }
+	const data = stored?.data ?? (error?.isFinal ? undefined : fetched)
+	return { data: data as ViewData<Kind> | undefined, failure: error, retry: () => void mutate() }
 }
 
 /** Every view of a kind that sync keeps, in order of id. */

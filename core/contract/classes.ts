@@ -60,7 +60,6 @@ export function splitClassDayId(id: string): { classGroupId: string; date: strin
 
 export const classViews = {
 	classFinals: { schema: classFinalsSchema, path: (id: string): string => `/classes/${id}/finals` },
-	classTotals: { schema: classTotalsSchema, path: (id: string): string => `/classes/${id}/totals` },
 	attendance: {
 		schema: classAttendanceSchema,
 		path: (id: string): string => {

@@ -1,11 +1,14 @@
 import { z } from "zod"
 import { instantSchema } from "./common"
+import { VIEW_FORMAT } from "./views"
 
 export const syncQuerySchema = z.object({ since: z.string().max(400).optional() })
 
 export const syncPageSchema = z.object({
 	/** New and changed views by key. Each has the shape of its own read. */
 	views: z.record(z.string(), z.unknown()),
+	/** A phone cannot read the views of a server older than itself. */
+	format: z.int().min(VIEW_FORMAT),
 	/** Keys of views that went. */
 	gone: z.array(z.string()),
 	/** When not null, every key that the account still keeps: the phone drops the rest. */

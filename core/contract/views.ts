@@ -2,8 +2,10 @@ import type { z } from "zod"
 import { accountViews } from "./accounts"
 import { announcementViews } from "./announcements"
 import { classViews } from "./classes"
+import { gradebookViews } from "./gradebook"
 import { gradeViews } from "./grades"
 import { lessonViews } from "./lessons"
+import { logViews } from "./logs"
 import { messageViews } from "./messages"
 import { notificationViews } from "./notifications"
 import { schoolViews } from "./school"
@@ -14,6 +16,8 @@ export const VIEWS = {
 	...accountViews,
 	...schoolViews,
 	...lessonViews,
+	...logViews,
+	...gradebookViews,
 	...gradeViews,
 	...classViews,
 	...messageViews,
@@ -21,6 +25,11 @@ export const VIEWS = {
 	...notificationViews,
 	...tuitionViews,
 }
+
+/** Raise it in a release that changes the shape of any view. */
+export const VIEW_FORMAT = 2
+/** A cursor holds only while this stays the same, on the server and on the phone. */
+export const VIEWS_SHAPE = `${VIEW_FORMAT}.${Object.keys(VIEWS).length}`
 
 export type ViewKind = keyof typeof VIEWS
 export type ViewData<Kind extends ViewKind> = z.infer<(typeof VIEWS)[Kind]["schema"]>

@@ -12,14 +12,9 @@ export interface Assignment {
 export function assignmentsIn(lessons: readonly Lesson[]): Assignment[] {
 	const all: Assignment[] = []
 	const waiting = new Set<Assignment>()
-	for (const lesson of lessons) {
+	for (const lesson of lessons.filter(({ cancelled }) => !cancelled)) {
 		for (const assignment of waiting) {
-			if (
-				lesson.cancelled ||
-				assignment.set.subjectId !== lesson.subjectId ||
-				assignment.set.date === lesson.date
-			)
-				continue
+			if (assignment.set.subjectId !== lesson.subjectId || assignment.set.date === lesson.date) continue
 			assignment.due = lesson
 			waiting.delete(assignment)
 		}

@@ -1,45 +1,86 @@
+import * as fc from "fast-check"
 import { expect, test } from "vitest"
-import { logChanges, mergeLog, NO_CONTENT, stampAfter, UNTOUCHED_MARK } from "./logMerge"
+import { compareRestored, disagreements } from "./logConflicts"
+import { editsIn, EMPTY_LOG, fieldsOfMark, logChanges } from "./logFields"
+import { mergeLog } from "./logMerge"
+import { FILLER_STAMP, settleStamp, stampAfter } from "./stamps"
 
-const at = (time) => time && `2027-01-18T${time}:00.000Z`
-const graded = (studentId, grade, time, rest = {}) => ({
-	...UNTOUCHED_MARK,
-	studentId,
-	grade,
-	editedAt: at(time),
-	...rest,
-})
-const logOf = (...entries) => ({ ...NO_CONTENT, entries })
+const at = (time) => `2027-01-18T${time}:00.000Z`
+const mark = (studentId, change, time, replaces = null) =>
+	fieldsOfMark(studentId, change).map((value) => ({
+		...value,
+		editedAt: time ? at(time) : FILLER_STAMP,
+		replaces,
+	}))
+const apply = (log, ...edits) => mergeLog(log, { edits: edits.flat(), roster: [] })
+const logOf = (...edits) => apply(EMPTY_LOG, ...edits)
 
-test("the later edit of each entry wins whole, and a tie goes to the later arrival", () => {
-	const held = logOf(
-		graded("a", 5, "09:05"),
-		graded("b", 2, "09:00", { comment: "old" }),
-		graded("c", 2, "09:00"),
+test("the later edit of each field wins by itself, and a tie goes to the later arrival", () => {
+	const log = logOf(
+		mark("a", { grade: 5 }, "09:05"),
+		mark("a", { grade: 4, comment: "Good" }, "09:00"),
+		mark("a", { attendance: "late" }, "09:10"),
+		mark("b", { grade: 2 }, "09:00"),
+		mark("b", { grade: 3 }, "09:00"),
 	)
-	const edits = logOf(graded("a", 4, "09:00"), graded("b", 3, "09:01"), graded("c", 4, "09:00"))
-	expect(mergeLog(held, edits).entries).toEqual([held.entries[0], edits.entries[1], edits.entries[2]])
+	expect(log.entries).toMatchObject([
+		{ attendance: "late", grade: 5, comment: "Good", editedAt: at("09:10") },
+		{ grade: 3 },
+	])
 })
 
-test("stamps are compared as moments, whatever their offset", () => {
-	const earlier = graded("a", 2, null, { editedAt: "2027-01-18T13:00:00+05:00" })
-	expect(mergeLog(logOf(graded("a", 5, "09:00")), logOf(earlier)).entries[0].grade).toBe(5)
+test("an absence clears an earlier grade, and reads as present beside a later one", () => {
+	const absent = mark("a", { attendance: "absent" }, "09:05")
+	expect(logOf(absent, mark("a", { grade: 5 }, "09:00")).entries).toMatchObject([
+		{ attendance: "absent", grade: null },
+	])
+	expect(logOf(mark("a", { grade: 5 }, "09:10"), absent).entries).toMatchObject([
+		{ attendance: "present", grade: 5 },
+	])
 })
 
-test("an untouched row only fills a gap", () => {
-	const absent = graded("a", null, "09:00", { attendance: "absent" })
-	expect(mergeLog(logOf(absent), logOf(graded("a", null, null), graded("b", null, null))).entries).toEqual([
-		absent,
-		graded("b", null, null),
+test("edits give the same log in any order of arrival, and a log's own edits rebuild it", () => {
+	const change = fc.constantFrom(
+		...["present", "absent", "late"].map((attendance) => ({ attendance })),
+		...[null, 2, 5].map((grade) => ({ grade })),
+		{ comment: "x" },
+	)
+	const inTwoOrders = fc
+		.array(change, { maxLength: 8 })
+		.map((changes) => changes.map((one, index) => mark("a", one, `09:0${index}`)))
+		.chain((edits) => fc.tuple(fc.constant(edits), fc.shuffledSubarray(edits, { minLength: edits.length })))
+	fc.assert(
+		fc.property(inTwoOrders, ([edits, shuffled]) => {
+			expect(logOf(...shuffled)).toEqual(logOf(...edits))
+			expect(logOf(editsIn(logOf(...edits)))).toEqual(logOf(...edits))
+		}),
+		{ seed: 2027, numRuns: 500 },
+	)
+})
+
+test("a roster only fills gaps, and a filler only untouched rows", () => {
+	const held = logOf(mark("a", { attendance: "late" }, "09:00"))
+	const merged = mergeLog(held, {
+		edits: [...mark("a", { grade: 2 }), ...mark("b", { grade: 3 })],
+		roster: ["a", "b", "c"],
+	})
+	expect(merged.entries.map(({ attendance, grade }) => [attendance, grade])).toEqual([
+		["late", null],
+		["present", 3],
+		["present", null],
 	])
 })
 
 test("a text that was cleared later stays cleared", () => {
-	const cleared = { ...NO_CONTENT, homeworkEditedAt: at("09:05") }
-	expect(
-		mergeLog(cleared, { ...NO_CONTENT, homework: "p. 4", homeworkEditedAt: at("09:00") }).homework,
-	).toBeNull()
-	expect(mergeLog(cleared, { ...NO_CONTENT, homework: "p. 4" }).homework).toBeNull()
+	const homework = (value, time) => ({ field: "homework", value, editedAt: at(time) })
+	expect(logOf(homework(null, "09:05"), homework("p. 4", "09:00")).homework).toBeNull()
+})
+
+test("a stamp is settled in UTC, between 2000 and its arrival", () => {
+	const settled = ["2027-01-18T13:00:00+05:00", "0000-01-01T00:00:00+05:00", "2030-01-01T00:00:00Z"].map(
+		(stamp) => settleStamp(stamp, Date.parse(at("09:00"))),
+	)
+	expect(settled).toEqual([at("08:00"), "2000-01-01T00:00:00.000Z", at("09:00")])
 })
 
 test("an edit is stamped after the value that it replaces, even on a slow clock", () => {
@@ -47,9 +88,28 @@ test("an edit is stamped after the value that it replaces, even on a slow clock"
 })
 
 test("a new stamp or a filled gap is not a change that a reader sees", () => {
-	const after = logOf(graded("a", 5, "09:05"), graded("b", null, null), graded("c", 3, "09:05"))
-	expect(logChanges(logOf(graded("a", 5, "09:00")), after)).toEqual({
-		texts: [],
-		studentIds: ["c"],
+	const after = mergeLog(logOf(mark("a", { grade: 5 }, "09:05"), mark("c", { grade: 3 }, "09:05")), {
+		edits: [],
+		roster: ["b"],
+	})
+	expect(logChanges(logOf(mark("a", { grade: 5 }, "09:00")), after)).toEqual({ texts: [], studentIds: ["c"] })
+})
+
+test("an edit disagrees only with a different value that it had not seen", () => {
+	const held = logOf(mark("a", { grade: 5 }, "09:05"))
+	const found = (edits) =>
+		disagreements(held, edits, apply(held, edits)).map(({ kept, lost }) => [kept.value, lost.value])
+	expect(found(mark("a", { grade: 4 }, "09:00"))).toEqual([[5, 4]])
+	expect(found(mark("a", { grade: 4 }, "09:10"))).toEqual([[4, 5]])
+	expect(found(mark("a", { grade: 4 }, "09:10", at("09:05")))).toEqual([])
+	expect(found(mark("a", { grade: 5 }, "09:10"))).toEqual([])
+})
+
+test("against a restored log, later fields are lost and earlier ones overtaken", () => {
+	const own = logOf(mark("a", { grade: 5, comment: "Good" }, "09:05"), mark("b", { grade: 3 }, "09:05"))
+	const restored = logOf(mark("a", { comment: "Good" }, "09:05"), mark("b", { grade: 4 }, "09:10"))
+	expect(compareRestored(own, restored)).toMatchObject({
+		lost: { edits: mark("a", { grade: 5 }, "09:05") },
+		overtaken: [{ kept: { value: 4 }, lost: { value: 3 } }],
 	})
 })

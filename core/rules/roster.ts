@@ -1,4 +1,5 @@
-import type { Enrolment, TaughtClass } from "../contract/school"
+import type { RosterMember } from "../contract/logs"
+import type { Enrolment, QuarterSpan, TaughtClass } from "../contract/school"
 
 type Stay = Pick<Enrolment, "groups" | "from" | "until">
 
@@ -20,6 +21,28 @@ export function attends(stay: Stay, { date, group }: Sitting): boolean {
 /** Who was in the lesson's class, and in its group, on its date. */
 export function rosterOf<Member extends Stay>(enrolments: readonly Member[], lesson: Sitting): Member[] {
 	return enrolments.filter((stay) => attends(stay, lesson))
+}
+
+/** Who can be marked in a lesson: its roster, and the former students whom a mark keeps in it. */
+export function rosterOfLog<Member extends Enrolment, Former extends RosterMember>(
+	enrolments: readonly Member[],
+	lesson: Sitting,
+	formerStudents: readonly Former[],
+): (Member | Former)[] {
+	const enrolled = rosterOf(enrolments, lesson)
+	const isEnrolled = ({ studentId }: Former): boolean => enrolled.some((one) => one.studentId === studentId)
+	return [...enrolled, ...formerStudents.filter((former) => !isEnrolled(former))]
+}
+
+/** The stays that put a student in a class, or in one group of it, at any time in a quarter. */
+export function courseMembers<Member extends Stay>(
+	enrolments: readonly Member[],
+	group: string | null,
+	{ start, end }: Pick<QuarterSpan, "start" | "end">,
+): Member[] {
+	return enrolments.filter(
+		(stay) => stay.from <= end && attends(stay, { date: stay.from > start ? stay.from : start, group }),
+	)
 }
 
 /** A teacher's own students in a class: all of it for its homeroom teacher, otherwise their groups. */

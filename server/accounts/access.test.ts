@@ -111,6 +111,8 @@ function rulesFor({ world, student, lesson, threadId, noticeId, invoiceId }) {
 		"GET /payments": [STUDENTS],
 		"GET /classes": [TEACHERS],
 		"GET /classes/:id/enrolments": [OF_THE_CLASS, classGroupId],
+		"GET /classes/:id/displaced-plans": [OF_THE_CLASS, classGroupId],
+		"GET /classes/:id/gradebook": [OF_THE_CLASS, classGroupId],
 		"GET /classes/:id/slots": [OF_THE_CLASS, classGroupId],
 		"GET /classes/:id/finals": [OF_THE_CLASS, classGroupId],
 		"GET /classes/:id/totals": [OF_THE_CLASS, classGroupId],

@@ -1,29 +1,10 @@
 import { keptQuarters, quarterId, type ClassFinals, type ClassTotals } from "@school-diary/core"
-import { and, between, eq, sql } from "drizzle-orm"
-import { prepared } from "../database/prepared"
 import { finalGradesOf } from "../grades/finals"
 import { classStandings, subjectTotals } from "../grades/standings"
-import { lessons } from "../lessons/tables"
 import { membersOf } from "../school/enrolments"
 import { findClass, listSubjects } from "../school/lookups"
-import { subjects } from "../school/tables"
 import { classesTaught } from "../school/teaching"
 import type { Reading } from "../sync/source"
-
-const subjectsWithLessons = prepared((db) =>
-	db
-		.selectDistinct({ no: subjects.no, id: subjects.id })
-		.from(lessons)
-		.innerJoin(subjects, eq(subjects.id, lessons.subjectId))
-		.where(
-			and(
-				eq(lessons.teacherId, sql.placeholder("teacherId")),
-				between(lessons.date, sql.placeholder("from"), sql.placeholder("until")),
-				eq(lessons.classGroupId, sql.placeholder("classGroupId")),
-			),
-		)
-		.prepare(),
-)
 
 export function readClassFinals(reading: Reading, classGroupId: string): ClassFinals {
 	const { db, today } = reading
@@ -56,12 +37,11 @@ export function readClassFinals(reading: Reading, classGroupId: string): ClassFi
 	}
 }
 
-export function readClassTotals(
-	{ db, viewer, quarters, today, range }: Reading,
-	classGroupId: string,
-): ClassTotals {
+export function readClassTotals(reading: Reading, classGroupId: string): ClassTotals {
+	const { db, quarters, today } = reading
 	const { year } = findClass(db, classGroupId)
-	const own = subjectsWithLessons(db).all({ teacherId: viewer.id, classGroupId, ...range })
+	const taught = classesTaught(reading).find((candidate) => candidate.id === classGroupId)
+	const own = listSubjects(db).filter(({ id }) => taught?.subjects.some((subject) => subject.id === id))
 	const members = membersOf(db, classGroupId)
 	const kept = keptQuarters(quarters, today).filter((quarter) => quarter.year === year)
 	return {

@@ -3,11 +3,14 @@ import {
 	classFinalsSchema,
 	classTotalsSchema,
 	dateQuerySchema,
+	gradebookSchema,
+	gradesQuerySchema,
 	idParamsSchema,
 } from "@school-diary/core"
 import type { School } from "../context"
+import { readGradebook } from "../gradebook/gradebook"
 import type { Api } from "../http/api"
-import { homeroomClassIds, metClassIds, readingOfClass, taughtClassIds } from "../school/teaching"
+import { homeroomClassIds, readingOfClass, taughtClassIds } from "../school/teaching"
 import { readAttendance } from "./attendance"
 import { readClassFinals, readClassTotals } from "./results"
 
@@ -35,7 +38,25 @@ export function classRoutes(api: Api, school: School): void {
 				response: { 200: classTotalsSchema },
 			},
 		},
-		(request) => readClassTotals(readingOfClass(school, request, metClassIds), request.params.id),
+		(request) => readClassTotals(readingOfClass(school, request, taughtClassIds), request.params.id),
+	)
+
+	api.get(
+		"/classes/:id/gradebook",
+		{
+			config: { access: "teacher" },
+			schema: {
+				summary: "A quarter's marks in the teacher's subjects, less the logs that sync keeps",
+				params: idParamsSchema,
+				querystring: gradesQuerySchema,
+				response: { 200: gradebookSchema },
+			},
+		},
+		(request) =>
+			readGradebook(readingOfClass(school, request, taughtClassIds), {
+				classGroupId: request.params.id,
+				...request.query,
+			}),
 	)
 
 	api.get(

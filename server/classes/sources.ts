@@ -1,12 +1,11 @@
 import { classDayId, datesBetween, mondayOf, splitClassDayId, type classViews } from "@school-diary/core"
-import { homeroomClassIds, metClassIds, taughtClassIds } from "../school/teaching"
+import { homeroomClassIds, taughtClassIds } from "../school/teaching"
 import type { ViewSources } from "../sync/source"
 import { readAttendance } from "./attendance"
-import { readClassFinals, readClassTotals } from "./results"
+import { readClassFinals } from "./results"
 
 export const classSources: ViewSources<typeof classViews> = {
 	classFinals: { ids: taughtClassIds, read: readClassFinals, daily: true },
-	classTotals: { ids: metClassIds, read: readClassTotals, daily: true },
 	attendance: {
 		ids: (reading) =>
 			homeroomClassIds(reading).flatMap((id) =>

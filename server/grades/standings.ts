@@ -95,5 +95,4 @@ export function classStandings(db: Db, classGroupId: string, today: string): Ter
 export function touchStandings(db: Db, classGroupId: string): void {
 	touch(db, `class:${classGroupId}`, "finals")
 	touch(db, `staff:${classGroupId}`, "classFinals", classGroupId)
-	touch(db, `staff:${classGroupId}`, "classTotals", classGroupId)
 }

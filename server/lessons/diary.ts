@@ -1,4 +1,4 @@
-import { attends, type Lesson } from "@school-diary/core"
+import { asFamiliesSee, attends, type Lesson } from "@school-diary/core"
 import { and, eq, sql, type SQL } from "drizzle-orm"
 import { alias } from "drizzle-orm/sqlite-core"
 import type { Viewer } from "../accounts/sessions"
@@ -106,6 +106,16 @@ const ofClass = prepared((db) =>
 const ofTeacher = prepared((db) => lessonQuery(db, and(eq(lessons.teacherId, sql.placeholder("id")), onDate)))
 const withId = prepared((db) => lessonQuery(db, eq(lessons.id, sql.placeholder("id"))))
 
+const offRoster = prepared((db) =>
+	lessonQuery(
+		db,
+		sql`${lessons.no} in (
+			select lesson_no from ${entries} kept
+			where kept.is_off_roster and kept.student_no = ${sql.placeholder("studentNo")} and kept.date = ${sql.placeholder("date")}
+		)`,
+	),
+)
+
 export function readLesson(db: Db, id: string): Lesson | undefined {
 	return withId(db)({ id, studentNo: null })[0]
 }
@@ -123,8 +133,9 @@ export function readTeacherDay(db: Db, teacherId: string, date: string): Lesson[
 export function readDay(db: Db, viewer: Viewer, date: string): Lesson[] {
 	if (viewer.role === "teacher") return readTeacherDay(db, viewer.id, date)
 	const stay = stayOn(db, viewer.id, date)
-	if (!stay) return []
-	return ofClass(db)({ id: stay.classGroupId, date, studentNo: viewer.no }).filter((lesson) =>
-		attends(stay, lesson),
-	)
+	const asked = { id: stay?.classGroupId, date, studentNo: viewer.no }
+	const enrolled = stay ? ofClass(db)(asked).filter((lesson) => attends(stay, lesson)) : []
+	return [...enrolled, ...offRoster(db)(asked)]
+		.map(asFamiliesSee)
+		.sort((one, other) => Number(one.start > other.start) - Number(one.start < other.start))
 }

@@ -2,6 +2,7 @@ import {
 	closedReason,
 	logLocksAt,
 	overlaps,
+	takesNewLessons,
 	type Lesson,
 	type NewLesson,
 	type Slot,
@@ -10,10 +11,11 @@ import { found, Refusal } from "../http/refusal"
 import { readCalendar } from "../school/calendar"
 import { findClass } from "../school/lookups"
 import { classesTaught } from "../school/teaching"
+import { readEpoch } from "../sync/epoch"
 import type { Reading } from "../sync/source"
-import { touchLesson } from "./announce"
 import { readClassDay, readDay, readLesson } from "./diary"
 import { lessons } from "./tables"
+import { touchLesson } from "./touches"
 
 export function readSlots({ db, viewer, now }: Reading, classGroupId: string, date: string): Slot[] {
 	const calendar = readCalendar(db)
@@ -22,7 +24,7 @@ export function readSlots({ db, viewer, now }: Reading, classGroupId: string, da
 	if (closedReason({ ...calendar, quarters }, date, classGroupId) !== null) {
 		throw new Refusal(422, "not_a_school_day", "The class has no school on this date.")
 	}
-	if (now >= logLocksAt(quarters, date))
+	if (!takesNewLessons(logLocksAt(quarters, date), readEpoch(db), now))
 		throw new Refusal(422, "log_locked", "The quarter of this date has ended.")
 
 	const taken = [...readClassDay(db, classGroupId, date), ...readDay(db, viewer, date)].filter(

@@ -1,14 +1,31 @@
-import { rosterOf, toInstant, type Log, type LogReply } from "@school-diary/core"
+import {
+	addDays,
+	latestStamp,
+	rosterOfLog,
+	toInstant,
+	type Log,
+	type LogContent,
+	type LogEntry,
+	type LogReply,
+	type RosterMember,
+} from "@school-diary/core"
 import { eq, sql } from "drizzle-orm"
 import { users } from "../accounts/tables"
+import { findUser } from "../accounts/users"
 import { flatRows } from "../database/flatRows"
 import type { Db } from "../database/open"
 import { prepared } from "../database/prepared"
 import { found } from "../http/refusal"
-import { membersOf, type ClassMember } from "../school/enrolments"
+import { membersOf } from "../school/enrolments"
+import { readEpoch } from "../sync/epoch"
 import { entries, lessons } from "./tables"
 
 export type LessonRow = typeof lessons.$inferSelect
+export type LogTexts = Omit<LogContent, "entries">
+export type StoredTexts = Pick<LessonRow, keyof LogTexts>
+
+/** A student who can be marked in a lesson. `until` is their last day in its class: before the lesson, for a former student. */
+export type Seat = RosterMember & { studentNo: number; until: string | null }
 
 const lessonById = prepared((db) =>
 	db
@@ -22,7 +39,11 @@ const ENTRY = {
 	attendance: entries.attendance,
 	grade: entries.grade,
 	comment: entries.comment,
-	editedAt: entries.editedAt,
+	isAbsenceOverruled: entries.isAbsenceOverruled,
+	attendanceEditedAt: entries.attendanceEditedAt,
+	gradeEditedAt: entries.gradeEditedAt,
+	commentEditedAt: entries.commentEditedAt,
+	isOffRoster: entries.isOffRoster,
 }
 const entriesOfLesson = prepared((db) =>
 	flatRows(
@@ -40,28 +61,70 @@ function toStamp(time: number | null): string | null {
 	return time === null ? null : toInstant(time)
 }
 
+export function toTime(stamp: string | null): number | null {
+	return stamp === null ? null : Date.parse(stamp)
+}
+
+export function toLogTexts({ topic, topicEditedAt, homework, homeworkEditedAt }: StoredTexts): LogTexts {
+	return {
+		topic,
+		topicEditedAt: toStamp(topicEditedAt),
+		homework,
+		homeworkEditedAt: toStamp(homeworkEditedAt),
+	}
+}
+
+export function toStoredTexts({ topic, topicEditedAt, homework, homeworkEditedAt }: LogTexts): StoredTexts {
+	return { topic, topicEditedAt: toTime(topicEditedAt), homework, homeworkEditedAt: toTime(homeworkEditedAt) }
+}
+
 export function findLesson(db: Db, id: string): LessonRow {
 	return found(lessonById(db).get({ id }), "lesson")
 }
 
 export function readLog(db: Db, lesson: LessonRow): Log {
+	const rows = entriesOfLesson(db)({ lessonNo: lesson.no })
 	return {
+		epoch: readEpoch(db).epoch,
 		version: lesson.version,
-		topic: lesson.topic,
-		topicEditedAt: toStamp(lesson.topicEditedAt),
-		homework: lesson.homework,
-		homeworkEditedAt: toStamp(lesson.homeworkEditedAt),
-		entries: entriesOfLesson(db)({ lessonNo: lesson.no }).map((entry) => ({
-			...entry,
-			editedAt: toStamp(entry.editedAt),
-		})),
+		...toLogTexts(lesson),
+		entries: rows.map((row): LogEntry => {
+			const { studentId, attendance, grade, comment, isAbsenceOverruled } = row
+			const attendanceEditedAt = toStamp(row.attendanceEditedAt)
+			const gradeEditedAt = toStamp(row.gradeEditedAt)
+			const commentEditedAt = toStamp(row.commentEditedAt)
+			const editedAt = latestStamp([attendanceEditedAt, gradeEditedAt, commentEditedAt])
+			return {
+				attendance,
+				grade,
+				comment,
+				studentId,
+				editedAt,
+				gradeEditedAt,
+				attendanceEditedAt,
+				commentEditedAt,
+				isAbsenceOverruled,
+			}
+		}),
+		formerStudents: rows
+			.filter((row) => row.isOffRoster)
+			.map(({ studentId }) => ({ studentId, displayName: findUser(db, studentId).displayName })),
+		conflicts: lesson.conflicts ?? [],
 	}
 }
 
-export function readRoster(db: Db, lesson: LessonRow): ClassMember[] {
-	return rosterOf(membersOf(db, lesson.classGroupId), lesson)
+export function readRoster(db: Db, lesson: LessonRow, { formerStudents }: Log): Seat[] {
+	return rosterOfLog(
+		membersOf(db, lesson.classGroupId),
+		lesson,
+		formerStudents.map((former) => ({
+			...former,
+			studentNo: findUser(db, former.studentId).no,
+			until: addDays(lesson.date, -1),
+		})),
+	)
 }
 
-export function withRoster(log: Log, roster: ClassMember[]): LogReply {
+export function withRoster(log: Log, roster: RosterMember[]): LogReply {
 	return { ...log, roster: roster.map(({ studentId, displayName }) => ({ id: studentId, displayName })) }
 }

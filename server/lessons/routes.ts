@@ -1,27 +1,39 @@
 import {
 	dateQuerySchema,
 	diarySchema,
+	displacedPlansSchema,
 	idParamsSchema,
 	lessonSchema,
-	logConflictSchema,
 	logReplySchema,
 	logSaveSchema,
 	newLessonSchema,
 	savedLogSchema,
 	schoolDate,
+	SECOND,
 	slotsSchema,
+	staleLogSchema,
 } from "@school-diary/core"
 import type { School } from "../context"
 import type { Api } from "../http/api"
-import { readingOfClass, taughtClassIds } from "../school/teaching"
+import { repeatWhileOpen } from "../http/repeat"
+import { metClassIds, readingOfClass, taughtClassIds } from "../school/teaching"
 import { readingOf } from "../sync/source"
 import { readDay } from "./diary"
 import { addLesson, readSlots } from "./freePeriod"
+import { hasFutureStamps, lowerFutureStamps } from "./futureStamps"
 import { findLesson, readLog, readRoster, withRoster } from "./log"
+import { readDisplacedPlans } from "./plans"
 import { saveLog } from "./saveLog"
-import { notYourLesson } from "./saveRules"
+import { refuseSave } from "./saveRules"
+
+const CLOCK_CHECK_EVERY = 10 * SECOND
 
 export function lessonRoutes(api: Api, school: School): void {
+	repeatWhileOpen(api, CLOCK_CHECK_EVERY, async () => {
+		if (hasFutureStamps(school.db, school.clock()))
+			await school.write(() => lowerFutureStamps(school.db, school.clock()))
+	})
+
 	api.get(
 		"/diary",
 		{
@@ -49,8 +61,9 @@ export function lessonRoutes(api: Api, school: School): void {
 		},
 		({ viewer, params }) => {
 			const lesson = findLesson(school.db, params.id)
-			if (lesson.teacherId !== viewer.id) throw notYourLesson()
-			return withRoster(readLog(school.db, lesson), readRoster(school.db, lesson))
+			if (lesson.teacherId !== viewer.id) throw refuseSave("not_your_lesson")
+			const log = readLog(school.db, lesson)
+			return withRoster(log, readRoster(school.db, lesson, log))
 		},
 	)
 
@@ -62,10 +75,23 @@ export function lessonRoutes(api: Api, school: School): void {
 				summary: "Save edits to a log; the later edit of each value wins",
 				params: idParamsSchema,
 				body: logSaveSchema,
-				response: { 200: savedLogSchema, 409: logConflictSchema },
+				response: { 200: savedLogSchema, 409: staleLogSchema },
 			},
 		},
 		({ viewer, params, body }) => school.write(() => saveLog(school, viewer, params.id, body)),
+	)
+
+	api.get(
+		"/classes/:id/displaced-plans",
+		{
+			config: { access: "teacher" },
+			schema: {
+				summary: "Topics and homework of a class's lessons that were cancelled or became another subject",
+				params: idParamsSchema,
+				response: { 200: displacedPlansSchema },
+			},
+		},
+		(request) => readDisplacedPlans(readingOfClass(school, request, metClassIds), request.params.id),
 	)
 
 	api.get(

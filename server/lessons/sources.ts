@@ -1,9 +1,11 @@
-import { datesBetween, type lessonViews } from "@school-diary/core"
+import { datesBetween, type lessonViews, type logViews } from "@school-diary/core"
 import { and, between, eq, gt, sql } from "drizzle-orm"
 import { prepared } from "../database/prepared"
+import { metClassIds } from "../school/teaching"
 import type { ViewSources } from "../sync/source"
 import { readDay } from "./diary"
 import { findLesson, readLog } from "./log"
+import { readDisplacedPlans } from "./plans"
 import { lessons } from "./tables"
 
 const loggedByTeacher = prepared((db) =>
@@ -20,11 +22,12 @@ const loggedByTeacher = prepared((db) =>
 		.prepare(),
 )
 
-export const lessonSources: ViewSources<typeof lessonViews> = {
+export const lessonSources: ViewSources<typeof lessonViews & typeof logViews> = {
 	day: {
 		ids: ({ range }) => datesBetween(range.from, range.until),
 		read: ({ db, viewer }, date) => ({ lessons: readDay(db, viewer, date) }),
 	},
+	displacedPlans: { ids: metClassIds, read: readDisplacedPlans, daily: true },
 	// A lesson that was never saved has no view: the phone starts it from an empty log.
 	log: {
 		ids: ({ db, viewer, range }) =>

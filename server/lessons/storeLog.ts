@@ -1,48 +1,51 @@
-import type { Log, LogEntry } from "@school-diary/core"
+import {
+	heldInEntry,
+	isOnRecord,
+	isTouched,
+	type Log,
+	type LogEntry,
+	type LogText,
+	type MarkField,
+} from "@school-diary/core"
 import { eq, sql } from "drizzle-orm"
-import type { Viewer } from "../accounts/sessions"
-import { devices } from "../accounts/tables"
 import type { Db } from "../database/open"
 import { placeholders, prepared } from "../database/prepared"
-import type { ClassMember } from "../school/enrolments"
+import { findSubject } from "../school/lookups"
 import { weekNumber } from "./gradeIndex"
-import type { LessonRow } from "./log"
-import { entries, entryHistory, lessons, saves } from "./tables"
+import { toStoredTexts, toTime, type LessonRow, type Seat } from "./log"
+import { entries, entryHistory, lessons } from "./tables"
 
 export interface EntryChange {
-	member: ClassMember
+	seat: Seat
 	before: LogEntry | undefined
 	after: LogEntry
 }
 
-const savesOfLesson = prepared((db) =>
-	db
-		.select({
-			wasApplied:
-				sql`coalesce(max(${saves.clientId} = ${sql.placeholder("clientId")} and ${devices.userId} = ${sql.placeholder("teacherId")}), 0)`.mapWith(
-					Boolean,
-				),
-			otherDeviceVersion: sql<number>`coalesce(max(${saves.version}) filter (where ${saves.deviceId} <> ${sql.placeholder("deviceId")}), 0)`,
-		})
-		.from(saves)
-		.innerJoin(devices, eq(devices.id, saves.deviceId))
-		.where(eq(saves.lessonNo, sql.placeholder("lessonNo")))
-		.prepare(),
-)
-const insertSave = prepared((db) =>
-	db
-		.insert(saves)
-		.values(placeholders("lessonNo", "clientId", "deviceId", "arrivedAt", "version"))
-		.prepare(),
-)
+interface NewVersion {
+	log: Log
+	logStatus: LessonRow["logStatus"]
+	changes: EntryChange[]
+	saveNo: number
+}
+
 const updateLesson = prepared((db) =>
 	db
 		.update(lessons)
-		.set({
-			...placeholders("version", "logStatus", "topic", "topicEditedAt", "homework", "homeworkEditedAt"),
-			cancelledAt: null,
-			retired: false,
-		})
+		.set(
+			placeholders(
+				"version",
+				"logStatus",
+				"conflicts",
+				"cancelledAt",
+				"retired",
+				"topic",
+				"topicEditedAt",
+				"topicSaveNo",
+				"homework",
+				"homeworkEditedAt",
+				"homeworkSaveNo",
+			),
+		)
 		.where(eq(lessons.no, sql.placeholder("no")))
 		.prepare(),
 )
@@ -56,20 +59,32 @@ const upsertEntry = prepared((db) =>
 				"date",
 				"week",
 				"subjectNo",
+				"isAbsenceOverruled",
 				"attendance",
+				"attendanceEditedAt",
+				"attendanceSaveNo",
 				"grade",
+				"gradeEditedAt",
+				"gradeSaveNo",
 				"comment",
-				"editedAt",
+				"commentEditedAt",
+				"commentSaveNo",
 			),
 		)
 		.onConflictDoUpdate({
 			target: [entries.lessonNo, entries.studentNo],
 			set: {
-				subjectNo: sql`excluded.subject_no`,
 				attendance: sql`excluded.attendance`,
 				grade: sql`excluded.grade`,
 				comment: sql`excluded.comment`,
-				editedAt: sql`excluded.edited_at`,
+				isAbsenceOverruled: sql`excluded.is_absence_overruled`,
+				attendanceEditedAt: sql`excluded.edited_at`,
+				gradeEditedAt: sql`excluded.grade_edited_at`,
+				commentEditedAt: sql`excluded.comment_edited_at`,
+				attendanceSaveNo: sql`coalesce(excluded.attendance_save_no, attendance_save_no)`,
+				gradeSaveNo: sql`coalesce(excluded.grade_save_no, grade_save_no)`,
+				commentSaveNo: sql`coalesce(excluded.comment_save_no, comment_save_no)`,
+				isOffRoster: sql`is_off_roster and ${sql.placeholder("isOnRecord")}`,
 			},
 		})
 		.prepare(),
@@ -81,64 +96,79 @@ const insertHistory = prepared((db) =>
 		.prepare(),
 )
 
-function toTime(stamp: string | null): number | null {
-	return stamp === null ? null : Date.parse(stamp)
-}
-
-/** What a lesson's earlier saves say of this one. */
-export function earlierSaves(
-	db: Db,
-	lessonNo: number,
-	{ id: teacherId, deviceId }: Viewer,
-	clientId: string,
-): { wasApplied: boolean; otherDeviceVersion: number } {
-	return (
-		savesOfLesson(db).get({ lessonNo, teacherId, deviceId, clientId }) ?? {
-			wasApplied: false,
-			otherDeviceVersion: 0,
-		}
-	)
-}
-
-/** Returns the save's number, for its history rows. */
-export function recordSave(db: Db, save: Omit<typeof saves.$inferSelect, "no">): number {
-	return Number(insertSave(db).run(save).lastInsertRowid)
-}
-
-/** Also restores a cancelled lesson, since a saved log shows that it took place. */
-export function storeLogHead(db: Db, lesson: LessonRow, log: Log, logStatus: LessonRow["logStatus"]): void {
-	updateLesson(db).run({
-		...log,
-		no: lesson.no,
-		logStatus,
-		topicEditedAt: toTime(log.topicEditedAt),
-		homeworkEditedAt: toTime(log.homeworkEditedAt),
+export function entryChanges(held: Log, merged: Log, roster: Seat[]): EntryChange[] {
+	const byStudent = (log: Log): Map<string, LogEntry> =>
+		new Map(log.entries.map((entry) => [entry.studentId, entry]))
+	const [heldEntries, mergedEntries] = [byStudent(held), byStudent(merged)]
+	return roster.flatMap((seat) => {
+		const [before, after] = [heldEntries.get(seat.studentId), mergedEntries.get(seat.studentId)]
+		return after && after !== before ? { seat, before, after } : []
 	})
 }
 
-export function storeEntries(
+function storeEntries(
 	db: Db,
-	{ no: lessonNo, date }: LessonRow,
-	subjectNo: number,
-	saveNo: number,
-	changes: EntryChange[],
+	{ no: lessonNo, date, subjectId }: LessonRow,
+	{ changes, saveNo }: NewVersion,
 ): void {
-	for (const { member, before, after } of changes) {
+	const [week, subjectNo] = [weekNumber(date), findSubject(db, subjectId).no]
+	for (const { seat, before, after } of changes) {
 		const { attendance, grade, comment } = after
+		const writerOf = (field: MarkField): number | null => {
+			const [then, now] = [before && heldInEntry(before, field), heldInEntry(after, field)]
+			return now.editedAt === null || (then?.editedAt === now.editedAt && then.value === now.value)
+				? null
+				: saveNo
+		}
 		const row = {
 			lessonNo,
+			studentNo: seat.studentNo,
 			date,
-			week: weekNumber(date),
+			week,
 			subjectNo,
 			saveNo,
-			studentNo: member.studentNo,
 			attendance,
 			grade,
 			comment,
-			editedAt: toTime(after.editedAt),
+			isAbsenceOverruled: Number(after.isAbsenceOverruled),
+			isOnRecord: Number(isOnRecord(after)),
+			editedAt: isTouched(after.editedAt) ? toTime(after.editedAt) : null,
+			attendanceEditedAt: toTime(after.attendanceEditedAt),
+			gradeEditedAt: toTime(after.gradeEditedAt),
+			commentEditedAt: toTime(after.commentEditedAt),
+			attendanceSaveNo: writerOf("attendance"),
+			gradeSaveNo: writerOf("grade"),
+			commentSaveNo: writerOf("comment"),
 		}
 		upsertEntry(db).run(row)
 		if ((before?.attendance ?? "present") !== attendance || (before?.grade ?? null) !== grade)
 			insertHistory(db).run(row)
 	}
+}
+
+/** Returns the lesson as it now stands. Entries revive a cancelled one, since they show that it took place. */
+export function storeLog(db: Db, lesson: LessonRow, next: NewVersion): LessonRow {
+	const { log, logStatus, saveNo } = next
+	const texts = toStoredTexts(log)
+	const writerOf = (text: LogText): number | null =>
+		texts[text] === lesson[text] && texts[`${text}EditedAt`] === lesson[`${text}EditedAt`]
+			? lesson[`${text}SaveNo`]
+			: saveNo
+	const stored: LessonRow = {
+		...lesson,
+		...texts,
+		...(log.entries.length > 0 && { cancelledAt: null, retired: false }),
+		version: log.version,
+		logStatus,
+		topicSaveNo: writerOf("topic"),
+		homeworkSaveNo: writerOf("homework"),
+		conflicts: log.conflicts.length > 0 ? log.conflicts : null,
+	}
+	updateLesson(db).run({
+		...stored,
+		retired: Number(stored.retired),
+		conflicts: stored.conflicts && JSON.stringify(stored.conflicts),
+	})
+	storeEntries(db, lesson, next)
+	return stored
 }

@@ -1,4 +1,4 @@
-import { ATTENDANCE } from "@school-diary/core"
+import { ATTENDANCE, type Conflict, type SavedLog } from "@school-diary/core"
 import { sql } from "drizzle-orm"
 import { index, integer, primaryKey, sqliteTable, text } from "drizzle-orm/sqlite-core"
 import { devices, users } from "../accounts/tables"
@@ -41,6 +41,10 @@ export const lessons = sqliteTable(
 		topicEditedAt: integer(),
 		homework: text(),
 		homeworkEditedAt: integer(),
+		/** The saves that wrote the two texts, and so their devices. */
+		topicSaveNo: integer(),
+		homeworkSaveNo: integer(),
+		conflicts: text({ mode: "json" }).$type<Conflict[]>(),
 	},
 	(table) => [
 		index("lessons_by_class").on(table.classGroupId, table.date),
@@ -66,6 +70,24 @@ export const handovers = sqliteTable(
 	(table) => [index("handovers_by_lesson").on(table.lessonNo)],
 )
 
+/** What was planned for a lesson in a subject that it no longer has. It returns with the subject. */
+export const setAsidePlans = sqliteTable(
+	"set_aside_plans",
+	{
+		lessonNo: integer()
+			.notNull()
+			.references(() => lessons.no),
+		subjectId: text()
+			.notNull()
+			.references(() => subjects.id),
+		topic: text(),
+		topicEditedAt: integer(),
+		homework: text(),
+		homeworkEditedAt: integer(),
+	},
+	(table) => [primaryKey({ columns: [table.lessonNo, table.subjectId] })],
+)
+
 export const entries = sqliteTable(
 	"entries",
 	{
@@ -75,17 +97,25 @@ export const entries = sqliteTable(
 		studentNo: integer()
 			.notNull()
 			.references(() => users.no),
-		/** The lesson's, which never change. */
+		/** These three are the lesson's, and none changes once it is taught. */
 		date: text().notNull(),
 		week: integer().notNull(),
-		/** The subject that the teacher was teaching, which a later substitution does not alter. */
 		subjectNo: integer()
 			.notNull()
 			.references(() => subjects.no),
 		attendance: text({ enum: ATTENDANCE }).notNull(),
 		grade: integer(),
 		comment: text(),
-		editedAt: integer(),
+		isAbsenceOverruled: integer({ mode: "boolean" }).notNull().default(false),
+		/** Each field's stamp, and the save that wrote it. */
+		attendanceEditedAt: integer("edited_at"),
+		gradeEditedAt: integer(),
+		commentEditedAt: integer(),
+		attendanceSaveNo: integer(),
+		gradeSaveNo: integer(),
+		commentSaveNo: integer(),
+		/** Only this entry keeps the student in the lesson: their enrolment no longer does. */
+		isOffRoster: integer({ mode: "boolean" }).notNull().default(false),
 	},
 	(table) => [
 		primaryKey({ columns: [table.lessonNo, table.studentNo] }),
@@ -101,6 +131,9 @@ export const entries = sqliteTable(
 				table.comment,
 			)
 			.where(sql`grade is not null`),
+		index("entries_off_roster")
+			.on(table.studentNo, table.date)
+			.where(sql`is_off_roster`),
 	],
 )
 
@@ -119,6 +152,10 @@ export const saves = sqliteTable(
 		arrivedAt: integer().notNull(),
 		/** The version that this save made, or 0 if it changed nothing. */
 		version: integer().notNull(),
+		/** The lesson had gone to another teacher by then. */
+		isFromFormerTeacher: integer({ mode: "boolean" }).notNull().default(false),
+		/** What was not taken, which a repeat is told again. */
+		leftOut: text({ mode: "json" }).$type<Pick<SavedLog, "leftOut" | "leftOutTexts">>(),
 	},
 	(table) => [index("saves_by_lesson").on(table.lessonNo)],
 )

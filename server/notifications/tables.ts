@@ -19,6 +19,7 @@ export const notifications = sqliteTable(
 	(table) => [
 		index("notifications_by_scope").on(table.scope),
 		index("notifications_by_type").on(table.scope, table.type),
+		index("notifications_by_target").on(table.targetId, table.scope, table.type),
 	],
 )
 

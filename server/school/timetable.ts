@@ -2,6 +2,7 @@ import { schoolYearOn, type TimetableSlot } from "@school-diary/core"
 import { and, eq, sql, type SQL } from "drizzle-orm"
 import { users } from "../accounts/tables"
 import type { Db } from "../database/open"
+import { prepared } from "../database/prepared"
 import type { Reading } from "../sync/source"
 import { stayOn } from "./enrolments"
 import { bells, classGroups, subjects, timetableSlots } from "./tables"
@@ -11,6 +12,26 @@ export const startOfTimetableInForce = sql<string>`(
 	select coalesce(max(other."from") filter (where other."from" <= ${sql.placeholder("date")}), min(other."from"))
 	from ${timetableSlots} other where other.class_group_id = ${timetableSlots.classGroupId}
 )`
+
+const teachersWithSlots = prepared((db) =>
+	db
+		.selectDistinct({ id: timetableSlots.teacherId })
+		.from(timetableSlots)
+		.where(
+			and(
+				eq(timetableSlots.classGroupId, sql.placeholder("classGroupId")),
+				eq(timetableSlots.subjectId, sql.placeholder("subjectId")),
+			),
+		)
+		.prepare(),
+)
+
+/** Whoever has the subject with the class in any of its timetables. */
+export function teachersOfSubject(db: Db, classGroupId: string, subjectId: string): string[] {
+	return teachersWithSlots(db)
+		.all({ classGroupId, subjectId })
+		.map((row) => row.id)
+}
 
 function slotsInForce(db: Db, date: string, whose: SQL | undefined): TimetableSlot[] {
 	return db

@@ -53,6 +53,11 @@ export function touch(db: Db, scope: Scope, kind: ViewKind, id?: string): void {
 	upsert(db).run({ scope, key: viewKey(kind, id) })
 }
 
+/** Says that every view of a kind changed for an audience. */
+export function touchKind(db: Db, scope: Scope, kind: ViewKind): void {
+	touch(db, scope, kind, EVERYTHING)
+}
+
 /** Makes an audience download all of its views again. */
 export function touchEverything(db: Db, scope: Scope): void {
 	upsert(db).run({ scope, key: EVERYTHING })

@@ -1,4 +1,4 @@
-import { dateSchema } from "@school-diary/core"
+import { dateSchema, VIEWS_SHAPE } from "@school-diary/core"
 import { z } from "zod"
 
 const pointSchema = z.object({ seq: z.int(), date: dateSchema })
@@ -11,19 +11,21 @@ const cursorSchema = z.object({
 	paging: z.object({ target: pointSchema, after: z.string() }).optional(),
 })
 
+const encodedSchema = cursorSchema.extend({ shape: z.literal(VIEWS_SHAPE) })
+
 export type SyncPoint = z.infer<typeof pointSchema>
 export type Cursor = z.infer<typeof cursorSchema>
 
 export function encodeCursor(cursor: Cursor): string {
-	return Buffer.from(JSON.stringify(cursor)).toString("base64url")
+	return Buffer.from(JSON.stringify({ ...cursor, shape: VIEWS_SHAPE })).toString("base64url")
 }
 
-/** A cursor that is missing, damaged or from before a restore starts afresh. */
+/** A cursor that is missing, damaged or from before a restore or an upgrade starts afresh. */
 export function decodeCursor(text: string | undefined, epoch: string): Cursor {
 	const fresh = { epoch, base: null }
 	if (!text) return fresh
 	try {
-		const cursor = cursorSchema.parse(JSON.parse(Buffer.from(text, "base64url").toString()))
+		const cursor = encodedSchema.parse(JSON.parse(Buffer.from(text, "base64url").toString()))
 		return cursor.epoch === epoch ? cursor : fresh
 	} catch {
 		return fresh

@@ -2,6 +2,7 @@ import {
 	momentOf,
 	splitViewKey,
 	toInstant,
+	VIEW_FORMAT,
 	viewKey,
 	VIEWS,
 	type SyncPage,
@@ -56,13 +57,15 @@ function planSync(school: School, reading: Reading, base: SyncPoint | null): Pla
 		const kept = keptViews(reading, KINDS)
 		return { send: kept, gone: [], keep: kept.map(keyOf) }
 	}
+	const hasChanged = (view: ViewName): boolean =>
+		changed.has(keyOf(view)) || changed.has(viewKey(view.kind, EVERYTHING))
 	if (base.date !== reading.today) {
 		const kept = keptViews(reading, KINDS)
 		const keptThen = new Set(
 			keptViews(readingOf(school, reading.viewer, momentOf(base.date)), KINDS).map(keyOf),
 		)
 		const send = kept.filter(
-			(view) => SOURCES[view.kind].daily || changed.has(keyOf(view)) || !keptThen.has(keyOf(view)),
+			(view) => SOURCES[view.kind].daily || hasChanged(view) || !keptThen.has(keyOf(view)),
 		)
 		return { send, gone: [], keep: kept.map(keyOf) }
 	}
@@ -71,9 +74,10 @@ function planSync(school: School, reading: Reading, base: SyncPoint | null): Pla
 		reading,
 		KINDS.filter((kind) => changedKinds.has(kind)),
 	)
-	const send = kept.filter((view) => changed.has(keyOf(view)))
+	const send = kept.filter(hasChanged)
 	const sent = new Set(send.map(keyOf))
-	return { send, gone: [...changed].filter((key) => !sent.has(key)), keep: null }
+	const gone = [...changed].filter((key) => !sent.has(key) && !key.endsWith(EVERYTHING))
+	return { send, gone, keep: null }
 }
 
 /**
@@ -99,6 +103,7 @@ export function syncPage(school: School, viewer: Viewer, since: string | undefin
 				SHAPES.get(view.kind)?.parse(SOURCES[view.kind].read(reading, view.id)),
 			]),
 		),
+		format: VIEW_FORMAT,
 		gone: cutAt ? [] : plan.gone,
 		keep: cutAt ? null : plan.keep,
 		cursor: encodeCursor(

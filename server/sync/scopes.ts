@@ -1,3 +1,4 @@
+import { offRosterLessonsOf } from "../lessons/offRoster"
 import { staysOf } from "../school/enrolments"
 import { metClassIds } from "../school/teaching"
 import type { Scope } from "./changes"
@@ -9,8 +10,11 @@ export function scopesOf(reading: Reading): Scope[] {
 	const ofClasses =
 		viewer.role === "teacher"
 			? metClassIds(reading).map((id): Scope => `staff:${id}`)
-			: staysOf(db, viewer.id)
-					.filter((stay) => stay.until === null || stay.until >= range.from)
-					.map((stay): Scope => `class:${stay.classGroupId}`)
+			: [
+					...staysOf(db, viewer.id),
+					...offRosterLessonsOf(db, viewer.no).map((lesson) => ({ ...lesson, until: lesson.date })),
+				]
+					.filter(({ until }) => until === null || until >= range.from)
+					.map(({ classGroupId }): Scope => `class:${classGroupId}`)
 	return ["school", `user:${viewer.id}`, ...new Set(ofClasses)]
 }

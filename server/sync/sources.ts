@@ -2,6 +2,7 @@ import type { VIEWS } from "@school-diary/core"
 import { accountSources } from "../accounts/sources"
 import { announcementSources } from "../announcements/sources"
 import { classSources } from "../classes/sources"
+import { gradebookSources } from "../gradebook/sources"
 import { gradeSources } from "../grades/sources"
 import { lessonSources } from "../lessons/sources"
 import { messageSources } from "../messages/sources"
@@ -16,6 +17,7 @@ export const SOURCES: ViewSources<typeof VIEWS> = {
 	...schoolSources,
 	...gradeSources,
 	...classSources,
+	...gradebookSources,
 	...messageSources,
 	...announcementSources,
 	...notificationSources,

@@ -1,4 +1,11 @@
-import { HOMEWORK_LIMIT, LOG_TEXTS, TOPIC_LIMIT, type Lesson } from "@school-diary/core"
+import {
+	comesBefore,
+	HOMEWORK_LIMIT,
+	LOG_TEXTS,
+	sameCourse,
+	TOPIC_LIMIT,
+	type Lesson,
+} from "@school-diary/core"
 import { useMemo, type ReactElement } from "react"
 import { dotted } from "../../helpers/format"
 import { useKeptLessons } from "../../hooks/useLessons"
@@ -8,32 +15,34 @@ import { useWords } from "../../hooks/useWords"
 import { Card } from "../ui/Card"
 import { Fact } from "../ui/Fact"
 import { Field } from "../ui/Field"
+import { DisplacedPlans } from "./DisplacedPlans"
 
 const LIMITS = { topic: TOPIC_LIMIT, homework: HOMEWORK_LIMIT }
 
 function precedes(earlier: Lesson, lesson: Lesson): boolean {
-	const isSameCourse =
-		earlier.classGroupId === lesson.classGroupId &&
-		earlier.subjectId === lesson.subjectId &&
-		earlier.group === lesson.group
 	return (
-		isSameCourse &&
-		earlier.date + earlier.start < lesson.date + lesson.start &&
+		sameCourse(earlier, lesson) &&
+		comesBefore(earlier, lesson) &&
+		!earlier.cancelled &&
 		(earlier.topic ?? earlier.homework) !== null
 	)
 }
 
 /** The topic and homework, under those of the last lesson with this class. */
 export function LogTexts({ editor }: { editor: LogEditor }): ReactElement {
-	const { lesson } = editor
-	const texts = useShownLog(lesson.id, ({ topic, homework }) => ({ topic, homework }))
+	const { lesson, isEditable, isMissing } = editor
+	// The day holds both texts too.
+	const known = isMissing ? lesson : undefined
+	const texts = useShownLog(lesson.id, (log) => ({
+		topic: log.topic ?? known?.topic,
+		homework: log.homework ?? known?.homework,
+	}))
 	const { t, format } = useWords()
 	const lessons = useKeptLessons()
 	const previous = useMemo(
 		() => lessons.filter((earlier) => precedes(earlier, lesson)).at(-1),
 		[lesson, lessons],
 	)
-	const isEditable = editor.access === "full" || editor.access === "planOnly"
 	return (
 		<Card>
 			{previous && (
@@ -53,6 +62,7 @@ export function LogTexts({ editor }: { editor: LogEditor }): ReactElement {
 					onChangeText={(text) => editor.changeText(field, text)}
 				/>
 			))}
+			{isEditable && <DisplacedPlans editor={editor} />}
 		</Card>
 	)
 }

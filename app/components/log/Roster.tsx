@@ -1,16 +1,18 @@
-import { ATTENDANCE, quarterId, quarterOn } from "@school-diary/core"
+import { ATTENDANCE, totalOf, type RosterMember } from "@school-diary/core"
 import { memo, useDeferredValue, type ReactElement } from "react"
 import { StyleSheet } from "react-native"
 import { SPACE } from "../../helpers/theme"
 import type { LogEditor } from "../../hooks/useLogEditor"
+import { useOtherGrades } from "../../hooks/useOtherGrades"
 import { useShownLog } from "../../hooks/useShownLog"
-import { useCalendar, useView } from "../../hooks/useView"
-import { markIn, type RosterMember } from "../../services/sync/logBook"
+import { markIn } from "../../services/sync/logBook"
 import { Awaited } from "../ui/Blank"
 import { RowsCard } from "../ui/Card"
 import { Row } from "../ui/Flex"
 import { StateBadge } from "../ui/StateBadge"
 import { RosterRow } from "./RosterRow"
+
+const NO_GRADES = totalOf([])
 
 const Badges = memo(function Badges({ counts }: { counts: number[] }): ReactElement {
 	return (
@@ -33,21 +35,18 @@ function HeadCounts({ lessonId, members }: { lessonId: string; members: RosterMe
 
 export function Roster({ editor }: { editor: LogEditor }): ReactElement {
 	const { lesson, roster, access, changeMark } = editor
-	const quarter = quarterOn(useCalendar().quarters, lesson.date)
-	const totals = useView("classTotals", lesson.classGroupId).data?.subjects.find(
-		(subject) => subject.subjectId === lesson.subjectId && quarter && subject.quarter === quarterId(quarter),
-	)
+	const totals = useOtherGrades(lesson)
 	if (!roster.data) return <Awaited source={roster} />
 	return (
 		<RowsCard>
-			<HeadCounts lessonId={lesson.id} members={roster.data} />
+			{!editor.isMissing && <HeadCounts lessonId={lesson.id} members={roster.data} />}
 			{roster.data.map(({ studentId, displayName }) => (
 				<RosterRow
 					key={studentId}
 					lessonId={lesson.id}
 					studentId={studentId}
 					name={displayName}
-					ofQuarter={totals?.students[studentId]}
+					ofQuarter={totals && (totals.get(studentId) ?? NO_GRADES)}
 					isEditable={access === "full"}
 					onChange={changeMark}
 				/>

@@ -1,4 +1,12 @@
-import { COMMENT_LIMIT, formatAverage, type GradeTotal, type Mark } from "@school-diary/core"
+import {
+	addTotals,
+	averageOf,
+	COMMENT_LIMIT,
+	formatAverage,
+	totalOf,
+	type GradeTotal,
+	type Mark,
+} from "@school-diary/core"
 import { memo, useCallback, useState, type ReactElement } from "react"
 import { Platform, StyleSheet } from "react-native"
 import { SPACE, TARGET } from "../../helpers/theme"
@@ -15,7 +23,8 @@ interface RosterRowProps {
 	lessonId: string
 	studentId: string
 	name: string
-	ofQuarter: GradeTotal | undefined
+	/** The grades of the quarter's other lessons; null when they are not known. */
+	ofQuarter: GradeTotal | null
 	isEditable: boolean
 	onChange: (studentId: string, change: Partial<Mark>) => void
 }
@@ -24,7 +33,7 @@ const GRADES = [2, 3, 4, 5]
 
 interface NameLineProps {
 	name: string
-	average: number | null
+	average: number | null | undefined
 	hasComment: boolean
 	isCommenting: boolean
 	isEditable: boolean
@@ -45,9 +54,11 @@ const NameLine = memo(function NameLine({
 			<Column fill>
 				<AppText bold>{name}</AppText>
 			</Column>
-			<Hint role="img" aria-label={`${t("grades.average")} ${formatAverage(average)}`}>
-				{formatAverage(average)}
-			</Hint>
+			{average !== undefined && (
+				<Hint role="img" aria-label={`${t("grades.average")} ${formatAverage(average)}`}>
+					{formatAverage(average)}
+				</Hint>
+			)}
 			<Tappable
 				aria-label={t("log.comment")}
 				aria-expanded={isCommenting}
@@ -75,7 +86,8 @@ export const RosterRow = memo(function RosterRow({
 }: RosterRowProps): ReactElement {
 	const { t } = useWords()
 	const [isCommenting, setCommenting] = useState(false)
-	const { attendance, grade, comment, average } = useShownMark(lessonId, studentId, ofQuarter)
+	const { attendance, grade, comment } = useShownMark(lessonId, studentId)
+	const average = ofQuarter ? averageOf(addTotals(ofQuarter, totalOf([grade]))) : undefined
 	const change = useCallback((part: Partial<Mark>) => onChange(studentId, part), [onChange, studentId])
 
 	return (

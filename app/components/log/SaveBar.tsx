@@ -11,7 +11,11 @@ import { Row } from "../ui/Flex"
 import { StateBadge } from "../ui/StateBadge"
 
 /** The log's state, and Save or, once saved, the way to the next journal. */
-export function SaveBar({ editor: { lesson, access, roster, save } }: { editor: LogEditor }): ReactElement {
+export function SaveBar({
+	editor: { lesson, access, roster, isMissing, save },
+}: {
+	editor: LogEditor
+}): ReactElement {
 	const { t } = useWords()
 	const navigation = useRouter()
 	const hasDraft = useStore(useReplica().drafts.store, (held) => lesson.id in held)
@@ -26,7 +30,7 @@ export function SaveBar({ editor: { lesson, access, roster, save } }: { editor: 
 
 	const isUnfinished = access === "full" ? hasUnmarked : access === "planOnly" && state === null
 	// A draft made before the lock, or before a cancellation, can still be sent.
-	const needsSaving = access !== "signedOut" && (hasDraft || isUnfinished)
+	const needsSaving = access !== "signedOut" && (hasDraft || (isUnfinished && !isMissing))
 
 	return (
 		<Row wrap>

@@ -1,9 +1,9 @@
+import { hasMarks } from "@school-diary/core"
 import type { ReactElement } from "react"
 import { ScrollView, StyleSheet } from "react-native"
-import { useStore } from "zustand"
 import { SPACE } from "../../helpers/theme"
-import { useReplica } from "../../hooks/useAccount"
 import type { LogEditor } from "../../hooks/useLogEditor"
+import { useLogNotices } from "../../hooks/useLogNotices"
 import { useQueued } from "../../hooks/useUnsent"
 import { useWords } from "../../hooks/useWords"
 import { UnsentActions } from "../shell/UnsentActions"
@@ -12,15 +12,13 @@ import { Button } from "../ui/Button"
 import { Column, Row } from "../ui/Flex"
 import { FailureNotice } from "../ui/Notice"
 import { LogOutcome } from "./LogOutcome"
+import { MoveMarks } from "./MoveMarks"
 
 /** What the teacher must know of the log. It stands by Save, so that no row moves under a finger. */
-export function SaveReports({
-	editor: { lesson, cleared, failure, changeMark },
-}: {
-	editor: LogEditor
-}): ReactElement | null {
+export function SaveReports({ editor }: { editor: LogEditor }): ReactElement | null {
+	const { lesson, cleared, failure, changeMark } = editor
 	const { t } = useWords()
-	const notice = useStore(useReplica().notices.store, (held) => held[lesson.id])
+	const notice = useLogNotices().find((one) => one.lesson.id === lesson.id)
 	const failed = useQueued("lessonLog", lesson.id).find((item) => item.state === "failed")
 	if (!notice && !failed && !failure && !cleared) return null
 	return (
@@ -45,12 +43,13 @@ export function SaveReports({
 				</Row>
 			)}
 			{failed && <UnsentActions item={failed} />}
-			{notice && <LogOutcome notice={notice} />}
+			{failed && hasMarks(failed.payload) && <MoveMarks from={lesson} />}
+			{notice && <LogOutcome notice={notice} editor={editor} />}
 		</ScrollView>
 	)
 }
 
 const styles = StyleSheet.create({
-	reports: { maxHeight: 220 },
+	reports: { maxHeight: 300 },
 	spaced: { gap: SPACE.tight },
 })

@@ -2,8 +2,9 @@ import type { ReactElement } from "react"
 import { wordFailure } from "../../helpers/failures"
 import { useReplica } from "../../hooks/useAccount"
 import { useAction } from "../../hooks/useAction"
+import { useUnsent } from "../../hooks/useUnsent"
 import { useWords } from "../../hooks/useWords"
-import type { OutboxItem } from "../../services/sync/work"
+import { mayHaveArrived, type OutboxItem } from "../../services/sync/work"
 import { Hint } from "../ui/AppText"
 import { Button } from "../ui/Button"
 import { ConfirmButton } from "../ui/Dialog"
@@ -13,6 +14,7 @@ import { Column, Row } from "../ui/Flex"
 export function UnsentActions({ item }: { item: OutboxItem }): ReactElement {
 	const { t } = useWords()
 	const { outbox } = useReplica()
+	const { items } = useUnsent()
 	const retry = useAction(() => outbox.retry(item.id))
 	return (
 		<Column gap="tight">
@@ -24,8 +26,8 @@ export function UnsentActions({ item }: { item: OutboxItem }): ReactElement {
 				<ConfirmButton
 					grow
 					label={t("unsent.discard")}
-					text={t("unsent.discardEffect")}
-					onPress={() => void outbox.discard(item.id)}
+					text={t(mayHaveArrived(item, items) ? "unsent.discardMayHaveArrived" : "unsent.discardEffect")}
+					onPress={() => void outbox.discard(item)}
 				/>
 			</Row>
 		</Column>

@@ -32,6 +32,8 @@ export const errors = inThreeLanguages({
 		"error.invoice_not_payable": "This invoice is already paid, being paid or withdrawn.",
 		"error.provider_unavailable": "The school does not take payments this way.",
 		"error.not_your_student": "You do not teach this student.",
+		"error.subject_changed":
+			"This lesson is now another subject. Move the marks to another lesson, or try again once the office takes the change back.",
 	},
 	ru: {
 		"error.offline": "Нет связи со школьным сервером. Проверьте подключение.",
@@ -63,6 +65,8 @@ export const errors = inThreeLanguages({
 		"error.invoice_not_payable": "Счёт уже оплачен, оплачивается или отозван.",
 		"error.provider_unavailable": "Школа не принимает оплату этим способом.",
 		"error.not_your_student": "Вы не ведёте уроки у этого ученика.",
+		"error.subject_changed":
+			"На этом уроке теперь другой предмет. Перенесите отметки в другой урок или повторите, когда замену отменят.",
 	},
 	uz: {
 		"error.offline": "Maktab serveri bilan aloqa yo‘q. Internetni tekshiring.",
@@ -96,5 +100,7 @@ export const errors = inThreeLanguages({
 		"error.invoice_not_payable": "Hisob to‘langan, to‘lanmoqda yoki bekor qilingan.",
 		"error.provider_unavailable": "Maktab bu usulda to‘lov qabul qilmaydi.",
 		"error.not_your_student": "Siz bu o‘quvchiga dars bermaysiz.",
+		"error.subject_changed":
+			"Bu darsda endi boshqa fan. Belgilarni boshqa darsga ko‘chiring yoki almashtirish bekor qilingach, qayta urinib ko‘ring.",
 	},
 })

@@ -37,6 +37,7 @@ function LessonLog({ lesson }: { lesson: Lesson }): ReactElement {
 			}
 		>
 			{access !== "full" && <Notice tone="info" text={t(`log.access.${access}`)} />}
+			{editor.isMissing && <Notice tone="caution" text={t("log.notOnPhone")} />}
 			<LogTexts editor={editor} />
 			{access !== "planOnly" && <Roster editor={editor} />}
 		</Screen>

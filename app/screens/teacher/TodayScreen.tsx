@@ -1,6 +1,5 @@
 import { isUnderWay } from "@school-diary/core"
 import type { ReactElement } from "react"
-import { useStore } from "zustand"
 import { NoLessons } from "../../components/diary/NoLessons"
 import { TabHeader } from "../../components/shell/Headers"
 import { Screen } from "../../components/shell/Screen"
@@ -12,14 +11,14 @@ import { RowsCard } from "../../components/ui/Card"
 import { Count } from "../../components/ui/Count"
 import { ListRow } from "../../components/ui/ListRow"
 import { classAndGroup, dotted } from "../../helpers/format"
-import { useReplica } from "../../hooks/useAccount"
+import { titleOfNotice } from "../../helpers/logNotices"
 import { useJournals } from "../../hooks/useJournals"
+import { useLogNotices } from "../../hooks/useLogNotices"
 import { useNow } from "../../hooks/useNow"
 import { useRouter } from "../../hooks/useRouter"
 import { useUnsentCount } from "../../hooks/useUnsent"
 import { useView } from "../../hooks/useView"
 import { useWords } from "../../hooks/useWords"
-import { valuesOf } from "../../services/sync/shelf"
 import type { LessonRoute, ListPaneProps } from "../../types/navigation"
 
 /** What waits for the teacher, from any day. */
@@ -28,7 +27,7 @@ function Reminders({ onOpen }: ListPaneProps<LessonRoute>): ReactElement | null 
 	const navigation = useRouter()
 	const count = useJournals().length
 	const unsent = useUnsentCount()
-	const notices = valuesOf(useStore(useReplica().notices.store))
+	const notices = useLogNotices()
 	if (count + unsent + notices.length === 0) return null
 	return (
 		<RowsCard>
@@ -47,13 +46,13 @@ function Reminders({ onOpen }: ListPaneProps<LessonRoute>): ReactElement | null 
 					onPress={() => navigation.navigate("Unsent")}
 				/>
 			)}
-			{notices.map(({ lesson, elsewhere }) => (
+			{notices.map((notice) => (
 				<ListRow
-					key={lesson.id}
+					key={notice.lesson.id}
 					icon="information-circle-outline"
-					title={t(elsewhere ? "log.updatedElsewhere" : "log.rosterChanged")}
-					detail={dotted(classAndGroup(lesson), format.dayAndMonth(lesson.date))}
-					onPress={() => onOpen({ lessonId: lesson.id, date: lesson.date })}
+					title={titleOfNotice(notice, t)}
+					detail={dotted(classAndGroup(notice.lesson), format.dayAndMonth(notice.lesson.date))}
+					onPress={() => onOpen({ lessonId: notice.lesson.id, date: notice.lesson.date })}
 				/>
 			))}
 		</RowsCard>

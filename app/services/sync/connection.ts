@@ -1,6 +1,6 @@
 import type { z } from "zod"
 import { createStore, type StoreApi } from "zustand/vanilla"
-import { ask, Failure, toFailure } from "./failure"
+import { ask, Failure } from "./failure"
 import type { Call, Transport } from "./ports"
 
 export type Lapse = "expired" | "revoked"
@@ -25,7 +25,9 @@ export class Connection {
 
 	async ask<Reply>(call: Call, schema: z.ZodType<Reply>): Promise<Reply> {
 		const token = this.requireToken()
-		const outcome = await ask(this.transport, { ...call, token }, schema).catch(toFailure)
+		const outcome = await ask(this.transport, { ...call, token }, schema).catch((error: unknown) =>
+			error instanceof Failure ? error : Promise.reject(error),
+		)
 		// An answer that lands after a sign-out, or a new sign-in, is neither stored nor acted on.
 		if (this.token !== token) throw new Failure("expired", 401)
 

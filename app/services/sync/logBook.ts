@@ -1,159 +1,163 @@
 import {
+	editsIn,
 	EMPTY_LOG,
-	LOG_TEXTS,
+	entryIn,
+	fieldsOfMark,
+	heldIn,
+	latestEdits,
+	latestStamp,
 	mergeLog,
-	NO_CONTENT,
+	sameField,
 	stampAfter,
+	toInstant,
 	UNTOUCHED_MARK,
-	type Enrolment,
+	type FieldValue,
 	type Lesson,
 	type Log,
-	type LogContent,
+	type LogEdit,
 	type LogText,
 	type Mark,
+	type RosterMember,
 } from "@school-diary/core"
 import { shallow } from "zustand/vanilla/shallow"
+import { Failure } from "./failure"
 import type { Replica } from "./replica"
-import { itemsOf, type ItemOf } from "./work"
-
-/** What the teacher has changed in a log since its last Save. */
-export interface Draft {
-	lesson: Lesson
-	edits: LogContent
-}
-
-export type RosterMember = Pick<Enrolment, "studentId" | "displayName">
-
-/** The log as the teacher sees it: the server's, then the saves on their way, then the draft. */
-function layerLog(
-	held: Log | undefined,
-	queued: readonly ItemOf<"lessonLog">[],
-	draft: Draft | undefined,
-): Log {
-	return [...queued.map((item) => item.payload.edits), draft?.edits ?? NO_CONTENT].reduce<Log>(
-		mergeLog,
-		held ?? EMPTY_LOG,
-	)
-}
+import { itemsOf, type ItemOf, type LogWork } from "./work"
 
 function queuedFor({ outbox }: Replica, lessonId: string): ItemOf<"lessonLog">[] {
 	return itemsOf(outbox.items(), "lessonLog", lessonId)
 }
 
-let lastShown = { sources: [] as unknown[], log: EMPTY_LOG }
+/** By the last layer, since every row of a roster asks for the same log after each change. */
+const layered = new WeakMap<object, { sources: unknown[]; log: Log }>()
 
-/** Every row of a roster asks for it after each change, so the last answer is kept. */
+/** The log as the teacher sees it: the server's, then the saves on their way, then the draft. */
 export function shownLog(replica: Replica, lessonId: string): Log {
-	const [held, queued, draft] = [
-		replica.cache.get("log", lessonId),
-		queuedFor(replica, lessonId),
-		replica.drafts.get(lessonId),
-	]
-	const sources = [held, draft, ...queued]
-	if (!shallow(sources, lastShown.sources)) lastShown = { sources, log: layerLog(held, queued, draft) }
-	return lastShown.log
+	const held = replica.cache.get("log", lessonId) ?? EMPTY_LOG
+	const draft = replica.drafts.get(lessonId)
+	const layers = [...queuedFor(replica, lessonId).map((item) => item.payload), ...(draft ? [draft] : [])]
+	const top = layers.at(-1)
+	if (!top) return held
+	const sources = [held, ...layers]
+	const known = layered.get(top)
+	if (known && shallow(known.sources, sources)) return known.log
+	const log = layers.reduce<Log>((under, layer) => mergeLog(under, { roster: [], ...layer }), held)
+	layered.set(top, { sources, log })
+	return log
 }
 
-export function markIn(log: Log | undefined, studentId: string): Mark {
-	const { attendance, grade, comment } =
-		log?.entries.find((entry) => entry.studentId === studentId) ?? UNTOUCHED_MARK
+export function markIn(log: Log, studentId: string): Mark {
+	const { attendance, grade, comment } = entryIn(log, studentId) ?? UNTOUCHED_MARK
 	return { attendance, grade, comment }
 }
 
-function addToDraft({ drafts }: Replica, lesson: Lesson, edit: Partial<LogContent>): Promise<boolean> {
-	return drafts.set(lesson.id, {
-		lesson,
-		edits: mergeLog(drafts.get(lesson.id)?.edits ?? NO_CONTENT, { ...NO_CONTENT, ...edit }),
+export function namesIn(edits: readonly LogEdit[], roster: readonly RosterMember[]): LogWork["names"] {
+	const marked = roster.filter(({ studentId }) => edits.some((edit) => edit.studentId === studentId))
+	return Object.fromEntries(marked.map(({ studentId, displayName }) => [studentId, displayName]))
+}
+
+function seenVersionOf({ drafts, cache }: Replica, { id, logVersion }: Lesson): number {
+	return drafts.get(id)?.seenVersion ?? cache.get("log", id)?.version ?? logVersion
+}
+
+/** Values that are set together share a stamp, which is later than that of any value they replace. */
+function stamp(replica: Replica, lessonId: string, values: FieldValue[]): LogEdit[] {
+	const shown = shownLog(replica, lessonId)
+	const drafted = replica.drafts.get(lessonId)?.edits ?? []
+	const editedAt = stampAfter(
+		latestStamp(values.map((value) => heldIn(shown, value).editedAt)),
+		replica.now(),
+	)
+	return values.map((value) => {
+		const earlier = drafted.find((edit) => sameField(edit, value))
+		return { ...value, editedAt, replaces: earlier ? earlier.replaces : heldIn(shown, value).editedAt }
 	})
 }
 
-/** Shows at once, and resolves to whether the draft was also stored. An absent student keeps no grade. */
+/** Shows at once, and resolves to whether the draft was also stored. */
+export function editFields(replica: Replica, lesson: Lesson, values: FieldValue[]): Promise<boolean> {
+	const others = replica.drafts
+		.get(lesson.id)
+		?.edits.filter((edit) => !values.some((value) => sameField(edit, value)))
+	const edits = [...(others ?? []), ...stamp(replica, lesson.id, values)]
+	return replica.drafts.set(lesson.id, { lesson, edits, seenVersion: seenVersionOf(replica, lesson) })
+}
+
 export function editMark(
 	replica: Replica,
 	lesson: Lesson,
 	studentId: string,
 	change: Partial<Mark>,
 ): Promise<boolean> {
-	const replaced = shownLog(replica, lesson.id).entries.find((entry) => entry.studentId === studentId)
-	const entry = {
-		...UNTOUCHED_MARK,
-		...replaced,
-		...change,
-		studentId,
-		editedAt: stampAfter(replaced?.editedAt, replica.now()),
-	}
-	return addToDraft(replica, lesson, {
-		entries: [entry.attendance === "absent" ? { ...entry, grade: null } : entry],
-	})
+	return editFields(replica, lesson, fieldsOfMark(studentId, change))
 }
 
-export function editText(replica: Replica, lesson: Lesson, field: LogText, text: string): Promise<boolean> {
-	const stamp = `${field}EditedAt` as const
-	return addToDraft(replica, lesson, {
-		[field]: text,
-		[stamp]: stampAfter(shownLog(replica, lesson.id)[stamp], replica.now()),
-	})
+export function editText(replica: Replica, lesson: Lesson, field: LogText, value: string): Promise<boolean> {
+	return editFields(replica, lesson, [{ field, value }])
 }
 
-/** A phone writes all of its stamps in UTC, so they compare as text. */
-function isCovered(stamp: string | null, savedStamp: string | null): boolean {
-	return (stamp ?? "") <= (savedStamp ?? "")
-}
-
-/** Takes what a save holds out of its lesson's draft. Edits made since then stay. */
-export async function dropSavedEdits({ drafts }: Replica, { lesson, edits: saved }: Draft): Promise<void> {
+/** Takes what the teacher saved out of its lesson's draft. Edits made since then stay. */
+export async function dropSavedEdits(
+	{ drafts }: Replica,
+	{ lesson, edits: saved, shown }: LogWork,
+): Promise<void> {
 	const draft = drafts.get(lesson.id)
-	if (!draft) return
-	const edits = {
-		...draft.edits,
-		entries: draft.edits.entries.filter(
-			(entry) =>
-				!saved.entries.some(
-					(sent) => sent.studentId === entry.studentId && isCovered(entry.editedAt, sent.editedAt),
-				),
-		),
-	}
-	for (const field of LOG_TEXTS) {
-		if (isCovered(edits[`${field}EditedAt`], saved[`${field}EditedAt`]))
-			edits[field] = edits[`${field}EditedAt`] = null
-	}
-	const isEmpty =
-		edits.entries.length === 0 && edits.topicEditedAt === null && edits.homeworkEditedAt === null
-	await drafts.set(lesson.id, isEmpty ? undefined : { ...draft, edits })
+	if (!draft || !shown) return
+	const edits = draft.edits.filter(
+		(edit) => !saved.some((sent) => sameField(sent, edit) && edit.editedAt <= sent.editedAt),
+	)
+	await drafts.set(lesson.id, edits.length === 0 ? undefined : { ...draft, edits })
 }
 
-/**
- * Moves the draft to the outbox, with each untouched student of the roster as present. If an earlier save
- * failed, this one carries its content and takes its place.
- */
+/** If an earlier save failed, this one carries its content and takes its place. */
+async function queueSave(
+	replica: Replica,
+	lesson: Lesson,
+	fresh: LogEdit[],
+	roster: readonly RosterMember[],
+): Promise<void> {
+	const queued = queuedFor(replica, lesson.id)
+	const replaced = queued.some((item) => item.state === "failed") ? queued : []
+	const carried = replaced.map((item) => item.payload)
+	const edits = latestEdits([...carried.flatMap((work) => work.edits), ...fresh])
+	const payload: LogWork = {
+		lesson,
+		edits,
+		roster: [
+			...new Set([...carried.flatMap((work) => work.roster), ...roster.map((member) => member.studentId)]),
+		],
+		names: Object.assign({}, ...carried.map((work) => work.names), namesIn(edits, roster)),
+		savedAt: toInstant(replica.now()),
+		seenVersion: Math.min(seenVersionOf(replica, lesson), ...carried.map((work) => work.seenVersion)),
+		shown: editsIn(mergeLog(shownLog(replica, lesson.id), { edits, roster: [] })),
+	}
+	await replica.queue({ kind: "lessonLog", payload }, async () => {
+		await dropSavedEdits(replica, payload)
+		await replica.outbox.discard(...replaced)
+	})
+}
+
+/** Moves the draft to the outbox, with each untouched student of the roster as present. */
 export async function saveLog(
 	replica: Replica,
 	lesson: Lesson,
 	roster: readonly RosterMember[],
 ): Promise<void> {
 	await replica.load()
-	const queued = queuedFor(replica, lesson.id)
-	const replaced = queued.some((item) => item.state === "failed") ? queued : []
-	const untouched: Log = {
-		...EMPTY_LOG,
-		entries: roster.map(({ studentId }) => ({ ...UNTOUCHED_MARK, studentId, editedAt: null })),
-	}
-	const { version: seenVersion, ...shown } = shownLog(replica, lesson.id)
-	const edits = mergeLog(NO_CONTENT, layerLog(untouched, replaced, replica.drafts.get(lesson.id)))
-	const marked = roster.filter(({ studentId }) =>
-		edits.entries.some((entry) => entry.studentId === studentId && entry.editedAt !== null),
-	)
-	const names = {
-		...replaced[0]?.payload.names,
-		...Object.fromEntries(marked.map(({ studentId, displayName }) => [studentId, displayName])),
-	}
+	await queueSave(replica, lesson, replica.drafts.get(lesson.id)?.edits ?? [], roster)
+}
 
-	await replica.queue(
-		{ kind: "lessonLog", payload: { lesson, edits, names, shown, seenVersion, syncedAt: replica.syncedAt } },
-		async () => {
-			await dropSavedEdits(replica, { lesson, edits })
-			// Newest first, so that the failed one holds the lane until the rest are gone.
-			for (const { id } of replaced.reverse()) await replica.outbox.discard(id)
-		},
-	)
+/** Saves one value that a conflict lost, and nothing else of the draft. */
+export function putBack(replica: Replica, lesson: Lesson, lost: FieldValue): Promise<void> {
+	const values =
+		lost.studentId === undefined ? [lost] : fieldsOfMark(lost.studentId, { [lost.field]: lost.value })
+	return queueSave(replica, lesson, stamp(replica, lesson.id, values), [])
+}
+
+/** Turns the refused saves of one lesson into a draft of another. */
+export async function moveSaves(replica: Replica, fromLessonId: string, to: Lesson): Promise<void> {
+	const items = queuedFor(replica, fromLessonId)
+	const edits = latestEdits(items.flatMap((item) => item.payload.edits))
+	if (!(await editFields(replica, to, edits))) throw new Failure("storage_refused")
+	await replica.outbox.discard(...items)
 }

@@ -20,7 +20,7 @@ export class Outbox {
 
 	constructor(
 		readonly shelf: Shelf<OutboxItem>,
-		private readonly ports: Pick<Ports, "clock" | "after" | "newId">,
+		private readonly ports: Pick<Ports, "clock" | "after" | "newId" | "logError">,
 		private readonly deliver: Deliver,
 	) {}
 
@@ -40,7 +40,7 @@ export class Outbox {
 			reason: null,
 			createdAt: this.ports.clock(),
 		}
-		await this.shelf.write(item.id, item).catch(() => Promise.reject(new Failure("storage_refused")))
+		await this.shelf.write(item.id, item)
 		this.shelf.show([[item.id, item]])
 		await beforeSending?.()
 		void this.lane(item).send()
@@ -58,10 +58,10 @@ export class Outbox {
 		await this.lane(item).send()
 	}
 
-	async discard(id: string): Promise<void> {
-		const item = this.shelf.get(id)
-		await this.shelf.set(id, undefined)
-		if (item) void this.lane(item).send()
+	/** Newest first, so that a failed one holds its lane until the rest are gone. */
+	async discard(...items: OutboxItem[]): Promise<void> {
+		for (const { id } of inOrder(items).reverse()) await this.shelf.set(id, undefined)
+		for (const item of items) void this.lane(item).send()
 	}
 
 	private lane(work: Work): Lane {
@@ -82,6 +82,7 @@ export class Outbox {
 				await this.shelf.write(item.id, undefined)
 				this.shelf.show([[item.id, undefined]])
 			} catch (error) {
+				if (!(error instanceof Failure)) this.ports.logError(error)
 				if (!this.shelf.get(item.id)) continue
 				const { code, status, isFinal } = toFailure(error)
 				const attempts = item.attempts + 1

@@ -1,13 +1,19 @@
-import { retryDelay, SECOND, syncPageSchema, toInstant } from "@school-diary/core"
+import { retryDelay, SECOND, syncPageSchema, type SyncPage } from "@school-diary/core"
+import { z } from "zod"
 import { coalesce } from "./coalesce"
 import { Connection, type Lapse } from "./connection"
-import { deliver, type LogNotice } from "./deliveries"
-import { dropSavedEdits, type Draft } from "./logBook"
+import { deliver } from "./deliveries"
+import { Failure } from "./failure"
+import { upgradeDraft, upgradeOutboxItem } from "./format1"
+import { dropSavedEdits } from "./logBook"
+import { logNoticeSchema, type LogNotice } from "./logNotices"
 import { Outbox } from "./outbox"
 import { KEY_ROOT, type KeyValueStorage, type Ports } from "./ports"
-import { Shelf, type Packing } from "./shelf"
-import { VIEW_PACKING, ViewCache } from "./viewCache"
-import { itemsOf, type Work } from "./work"
+import { applyRestored } from "./restore"
+import { Shelf, type Codec } from "./shelf"
+import { ViewCache } from "./viewCache"
+import { viewCodec } from "./viewCodec"
+import { draftSchema, itemsOf, outboxItemSchema, type Draft, type Work } from "./work"
 
 /** A slower round trip says too little of when the server read its clock. */
 const TRUSTED_ROUND_TRIP = 2 * SECOND
@@ -25,6 +31,10 @@ function withPriority(storage: KeyValueStorage, cache: ViewCache): KeyValueStora
 	return { ...storage, setItem }
 }
 
+function checkedBy<Value>(schema: z.ZodType<Value>, upgrade?: (stored: unknown) => unknown): Codec<Value> {
+	return { decode: (stored) => schema.parse(upgrade?.(stored) ?? stored) }
+}
+
 /** All that a phone holds for one account, and the exchange of it with the server. */
 export class Replica {
 	readonly connection: Connection
@@ -39,10 +49,9 @@ export class Replica {
 	/** Brings what changed on the server. It never rejects: a failure is retried. */
 	readonly pull: () => Promise<void> = coalesce(() => this.pullOrRetry())
 
-	private readonly shelves: Pick<Shelf<unknown>, "load">[] = []
 	private readonly syncListeners = new Set<() => void>()
 	private loading: Promise<void> | null = null
-	private storingPage: Promise<void> = Promise.resolve()
+	private storingPage: Promise<unknown> = Promise.resolve()
 	private failedPulls = 0
 	private cancelPullRetry?: () => void
 
@@ -53,25 +62,27 @@ export class Replica {
 	) {
 		const shelf = <Value>(
 			name: string,
+			codec: Codec<Value>,
 			storage: KeyValueStorage = ports.storage,
-			packing?: Packing<Value>,
-		): Shelf<Value> => {
-			const made = new Shelf<Value>(storage, `${KEY_ROOT}/${userId}/${name}/`, packing)
-			this.shelves.push(made)
-			return made
-		}
+		): Shelf<Value> => new Shelf(storage, `${KEY_ROOT}/${userId}/${name}/`, codec, ports.logError)
 		this.connection = new Connection(ports.transport, onLapse)
-		this.cache = new ViewCache(shelf("view", ports.storage, VIEW_PACKING), shelf("sync"))
+		this.cache = new ViewCache(
+			shelf(
+				"view",
+				viewCodec(() => this.cache.epoch ?? ""),
+			),
+			shelf("sync", checkedBy(z.string())),
+		)
 		const priority = withPriority(ports.storage, this.cache)
 		this.outbox = new Outbox(
-			shelf("outbox", priority),
+			shelf("outbox", checkedBy(outboxItemSchema, upgradeOutboxItem), priority),
 			{ ...ports, clock: (): number => this.now() },
 			(item) => deliver(this, item),
 		)
-		this.drafts = shelf("draft", priority)
-		this.notices = shelf("notice", priority)
-		this.marks = shelf("mark")
-		this.times = shelf("time")
+		this.drafts = shelf("draft", checkedBy(draftSchema, upgradeDraft), priority)
+		this.notices = shelf("notice", checkedBy(logNoticeSchema), priority)
+		this.marks = shelf("mark", checkedBy(z.array(z.string())))
+		this.times = shelf("time", checkedBy(z.number()))
 	}
 
 	/** Reads the storage, once. After a failure the next call tries again. */
@@ -88,9 +99,8 @@ export class Replica {
 		return this.ports.clock() + (this.times.get("offset") ?? 0)
 	}
 
-	get syncedAt(): string | null {
-		const time = this.times.get("syncedAt")
-		return time === undefined ? null : toInstant(time)
+	newId(): string {
+		return this.ports.newId()
 	}
 
 	/** Calls back after each whole sync. Returns what stops that. */
@@ -120,27 +130,47 @@ export class Replica {
 
 	private async readStorage(): Promise<void> {
 		const keys = await this.ports.storage.getAllKeys()
-		await Promise.all(this.shelves.map((shelf) => shelf.load(keys)))
+		const { logError } = this.ports
+		await Promise.all([
+			// These can all be downloaded or worked out again, so none of them stands in the way of the outbox.
+			...[this.cache, this.notices, this.times].map((part) => part.load(keys).catch(logError)),
+			...[this.outbox.shelf, this.drafts, this.marks].map((shelf) => shelf.load(keys)),
+		])
 		// The app may have been killed between storing a save and clearing its draft.
 		for (const item of itemsOf(this.outbox.items(), "lessonLog")) await dropSavedEdits(this, item.payload)
 	}
 
-	private async pullPage(): Promise<boolean> {
+	private async fetchPage(cursor: string = ""): Promise<SyncPage> {
 		const sentAt = this.ports.clock()
-		const page = await this.connection.ask(
-			{ method: "GET", path: `/sync?since=${this.cache.cursor ?? ""}` },
-			syncPageSchema,
-		)
+		const page = await this.connection.ask({ method: "GET", path: `/sync?since=${cursor}` }, syncPageSchema)
 		const roundTrip = this.ports.clock() - sentAt
 		const serverTime = Date.parse(page.serverTime)
 		if (roundTrip >= 0 && roundTrip < TRUSTED_ROUND_TRIP)
 			void this.times.set("offset", Math.round(serverTime - sentAt - roundTrip / 2))
-		this.storingPage = this.cache.applyPage(page).then(async () => {
+		return page
+	}
+
+	/** Every view, as one page of one epoch. */
+	private async fetchWhole(): Promise<SyncPage> {
+		let whole = await this.fetchPage()
+		while (whole.more) {
+			const page = await this.fetchPage(whole.cursor)
+			whole = page.epoch === whole.epoch ? { ...page, views: { ...whole.views, ...page.views } } : page
+		}
+		return whole
+	}
+
+	private async pullPage(): Promise<boolean> {
+		const next = await this.fetchPage(this.cache.cursor)
+		const isRestored = this.cache.holdsOtherEpochThan(next.epoch)
+		const page = isRestored ? await this.fetchWhole() : next
+		const storing = (isRestored ? applyRestored(this, page) : this.cache.applyPage(page)).then(async () => {
 			if (page.more) return
 			for (const listener of this.syncListeners) listener()
-			await this.times.set("syncedAt", serverTime)
+			await this.times.set("syncedAt", Date.parse(page.serverTime))
 		})
-		await this.storingPage
+		this.storingPage = Promise.allSettled([storing])
+		await storing
 		return page.more
 	}
 
@@ -152,7 +182,8 @@ export class Replica {
 			// The server answers again, whatever the phone says of its network.
 			if (this.failedPulls > 0) void this.outbox.drain()
 			this.failedPulls = 0
-		} catch {
+		} catch (error) {
+			if (!(error instanceof Failure)) this.ports.logError(error)
 			if (this.connection.token !== null)
 				this.cancelPullRetry = this.ports.after(retryDelay(++this.failedPulls), () => void this.pull())
 		}

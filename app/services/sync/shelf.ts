@@ -1,12 +1,13 @@
 import { createStore, type StoreApi } from "zustand/vanilla"
-import type { KeyValueStorage } from "./ports"
+import { Failure } from "./failure"
+import type { KeyValueStorage, Ports } from "./ports"
 
 export type Contents<Value> = Readonly<Partial<Record<string, Value>>>
 
-/** How a value is turned into what is stored as JSON, and back. */
-export interface Packing<Value> {
-	pack: (value: Value, key: string) => unknown
-	unpack: (stored: unknown, key: string) => Value
+/** How a value is turned into what is stored as JSON, and back. `decode` throws on what it cannot read. */
+export interface Codec<Value> {
+	encode?: (value: Value, key: string) => unknown
+	decode: (stored: unknown, key: string) => Value
 }
 
 /** Values under one storage prefix, a key each, mirrored in a store that screens read without waiting. */
@@ -17,21 +18,25 @@ export class Shelf<Value> {
 	constructor(
 		private readonly storage: KeyValueStorage,
 		private readonly prefix: string,
-		private readonly packing: Packing<Value> = {
-			pack: (value) => value,
-			unpack: (stored) => stored as Value,
-		},
+		private readonly codec: Codec<Value>,
+		private readonly logError: Ports["logError"],
 	) {}
 
-	async load(allKeys: readonly string[]): Promise<void> {
+	/** Returns the keys that could not be read. Their values stay in the storage, and hold nothing else up. */
+	async load(allKeys: readonly string[]): Promise<string[]> {
 		const keys = allKeys.filter((key) => key.startsWith(this.prefix))
 		const stored = keys.length > 0 ? await this.storage.multiGet(keys) : []
-		this.show(
-			stored.map(([fullKey, text]) => {
-				const key = fullKey.slice(this.prefix.length)
-				return [key, text === null ? undefined : this.packing.unpack(JSON.parse(text), key)]
-			}),
-		)
+		const values = stored.map(([fullKey, text]) => {
+			const key = fullKey.slice(this.prefix.length)
+			try {
+				return [key, this.codec.decode(JSON.parse(text ?? ""), key)] as const
+			} catch (cause) {
+				this.logError(new Error(`The stored ${fullKey} cannot be read`, { cause }))
+				return [key, undefined] as const
+			}
+		})
+		this.show(values)
+		return values.flatMap(([key, value]) => (value === undefined ? key : []))
 	}
 
 	get(key: string): Value | undefined {
@@ -54,19 +59,21 @@ export class Shelf<Value> {
 		const done = this.lastWrite.then(() =>
 			value === undefined
 				? this.storage.removeItem(this.prefix + key)
-				: this.storage.setItem(this.prefix + key, JSON.stringify(this.packing.pack(value, key))),
+				: this.storage.setItem(this.prefix + key, JSON.stringify(this.codec.encode?.(value, key) ?? value)),
 		)
-		this.lastWrite = done.catch(() => undefined)
-		return done
+		this.lastWrite = done.catch(this.logError)
+		return done.catch(() => Promise.reject(new Failure("storage_refused")))
+	}
+
+	/** Shows the value at once, and rejects if it does not reach the storage. */
+	setOrThrow(key: string, value: Value | undefined): Promise<void> {
+		this.show([[key, value]])
+		return this.write(key, value)
 	}
 
 	/** Shows the value at once, and resolves to whether it also reached the storage. */
-	async set(key: string, value: Value | undefined): Promise<boolean> {
-		this.show([[key, value]])
-		return this.write(key, value).then(
-			() => true,
-			() => false,
-		)
+	set(key: string, value: Value | undefined): Promise<boolean> {
+		return isStored(this.setOrThrow(key, value))
 	}
 
 	async clear(): Promise<void> {
@@ -80,4 +87,12 @@ export class Shelf<Value> {
 
 export function valuesOf<Value>(contents: Contents<Value>): Value[] {
 	return Object.values(contents) as Value[]
+}
+
+/** Whether a write went through. The shelf has logged the cause of one that did not. */
+export function isStored(write: Promise<void>): Promise<boolean> {
+	return write.then(
+		() => true,
+		() => false,
+	)
 }

@@ -1,22 +1,17 @@
 import {
 	splitViewKey,
 	viewKey,
+	VIEWS_SHAPE,
+	type Lesson,
 	type Log,
-	type LogEntry,
 	type SyncPage,
 	type ViewData,
 	type ViewKind,
 } from "@school-diary/core"
-import type { Contents, Packing, Shelf } from "./shelf"
-
-export interface StoredView {
-	data: unknown
-	/** Fetched for one screen. Sync does not keep it fresh, and drops it at its next pruning. */
-	adHoc?: true
-}
+import { isStored, type Contents, type Shelf } from "./shelf"
+import type { StoredView } from "./viewCodec"
 
 const EVICTION_BATCH = 25
-const ENTRY_FIELDS = ["studentId", "attendance", "grade", "comment", "editedAt"] as const
 
 export function viewIn<Kind extends ViewKind>(
 	views: Contents<StoredView>,
@@ -39,25 +34,11 @@ function isOfKind(kind: ViewKind): (key: string) => boolean {
 	return (key) => key.startsWith(viewKey(kind))
 }
 
-function withEntries<From, To>(view: StoredView, key: string, convert: (entry: From) => To): StoredView {
-	if (!isOfKind("log")(key)) return view
-	const log = view.data as { entries: From[] }
-	return { ...view, data: { ...log, entries: log.entries.map(convert) } }
-}
-
-/** Entries are most of a teacher's storage, and without their field names they take half the room. */
-export const VIEW_PACKING: Packing<StoredView> = {
-	pack: (view, key) => withEntries(view, key, (entry: LogEntry) => ENTRY_FIELDS.map((field) => entry[field])),
-	unpack: (view, key) =>
-		withEntries(view as StoredView, key, (cells: unknown[]) =>
-			Object.fromEntries(ENTRY_FIELDS.map((field, index) => [field, cells[index]])),
-		),
-}
-
 /** An account's downloaded data. The stored cursor never claims more than the storage holds. */
 export class ViewCache {
 	/** Keys whose stored value is behind the mirror's. */
 	private readonly unstored = new Set<string>()
+	private readonly storedPosition = new Map<string, string>()
 
 	constructor(
 		readonly views: Shelf<StoredView>,
@@ -76,6 +57,28 @@ export class ViewCache {
 		return viewIn(this.views.store.getState(), kind, id)
 	}
 
+	/** The lessons of every day that the phone holds. */
+	lessons(): Lesson[] {
+		return this.all("day").flatMap((day) => day.lessons)
+	}
+
+	/** Whether anything here came from the server as it was before, or after, another restore. */
+	holdsOtherEpochThan(epoch: string): boolean {
+		return (this.epoch ?? epoch) !== epoch || this.all("log").some((log) => log.epoch !== epoch)
+	}
+
+	/** If any view cannot be read, or this release keeps other kinds, the next sync brings them all again. */
+	async load(allKeys: readonly string[]): Promise<void> {
+		let isWhole = false
+		try {
+			await this.position.load(allKeys)
+			for (const key of await this.views.load(allKeys)) this.unstored.add(key)
+			isWhole = this.unstored.size === 0 && this.position.get("shape") === VIEWS_SHAPE
+		} finally {
+			if (!isWhole && this.cursor !== undefined) await this.position.set("cursor", undefined)
+		}
+	}
+
 	/** Keeps a reply to a write. */
 	async put<Kind extends ViewKind>(kind: Kind, id: string, data: ViewData<Kind>): Promise<void> {
 		await this.change([[viewKey(kind, id), { data }]])
@@ -88,32 +91,23 @@ export class ViewCache {
 	}
 
 	async applyPage({ views, gone, keep, cursor, epoch }: SyncPage): Promise<void> {
-		// After a restore the server's logs may be older than ours, and are right all the same.
-		const isRestored = epoch !== (this.epoch ?? epoch)
-		const outdated = this.change(
-			isRestored
-				? this.views
-						.keys()
-						.filter(isOfKind("log"))
-						.map((key) => [key, undefined])
-				: [],
-		)
-
 		const kept = new Set(keep ?? this.views.keys())
 		const dropped = this.views.keys().filter((key) => gone.includes(key) || !kept.has(key))
 		const known = Object.entries(views).filter(([key]) => splitViewKey(key))
-		await Promise.all([
-			outdated,
-			this.change([
-				...dropped.map((key) => [key, undefined] as const),
-				...known.map(([key, data]) => [key, { data }] as const),
-			]),
+		await this.change([
+			...dropped.map((key) => [key, undefined] as const),
+			...known.map(([key, data]) => [key, { data }] as const),
 		])
 		await this.store([...this.unstored])
 
-		if (epoch !== this.epoch) await this.position.set("epoch", epoch)
-		if (this.unstored.size === 0) await this.position.set("cursor", cursor)
-		else this.position.show([["cursor", cursor]])
+		// The cursor goes last, and only after the other two.
+		const position = Object.entries({ epoch, shape: VIEWS_SHAPE, cursor })
+		const unwritten = position.filter(([key, value]) => this.storedPosition.get(key) !== value)
+		this.position.show(position)
+		for (const [key, value] of unwritten) {
+			if (this.unstored.size > 0 || !(await isStored(this.position.write(key, value)))) return
+			if (key !== "cursor") this.storedPosition.set(key, value)
+		}
 	}
 
 	/** Gives up some storage, old logs and days first. The views stay on screen. False when none is left to give. */
@@ -136,13 +130,21 @@ export class ViewCache {
 
 	async clear(): Promise<void> {
 		this.unstored.clear()
+		this.storedPosition.clear()
 		await this.position.clear()
 		await this.views.clear()
 	}
 
+	private all<Kind extends ViewKind>(kind: Kind): ViewData<Kind>[] {
+		return this.views
+			.keys()
+			.filter(isOfKind(kind))
+			.map((key) => this.views.get(key)?.data as ViewData<Kind>)
+	}
+
 	private isOlderLog(key: string, view: StoredView | undefined): boolean {
-		const held = this.views.get(key)
-		return isOfKind("log")(key) && !!view && !!held && (view.data as Log).version < (held.data as Log).version
+		const [log, held] = [view, this.views.get(key)].map((one) => one?.data as Log | undefined)
+		return isOfKind("log")(key) && !!log && log.epoch === held?.epoch && log.version < held.version
 	}
 
 	private async change(changes: (readonly [string, StoredView | undefined])[]): Promise<void> {
@@ -154,14 +156,10 @@ export class ViewCache {
 
 	/** Stops at the first key that the storage refuses. The rest wait for the next sync. */
 	private async store(keys: string[]): Promise<void> {
-		try {
-			for (const key of keys) {
-				const view = this.views.get(key)
-				await this.views.write(key, view)
-				if (this.views.get(key) === view) this.unstored.delete(key)
-			}
-		} catch {
-			// The mirror still serves the screens.
+		for (const key of keys) {
+			const view = this.views.get(key)
+			if (!(await isStored(this.views.write(key, view)))) return
+			if (this.views.get(key) === view) this.unstored.delete(key)
 		}
 	}
 }

@@ -1,8 +1,9 @@
 import { and, between, eq, getTableColumns, sql } from "drizzle-orm"
 import type { Db } from "../../database/open"
-import { placeholders, prepared } from "../../database/prepared"
+import { prepared } from "../../database/prepared"
 import type { LessonRow } from "../../lessons/log"
-import { entries, handovers, lessons } from "../../lessons/tables"
+import { entries, lessons } from "../../lessons/tables"
+import { findClass, findSubject } from "../../school/lookups"
 import type { Loading } from "./loading"
 
 /** `wasTaught`: the log has marks, so the lesson took place whatever a sheet says. */
@@ -22,30 +23,6 @@ const ofClassBetween = prepared((db) =>
 		)
 		.prepare(),
 )
-const update = prepared((db) =>
-	db
-		.update(lessons)
-		.set(
-			placeholders(
-				"subjectId",
-				"teacherId",
-				"room",
-				"plannedSubjectId",
-				"plannedTeacherId",
-				"plannedRoom",
-				"cancelledAt",
-				"retired",
-			),
-		)
-		.where(eq(lessons.no, sql.placeholder("no")))
-		.prepare(),
-)
-const insertHandover = prepared((db) =>
-	db
-		.insert(handovers)
-		.values(placeholders("lessonNo", "teacherId", "subjectId", "endedAt"))
-		.prepare(),
-)
 
 export function lessonsOfClass(
 	db: Db,
@@ -56,12 +33,12 @@ export function lessonsOfClass(
 	return ofClassBetween(db).all({ classGroupId, from, until })
 }
 
-/** Applies the office's change, and remembers who had the lesson, since their phone may hold a save for it. */
-export function alterLesson({ db, now }: Loading, lesson: LessonRow, change: Partial<LessonRow>): LessonRow {
-	const altered = { ...lesson, ...change }
-	update(db).run({ ...altered, retired: Number(altered.retired) })
-	if (altered.teacherId !== lesson.teacherId || altered.subjectId !== lesson.subjectId) {
-		insertHandover(db).run({ ...lesson, lessonNo: lesson.no, endedAt: now })
-	}
-	return altered
+/** Names a taught lesson that the sheets would have cancelled, or given another subject. */
+export function noteTaught(
+	{ db, notes }: Loading,
+	{ classGroupId, subjectId, date, period }: LessonRow,
+): void {
+	notes.push(
+		`Period ${period} of ${findClass(db, classGroupId).name} on ${date} is already logged, so it stays, as ${findSubject(db, subjectId).name}.`,
+	)
 }

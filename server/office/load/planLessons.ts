@@ -1,14 +1,15 @@
 import { closedReason, datesBetween, groupBy, weekdayOf, type Calendar } from "@school-diary/core"
 import { placeholders, prepared } from "../../database/prepared"
-import { touchLesson } from "../../lessons/announce"
+import { alterLesson } from "../../lessons/alterLesson"
 import type { LessonRow } from "../../lessons/log"
 import { lessons } from "../../lessons/tables"
+import { touchLesson } from "../../lessons/touches"
 import { readCalendar } from "../../school/calendar"
 import { findClass } from "../../school/lookups"
 import { touchEverything } from "../../sync/changes"
 import { shareStudents } from "./clashes"
 import { lessonId, stableId } from "./ids"
-import { alterLesson, lessonsOfClass, type HeldLesson } from "./lessonChanges"
+import { lessonsOfClass, noteTaught, type HeldLesson } from "./lessonChanges"
 import type { Loading } from "./loading"
 import { timetableOn, timetablesOf } from "./timetables"
 
@@ -33,7 +34,7 @@ function departureFrom(planned: Planned, held: HeldLesson): Partial<LessonRow> |
 	const { teacherId, room } = planned
 	const isSame =
 		(held.plannedTeacherId ?? held.teacherId) === teacherId && (held.plannedRoom ?? held.room) === room
-	if (isSame || held.version > 0) return revived
+	if (isSame || held.wasTaught) return revived
 	if (held.plannedTeacherId === null) return { ...revived, teacherId, room }
 	return {
 		...revived,
@@ -51,12 +52,13 @@ function planDay(loading: Loading, plan: Planned[] | null, held: HeldLesson[]): 
 	for (const lesson of held.filter(
 		({ id, retired }) => !retired && !plan?.some((planned) => planned.id === id),
 	)) {
-		if (plan ? lesson.version > 0 || lesson.addedInFreePeriod : lesson.wasTaught) {
+		if (lesson.wasTaught && !(plan && lesson.addedInFreePeriod)) noteTaught(loading, lesson)
+		if (lesson.wasTaught || (plan && lesson.addedInFreePeriod)) {
 			staying.push(lesson)
 			continue
 		}
 		changed.push(
-			alterLesson(loading, lesson, { retired: true, cancelledAt: lesson.cancelledAt ?? loading.now }),
+			alterLesson(loading.school, lesson, { retired: true, cancelledAt: lesson.cancelledAt ?? loading.now }),
 		)
 		loading.count("lessons", "cancelled")
 	}
@@ -72,7 +74,7 @@ function planDay(loading: Loading, plan: Planned[] | null, held: HeldLesson[]): 
 		const lesson = held.find(({ id }) => id === planned.id)
 		const change = lesson && departureFrom(planned, lesson)
 		if (lesson && change) {
-			changed.push(lesson, alterLesson(loading, lesson, change))
+			changed.push(lesson, alterLesson(loading.school, lesson, change))
 			loading.count("lessons", "changed")
 		} else if (!lesson) {
 			insertLesson(loading.db).run(planned)

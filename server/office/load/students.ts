@@ -2,13 +2,17 @@ import { isDeepStrictEqual } from "node:util"
 import { addDays, groupBy } from "@school-diary/core"
 import { and, between, eq, sql } from "drizzle-orm"
 import type { UserRow } from "../../accounts/users"
+import type { Db } from "../../database/open"
 import { placeholders, prepared } from "../../database/prepared"
 import { touchStandings } from "../../grades/standings"
+import { keepOnRosters, offRosterLessonsOf } from "../../lessons/offRoster"
 import { entries, lessons } from "../../lessons/tables"
+import { touchLog } from "../../lessons/touches"
+import { touchThreadsWith } from "../../messages/threads"
 import { staysOf, type Stay } from "../../school/enrolments"
 import { findClass } from "../../school/lookups"
 import { enrolments } from "../../school/tables"
-import { touch, touchEverything } from "../../sync/changes"
+import { touch, touchEverything, touchKind } from "../../sync/changes"
 import { BadValue } from "../problems"
 import type { Row } from "../sheets/rows"
 import { earliest, latest, type Loading } from "./loading"
@@ -87,6 +91,12 @@ function placeStudent(
 		})
 }
 
+/** The views outside the student's classes that show their name. */
+function touchMentions(db: Db, student: UserRow): void {
+	touchThreadsWith(db, student.id)
+	for (const lesson of offRosterLessonsOf(db, student.no)) touchLog(db, lesson)
+}
+
 /** Returns the classes whose members changed. */
 export function loadStudents(loading: Loading, rows: Row<"students">[], hashOf: HashOf): Set<string> {
 	const { db, problems } = loading
@@ -110,10 +120,12 @@ export function loadStudents(loading: Loading, rows: Row<"students">[], hashOf: 
 			const hasMoved = !isDeepStrictEqual(held, stays)
 			if (hasMoved || wasRenamed)
 				for (const stay of [...held, ...stays]) changedClassIds.add(stay.classGroupId)
+			if (wasRenamed) touchMentions(db, user)
 			if (!hasMoved) return
 			loading.count("enrolments", held.length === 0 ? "added" : "changed")
 			deleteStays(db).run({ studentId: user.id })
 			for (const stay of stays) insertStay(db).run({ ...stay, groups: JSON.stringify(stay.groups) })
+			keepOnRosters(db, user.no, held, stays)
 			setLastDay(loading, user, stays.at(-1)?.until ?? null)
 			touchEverything(db, `user:${user.id}`)
 		})
@@ -122,6 +134,7 @@ export function loadStudents(loading: Loading, rows: Row<"students">[], hashOf: 
 	for (const id of changedClassIds) {
 		touch(db, `staff:${id}`, "enrolments", id)
 		touchStandings(db, id)
+		touchKind(db, `staff:${id}`, "gradebook")
 		const { homeroomId } = findClass(db, id)
 		if (homeroomId) touchEverything(db, `user:${homeroomId}`)
 	}

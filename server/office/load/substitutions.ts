@@ -1,14 +1,14 @@
 import { overlaps, type News } from "@school-diary/core"
 import { findUser } from "../../accounts/users"
-import { touchLesson } from "../../lessons/announce"
+import { alterLesson } from "../../lessons/alterLesson"
 import { readTeacherDay } from "../../lessons/diary"
 import type { LessonRow } from "../../lessons/log"
+import { touchLesson } from "../../lessons/touches"
 import { notify } from "../../notifications/notify"
 import { findSubject } from "../../school/lookups"
-import { touch } from "../../sync/changes"
 import { BadValue, type Place } from "../problems"
 import type { Row } from "../sheets/rows"
-import { alterLesson, lessonsOfClass, type HeldLesson } from "./lessonChanges"
+import { lessonsOfClass, noteTaught, type HeldLesson } from "./lessonChanges"
 import type { Loading } from "./loading"
 
 function lessonsNamed({ db, directory }: Loading, row: Row<"substitutions">): HeldLesson[] {
@@ -34,17 +34,16 @@ function lessonsNamed({ db, directory }: Loading, row: Row<"substitutions">): He
 	return current
 }
 
-function substituted(
-	{ directory, now }: Loading,
-	lesson: HeldLesson,
-	row: Row<"substitutions">,
-): Partial<LessonRow> {
+function substituted(loading: Loading, lesson: HeldLesson, row: Row<"substitutions">): Partial<LessonRow> {
+	const { directory, now } = loading
 	const planned = {
 		plannedSubjectId: lesson.plannedSubjectId ?? lesson.subjectId,
 		plannedTeacherId: lesson.plannedTeacherId ?? lesson.teacherId,
 		plannedRoom: lesson.plannedRoom ?? lesson.room,
 	}
-	const subjectId = row.subject ? directory.subjectOrNew(row.subject).id : planned.plannedSubjectId
+	const wantedSubjectId = row.subject ? directory.subjectOrNew(row.subject).id : planned.plannedSubjectId
+	const subjectId = lesson.wasTaught ? lesson.subjectId : wantedSubjectId
+	if (subjectId !== wantedSubjectId) noteTaught(loading, lesson)
 	const teacherId = row.teacher
 		? directory.person(row.teacher, "teacher", "teacher").id
 		: planned.plannedTeacherId
@@ -73,12 +72,8 @@ function announce({ school, db, today }: Loading, before: LessonRow, after: Less
 	}
 	if (date >= today) notify(school, { scope: `class:${classGroupId}`, group }, id, news)
 	for (const teacherId of new Set([before.teacherId, after.teacherId])) {
-		const scope = `user:${teacherId}` as const
 		touchLesson(db, { ...after, teacherId })
-		touch(db, scope, "log", id)
-		touch(db, scope, "enrolments", classGroupId)
-		touch(db, scope, "classTotals", classGroupId)
-		if (date >= today) notify(school, { scope }, id, news)
+		if (date >= today) notify(school, { scope: `user:${teacherId}` }, id, news)
 	}
 }
 
@@ -88,14 +83,12 @@ export function loadSubstitutions(loading: Loading, rows: Row<"substitutions">[]
 	problems.each(rows, (row) => {
 		for (const lesson of lessonsNamed(loading, row)) {
 			if (row.cancelled && lesson.wasTaught) {
-				loading.notes.push(
-					`Period ${row.period} of ${row.class} on ${row.date} is already logged, so it is not cancelled.`,
-				)
+				noteTaught(loading, lesson)
 				continue
 			}
 			const change = substituted(loading, lesson, row)
 			if (!loading.differs("substituted lessons", lesson, change)) continue
-			const after = alterLesson(loading, lesson, change)
+			const after = alterLesson(loading.school, lesson, change)
 			announce(loading, lesson, after)
 			altered.push({ ...after, place: row.place })
 		}

@@ -74,6 +74,7 @@ class SimulatedPhone {
 	callsLeft = Infinity
 	deviceId = randomUUID()
 	token = null
+	errors = []
 	replica: Replica
 	life = { isOver: false }
 
@@ -116,6 +117,7 @@ class SimulatedPhone {
 			transport: (call) => (life.isOver ? never() : simulation.transport(call)),
 			clock: () => simulation.time + this.skew,
 			newId: randomUUID,
+			logError: (error) => void (error.message === "Full" || this.errors.push(error)),
 			after(delay, work) {
 				const timer = { at: simulation.time + delay, work }
 				simulation.timers.add(timer)
@@ -123,7 +125,7 @@ class SimulatedPhone {
 			},
 		}
 		this.replica = new Replica(this.userId, ports, () => undefined)
-		this.replica.connection.token = this.token
+		Object.assign(this.replica.connection, { token: this.token, deviceId: this.deviceId })
 		void this.replica.sync()
 	}
 

@@ -1,0 +1,46 @@
+import { z } from "zod"
+import { idSchema, type ViewDefinitions } from "./common"
+import { lessonSchema, markSchema } from "./lessons"
+
+export const gradebookLessonSchema = lessonSchema
+	.pick({
+		id: true,
+		classGroupId: true,
+		className: true,
+		group: true,
+		subjectId: true,
+		teacherId: true,
+		teacherName: true,
+		date: true,
+		period: true,
+		topic: true,
+	})
+	.extend({ entries: z.array(markSchema.extend({ studentId: idSchema })) })
+
+/**
+ * A quarter's marks of a teacher's students in the teacher's subjects, less the logs that their phone keeps:
+ * colleagues' lessons, what a student brought from another class, and all lessons of an older quarter.
+ * No grade is in both places, so an average is right whichever of the two arrived last.
+ */
+export const gradebookSchema = z.object({ lessons: z.array(gradebookLessonSchema) })
+
+export type GradebookLesson = z.infer<typeof gradebookLessonSchema>
+
+export function gradebookId(classGroupId: string, quarter: string): string {
+	return `${classGroupId}/${quarter}`
+}
+
+export function splitGradebookId(id: string): { classGroupId: string; quarter: string } {
+	const [classGroupId = "", quarter = ""] = id.split("/")
+	return { classGroupId, quarter }
+}
+
+export const gradebookViews = {
+	gradebook: {
+		schema: gradebookSchema,
+		path: (id: string): string => {
+			const { classGroupId, quarter } = splitGradebookId(id)
+			return `/classes/${classGroupId}/gradebook?quarter=${quarter}`
+		},
+	},
+} satisfies ViewDefinitions

@@ -1,0 +1,113 @@
+import type { Lesson, LessonErrorCode } from "../contract/lessons"
+import { LOG_TEXTS, type FieldValue, type LogEdit, type LogSave } from "../contract/logs"
+import type { QuarterSpan } from "../contract/school"
+import { closedReason } from "./calendar"
+import { hasBegun } from "./lessonTime"
+import { logLocksAt, takesLateSaves, type Restore } from "./logAccess"
+import { fieldsOfMark, isOnRecord, sameField, tidyEdit } from "./logFields"
+import { hasMarks, type LogUpdate } from "./logMerge"
+import { FILLER_STAMP, isTouched, latestStamp, settleStamp } from "./stamps"
+import { schoolDate, toInstant } from "./time"
+
+/** What the server knows of a lesson when a save for it arrives. */
+export interface SaveCircumstances {
+	lesson: Pick<Lesson, "date" | "start" | "end" | "subjectId"> & { cancelledAt: number | null }
+	isOwnLesson: boolean
+	/** The last time that the office took this lesson from the saving teacher, and its subject then. */
+	handover: { subjectId: string; endedAt: number } | undefined
+	quarters: QuarterSpan[]
+	restore: Restore
+	now: number
+}
+
+export type SaveRefusal = Extract<
+	LessonErrorCode,
+	| "not_your_lesson"
+	| "lesson_cancelled"
+	| "log_locked"
+	| "grade_when_absent"
+	| "lesson_not_begun"
+	| "subject_changed"
+>
+
+/** With another subject than the lesson's, the update is a plan, which belongs to that subject. */
+export type SaveVerdict = { refusal: SaveRefusal } | { refusal?: never; update: LogUpdate; subjectId: string }
+
+/** A save in either of its forms as edits with settled stamps, and a roster. */
+export function updateOfSave(save: LogSave, now: number): LogUpdate {
+	const stamped = (values: FieldValue[], stamp: string | null): LogEdit[] => {
+		const editedAt = stamp === null ? FILLER_STAMP : settleStamp(stamp, now)
+		return values.map((value) => ({ ...value, editedAt, replaces: null }))
+	}
+	const texts = LOG_TEXTS.flatMap((field) => {
+		const { [field]: value, [`${field}EditedAt` as const]: stamp = toInstant(now) } = save
+		return value === undefined || (value ?? stamp) === null ? [] : stamped([{ field, value }], stamp)
+	})
+	const { entries = [], edits = [], roster = [] } = save
+	const ofEntries = entries.flatMap((entry) =>
+		entry.editedAt !== null || isOnRecord(entry)
+			? stamped(fieldsOfMark(entry.studentId, entry), entry.editedAt)
+			: [],
+	)
+	const implied = edits
+		.flatMap((edit) =>
+			edit.field === "attendance"
+				? stamped(fieldsOfMark(edit.studentId, { attendance: edit.value }), edit.editedAt)
+				: [],
+		)
+		.filter((edit) => !edits.some((given) => sameField(edit, given)))
+	const given = edits.map((edit) => ({ ...edit, editedAt: settleStamp(edit.editedAt, now) }))
+	return {
+		edits: [...texts, ...ofEntries, ...given, ...implied].map(tidyEdit),
+		roster: [...entries.map((entry) => entry.studentId), ...roster],
+	}
+}
+
+/** A grade later than the absence overrules it, so only one that is not later contradicts it. */
+function gradesAnAbsentee({ edits }: LogUpdate): boolean {
+	return edits.some(
+		(absence) =>
+			absence.field === "attendance" &&
+			absence.value === "absent" &&
+			edits.some(
+				({ field, studentId, value, editedAt }) =>
+					field === "grade" &&
+					studentId === absence.studentId &&
+					value !== null &&
+					editedAt <= absence.editedAt,
+			),
+	)
+}
+
+/** Holds a save to every rule of the log. Who may save is decided by the server's clock alone. */
+export function judgeSave(save: LogSave, circumstances: SaveCircumstances): SaveVerdict {
+	const { lesson, isOwnLesson, handover, quarters, restore, now } = circumstances
+	const isInTime = (closedAt: number): boolean => takesLateSaves(closedAt, restore, now)
+	const held = isOwnLesson ? lesson : handover && isInTime(handover.endedAt) && handover
+	if (!held) return { refusal: "not_your_lesson" }
+
+	const update = updateOfSave(save, now)
+	const isMarked = hasMarks(update)
+	// Outside every quarter, a revived lesson's grades would count nowhere.
+	const isInBreak = closedReason({ quarters, daysOff: [] }, lesson.date, null) === "break"
+	if (lesson.cancelledAt !== null && (!isInTime(lesson.cancelledAt) || (isMarked && isInBreak)))
+		return { refusal: "lesson_cancelled" }
+
+	const lastEdit = latestStamp(update.edits.map((edit) => edit.editedAt).filter(isTouched))
+	const savedAt = settleStamp(save.savedAt ?? lastEdit ?? toInstant(now), now)
+	const locksAt = logLocksAt(quarters, lesson.date)
+	if (!isInTime(locksAt) || Date.parse(lastEdit ?? savedAt) >= locksAt) return { refusal: "log_locked" }
+
+	const subjectId = save.subjectId ?? held.subjectId
+	if (gradesAnAbsentee(update)) return { refusal: "grade_when_absent" }
+	if (isMarked && lesson.date > schoolDate(now)) return { refusal: "lesson_not_begun" }
+	if (isMarked && subjectId !== lesson.subjectId) return { refusal: "subject_changed" }
+
+	const isAsScheduled = isOwnLesson && subjectId === lesson.subjectId && lesson.cancelledAt === null
+	const wasTaught = isMarked || (isAsScheduled && hasBegun(lesson, Date.parse(savedAt)))
+	const isInAnothersLog = !isOwnLesson && subjectId === lesson.subjectId
+	const edits = isInAnothersLog
+		? update.edits.map((edit) => ({ ...edit, editedAt: FILLER_STAMP }))
+		: update.edits
+	return { update: { edits, roster: wasTaught ? update.roster : [] }, subjectId }
+}
