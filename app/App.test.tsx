@@ -82,7 +82,12 @@ test("the background task sends the outbox with no screen open", async () => {
 	require("./index")
 	expect(await phone.backgroundTask()).toBe(1)
 	expect(phone.request).toHaveBeenCalledWith(
-		expect.objectContaining({ method: "PUT", data: expect.objectContaining({ topic: "Queued topic" }) }),
+		expect.objectContaining({
+			method: "PUT",
+			data: expect.objectContaining({
+				edits: expect.arrayContaining([expect.objectContaining({ value: "Queued topic" })]),
+			}),
+		}),
 	)
 	expect(sent).toEqual(["Queued message"])
 	const outbox = (await phone.storage.getAllKeys()).filter((key) => key.includes("/outbox/"))

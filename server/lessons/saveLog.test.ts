@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto"
-import { MINUTE, toInstant } from "@school-diary/core"
+import { MINUTE } from "@school-diary/core"
 import { describe, expect, test } from "vitest"
 import { historyGrid } from "../office/exports"
 import { lessonsOn, logLesson, saveOf, syncAll } from "../testing/actions"

@@ -4,7 +4,6 @@ import {
 	lessonSchema,
 	LOG_TEXTS,
 	type Conflict,
-	type Lesson,
 	type Log,
 } from "@school-diary/core"
 import { z } from "zod"
