@@ -3,8 +3,10 @@ import { openSession } from "../server/accounts/sessions"
 import { closeSchool } from "../server/context"
 import { DEMO_PASSWORD, openDemoSchool } from "../server/demo/demoSchool"
 import { buildServer } from "../server/http/server"
+import { readTeacherDay } from "../server/lessons/diary"
+import { saveLog } from "../server/lessons/saveLog"
 import { accountNamed } from "../server/office/accounts"
-import { loadFiles } from "../server/testing/actions"
+import { loadFiles, saveOf } from "../server/testing/actions"
 import { TEST_PROVIDERS } from "../server/testing/sampleSchool"
 import { test as base, expect } from "./support/fixtures"
 import { layoutFaults } from "./support/layoutFaults"
@@ -97,7 +99,24 @@ async function studentRest(phone, look) {
 	await look("sign-out")
 }
 
-async function teacherInDepth(phone, look) {
+/** Another device gives a 5 in the lesson that the phone has marked offline. */
+async function gradeFromTablet({ school }) {
+	const teacher = accountNamed(school.db, "t.math")
+	const { id, logVersion } = readTeacherDay(school.db, teacher.id, "2027-01-19").find(
+		(one) => one.className === "7-A",
+	)
+	await school.write(() => {
+		const deviceId = openSession(school, { userId: teacher.id, name: "Tablet", platform: "ios" }).device.id
+		const save = saveOf(
+			{ school, user: (name) => accountNamed(school.db, name) },
+			{ [STUDENT]: 5 },
+			{ baseVersion: logVersion },
+		)
+		saveLog(school, { ...teacher, deviceId }, id, save)
+	})
+}
+
+async function teacherInDepth(phone, look, world) {
 	const { t } = phone
 	await look("today")
 	await phone.goOffline()
@@ -109,7 +128,10 @@ async function teacherInDepth(phone, look) {
 	await look("log-pending")
 	await phone.tap(t("common.back"), starting(t("unsent.title")))
 	await look("unsent")
+	await gradeFromTablet(world)
 	await phone.goOnline()
+	await phone.tap(t("common.back"), starting(t("log.updatedElsewhere")))
+	await look("log-conflict", t("common.gotIt"))
 	await phone.tap(t("common.back"), /\d.*(journal|журнал|jurnal)/)
 	await look("journals")
 	await phone.tap(t("common.back"), t("addLesson.title"))
@@ -171,6 +193,8 @@ for (const { width, everyScreen, ...settings } of LOOKS) {
 			async function look(screen, awaitedText?) {
 				if (awaitedText) await expect(phone.text(awaitedText)).toBeVisible()
 				await page.screenshot({ path: `test-results/screens/${name}/${screen}.png` })
+				// Rows out of view are otherwise not laid out.
+				await page.addStyleTag({ content: "* { content-visibility: visible !important }" })
 				expect.soft(await page.evaluate(layoutFaults), screen).toEqual([])
 				const { violations } = await new AxeBuilder({ page })
 					.options({ resultTypes: ["violations"] })
@@ -205,7 +229,7 @@ for (const { width, everyScreen, ...settings } of LOOKS) {
 			await page.reload()
 			await look("lock", t("passcode.enter"))
 			await phone.unlock()
-			await inDepth(phone, look)
+			await inDepth(phone, look, world)
 			if (everyScreen) await rest(phone, look)
 		})
 	}

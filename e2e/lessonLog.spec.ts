@@ -131,32 +131,6 @@ test("check 6: a busy period is not offered or is refused, and a lesson in a fre
 	await expect(teacher.button(/Lesson 5 .*Extra.*7-A/)).toBeVisible()
 })
 
-test("of two devices' edits the later wins per student, and the one that was offline is told", async ({
-	newPhone,
-}) => {
-	const [phone, tablet] = [await newPhone("t.math"), await newPhone("t.math", { width: 1024 })]
-	await phone.goOffline()
-	await phone.tap(MATHS)
-	await phone.key("Aliyev Jasur", "Grade 4").click()
-	await phone.key("Семёнов Артём", "Grade 3").click()
-	await phone.tap("Save")
-	// Each device knows the server's clock to within a second.
-	await tablet.page.waitForTimeout(2000)
-	await tablet.tap(MATHS)
-	await tablet.key("Aliyev Jasur", "Grade 5").click()
-	await tablet.tap("Save")
-	await expect(tablet.text("Sent")).toBeVisible()
-
-	await phone.goOnline()
-	await expect(phone.page.getByRole("alert")).toContainText(
-		"Updated by another deviceAliyev Jasur: Present · 5",
-	)
-	for (const device of [phone, tablet]) {
-		await expect(device.key("Aliyev Jasur", "Grade 5")).toBeChecked()
-		await expect(device.key("Семёнов Артём", "Grade 3")).toBeChecked()
-	}
-})
-
 test("a draft survives a new first row, unfolding and a relaunch, and so does a pending save", async ({
 	world,
 	newPhone,

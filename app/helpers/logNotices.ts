@@ -1,4 +1,4 @@
-import type { FieldValue } from "@school-diary/core"
+import type { Conflict, FieldValue } from "@school-diary/core"
 import type { TFunction } from "i18next"
 import type { LogNotice } from "../services/sync/logNotices"
 
@@ -26,4 +26,14 @@ export function wordFieldValue(
 	return t("log.quoted", {
 		text: characters.slice(0, QUOTED_LENGTH).join("") + (characters.length > QUOTED_LENGTH ? "…" : ""),
 	})
+}
+
+/** A lost absence also lost its clearing of the grade, which needs no line of its own. */
+export function withoutImplied(conflicts: Conflict[]): Conflict[] {
+	const absentees = conflicts.flatMap(({ lost }) =>
+		lost.field === "attendance" && lost.value === "absent" ? lost.studentId : [],
+	)
+	return conflicts.filter(
+		({ lost }) => !(lost.field === "grade" && lost.value === null && absentees.includes(lost.studentId)),
+	)
 }

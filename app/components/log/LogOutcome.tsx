@@ -1,7 +1,7 @@
 import { heldIn, type FieldValue } from "@school-diary/core"
 import type { ReactElement } from "react"
 import { dotted } from "../../helpers/format"
-import { titleOfNotice, wordFieldValue } from "../../helpers/logNotices"
+import { titleOfNotice, withoutImplied, wordFieldValue } from "../../helpers/logNotices"
 import type { LogEditor } from "../../hooks/useLogEditor"
 import { useLogNoticeActions, type LogNotice } from "../../hooks/useLogNotices"
 import { useShownLog } from "../../hooks/useShownLog"
@@ -56,7 +56,7 @@ export function LogOutcome({ notice, editor }: { notice: LogNotice; editor: LogE
 
 	return (
 		<Notice tone="info" text={titleOfNotice(notice, t)}>
-			{conflicts.map(({ id, kept, lost }) => (
+			{withoutImplied(conflicts).map(({ id, kept, lost }) => (
 				<Column key={id} gap="hair">
 					<AppText size="small">
 						{t("log.conflict", { name: nameOf(lost), kept: word(kept), lost: word(lost) })}
