@@ -1,6 +1,11 @@
+import { sql, type Placeholder } from "drizzle-orm"
+
 export const PAGE_SIZE = 30
-/** Ask for this many rows: the one past the page shows that there are more. */
-export const PAGE_PROBE = PAGE_SIZE + 1
+/**
+ * The `limit` of a page's query: the row past the page shows that there are more. It is written into the SQL,
+ * because SQLite compiles a statement again each time that its limit is bound.
+ */
+export const PAGE_PROBE = sql.raw(String(PAGE_SIZE + 1)) as unknown as Placeholder
 /** The `before` of a first page. */
 export const NEWEST = Number.MAX_SAFE_INTEGER
 

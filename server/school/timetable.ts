@@ -33,8 +33,8 @@ export function teachersOfSubject(db: Db, classGroupId: string, subjectId: strin
 		.map((row) => row.id)
 }
 
-function slotsInForce(db: Db, date: string, whose: SQL | undefined): TimetableSlot[] {
-	return db
+function slotsInForce(db: Db, whose: SQL | undefined): (values: Record<string, unknown>) => TimetableSlot[] {
+	const query = db
 		.select({
 			weekday: timetableSlots.weekday,
 			period: timetableSlots.period,
@@ -53,23 +53,29 @@ function slotsInForce(db: Db, date: string, whose: SQL | undefined): TimetableSl
 		.innerJoin(users, eq(users.id, timetableSlots.teacherId))
 		.where(and(whose, eq(timetableSlots.from, startOfTimetableInForce)))
 		.orderBy(timetableSlots.weekday, bells.start, timetableSlots.group)
-		.all({ date })
+		.prepare()
+	return (values) => query.all(values)
 }
 
+const slotsOfClass = prepared((db) =>
+	slotsInForce(db, eq(timetableSlots.classGroupId, sql.placeholder("id"))),
+)
+const slotsOfTeacher = prepared((db) =>
+	slotsInForce(
+		db,
+		and(eq(timetableSlots.teacherId, sql.placeholder("id")), eq(classGroups.year, sql.placeholder("year"))),
+	),
+)
+
 export function classTimetable({ db, today }: Reading, classGroupId: string): TimetableSlot[] {
-	return slotsInForce(db, today, eq(timetableSlots.classGroupId, classGroupId))
+	return slotsOfClass(db)({ id: classGroupId, date: today })
 }
 
 /** The weekly timetable of a teacher, or of a student's class and groups. */
 export function ownTimetable(reading: Reading): TimetableSlot[] {
 	const { db, viewer, quarters, today } = reading
-	if (viewer.role === "teacher") {
-		return slotsInForce(
-			db,
-			today,
-			and(eq(timetableSlots.teacherId, viewer.id), eq(classGroups.year, schoolYearOn(quarters, today) ?? 0)),
-		)
-	}
+	if (viewer.role === "teacher")
+		return slotsOfTeacher(db)({ id: viewer.id, year: schoolYearOn(quarters, today) ?? 0, date: today })
 	const stay = stayOn(db, viewer.id, today)
 	if (!stay) return []
 	return classTimetable(reading, stay.classGroupId).filter(
