@@ -4,6 +4,8 @@ import { expect, test } from "vitest"
 import { sendOfficeAnnouncement, sendOfficeMessage } from "../office/mail"
 import { lessonsOn, loadFiles, logLesson, syncAll } from "../testing/actions"
 import { sampleSchool } from "../testing/eachTest"
+import { Phone, textsOf } from "../testing/phone"
+import { SCHOOL_MORNING } from "../testing/sampleSchool"
 
 test("a sync that finds nothing new is a few hundred bytes", async () => {
 	const student = await (await sampleSchool()).as("s0701")
@@ -28,17 +30,28 @@ test("a change made between two pages arrives with the next sync", async () => {
 	expect((await syncAll(teacher, rest.cursor)).views["threads:"].threads).toHaveLength(1)
 })
 
+test("a post deleted in a class that a student left two quarters ago leaves their phone", async () => {
+	const world = await sampleSchool({ now: "2026-10-12T05:00:00Z" })
+	const [student, teacher] = [await world.as("s0701"), await world.as("t.math")]
+	const [{ classGroupId }] = await lessonsOn(teacher)
+	const post = (
+		await teacher.post("/announcements", { clientId: randomUUID(), classGroupId, title: "A", body: "B" })
+	).body
+	await loadFiles(world, { "students.csv": "username,name,class\ns0701,Aliyev Jasur,7-B" })
+	world.setTime(SCHOOL_MORNING)
+	const { cursor } = await syncAll(student)
+	await teacher.delete(`/announcements/${post.id}`)
+	expect((await syncAll(student, cursor)).gone).toEqual([`announcement:${post.id}`])
+})
+
 test("after every kind of change, each account's phone holds just what a fresh sync would give it", async () => {
 	const world = await sampleSchool()
-	const phones = await Promise.all(
-		["s0701", "s0702", "s0704", "s0705", "t.math", "t.eng1", "t.lang", "t.art"].map(async (username) => ({
-			username,
-			client: await world.as(username),
-			views: {},
-			cursor: "",
-		})),
+	const phones = new Map<string, Phone>()
+	for (const username of ["s0701", "s0702", "s0704", "s0705", "t.math", "t.eng1", "t.lang", "t.art"])
+		phones.set(username, new Phone(await world.as(username)))
+	const [student, teacher, subjectTeacher] = ["s0701", "t.math", "t.eng1"].map(
+		(name) => phones.get(name).client,
 	)
-	const [student, teacher] = [phones[0].client, phones[4].client]
 	const [{ classGroupId, subjectId }] = await lessonsOn(teacher)
 	const [threadId, noticeId] = [randomUUID(), randomUUID()]
 	const sheet = (name, text) => () => loadFiles(world, { [`${name}.csv`]: text })
@@ -62,6 +75,13 @@ test("after every kind of change, each account's phone holds just what a fresh s
 		"a thread": () =>
 			teacher.post("/threads", {
 				clientId: threadId,
+				studentId: student.userId,
+				subject: "Hi",
+				body: "Hello",
+			}),
+		"a subject teacher's thread": () =>
+			subjectTeacher.post("/threads", {
+				clientId: randomUUID(),
 				studentId: student.userId,
 				subject: "Hi",
 				body: "Hello",
@@ -102,19 +122,20 @@ test("after every kind of change, each account's phone holds just what a fresh s
 		"the next quarter": () => world.setTime("2027-03-29T05:00:00Z"),
 	}
 	for (const [name, change] of Object.entries(changes)) {
-		await change()
-		for (const phone of phones) {
-			const { views, gone, keep, cursor } = await syncAll(phone.client, phone.cursor)
-			const kept = Object.entries({ ...phone.views, ...views }).filter(
-				([key]) => !gone.includes(key) && (keep?.includes(key) ?? true),
-			)
-			Object.assign(phone, { cursor, views: Object.fromEntries(kept) })
-			expect
-				.soft(phone.views, `${phone.username} after ${name}`)
-				.toEqual((phone.views = (await syncAll(phone.client)).views))
+		const reply = await change()
+		// The office's functions throw, and the API answers.
+		expect(reply?.status ?? 200, `the answer to ${name}`).toBeLessThan(300)
+		const haveChanged = []
+		for (const [username, phone] of phones) {
+			haveChanged.push(await phone.sync())
+			phone.expectToHold(textsOf((await syncAll(phone.client)).views), `${username} after ${name}`)
 		}
+		expect(haveChanged, `whether each phone saw ${name}`).toContain(true)
 	}
-	expect(Object.keys(phones[0].views).filter((key) => key.startsWith("grades:"))).toEqual([
+	expect((await syncAll(subjectTeacher)).views["threads:"].threads).toMatchObject([
+		{ withName: "Aliyev Jasurbek" },
+	])
+	expect(Object.keys((await syncAll(student)).views).filter((key) => key.startsWith("grades:"))).toEqual([
 		"grades:2026-q3",
 		"grades:2026-q4",
 	])
