@@ -1,18 +1,19 @@
-import { overlaps } from "@school-diary/core"
+import { groupBy, overlaps } from "@school-diary/core"
 import { and, eq, sql } from "drizzle-orm"
 import { lessons } from "../../lessons/tables"
 import { listQuarters, readCalendar } from "../../school/calendar"
 import { bells, classGroups, daysOff, quarters } from "../../school/tables"
 import { touch, touchEverything } from "../../sync/changes"
-import { BadValue } from "../problems"
+import { BadValue, type Place } from "../problems"
 import type { Row } from "../sheets/rows"
+import { retime, type Suspect } from "./clashes"
 import { Directory } from "./directory"
 import { hasEntries } from "./lessonChanges"
-import { earliest, type Loading } from "./loading"
+import { earliest, type Loading, type Replan } from "./loading"
 
-function replanYear(loading: Loading, year: number, from: string): void {
+function replanYear(loading: Loading, year: number, replan: Replan): void {
 	for (const { id } of loading.db.select().from(classGroups).where(eq(classGroups.year, year)).all())
-		loading.replan(id, from)
+		loading.replan(id, replan)
 }
 
 /** A date within these bounds that has marks but lies in no quarter: its grades would count nowhere. */
@@ -41,7 +42,7 @@ export function loadTerms(loading: Loading, rows: Row<"terms">[]): void {
 			.onConflictDoUpdate({ target: [quarters.year, quarters.term], set: quarter })
 			.run()
 		if (held) moved.push({ place, ...held })
-		replanYear(loading, year, earliest(start, held?.start))
+		replanYear(loading, year, { from: earliest(start, held?.start), placeOf: () => place })
 		touchEverything(db, "school")
 	})
 
@@ -78,10 +79,12 @@ export function loadTerms(loading: Loading, rows: Row<"terms">[]): void {
 	loading.directory = new Directory(db)
 }
 
-export function loadBells(loading: Loading, rows: Row<"bells">[]): void {
+/** Returns the classes whose times changed, whose teachers may now clash. */
+export function loadBells(loading: Loading, rows: Row<"bells">[]): Suspect[] {
 	const { db, problems } = loading
 	const before = readCalendar(db).bells
-	problems.each(rows, ({ shift, period, start, end }) => {
+	const changed: Row<"bells">[] = []
+	problems.each(rows, ({ place, shift, period, start, end }) => {
 		if (end <= start) throw new BadValue("The period ends before it starts.", "end")
 		const bell = { shift, period, start, end }
 		if (
@@ -96,6 +99,7 @@ export function loadBells(loading: Loading, rows: Row<"bells">[]): void {
 			.values(bell)
 			.onConflictDoUpdate({ target: [bells.shift, bells.period], set: bell })
 			.run()
+		changed.push({ place, ...bell })
 		touchEverything(db, "school")
 	})
 
@@ -106,11 +110,27 @@ export function loadBells(loading: Loading, rows: Row<"bells">[]): void {
 		)
 		if (other) throw new BadValue(`The period overlaps period ${other.period} of the same shift.`, "start")
 	})
+
+	return [...groupBy(changed, (bell) => bell.shift)].flatMap(([shift, ofShift]) =>
+		db
+			.select()
+			.from(classGroups)
+			.where(eq(classGroups.shift, shift))
+			.all()
+			.flatMap((classGroup) =>
+				retime(
+					loading,
+					classGroup,
+					"start",
+					({ period }) => (ofShift.find((bell) => bell.period === period) ?? ofShift[0]).place,
+				),
+			),
+	)
 }
 
 export function loadDaysOff(loading: Loading, rows: Row<"days-off">[]): void {
 	const { db, directory } = loading
-	loading.problems.each(rows, ({ date, cancelled, class: className }) => {
+	loading.problems.each(rows, ({ place, date, cancelled, class: className }) => {
 		const year = directory.yearFrom(date)
 		const classGroupId = className ? directory.classNamed(className, year).id : null
 		const same = and(eq(daysOff.date, date), sql`${daysOff.classGroupId} is ${classGroupId}`)
@@ -121,7 +141,8 @@ export function loadDaysOff(loading: Loading, rows: Row<"days-off">[]): void {
 		else db.insert(daysOff).values({ date, classGroupId }).run()
 		loading.count("days off", cancelled ? "cancelled" : "added")
 		touch(db, "school", "calendar")
-		if (classGroupId) loading.replan(classGroupId, date)
-		else replanYear(loading, year, date)
+		const replan = { from: date, placeOf: (): Place => place }
+		if (classGroupId) loading.replan(classGroupId, replan)
+		else replanYear(loading, year, replan)
 	})
 }

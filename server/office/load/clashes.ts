@@ -1,19 +1,17 @@
-import { groupBy, overlaps, type Bell } from "@school-diary/core"
+import { groupBy, overlaps, weekdayOf, type Bell } from "@school-diary/core"
 import { eq } from "drizzle-orm"
 import { findUser } from "../../accounts/users"
 import { readCalendar } from "../../school/calendar"
 import { classGroups } from "../../school/tables"
-import type { Place } from "../problems"
-import type { Loading } from "./loading"
+import { lessonsOfClass } from "./lessonChanges"
+import type { Loading, Replan } from "./loading"
 import { timetableOn, timetablesOf, type SlotRow } from "./timetables"
 
 /** A change that may have put a teacher or a class in two places at once. */
-export interface Suspect {
+export interface Suspect extends Replan {
 	classGroupId: string
 	year: number
-	from: string
 	column: string
-	placeOf: (slot: SlotRow) => Place
 }
 
 type TimedSlot = SlotRow & Bell & { className: string }
@@ -21,6 +19,19 @@ type TimedSlot = SlotRow & Bell & { className: string }
 /** Whether two lessons of one class need the same students. */
 export function shareStudents(one: { group: string | null }, other: { group: string | null }): boolean {
 	return one.group === null || other.group === null || one.group === other.group
+}
+
+/** Has a class's coming lessons checked, since their times of day have changed. */
+export function retime(
+	{ db, today, bookings }: Loading,
+	{ id: classGroupId, year }: { id: string; year: number },
+	column: string,
+	placeOf: Suspect["placeOf"],
+): Suspect[] {
+	const coming = lessonsOfClass(db, classGroupId, today)
+	for (const lesson of coming)
+		bookings.addLesson(lesson, { place: placeOf({ ...lesson, weekday: weekdayOf(lesson.date) }), column })
+	return coming.length > 0 ? [{ classGroupId, year, from: today, column, placeOf }] : []
 }
 
 function checkWeek({ db, problems }: Loading, slots: TimedSlot[], suspects: Suspect[]): void {

@@ -5,7 +5,7 @@ import { classGroups } from "../../school/tables"
 import { touchEverything } from "../../sync/changes"
 import { BadValue } from "../problems"
 import type { Row } from "../sheets/rows"
-import type { Suspect } from "./clashes"
+import { retime, type Suspect } from "./clashes"
 import { stableId } from "./ids"
 import type { Loading } from "./loading"
 
@@ -54,7 +54,7 @@ export function loadClasses(loading: Loading, rows: Row<"classes">[]): Suspect[]
 			)
 		touchEverything(db, `class:${id}`)
 		touchEverything(db, `staff:${id}`)
-		suspects.push({ classGroupId: id, year, from: loading.today, column: "shift", placeOf: () => place })
+		suspects.push(...retime(loading, wanted, "shift", () => place))
 	})
 	return suspects
 }

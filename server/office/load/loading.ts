@@ -2,11 +2,18 @@ import { isDeepStrictEqual } from "node:util"
 import { addDays, schoolDate } from "@school-diary/core"
 import type { School } from "../../context"
 import type { Db } from "../../database/open"
-import type { Problems } from "../problems"
+import type { Place, Problems } from "../problems"
+import { Bookings } from "./bookings"
 import { Directory } from "./directory"
 
 export type Change = "added" | "changed" | "cancelled"
 export type Tally = Map<string, Partial<Record<Change, number>>>
+
+/** A row that asks for a class's lessons to be brought in line with its timetable, from a date. */
+export interface Replan {
+	from: string
+	placeOf: (slot: { weekday: number; period: number; group: string | null }) => Place
+}
 
 /** What the steps of one import share. */
 export class Loading {
@@ -16,8 +23,9 @@ export class Loading {
 	readonly tomorrow: string
 	readonly tally: Tally = new Map()
 	readonly notes: string[] = []
-	/** For each class, the date from which its lessons must be brought in line with its timetable. */
-	readonly replanFrom = new Map<string, string>()
+	/** By class, the last asked first. */
+	readonly replans = new Map<string, [Replan, ...Replan[]]>()
+	readonly bookings: Bookings
 	directory: Directory
 
 	constructor(
@@ -28,6 +36,7 @@ export class Loading {
 		this.now = school.clock()
 		this.today = schoolDate(this.now)
 		this.tomorrow = addDays(this.today, 1)
+		this.bookings = new Bookings(school.db)
 		this.directory = new Directory(school.db)
 	}
 
@@ -44,9 +53,8 @@ export class Loading {
 		return true
 	}
 
-	replan(classGroupId: string, from: string): void {
-		const known = this.replanFrom.get(classGroupId)
-		if (known === undefined || from < known) this.replanFrom.set(classGroupId, from)
+	replan(classGroupId: string, replan: Replan): void {
+		this.replans.set(classGroupId, [replan, ...(this.replans.get(classGroupId) ?? [])])
 	}
 }
 

@@ -64,14 +64,12 @@ function planDay(loading: Loading, plan: Planned[] | null, held: HeldLesson[]): 
 	}
 
 	for (const planned of plan ?? []) {
-		if (
-			staying.some(
-				(other) =>
-					other.cancelledAt === null && other.period === planned.period && shareStudents(other, planned),
-			)
-		)
-			continue
 		const lesson = held.find(({ id }) => id === planned.id)
+		const isPeriodTaken = staying.some(
+			(other) =>
+				other.cancelledAt === null && other.period === planned.period && shareStudents(other, planned),
+		)
+		if (isPeriodTaken && (!lesson || lesson.retired)) continue
 		const change = lesson && departureFrom(planned, lesson)
 		if (lesson && change) {
 			changed.push(lesson, alterLesson(loading.school, lesson, change))
@@ -124,8 +122,14 @@ function planClass(loading: Loading, calendar: Calendar, classGroupId: string, f
 export function planLessons(loading: Loading): void {
 	const { db } = loading
 	const calendar = readCalendar(db)
-	for (const [classGroupId, from] of loading.replanFrom) {
-		const changed = planClass(loading, calendar, classGroupId, from)
+	for (const [classGroupId, replans] of loading.replans) {
+		const first = replans.reduce((one, other) => (other.from < one.from ? other : one))
+		const changed = planClass(loading, calendar, classGroupId, first.from)
+		for (const lesson of changed) {
+			const { date, period, group } = lesson
+			const { placeOf } = replans.find(({ from }) => from <= date) ?? first
+			loading.bookings.addLesson(lesson, { place: placeOf({ weekday: weekdayOf(date), period, group }) })
+		}
 		if (changed.length <= FEW_LESSONS) {
 			for (const lesson of changed) touchLesson(db, lesson)
 			continue

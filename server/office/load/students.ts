@@ -125,6 +125,7 @@ export function loadStudents(loading: Loading, rows: Row<"students">[], hashOf: 
 			loading.count("enrolments", held.length === 0 ? "added" : "changed")
 			deleteStays(db).run({ studentId: user.id })
 			for (const stay of stays) insertStay(db).run({ ...stay, groups: JSON.stringify(stay.groups) })
+			loading.bookings.addMove(user.id, first.place, held, stays)
 			keepOnRosters(db, user.no, held, stays)
 			setLastDay(loading, user, stays.at(-1)?.until ?? null)
 			touchEverything(db, `user:${user.id}`)

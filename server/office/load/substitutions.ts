@@ -1,12 +1,11 @@
-import { overlaps, type News } from "@school-diary/core"
-import { findUser } from "../../accounts/users"
+import type { News } from "@school-diary/core"
 import { alterLesson } from "../../lessons/alterLesson"
-import { readTeacherDay } from "../../lessons/diary"
 import type { LessonRow } from "../../lessons/log"
+import { pairsOfTeachers } from "../../lessons/simultaneous"
 import { touchLesson } from "../../lessons/touches"
 import { notify } from "../../notifications/notify"
 import { findSubject } from "../../school/lookups"
-import { BadValue, type Place } from "../problems"
+import { BadValue } from "../problems"
 import type { Row } from "../sheets/rows"
 import { lessonsOfClass, noteTaught, type HeldLesson } from "./lessonChanges"
 import type { Loading } from "./loading"
@@ -31,7 +30,11 @@ function lessonsNamed({ db, directory }: Loading, row: Row<"substitutions">): He
 			"group",
 		)
 	}
-	return current
+	// It does cancel one whose teacher is now needed elsewhere, which nothing else could clear.
+	const isInTheWay = ({ id, addedInFreePeriod }: HeldLesson): boolean =>
+		addedInFreePeriod &&
+		pairsOfTeachers(db, row.date).some((pair) => pair.one.id === id && !pair.wasEitherTaught)
+	return named.filter((lesson) => current.includes(lesson) || (row.cancelled && isInTheWay(lesson)))
 }
 
 function substituted(loading: Loading, lesson: HeldLesson, row: Row<"substitutions">): Partial<LessonRow> {
@@ -78,9 +81,7 @@ function announce({ school, db, today }: Loading, before: LessonRow, after: Less
 }
 
 export function loadSubstitutions(loading: Loading, rows: Row<"substitutions">[]): void {
-	const { db, problems } = loading
-	const altered: (LessonRow & { place: Place })[] = []
-	problems.each(rows, (row) => {
+	loading.problems.each(rows, (row) => {
 		for (const lesson of lessonsNamed(loading, row)) {
 			if (row.cancelled && lesson.wasTaught) {
 				noteTaught(loading, lesson)
@@ -90,19 +91,11 @@ export function loadSubstitutions(loading: Loading, rows: Row<"substitutions">[]
 			if (!loading.differs("substituted lessons", lesson, change)) continue
 			const after = alterLesson(loading.school, lesson, change)
 			announce(loading, lesson, after)
-			altered.push({ ...after, place: row.place })
+			const isSubstitute = after.teacherId !== lesson.teacherId && Boolean(row.teacher)
+			loading.bookings.addLesson(after, {
+				place: row.place,
+				...(isSubstitute && { column: "teacher", isSubstitute }),
+			})
 		}
-	})
-
-	// Checked once all are applied, since two teachers may swap.
-	problems.each(altered, ({ id, teacherId, date }) => {
-		const day = readTeacherDay(db, teacherId, date).filter((lesson) => !lesson.cancelled)
-		const own = day.find((lesson) => lesson.id === id)
-		const other = own && day.find((lesson) => lesson !== own && overlaps(lesson, own))
-		if (other)
-			throw new BadValue(
-				`${findUser(db, teacherId).username} already has ${other.className} at ${other.start} in room ${other.room}.`,
-				"teacher",
-			)
 	})
 }

@@ -81,7 +81,6 @@ function storeTimetable(
 	for (const slot of slots) insertSlot(db).run({ ...slot, classGroupId: classGroup.id, from })
 
 	loading.count("timetables", held.size === 0 ? "added" : "changed")
-	loading.replan(classGroup.id, from)
 	touchEverything(db, `class:${classGroup.id}`)
 	touchEverything(db, `staff:${classGroup.id}`)
 	for (const teacherId of new Set([...slots, ...[...held.values()].flat()].map((slot) => slot.teacherId)))
@@ -125,14 +124,15 @@ export function loadTimetables(loading: Loading, rows: Row<"timetable">[]): Susp
 					?.place ?? place
 			problems.attempt(place, () => {
 				const from = storeTimetable(loading, timetable, dated)
-				if (from)
-					suspects.push({
-						classGroupId: classGroup.id,
-						year: classGroup.year,
-						from,
-						column: "teacher",
-						placeOf,
-					})
+				if (!from) return
+				loading.replan(classGroup.id, { from, placeOf })
+				suspects.push({
+					classGroupId: classGroup.id,
+					year: classGroup.year,
+					from,
+					column: "teacher",
+					placeOf,
+				})
 			})
 		}
 	}
