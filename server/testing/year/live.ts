@@ -1,0 +1,79 @@
+import { attends, groupBy, MINUTE, overlaps } from "@school-diary/core"
+import { membersOf } from "../../school/enrolments"
+import { syncPage } from "../../sync/page"
+import { textsOf } from "../phone"
+import { checkExports, checkUnaltered, checkViews, checkWholeYear, storedGrades } from "./grades"
+import { typeSave } from "./saves"
+import { STEPS } from "./steps"
+import { NoOccasion, type Year } from "./year"
+
+const STEPS_IN_A_YEAR = 25
+const DRAWS = Object.entries(STEPS).flatMap(([kind, { weight }]) => Array(weight).fill(kind))
+
+/** One phone of each account syncs after every step. The other misses most, and so meets several changes at once. */
+async function checkSync(year: Year) {
+	for (const person of year.present()) {
+		// The route's own function, which is far cheaper. So small a school fits in one page.
+		person.views = syncPage(year.world.school, person, undefined).views
+		const fresh = textsOf(person.views)
+		for (const phone of year.dice.chance(15) ? ["phone", "idlePhone"] : ["phone"]) {
+			await person[phone].sync()
+			person[phone].expectToHold(fresh, `${person.username}'s ${phone}`)
+		}
+	}
+}
+
+function checkBookings(year: Year) {
+	const peopleIn = (lesson) => [
+		lesson.teacherId,
+		...membersOf(year.db, lesson.classGroupId).flatMap((stay) =>
+			attends(stay, lesson) ? stay.studentId : [],
+		),
+	]
+	const untaught = year.lessons.filter(({ cancelled, isTaught }) => !cancelled && !isTaught)
+	for (const [date, day] of groupBy(untaught, (lesson) => lesson.date))
+		for (const [at, one] of day.entries())
+			for (const other of day.slice(at + 1).filter((lesson) => overlaps(lesson, one))) {
+				const id = peopleIn(one).find((candidate) => peopleIn(other).includes(candidate))
+				if (id) throw new Error(`${year.person(id).username} has two lessons at ${one.start} on ${date}`)
+			}
+}
+
+/** Draws kinds of step until one has something to act on. Meanwhile a teacher may be typing offline. */
+async function takeStep(year: Year) {
+	for (;;) {
+		const kind = year.pick(DRAWS)
+		year.story.push(`${year.today}: ${kind}`)
+		try {
+			year.world.advance(MINUTE)
+			if (year.dice.chance(35)) year.outbox.push(typeSave(year, year.dice.chance(70)))
+			year.world.advance(MINUTE)
+			return { kind, hasApplied: await STEPS[kind].take(year) }
+		} catch (error) {
+			if (!(error instanceof NoOccasion)) throw error
+			year.story.pop()
+		}
+	}
+}
+
+/** Takes a year's steps, checking the whole school after each, and returns them. */
+export async function live(year: Year) {
+	const taken = []
+	let grades = []
+	await year.refresh()
+	await checkSync(year)
+	while (taken.length < STEPS_IN_A_YEAR) {
+		const step = await takeStep(year)
+		const before = grades
+		await year.refresh()
+		grades = storedGrades(year)
+		checkUnaltered(year, before, grades, STEPS[step.kind])
+		checkBookings(year)
+		await checkSync(year)
+		checkViews(year, grades)
+		checkExports(year, grades)
+		taken.push(step)
+	}
+	await checkWholeYear(year, grades)
+	return { taken, grades: grades.length }
+}
