@@ -63,19 +63,18 @@ export function updateOfSave(save: LogSave, now: number): LogUpdate {
 	}
 }
 
-/** A grade later than the absence overrules it, so only one that is not later contradicts it. */
-function gradesAnAbsentee({ edits }: LogUpdate): boolean {
-	return edits.some(
-		(absence) =>
-			absence.field === "attendance" &&
-			absence.value === "absent" &&
-			edits.some(
-				({ field, studentId, value, editedAt }) =>
-					field === "grade" &&
-					studentId === absence.studentId &&
-					value !== null &&
-					editedAt <= absence.editedAt,
+/** A later grade overrules an absence. The stamps are compared as sent, since settling can make them equal. */
+function gradesAnAbsentee({ edits = [], entries = [] }: LogSave): boolean {
+	const absences = edits.filter(({ field, value }) => field === "attendance" && value === "absent")
+	const grades = edits.filter(({ field, value }) => field === "grade" && value !== null)
+	return (
+		entries.some(({ attendance, grade }) => attendance === "absent" && grade !== null) ||
+		grades.some((grade) =>
+			absences.some(
+				({ studentId, editedAt }) =>
+					studentId === grade.studentId && Date.parse(grade.editedAt) <= Date.parse(editedAt),
 			),
+		)
 	)
 }
 
@@ -99,7 +98,7 @@ export function judgeSave(save: LogSave, circumstances: SaveCircumstances): Save
 	if (!isInTime(locksAt) || Date.parse(lastEdit ?? savedAt) >= locksAt) return { refusal: "log_locked" }
 
 	const subjectId = save.subjectId ?? held.subjectId
-	if (gradesAnAbsentee(update)) return { refusal: "grade_when_absent" }
+	if (gradesAnAbsentee(save)) return { refusal: "grade_when_absent" }
 	if (isMarked && lesson.date > schoolDate(now)) return { refusal: "lesson_not_begun" }
 	if (isMarked && subjectId !== lesson.subjectId) return { refusal: "subject_changed" }
 

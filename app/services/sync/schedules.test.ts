@@ -93,7 +93,7 @@ test(
 					}
 				}
 			}),
-			{ seed: SEED, numRuns: SCHEDULES, endOnFailure: !process.env.SHRINK },
+			{ seed: SEED, numRuns: SCHEDULES, endOnFailure: true },
 		)
 		console.log(
 			`${met.saves} pending saves, ${met.losers} losers told and ${met.restores} restores in ${SCHEDULES} schedules from seed ${SEED}`,
