@@ -42,7 +42,8 @@ export const logEntrySchema = wholeEntrySchema.extend({
 /** Two devices gave one field different values, neither having seen the other's. */
 export const conflictSchema = z.object({
 	id: idSchema,
-	deviceIds: z.array(idSchema),
+	/** Null when a restore has lost track of them, so that all of the teacher's devices are told. */
+	deviceIds: z.array(idSchema).nullable(),
 	kept: fieldValueSchema,
 	lost: fieldValueSchema,
 })
@@ -87,6 +88,8 @@ export const logSaveSchema = z.object({
 	subjectId: idSchema.optional(),
 	/** When the teacher saved. By default the latest stamp, or else the arrival. */
 	savedAt: instantSchema.optional(),
+	/** Set on what a phone gives back after a restore. */
+	isResent: z.boolean().optional(),
 	edits: z
 		.array(logEditSchema)
 		.max(ROSTER_LIMIT * MARK_FIELDS.length + LOG_TEXTS.length)

@@ -45,7 +45,9 @@ export function withConflicts(
 	const fresh = found.flatMap((disagreement): Conflict[] => {
 		const saveNo = saveThatWrote(db, lesson, disagreement.lost)
 		const other = ofOtherDevices.find((save) => save.no === saveNo)
-		return other ? [{ id: randomUUID(), deviceIds: [other.deviceId, deviceId], ...disagreement }] : []
+		return other
+			? [{ id: randomUUID(), deviceIds: other.isResent ? null : [other.deviceId, deviceId], ...disagreement }]
+			: []
 	})
 	return [...(lesson.conflicts ?? []), ...fresh].slice(-CONFLICTS_KEPT)
 }

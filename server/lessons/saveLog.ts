@@ -58,11 +58,21 @@ export function saveLog(school: School, viewer: Viewer, lessonId: string, save: 
 	function reply(log: Log, leftOut: SaveRow["leftOut"]): SavedLog {
 		const outcome = { isHandedOver, leftOut: [], leftOutTexts: [], ...leftOut }
 		if (isHandedOver) return { ...EMPTY_LOG, epoch: log.epoch, roster: [], otherDeviceVersion: 0, ...outcome }
-		const otherDeviceVersion = Math.max(0, ...ofOtherDevices.map((other) => other.version))
+		const otherDeviceVersion = Math.max(
+			0,
+			...ofOtherDevices.flatMap((other) => (other.deviceId === viewer.deviceId ? [] : other.version)),
+		)
 		return { ...withRoster(log, roster), otherDeviceVersion, ...outcome }
 	}
 	function record(version: number, leftOut: SaveRow["leftOut"]): number {
-		return recordSave(db, { ...sender, arrivedAt, version, isFromFormerTeacher: isHandedOver, leftOut })
+		return recordSave(db, {
+			...sender,
+			arrivedAt,
+			version,
+			isFromFormerTeacher: isHandedOver,
+			isResent: !!save.isResent,
+			leftOut,
+		})
 	}
 
 	if (repeated) return reply(held, repeated.leftOut)

@@ -13,7 +13,7 @@ const ofLesson = prepared((db) =>
 		.innerJoin(devices, eq(devices.id, saves.deviceId))
 		.where(
 			sql`${saves.lessonNo} = ${sql.placeholder("lessonNo")}
-				and (${saves.clientId} = ${sql.placeholder("clientId")} or ${saves.deviceId} <> ${sql.placeholder("deviceId")})`,
+				and (${saves.clientId} = ${sql.placeholder("clientId")} or ${saves.deviceId} <> ${sql.placeholder("deviceId")} or ${saves.isResent})`,
 		)
 		.prepare(),
 )
@@ -28,13 +28,14 @@ const insert = prepared((db) =>
 				"arrivedAt",
 				"version",
 				"isFromFormerTeacher",
+				"isResent",
 				"leftOut",
 			),
 		)
 		.prepare(),
 )
 
-/** What a lesson's earlier saves say of a new one: whether it is a repeat, and what other devices have written. */
+/** What a lesson's earlier saves say of a new one: whether it is a repeat, and what other devices may have written. */
 export function earlierSaves(
 	db: Db,
 	save: Pick<SaveRow, "lessonNo" | "clientId" | "deviceId">,
@@ -43,7 +44,7 @@ export function earlierSaves(
 	const rows = ofLesson(db).all(save)
 	return {
 		repeated: rows.find((row) => row.clientId === save.clientId && row.teacherId === teacherId),
-		ofOtherDevices: rows.filter((row) => row.deviceId !== save.deviceId),
+		ofOtherDevices: rows.filter((row) => row.deviceId !== save.deviceId || row.isResent),
 	}
 }
 
@@ -52,6 +53,7 @@ export function recordSave(db: Db, save: Omit<SaveRow, "no">): number {
 	const values = {
 		...save,
 		isFromFormerTeacher: Number(save.isFromFormerTeacher),
+		isResent: Number(save.isResent),
 		leftOut: save.leftOut && JSON.stringify(save.leftOut),
 	}
 	return Number(insert(db).run(values).lastInsertRowid)

@@ -154,6 +154,8 @@ export const saves = sqliteTable(
 		version: integer().notNull(),
 		/** The lesson had gone to another teacher by then. */
 		isFromFormerTeacher: integer({ mode: "boolean" }).notNull().default(false),
+		/** A phone gave this back after a restore, so any device may have made its edits. */
+		isResent: integer({ mode: "boolean" }).notNull().default(false),
 		/** What was not taken, which a repeat is told again. */
 		leftOut: text({ mode: "json" }).$type<Pick<SavedLog, "leftOut" | "leftOutTexts">>(),
 	},

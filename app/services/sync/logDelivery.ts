@@ -42,7 +42,7 @@ export async function deliverLog(
 	{ id: clientId, payload }: ItemOf<"lessonLog">,
 ): Promise<void> {
 	const { cache, connection } = replica
-	const { lesson, edits, roster, savedAt } = payload
+	const { lesson, edits, roster, savedAt, shown } = payload
 	let baseVersion = cache.get("log", lesson.id)?.version ?? 0
 
 	/** Answers null once it has cleared what stood in the save's way. */
@@ -62,7 +62,15 @@ export async function deliverLog(
 	}
 
 	for (let round = 0; round < ROUNDS; round++) {
-		const body: LogSave = { clientId, baseVersion, subjectId: lesson.subjectId, savedAt, edits, roster }
+		const body: LogSave = {
+			clientId,
+			baseVersion,
+			subjectId: lesson.subjectId,
+			savedAt,
+			isResent: !shown,
+			edits,
+			roster,
+		}
 		const saved = await connection
 			.ask({ method: "PUT", path: `/lessons/${lesson.id}/log`, body }, savedLogSchema)
 			.catch(mend)

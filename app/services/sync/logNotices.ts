@@ -66,7 +66,7 @@ export function addLogNotice(
 export function unreadConflicts({ connection, marks }: Replica, log: Log | undefined): Conflict[] {
 	return (log?.conflicts ?? []).filter(
 		({ id, deviceIds }) =>
-			deviceIds.includes(connection.deviceId ?? "") && !marks.get(READ_CONFLICTS)?.includes(id),
+			(deviceIds?.includes(connection.deviceId ?? "") ?? true) && !marks.get(READ_CONFLICTS)?.includes(id),
 	)
 }
 

@@ -25,7 +25,7 @@ async function giveBack(
 	const { lost, overtaken } = compareRestored(own, restored ?? EMPTY_LOG)
 	const conflicts = [
 		...unreadConflicts(replica, own),
-		...overtaken.map((values) => ({ id: replica.newId(), deviceIds: [], ...values })),
+		...overtaken.map((values) => ({ id: replica.newId(), deviceIds: null, ...values })),
 	]
 	// Even an empty save posts an added lesson again.
 	const wasResent = lost.edits.length + lost.roster.length > 0 || (!restored && lesson.addedInFreePeriod)

@@ -22,5 +22,6 @@ ALTER TABLE `lessons` ADD `topic_save_no` integer;--> statement-breakpoint
 ALTER TABLE `lessons` ADD `homework_save_no` integer;--> statement-breakpoint
 ALTER TABLE `lessons` ADD `conflicts` text;--> statement-breakpoint
 ALTER TABLE `saves` ADD `is_from_former_teacher` integer DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE `saves` ADD `is_resent` integer DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE `saves` ADD `left_out` text;--> statement-breakpoint
 CREATE INDEX `notifications_by_target` ON `notifications` (`target_id`,`scope`,`type`);
