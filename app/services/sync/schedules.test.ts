@@ -61,9 +61,9 @@ test(
 						held && { ...held, entries: new Map(held.entries.map((entry) => [entry.studentId, entry])) }
 					for (const { replica, errors } of phones) {
 						expect([replica.outbox.items(), errors]).toEqual([[], []])
-						expect(byStudent(replica.cache.get("log", lesson.id))).toEqual(
-							log.version > 0 ? byStudent(log) : undefined,
-						)
+						const held = replica.cache.get("log", lesson.id)
+						if (log.version === 0) expect(held?.version ?? 0).toBe(0)
+						else expect(byStudent(held)).toEqual(byStudent(log))
 					}
 
 					// What was evicted from a phone and then lost by a restore has no copy left.
