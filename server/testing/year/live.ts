@@ -3,7 +3,7 @@ import { membersOf } from "../../school/enrolments"
 import { syncPage } from "../../sync/page"
 import { textsOf } from "../phone"
 import { checkExports, checkUnaltered, checkViews, checkWholeYear, storedGrades } from "./grades"
-import { typeSave } from "./saves"
+import { gradeRecentLessons, typeSave } from "./saves"
 import { STEPS } from "./steps"
 import { NoOccasion, type Year } from "./year"
 
@@ -56,22 +56,28 @@ async function takeStep(year: Year) {
 	}
 }
 
-/** Takes a year's steps, checking the whole school after each, and returns them. */
+/** Checks the whole school after a step, and returns its grades. */
+async function check(year: Year, gradesBefore, step) {
+	await year.refresh()
+	const grades = storedGrades(year)
+	checkUnaltered(year, gradesBefore, grades, step)
+	checkBookings(year)
+	await checkSync(year)
+	checkViews(year, grades)
+	checkExports(year, grades)
+	return grades
+}
+
+/** Takes a year's steps, checking after each, and returns them. */
 export async function live(year: Year) {
 	const taken = []
-	let grades = []
 	await year.refresh()
 	await checkSync(year)
+	await gradeRecentLessons(year)
+	let grades = await check(year, [], {})
 	while (taken.length < STEPS_IN_A_YEAR) {
 		const step = await takeStep(year)
-		const before = grades
-		await year.refresh()
-		grades = storedGrades(year)
-		checkUnaltered(year, before, grades, STEPS[step.kind])
-		checkBookings(year)
-		await checkSync(year)
-		checkViews(year, grades)
-		checkExports(year, grades)
+		grades = await check(year, grades, STEPS[step.kind])
 		taken.push(step)
 	}
 	await checkWholeYear(year, grades)

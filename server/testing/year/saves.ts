@@ -4,13 +4,14 @@ import {
 	fieldsOfMark,
 	heldIn,
 	logAccess,
+	MINUTE,
 	rosterOfLog,
 	toInstant,
 	UNTOUCHED_MARK,
 } from "@school-diary/core"
 import { expect } from "vitest"
 import { listQuarters } from "../../school/calendar"
-import type { Year } from "./year"
+import { NoOccasion, type Year } from "./year"
 
 function anyMark(year: Year) {
 	const grade = year.dice.between(2, 5)
@@ -47,19 +48,19 @@ function inShortForm({ roster, texts, marks, editedAt }) {
 }
 
 /** A lesson's teacher fills in its log from what their phone shows. */
-export function typeSave(year: Year, withMarks: boolean) {
+export function typeSave(year: Year, withMarks: boolean, suits = () => true, markOf = anyMark) {
 	const { dice, now } = year
 	const quarters = listQuarters(year.db)
 	const lesson = year.pickLesson((candidate) => {
 		const access = logAccess(candidate, quarters, now)
 		const isOnPhone = year.person(candidate.teacherId).views?.[`day:${candidate.date}`]
-		return isOnPhone && (access === "full" || (access === "planOnly" && !withMarks))
+		return isOnPhone && suits(candidate) && (access === "full" || (access === "planOnly" && !withMarks))
 	})
 	const { views } = year.person(lesson.teacherId)
 	const log = views[`log:${lesson.id}`] ?? EMPTY_LOG
 	const { enrolments } = views[`enrolments:${lesson.classGroupId}`]
 	const roster = rosterOfLog(enrolments, lesson, log.formerStudents).map(({ studentId }) => studentId)
-	const marks = new Map(roster.filter(() => withMarks && dice.chance(80)).map((id) => [id, anyMark(year)]))
+	const marks = new Map(roster.filter(() => withMarks && dice.chance(80)).map((id) => [id, markOf(year)]))
 	const written =
 		withMarks && dice.chance(50) ? [] : year.pick([["topic"], ["homework"], ["topic", "homework"]])
 	const texts = Object.fromEntries(written.map((text) => [text, dice.chance(90) ? year.fresh(text) : null]))
@@ -90,6 +91,25 @@ export async function sendSave(year: Year, { lesson, marks, typedAt, body }) {
 			).toBe(grade)
 	}
 	return true
+}
+
+/** The ordinary work of a few days, so that the office's changes have grades to land on. */
+export async function gradeRecentLessons(year: Year) {
+	const anyGrade = () => ({ grade: year.dice.between(2, 5) })
+	try {
+		for (let left = year.dice.between(1, 2); left > 0; left--) {
+			year.world.advance(MINUTE)
+			await sendSave(year, typeSave(year, true, undefined, anyGrade))
+		}
+	} catch (error) {
+		if (!(error instanceof NoOccasion)) throw error
+	}
+}
+
+/** Marks change in a lesson that holds a student only by theirs. Clearing it takes them out of the lesson. */
+export function correctFormerStudent(year: Year) {
+	const holdsOne = ({ id, teacherId }) => year.person(teacherId).views[`log:${id}`]?.formerStudents.length > 0
+	return sendSave(year, typeSave(year, true, holdsOne, year.dice.chance(70) ? () => UNTOUCHED_MARK : anyMark))
 }
 
 /** One of the waiting saves arrives: from a teacher who still has the lesson, or from one who has lost it. */

@@ -2,10 +2,11 @@ import { randomUUID } from "node:crypto"
 import { addDays, momentOf, quarterOn, studentsTaught } from "@school-diary/core"
 import { listQuarters, readCalendar } from "../../school/calendar"
 import { findClass } from "../../school/lookups"
-import { sendLateSave, sendSave, typeSave } from "./saves"
+import { storedGrades } from "./grades"
+import { correctFormerStudent, gradeRecentLessons, sendLateSave, sendSave, typeSave } from "./saves"
 import { anyTeacher, colleagueFor, handOver, studentRow, substitute, timetableRows } from "./sheetRows"
 import { CLASSES, GROUPS, PERIODS, SUBJECTS, WEEKDAYS } from "./smallSchool"
-import type { Year } from "./year"
+import { NoOccasion, type Year } from "./year"
 
 interface Step {
 	/** How often it is drawn, beside the others that have something to act on. */
@@ -33,9 +34,10 @@ function anyClassTaught(year: Year) {
 export const STEPS: Record<string, Step> = {
 	"days pass": {
 		weight: 17,
-		take(year) {
+		async take(year) {
 			const date = addDays(year.today, year.pick([1, 2, 2, 5, 7, 9, 12, 22]))
 			year.world.setTime(momentOf(date, year.pick(["07:00", "09:20", "15:00"])))
+			await gradeRecentLessons(year)
 			return true
 		},
 	},
@@ -44,6 +46,7 @@ export const STEPS: Record<string, Step> = {
 	"a plan": { weight: 6, take: (year) => sendSave(year, typeSave(year, false)) },
 	"a late save": { weight: 10, take: (year) => sendLateSave(year, false) },
 	"a former teacher's late save": { weight: 30, take: (year) => sendLateSave(year, true) },
+	"a former student's mark is corrected": { weight: 30, take: correctFormerStudent },
 	"an added lesson": {
 		weight: 5,
 		async take(year) {
@@ -57,9 +60,11 @@ export const STEPS: Record<string, Step> = {
 		},
 	},
 	"a thread": {
-		weight: 2,
+		weight: 5,
 		async take(year) {
 			const { teacher, taught } = anyClassTaught(year)
+			// A homeroom teacher hears of every change to a student anyway.
+			if (taught.isHomeroom && year.dice.chance(75)) throw new NoOccasion()
 			const { enrolments } = teacher.views[`enrolments:${taught.id}`]
 			const { studentId } = year.pick(studentsTaught(taught, enrolments, year.today))
 			const thread = { clientId: randomUUID(), studentId, subject: "Progress", body: year.fresh("Hello") }
@@ -182,8 +187,16 @@ export const STEPS: Record<string, Step> = {
 		},
 	},
 
+	"a move backdated over a grade": {
+		weight: 8,
+		take(year) {
+			const { studentId, className, date: from } = year.pick(storedGrades(year))
+			const row = studentRow(year, [year.person(studentId)])
+			return year.load({ students: [{ ...row, class: other(year, CLASSES, className), from }] })
+		},
+	},
 	"a move to another class": {
-		weight: 5,
+		weight: 3,
 		take(year) {
 			const row = studentRow(year)
 			const from = year.dice.chance(80) ? year.dateNear() : null
@@ -217,8 +230,13 @@ export const STEPS: Record<string, Step> = {
 		},
 	},
 	"a renamed student": {
-		weight: 2,
-		take: (year) => year.load({ students: [{ ...studentRow(year), name: year.fresh("Renamed") }] }),
+		weight: 4,
+		take(year) {
+			const students = year.present("student")
+			const inThreads = students.filter(({ views }) => views["threads:"].threads.length > 0)
+			const row = studentRow(year, year.pick([students, inThreads]))
+			return year.load({ students: [{ ...row, name: year.fresh("Renamed") }] })
+		},
 	},
 	"a renamed teacher": {
 		weight: 1,
