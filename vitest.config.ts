@@ -3,7 +3,7 @@ import { defineConfig } from "vitest/config"
 export default defineConfig({
 	test: {
 		// The app's sync engine is plain TypeScript, so it is tested here against the real server.
-		include: ["{core,server,app/services/sync}/**/*.test.ts"],
+		include: ["{core,server,app/services/sync,app/services/school}/**/*.test.ts"],
 		globalSetup: "server/testing/buildFirst.ts",
 		testTimeout: 60_000,
 		hookTimeout: 60_000,

@@ -22,7 +22,7 @@ function breakComponent(path) {
 }
 
 const open = () => launch().then(unlock)
-const errorLog = () => require("./stores/errorLog")
+const errorLog = () => require("./services/phone/errorLog")
 const stored = async () =>
 	JSON.parse((await phone.storage.getItem("sd1/errors")) ?? "[]").map(({ message }) => message)
 

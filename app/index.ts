@@ -1,10 +1,10 @@
 import { registerRootComponent } from "expo"
 import { App } from "./App"
 import { runInBackground } from "./services/phone/backgroundTask"
+import { logError } from "./services/phone/errorLog"
 import { joinTabs } from "./services/phone/tabs"
 import { onUncaughtError } from "./services/phone/uncaughtErrors"
-import { syncInBackground } from "./services/startUp"
-import { logError } from "./stores/errorLog"
+import { syncInBackground } from "./startup/startUp"
 
 onUncaughtError(logError)
 joinTabs()

@@ -1,6 +1,6 @@
 import type { Conflict, FieldValue } from "@school-diary/core"
 import type { TFunction } from "i18next"
-import type { LogNotice } from "../services/sync/logNotices"
+import type { LogNotice } from "../services/school/logs/logNotices"
 
 const QUOTED_LENGTH = 80
 

@@ -1,17 +1,17 @@
 import { EMPTY_LOG, isLogComplete, mergeLog, needsCompleting, type Lesson } from "@school-diary/core"
 import { useMemo } from "react"
 import { useStore } from "zustand"
-import { useReplica } from "./useAccount"
-import { useKeptLessons } from "./useLessons"
-import { useNow } from "./useNow"
-import { useQueued } from "./useUnsent"
-import { useCalendar } from "./useView"
+import { useCalendar } from "./engine/useView"
+import { useEngine } from "./school/account"
+import { useNow } from "./school/calendar"
+import { useKeptLessons } from "./school/diary"
+import { useQueued } from "./school/unsent"
 
 export type UnsentState = "unsaved" | "pending" | "failed"
 
 /** How far a lesson's latest changes are from the server, or null when it has them all. */
 export function useUnsentState(lessonId: string): UnsentState | null {
-	const hasDraft = useStore(useReplica().drafts.store, (drafts) => lessonId in drafts)
+	const hasDraft = useStore(useEngine().drafts.store, (drafts) => lessonId in drafts)
 	const queued = useQueued("lessonLog", lessonId)
 	if (queued.some((item) => item.state === "failed")) return "failed"
 	if (hasDraft) return "unsaved"

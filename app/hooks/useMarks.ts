@@ -1,15 +1,15 @@
 import type { Assignment } from "@school-diary/core"
 import { useMemo } from "react"
 import { useStore } from "zustand"
-import { gradeKeysIn, SEEN_GRADES } from "../services/seenGrades"
-import { useReplica } from "./useAccount"
-import { useKeptViews } from "./useView"
+import { gradeKeysIn, SEEN_GRADES } from "../services/school/seenGrades"
+import { useKeptViews } from "./engine/useView"
+import { useEngine } from "./school/account"
 
 const TICKS_KEPT = 100
 
 function useMark(key: string): [string[] | undefined, (value: string[] | undefined) => void] {
-	const { marks } = useReplica()
-	return [useStore(marks.store, (held) => held[key]), (value): void => void marks.set(key, value)]
+	const { localState } = useEngine()
+	return [useStore(localState.store, (held) => held[key]), (value): void => void localState.set(key, value)]
 }
 
 /** A field's text, kept on the phone until it is cleared with undefined, so leaving the screen loses nothing. */

@@ -1,10 +1,10 @@
 import { logAccess, momentOf, type Lesson } from "@school-diary/core"
-import { moveSaves } from "../services/sync/logBook"
-import { useReplica } from "./useAccount"
-import { useAction, type Action } from "./useAction"
-import { useKeptLessons } from "./useLessons"
-import { useNow } from "./useNow"
-import { useCalendar } from "./useView"
+import { moveSaves } from "../services/school/logs/logBook"
+import { useCalendar } from "./engine/useView"
+import { useEngine } from "./school/account"
+import { useNow } from "./school/calendar"
+import { useKeptLessons } from "./school/diary"
+import { useAction, type Action } from "./ui/useAction"
 
 const TARGETS_OFFERED = 8
 
@@ -13,7 +13,7 @@ export function useMoveMarks(
 	from: Lesson,
 	onMoved: (to: Lesson) => void,
 ): { targets: Lesson[]; move: Action<[Lesson]> } {
-	const replica = useReplica()
+	const engine = useEngine()
 	const { quarters } = useCalendar()
 	const { now } = useNow()
 	const distanceTo = ({ date }: Lesson): number => Math.abs(momentOf(date) - momentOf(from.date))
@@ -28,6 +28,6 @@ export function useMoveMarks(
 		.slice(0, TARGETS_OFFERED)
 	return {
 		targets: open.filter((lesson) => nearest.includes(lesson)).reverse(),
-		move: useAction((to: Lesson) => moveSaves(replica, from.id, to).then(() => onMoved(to))),
+		move: useAction((to: Lesson) => moveSaves(engine, from.id, to).then(() => onMoved(to))),
 	}
 }

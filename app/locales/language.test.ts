@@ -6,7 +6,7 @@ test("Russian counts are right with no built-in plural rules", async () => {
 	const phone = await freshPhone()
 	phone.language = "ru"
 	delete Intl.PluralRules
-	require("./language").followLanguage()
+	require("../stores/language").followLanguage()
 	const nouns = [1, 2, 5, 11, 21].map((count) =>
 		require("i18next").t("journals.count", { count }).split(" ").at(-1),
 	)

@@ -4,12 +4,12 @@ import { useEffect, type ReactElement } from "react"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { containCrash } from "../components/shell/Boundaries"
 import { SPACE } from "../helpers/theme"
-import { useReplica, useUser } from "../hooks/useAccount"
+import { useView } from "../hooks/engine/useView"
+import { useEngine, useUser } from "../hooks/school/account"
+import { useIsWide } from "../hooks/ui/useTheme"
+import { useIsOnScreen } from "../hooks/ui/useVisibility"
+import { useWords } from "../hooks/ui/useWords"
 import { useNewGrades } from "../hooks/useMarks"
-import { useIsWide } from "../hooks/useTheme"
-import { useView } from "../hooks/useView"
-import { useIsOnScreen } from "../hooks/useVisibility"
-import { useWords } from "../hooks/useWords"
 import { MoreScreen } from "../screens/shared/MoreScreen"
 import { ThreadsScreen } from "../screens/shared/ThreadsScreen"
 import { DiaryScreen } from "../screens/student/DiaryScreen"
@@ -21,7 +21,7 @@ import { ClassesScreen } from "../screens/teacher/ClassesScreen"
 import { LogScreen } from "../screens/teacher/LogScreen"
 import { TodayScreen } from "../screens/teacher/TodayScreen"
 import { WeekScreen } from "../screens/teacher/WeekScreen"
-import { markGradesSeen } from "../services/seenGrades"
+import { recordGradesSeen } from "../services/school/seenGrades"
 import type { TabRoutes } from "../types/navigation"
 import { withPanes } from "./panes"
 import { GLYPH_SIZE, TabGlyph } from "./TabGlyph"
@@ -32,11 +32,11 @@ const DiaryPanes = withPanes(DiaryScreen, LessonScreen, "pane.lesson")
 const GradesPanes = withPanes(GradesScreen, SubjectScreen, "pane.subject")
 const TodayPanes = withPanes(TodayScreen, LogScreen, "pane.lesson")
 
-/** New grades keep their mark for as long as the tab is in view. */
+/** New grades stay highlighted for as long as the tab is in view. */
 function GradesTab(): ReactElement {
-	const replica = useReplica()
+	const engine = useEngine()
 	const isOnScreen = useIsOnScreen()
-	useEffect(() => (isOnScreen ? (): void => markGradesSeen(replica) : undefined), [isOnScreen, replica])
+	useEffect(() => (isOnScreen ? (): void => recordGradesSeen(engine) : undefined), [isOnScreen, engine])
 	return <GradesPanes />
 }
 

@@ -3,7 +3,7 @@ import { View } from "react-native"
 import { Count } from "../components/ui/Count"
 import { Icon } from "../components/ui/Icon"
 import { RADIUS } from "../helpers/theme"
-import { themedStyles } from "../hooks/useTheme"
+import { themedStyles } from "../hooks/ui/useTheme"
 import type { TabRoutes } from "../types/navigation"
 
 interface TabGlyphProps {

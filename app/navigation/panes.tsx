@@ -5,8 +5,8 @@ import { View } from "react-native"
 import { containCrash } from "../components/shell/Boundaries"
 import { IsBesideList } from "../components/shell/StatusStrip"
 import { Blank } from "../components/ui/Blank"
-import { themedStyles, useIsWide } from "../hooks/useTheme"
-import { useWords } from "../hooks/useWords"
+import { themedStyles, useIsWide } from "../hooks/ui/useTheme"
+import { useWords } from "../hooks/ui/useWords"
 import type { ListPaneProps, PaneRoutes } from "../types/navigation"
 
 const Stack = createNativeStackNavigator<PaneRoutes>()

@@ -1,20 +1,20 @@
 import type { User } from "@school-diary/core"
 import { create } from "zustand"
+import { logError } from "../services/phone/errorLog"
 import { newId, phonePorts } from "../services/phone/ports"
+import { readStored } from "../services/phone/readStored"
 import { storage } from "../services/phone/storage"
 import { readSecret, writeSecret } from "../services/phone/vault"
-import { readStored } from "../services/readStored"
 import { coalesce } from "../services/sync/coalesce"
-import type { Lapse } from "../services/sync/connection"
+import type { SessionEnd } from "../services/sync/connection"
 import { KEY_ROOT } from "../services/sync/ports"
-import { Replica } from "../services/sync/replica"
-import { logError } from "./errorLog"
+import { SyncEngine } from "../services/sync/syncEngine"
 
 export interface Account {
 	/** As at sign-in. Sync keeps a fresher copy. */
 	user: User
 	deviceId: string
-	status: "active" | Lapse
+	status: "active" | SessionEnd
 }
 
 /** The accounts on this phone: a teacher's, or those of a family's children. */
@@ -27,7 +27,7 @@ interface Session {
 const SESSION_KEY = `${KEY_ROOT}/session`
 const TOKENS_KEY = `${KEY_ROOT}.tokens`
 
-const replicas = new Map<string, Replica>()
+const engines = new Map<string, SyncEngine>()
 
 export const useSession = create<Session>(() => ({ installationId: newId(), accounts: [], currentId: null }))
 
@@ -37,7 +37,7 @@ export function currentAccount({ accounts, currentId }: Session): Account | unde
 
 const storeSession = coalesce(async () => {
 	const session = useSession.getState()
-	const tokens = session.accounts.map(({ user }) => [user.id, replicaOf(user.id).connection.token])
+	const tokens = session.accounts.map(({ user }) => [user.id, engineOf(user.id).connection.token])
 	await writeSecret(TOKENS_KEY, tokens.length > 0 ? JSON.stringify(Object.fromEntries(tokens)) : null)
 	await storage.setItem(SESSION_KEY, JSON.stringify(session))
 })
@@ -48,16 +48,16 @@ export function changeSession(change: Partial<Session>): Promise<void> {
 	return storeSession().catch(logError)
 }
 
-export function replicaOf(userId: string): Replica {
-	const onLapse = (status: Lapse): void =>
+export function engineOf(userId: string): SyncEngine {
+	const onSessionEnd = (status: SessionEnd): void =>
 		void changeSession({
 			accounts: useSession
 				.getState()
 				.accounts.map((account) => (account.user.id === userId ? { ...account, status } : account)),
 		})
-	const replica = replicas.get(userId) ?? new Replica(userId, phonePorts, onLapse)
-	replicas.set(userId, replica)
-	return replica
+	const engine = engines.get(userId) ?? new SyncEngine(userId, phonePorts, onSessionEnd)
+	engines.set(userId, engine)
+	return engine
 }
 
 export async function loadSession(): Promise<void> {
@@ -68,11 +68,11 @@ export async function loadSession(): Promise<void> {
 	const session = JSON.parse(stored) as Session
 	const tokens = JSON.parse((await readSecret(TOKENS_KEY)) ?? "{}") as Partial<Record<string, string | null>>
 	for (const account of session.accounts) {
-		const replica = replicaOf(account.user.id)
-		await replica.load()
-		replica.connection.token = tokens[account.user.id] ?? null
-		replica.connection.deviceId = account.deviceId
-		if (replica.connection.token !== null) account.status = "active"
+		const engine = engineOf(account.user.id)
+		await engine.load()
+		engine.connection.token = tokens[account.user.id] ?? null
+		engine.connection.deviceId = account.deviceId
+		if (engine.connection.token !== null) account.status = "active"
 		else if (account.status === "active") account.status = "expired"
 	}
 	useSession.setState(session)

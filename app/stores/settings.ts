@@ -1,9 +1,9 @@
 import type { Locale } from "@school-diary/core"
 import { create } from "zustand"
+import { logError } from "../services/phone/errorLog"
+import { readStored } from "../services/phone/readStored"
 import { storage } from "../services/phone/storage"
-import { readStored } from "../services/readStored"
 import { KEY_ROOT } from "../services/sync/ports"
-import { logError } from "./errorLog"
 
 export const THEME_CHOICES = ["system", "light", "dark"] as const
 export const TEXT_PERCENT = { least: 90, most: 130, step: 10 }

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react"
 import { Switch } from "react-native"
-import { useHasBiometrics } from "../../hooks/usePhoneFact"
-import { usePalette } from "../../hooks/useTheme"
-import { useWords } from "../../hooks/useWords"
+import { useHasBiometrics } from "../../hooks/ui/usePhoneFact"
+import { usePalette } from "../../hooks/ui/useTheme"
+import { useWords } from "../../hooks/ui/useWords"
 import { RowsCard } from "../ui/Card"
 import { ListRow } from "../ui/ListRow"
 

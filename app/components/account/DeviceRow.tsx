@@ -1,7 +1,7 @@
 import type { Device } from "@school-diary/core"
 import type { ReactElement, ReactNode } from "react"
 import { dotted } from "../../helpers/format"
-import { useWords } from "../../hooks/useWords"
+import { useWords } from "../../hooks/ui/useWords"
 import { Row } from "../ui/Flex"
 import { ListRow } from "../ui/ListRow"
 

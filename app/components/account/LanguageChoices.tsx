@@ -1,7 +1,7 @@
 import { LOCALES } from "@school-diary/core"
 import type { ReactElement } from "react"
-import { useWords } from "../../hooks/useWords"
-import { LANGUAGE_NAMES } from "../../locales/language"
+import { useWords } from "../../hooks/ui/useWords"
+import { LANGUAGE_NAMES } from "../../stores/language"
 import { changeSettings } from "../../stores/settings"
 import { Choices } from "../ui/Choices"
 

@@ -1,7 +1,7 @@
 import type { ReactElement, Ref } from "react"
 import { OtpInput, type OtpInputProps, type OtpInputRef } from "react-native-otp-entry"
 import { RADIUS, SPACE } from "../../helpers/theme"
-import { themedStyles, usePalette } from "../../hooks/useTheme"
+import { themedStyles, usePalette } from "../../hooks/ui/useTheme"
 import { AppText } from "../ui/AppText"
 import { Column } from "../ui/Flex"
 

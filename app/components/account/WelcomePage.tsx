@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from "react"
 import { KeyboardAvoidingView, ScrollView, StyleSheet } from "react-native"
 import { SafeAreaView } from "react-native-safe-area-context"
 import { SPACE } from "../../helpers/theme"
-import { useWords } from "../../hooks/useWords"
+import { useWords } from "../../hooks/ui/useWords"
 import { AppText } from "../ui/AppText"
 import { Logo } from "./Logo"
 

@@ -3,11 +3,11 @@ import { useState, type ReactElement } from "react"
 import { StyleSheet } from "react-native"
 import { dotted } from "../../helpers/format"
 import { SPACE } from "../../helpers/theme"
-import { useView } from "../../hooks/useView"
-import { useWords } from "../../hooks/useWords"
+import { useView } from "../../hooks/engine/useView"
+import { useWords } from "../../hooks/ui/useWords"
 import type { ClassRoute } from "../../types/navigation"
 import { Hint } from "../ui/AppText"
-import { Awaited, Blank } from "../ui/Blank"
+import { Blank, LoadingOrError } from "../ui/Blank"
 import { RowsCard } from "../ui/Card"
 import { Choices } from "../ui/Choices"
 import { Column, Row } from "../ui/Flex"
@@ -43,7 +43,7 @@ export function ClassResults({
 	const { t, format } = useWords()
 	const view = useView("classFinals", classGroupId)
 	const [chosen, setChosen] = useState<Term>()
-	if (!view.data) return <Awaited source={view} />
+	if (!view.data) return <LoadingOrError source={view} />
 
 	const { terms, subjects } = view.data
 	// The year comes last, after the current quarter.

@@ -1,11 +1,11 @@
 import { addDays, groupBy, mondayOf } from "@school-diary/core"
 import type { ReactElement } from "react"
 import { clockSpan, dotted } from "../../helpers/format"
-import { useNow } from "../../hooks/useNow"
-import { useView } from "../../hooks/useView"
-import { useWords } from "../../hooks/useWords"
+import { useView } from "../../hooks/engine/useView"
+import { useNow } from "../../hooks/school/calendar"
+import { useWords } from "../../hooks/ui/useWords"
 import type { ClassRoute } from "../../types/navigation"
-import { Awaited, Blank } from "../ui/Blank"
+import { Blank, LoadingOrError } from "../ui/Blank"
 import { RowsCard } from "../ui/Card"
 import { ListRow } from "../ui/ListRow"
 
@@ -14,7 +14,7 @@ export function ClassWeek({ classGroupId }: ClassRoute): ReactElement {
 	const { t, format } = useWords()
 	const monday = mondayOf(useNow().today)
 	const view = useView("classTimetable", classGroupId)
-	if (!view.data) return <Awaited source={view} />
+	if (!view.data) return <LoadingOrError source={view} />
 	if (view.data.slots.length === 0) return <Blank icon="calendar-outline" title={t("diary.noLessons")} />
 	return (
 		<>

@@ -1,12 +1,12 @@
 import { classDayId, groupBy, type StudentDay } from "@school-diary/core"
 import { useState, type ReactElement } from "react"
-import { useNow } from "../../hooks/useNow"
-import { useView } from "../../hooks/useView"
-import { useWords } from "../../hooks/useWords"
+import { useView } from "../../hooks/engine/useView"
+import { useNow } from "../../hooks/school/calendar"
+import { useWords } from "../../hooks/ui/useWords"
 import type { ClassRoute } from "../../types/navigation"
 import { NoLessons } from "../diary/NoLessons"
 import { Hint } from "../ui/AppText"
-import { Awaited } from "../ui/Blank"
+import { LoadingOrError } from "../ui/Blank"
 import { Card, RowsCard } from "../ui/Card"
 import { Row } from "../ui/Flex"
 import { ListRow } from "../ui/ListRow"
@@ -47,7 +47,7 @@ export function DayAttendance({ classGroupId }: ClassRoute): ReactElement {
 		<>
 			<Pager step="day" date={date} onChange={setDate} />
 			{!view.data ? (
-				<Awaited source={view} />
+				<LoadingOrError source={view} />
 			) : expected.length === 0 ? (
 				<NoLessons date={date} />
 			) : (

@@ -1,6 +1,6 @@
 import type { Assignment, Lesson } from "@school-diary/core"
 import type { ReactElement, ReactNode } from "react"
-import { useWords } from "../../hooks/useWords"
+import { useWords } from "../../hooks/ui/useWords"
 import { Card } from "../ui/Card"
 import { Fact } from "../ui/Fact"
 import { LessonSummary } from "./LessonSummary"
@@ -8,7 +8,7 @@ import { LessonSummary } from "./LessonSummary"
 interface DiaryCardProps {
 	lesson: Lesson
 	assignments: Assignment[]
-	isMarked?: boolean
+	isHighlighted?: boolean
 	onPress?: () => void
 	children?: ReactNode
 }

@@ -1,9 +1,9 @@
 import { closedReason, nextSchoolDay } from "@school-diary/core"
 import type { ReactElement } from "react"
-import { useUser } from "../../hooks/useAccount"
-import { useNow } from "../../hooks/useNow"
-import { useCalendar } from "../../hooks/useView"
-import { useWords } from "../../hooks/useWords"
+import { useCalendar } from "../../hooks/engine/useView"
+import { useUser } from "../../hooks/school/account"
+import { useNow } from "../../hooks/school/calendar"
+import { useWords } from "../../hooks/ui/useWords"
 import { Blank } from "../ui/Blank"
 import { Button } from "../ui/Button"
 

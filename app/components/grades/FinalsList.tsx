@@ -1,9 +1,9 @@
 import { groupBy, TERMS } from "@school-diary/core"
 import type { ReactElement } from "react"
-import { useView } from "../../hooks/useView"
-import { useWords } from "../../hooks/useWords"
+import { useView } from "../../hooks/engine/useView"
+import { useWords } from "../../hooks/ui/useWords"
 import { AppText, Hint } from "../ui/AppText"
-import { Awaited, Blank } from "../ui/Blank"
+import { Blank, LoadingOrError } from "../ui/Blank"
 import { Card, RowsCard } from "../ui/Card"
 import { Column, Row } from "../ui/Flex"
 import { GradeChip } from "../ui/GradeChip"
@@ -12,7 +12,7 @@ import { ListRow } from "../ui/ListRow"
 export function FinalsList(): ReactElement {
 	const { t, format } = useWords()
 	const view = useView("finals")
-	if (!view.data) return <Awaited source={view} />
+	if (!view.data) return <LoadingOrError source={view} />
 	const { finals, rankings } = view.data
 	const bySubject = groupBy(
 		format.sorted(finals, (final) => final.subjectName),

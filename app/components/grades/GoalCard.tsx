@@ -1,6 +1,6 @@
 import { fivesNeeded, formatAverage, type GradeTotal } from "@school-diary/core"
 import { useState, type ReactElement } from "react"
-import { useWords } from "../../hooks/useWords"
+import { useWords } from "../../hooks/ui/useWords"
 import { AppText } from "../ui/AppText"
 import { Card } from "../ui/Card"
 import { Choices } from "../ui/Choices"

@@ -1,7 +1,7 @@
 import type { SubjectGrades } from "@school-diary/core"
 import type { ReactElement } from "react"
-import { useWords } from "../../hooks/useWords"
-import { gradeKey } from "../../services/seenGrades"
+import { useWords } from "../../hooks/ui/useWords"
+import { gradeKey } from "../../services/school/seenGrades"
 import { AppText, Hint } from "../ui/AppText"
 import { Card } from "../ui/Card"
 import { Column, Row } from "../ui/Flex"
@@ -10,7 +10,7 @@ import { GradeChip } from "../ui/GradeChip"
 interface SubjectCardProps {
 	subject: SubjectGrades
 	newGrades: Set<string>
-	isMarked: boolean
+	isHighlighted: boolean
 	onPress: () => void
 }
 

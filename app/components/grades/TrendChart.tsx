@@ -3,8 +3,8 @@ import { useState, type ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
 import { Circle, G, Line, Polyline, Svg, Text } from "react-native-svg"
 import { FONT, TEXT_SIZES } from "../../helpers/theme"
-import { usePalette } from "../../hooks/useTheme"
-import { useWords } from "../../hooks/useWords"
+import { usePalette } from "../../hooks/ui/useTheme"
+import { useWords } from "../../hooks/ui/useWords"
 
 const HEIGHT = 150
 const MARGIN = 10

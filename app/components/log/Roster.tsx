@@ -2,11 +2,11 @@ import { ATTENDANCE, totalOf, type RosterMember } from "@school-diary/core"
 import { memo, useDeferredValue, type ReactElement } from "react"
 import { StyleSheet } from "react-native"
 import { SPACE } from "../../helpers/theme"
-import type { LogEditor } from "../../hooks/useLogEditor"
-import { useOtherGrades } from "../../hooks/useOtherGrades"
-import { useShownLog } from "../../hooks/useShownLog"
-import { markIn } from "../../services/sync/logBook"
-import { Awaited } from "../ui/Blank"
+import { useOtherGrades } from "../../hooks/school/gradebook"
+import type { LogEditor } from "../../hooks/school/logEditor"
+import { useShownLog } from "../../hooks/school/logs"
+import { markIn } from "../../services/school/logs/logBook"
+import { LoadingOrError } from "../ui/Blank"
 import { RowsCard } from "../ui/Card"
 import { Row } from "../ui/Flex"
 import { StateBadge } from "../ui/StateBadge"
@@ -36,7 +36,7 @@ function HeadCounts({ lessonId, members }: { lessonId: string; members: RosterMe
 export function Roster({ editor }: { editor: LogEditor }): ReactElement {
 	const { lesson, roster, access, changeMark } = editor
 	const totals = useOtherGrades(lesson)
-	if (!roster.data) return <Awaited source={roster} />
+	if (!roster.data) return <LoadingOrError source={roster} />
 	return (
 		<RowsCard>
 			{!editor.isMissing && <HeadCounts lessonId={lesson.id} members={roster.data} />}

@@ -1,11 +1,11 @@
 import type { ReactElement } from "react"
 import { useStore } from "zustand"
-import { useReplica } from "../../hooks/useAccount"
+import { useEngine } from "../../hooks/school/account"
+import type { LogEditor } from "../../hooks/school/logEditor"
+import { useShownLog } from "../../hooks/school/logs"
+import { useRouter } from "../../hooks/ui/useRouter"
+import { useWords } from "../../hooks/ui/useWords"
 import { useJournals, useUnsentState } from "../../hooks/useJournals"
-import type { LogEditor } from "../../hooks/useLogEditor"
-import { useRouter } from "../../hooks/useRouter"
-import { useShownLog } from "../../hooks/useShownLog"
-import { useWords } from "../../hooks/useWords"
 import { Button } from "../ui/Button"
 import { Row } from "../ui/Flex"
 import { StateBadge } from "../ui/StateBadge"
@@ -18,7 +18,7 @@ export function SaveBar({
 }): ReactElement {
 	const { t } = useWords()
 	const navigation = useRouter()
-	const hasDraft = useStore(useReplica().drafts.store, (held) => lesson.id in held)
+	const hasDraft = useStore(useEngine().drafts.store, (held) => lesson.id in held)
 	const { wasSent, hasUnmarked } = useShownLog(lesson.id, ({ version, entries }) => ({
 		wasSent: version > 0,
 		hasUnmarked: roster.data?.some(

@@ -1,13 +1,13 @@
 import { toInstant, type Announcement } from "@school-diary/core"
 import type { ReactElement } from "react"
-import { useCanWrite, useReplica, useUser } from "../../hooks/useAccount"
-import { useAction } from "../../hooks/useAction"
-import { usePages } from "../../hooks/useOnline"
-import { useRouter } from "../../hooks/useRouter"
-import { useQueued } from "../../hooks/useUnsent"
-import { useWords } from "../../hooks/useWords"
+import { usePages } from "../../hooks/engine/useRemoteQuery"
+import { useCanWrite, useEngine, useUser } from "../../hooks/school/account"
+import { useQueued } from "../../hooks/school/unsent"
+import { useAction } from "../../hooks/ui/useAction"
+import { useRouter } from "../../hooks/ui/useRouter"
+import { useWords } from "../../hooks/ui/useWords"
 import { withAnnouncement } from "../../services/sync/deliveries"
-import { Awaited, Blank } from "../ui/Blank"
+import { Blank, LoadingOrError } from "../ui/Blank"
 import { Button } from "../ui/Button"
 import { ConfirmButton } from "../ui/Dialog"
 import { Row } from "../ui/Flex"
@@ -25,10 +25,10 @@ function OwnPostActions({
 }): ReactElement {
 	const { t } = useWords()
 	const navigation = useRouter()
-	const replica = useReplica()
+	const engine = useEngine()
 	const [unsent] = useQueued("announcement", id)
 	const remove = useAction(() =>
-		replica.queue({
+		engine.queue({
 			kind: "announcement",
 			payload: { action: "delete", announcementId: id, classGroupId, title, body },
 		}),
@@ -86,7 +86,7 @@ export function Board(): ReactElement {
 		return pages.data ? (
 			<Blank icon="megaphone-outline" title={t("board.none")} />
 		) : (
-			<Awaited source={pages} />
+			<LoadingOrError source={pages} />
 		)
 	return (
 		<>

@@ -1,7 +1,7 @@
 import type { Announcement } from "@school-diary/core"
 import type { ReactElement, ReactNode } from "react"
 import { dotted } from "../../helpers/format"
-import { useWords } from "../../hooks/useWords"
+import { useWords } from "../../hooks/ui/useWords"
 import { AppText, Hint } from "../ui/AppText"
 import { Card } from "../ui/Card"
 import { Column } from "../ui/Flex"

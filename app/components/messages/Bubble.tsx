@@ -1,7 +1,7 @@
 import type { ReactElement } from "react"
 import { View } from "react-native"
 import { SPACE } from "../../helpers/theme"
-import { themedStyles } from "../../hooks/useTheme"
+import { themedStyles } from "../../hooks/ui/useTheme"
 import type { OutboxItem } from "../../services/sync/work"
 import { UnsentActions } from "../shell/UnsentActions"
 import { AppText } from "../ui/AppText"

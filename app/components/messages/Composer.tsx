@@ -1,11 +1,11 @@
 import { bodySchema, MESSAGE_LIMIT } from "@school-diary/core"
 import type { ReactElement } from "react"
 import { RADIUS } from "../../helpers/theme"
-import { useReplica } from "../../hooks/useAccount"
-import { useAction } from "../../hooks/useAction"
+import { useEngine } from "../../hooks/school/account"
+import { useAction } from "../../hooks/ui/useAction"
+import { themedStyles } from "../../hooks/ui/useTheme"
+import { useWords } from "../../hooks/ui/useWords"
 import { useKeptText } from "../../hooks/useMarks"
-import { themedStyles } from "../../hooks/useTheme"
-import { useWords } from "../../hooks/useWords"
 import { Field } from "../ui/Field"
 import { Column, Row } from "../ui/Flex"
 import { Icon } from "../ui/Icon"
@@ -15,11 +15,11 @@ import { Tappable } from "../ui/Tappable"
 export function Composer({ threadId }: { threadId: string }): ReactElement {
 	const { t } = useWords()
 	const styles = useStyles()
-	const replica = useReplica()
+	const engine = useEngine()
 	const [text, setText] = useKeptText(`reply/${threadId}`)
 	const body = bodySchema.safeParse(text).data
 	const send = useAction(async (message: string) => {
-		await replica.queue({ kind: "message", payload: { threadId, body: message } })
+		await engine.queue({ kind: "message", payload: { threadId, body: message } })
 		setText(undefined)
 	})
 	return (

@@ -1,6 +1,6 @@
 import { announcementTextSchema, MESSAGE_LIMIT, TITLE_LIMIT, type AnnouncementText } from "@school-diary/core"
 import type { ReactElement, ReactNode } from "react"
-import { useAction } from "../../hooks/useAction"
+import { useAction } from "../../hooks/ui/useAction"
 import { useKeptText } from "../../hooks/useMarks"
 import { Screen } from "../shell/Screen"
 import { Button } from "../ui/Button"

@@ -6,8 +6,8 @@ import { useTranslation } from "react-i18next"
 import { useColorScheme } from "react-native"
 import { FORMATS } from "../../helpers/format"
 import { PALETTES } from "../../helpers/theme"
-import { Scheme, TextScale } from "../../hooks/useTheme"
-import { Words } from "../../hooks/useWords"
+import { Scheme, TextScale } from "../../hooks/ui/useTheme"
+import { Words } from "../../hooks/ui/useWords"
 import { useSettings } from "../../stores/settings"
 
 /** Gives every screen its theme, text size and language. They are watched here once, not by each of thousands of texts. */

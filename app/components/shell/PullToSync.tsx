@@ -1,14 +1,14 @@
 import type { ReactElement } from "react"
 import { RefreshControl, type RefreshControlProps } from "react-native"
-import { useReplica } from "../../hooks/useAccount"
-import { useAction } from "../../hooks/useAction"
-import { usePalette } from "../../hooks/useTheme"
+import { useEngine } from "../../hooks/school/account"
+import { useAction } from "../../hooks/ui/useAction"
+import { usePalette } from "../../hooks/ui/useTheme"
 
 /** A scroll view hands its refresh control a style and children, which are passed on. */
 export function PullToSync(props: Partial<RefreshControlProps>): ReactElement {
-	const replica = useReplica()
+	const engine = useEngine()
 	const { brand } = usePalette()
-	const sync = useAction(() => replica.sync())
+	const sync = useAction(() => engine.sync())
 	return (
 		<RefreshControl
 			{...props}

@@ -2,10 +2,10 @@ import { schoolDate } from "@school-diary/core"
 import { createContext, use, type ReactElement } from "react"
 import { useStore } from "zustand"
 import { SPACE } from "../../helpers/theme"
-import { useCanWrite, useReplica } from "../../hooks/useAccount"
-import { useRouter } from "../../hooks/useRouter"
-import { themedStyles } from "../../hooks/useTheme"
-import { useWords } from "../../hooks/useWords"
+import { useCanWrite, useEngine } from "../../hooks/school/account"
+import { useRouter } from "../../hooks/ui/useRouter"
+import { themedStyles } from "../../hooks/ui/useTheme"
+import { useWords } from "../../hooks/ui/useWords"
 import { AppText } from "../ui/AppText"
 import { Button } from "../ui/Button"
 import { Column } from "../ui/Flex"
@@ -18,16 +18,16 @@ export function StatusStrip(): ReactElement | null {
 	const { t, format } = useWords()
 	const styles = useStyles()
 	const navigation = useRouter()
-	const replica = useReplica()
+	const engine = useEngine()
 	const isSignedIn = useCanWrite()
-	const isOffline = useStore(replica.connection.store, (state) => state.isOffline)
-	const syncedAt = useStore(replica.times.store, (times) => times.syncedAt)
+	const isOffline = useStore(engine.connection.store, (state) => state.isOffline)
+	const syncedAt = useStore(engine.times.store, (times) => times.syncedAt)
 	if ((isSignedIn && !isOffline) || use(IsBesideList)) return null
 
 	const offline =
 		syncedAt === undefined
 			? t("status.nothingSaved")
-			: t("status.offline", { time: format.moment(syncedAt, schoolDate(replica.now())) })
+			: t("status.offline", { time: format.moment(syncedAt, schoolDate(engine.now())) })
 	return (
 		<Column gap="hair" role="status" aria-live="polite" style={styles.strip}>
 			<AppText size="badge" bold centered color="cautionInk">

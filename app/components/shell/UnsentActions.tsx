@@ -1,9 +1,9 @@
 import type { ReactElement } from "react"
 import { wordFailure } from "../../helpers/failures"
-import { useReplica } from "../../hooks/useAccount"
-import { useAction } from "../../hooks/useAction"
-import { useUnsent } from "../../hooks/useUnsent"
-import { useWords } from "../../hooks/useWords"
+import { useEngine } from "../../hooks/school/account"
+import { useUnsent } from "../../hooks/school/unsent"
+import { useAction } from "../../hooks/ui/useAction"
+import { useWords } from "../../hooks/ui/useWords"
 import { mayHaveArrived, type OutboxItem } from "../../services/sync/work"
 import { Hint } from "../ui/AppText"
 import { Button } from "../ui/Button"
@@ -13,7 +13,7 @@ import { Column, Row } from "../ui/Flex"
 /** Why an item has not gone, with Retry and Discard. */
 export function UnsentActions({ item }: { item: OutboxItem }): ReactElement {
 	const { t } = useWords()
-	const { outbox } = useReplica()
+	const { outbox } = useEngine()
 	const { items } = useUnsent()
 	const retry = useAction(() => outbox.retry(item.id))
 	return (

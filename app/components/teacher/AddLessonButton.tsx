@@ -1,7 +1,7 @@
 import type { ReactElement } from "react"
-import { useCanWrite } from "../../hooks/useAccount"
-import { useRouter } from "../../hooks/useRouter"
-import { useWords } from "../../hooks/useWords"
+import { useCanWrite } from "../../hooks/school/account"
+import { useRouter } from "../../hooks/ui/useRouter"
+import { useWords } from "../../hooks/ui/useWords"
 import { IconButton } from "../ui/IconButton"
 
 export function AddLessonButton({ date }: { date: string }): ReactElement | null {

@@ -3,9 +3,9 @@ import type { ReactElement } from "react"
 import { StyleSheet } from "react-native"
 import { classAndGroup, dotted } from "../../helpers/format"
 import { SPACE } from "../../helpers/theme"
+import { useRouter } from "../../hooks/ui/useRouter"
+import { useWords } from "../../hooks/ui/useWords"
 import { useUnsentState } from "../../hooks/useJournals"
-import { useRouter } from "../../hooks/useRouter"
-import { useWords } from "../../hooks/useWords"
 import type { LessonRoute } from "../../types/navigation"
 import { LessonSummary } from "../diary/LessonSummary"
 import { Card } from "../ui/Card"
@@ -15,7 +15,7 @@ import { Tappable } from "../ui/Tappable"
 interface JournalCardProps {
 	lesson: Lesson
 	showDate?: boolean
-	isMarked?: boolean
+	isHighlighted?: boolean
 	/** A row of a day's card, in place of a card of its own. */
 	isRow?: boolean
 	/** Otherwise the log opens as a screen of its own. */
@@ -28,7 +28,13 @@ function LogState({ lesson }: { lesson: Lesson }): ReactElement | null {
 }
 
 /** A teacher's lesson, with the state of its log. */
-export function JournalCard({ lesson, showDate, isMarked, isRow, onOpen }: JournalCardProps): ReactElement {
+export function JournalCard({
+	lesson,
+	showDate,
+	isHighlighted,
+	isRow,
+	onOpen,
+}: JournalCardProps): ReactElement {
 	const { format } = useWords()
 	const navigation = useRouter()
 	const route = { lessonId: lesson.id, date: lesson.date }
@@ -46,7 +52,7 @@ export function JournalCard({ lesson, showDate, isMarked, isRow, onOpen }: Journ
 			{summary}
 		</Tappable>
 	) : (
-		<Card isMarked={isMarked} onPress={open}>
+		<Card isHighlighted={isHighlighted} onPress={open}>
 			{summary}
 		</Card>
 	)

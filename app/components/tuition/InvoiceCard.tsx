@@ -1,9 +1,9 @@
 import type { Invoice, Invoices, Provider } from "@school-diary/core"
 import { useState, type ReactElement } from "react"
 import { dotted } from "../../helpers/format"
-import { useCanWrite } from "../../hooks/useAccount"
-import { usePayment } from "../../hooks/usePayment"
-import { useWords } from "../../hooks/useWords"
+import { useCanWrite } from "../../hooks/school/account"
+import { usePayment } from "../../hooks/school/tuition"
+import { useWords } from "../../hooks/ui/useWords"
 import { AppText, Hint } from "../ui/AppText"
 import { Button } from "../ui/Button"
 import { Card, RowsCard } from "../ui/Card"
@@ -16,10 +16,10 @@ import { MoneyStatus } from "./MoneyStatus"
 interface InvoiceCardProps {
 	invoice: Invoice
 	providers: Invoices["providers"]
-	isMarked: boolean
+	isHighlighted: boolean
 }
 
-export function InvoiceCard({ invoice, providers, isMarked }: InvoiceCardProps): ReactElement {
+export function InvoiceCard({ invoice, providers, isHighlighted }: InvoiceCardProps): ReactElement {
 	const { t, format } = useWords()
 	const [isChoosing, setChoosing] = useState(false)
 	const pay = usePayment(invoice)
@@ -32,7 +32,7 @@ export function InvoiceCard({ invoice, providers, isMarked }: InvoiceCardProps):
 	}
 
 	return (
-		<Card isMarked={isMarked}>
+		<Card isHighlighted={isHighlighted}>
 			<Column gap="hair" role="group" aria-label={invoice.title}>
 				<AppText bold>{invoice.title}</AppText>
 				<MoneyStatus of={invoice} />

@@ -1,6 +1,6 @@
 import type { Invoice, Payment } from "@school-diary/core"
 import type { ReactElement } from "react"
-import { useWords } from "../../hooks/useWords"
+import { useWords } from "../../hooks/ui/useWords"
 import { AppText } from "../ui/AppText"
 import { Badge, type BadgeLook } from "../ui/Badge"
 import { Row } from "../ui/Flex"

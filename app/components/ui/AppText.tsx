@@ -1,7 +1,7 @@
 import type { ReactElement } from "react"
 import { Text, type TextProps } from "react-native"
 import type { ColorName, TEXT_SIZES } from "../../helpers/theme"
-import { useFont, usePalette } from "../../hooks/useTheme"
+import { useFont, usePalette } from "../../hooks/ui/useTheme"
 
 interface AppTextProps extends TextProps {
 	size?: keyof typeof TEXT_SIZES

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react"
 import { StyleSheet } from "react-native"
 import { RADIUS, SPACE, TONES, type Tone } from "../../helpers/theme"
-import { usePalette } from "../../hooks/useTheme"
+import { usePalette } from "../../hooks/ui/useTheme"
 import { AppText } from "./AppText"
 import { Row } from "./Flex"
 import { Icon, type IconName } from "./Icon"

@@ -2,9 +2,9 @@ import type { ReactElement, ReactNode } from "react"
 import { ActivityIndicator, StyleSheet } from "react-native"
 import { wordFailure } from "../../helpers/failures"
 import { SPACE } from "../../helpers/theme"
-import { usePalette } from "../../hooks/useTheme"
-import type { Loaded } from "../../hooks/useView"
-import { useWords } from "../../hooks/useWords"
+import type { Query } from "../../hooks/engine/useView"
+import { usePalette } from "../../hooks/ui/useTheme"
+import { useWords } from "../../hooks/ui/useWords"
 import { AppText } from "./AppText"
 import { Button } from "./Button"
 import { Column } from "./Flex"
@@ -36,7 +36,7 @@ export function Blank({ icon, title, text, children }: BlankProps): ReactElement
 }
 
 /** Stands for data that is not on the phone: still on its way, or out of reach. */
-export function Awaited({ source: { failure, retry } }: { source: Loaded<unknown> }): ReactElement {
+export function LoadingOrError({ source: { failure, retry } }: { source: Query<unknown> }): ReactElement {
 	const { t } = useWords()
 	const { brand } = usePalette()
 	if (!failure)

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react"
 import { ActivityIndicator, StyleSheet } from "react-native"
 import { RADIUS, SPACE } from "../../helpers/theme"
-import { usePalette } from "../../hooks/useTheme"
+import { usePalette } from "../../hooks/ui/useTheme"
 import { AppText } from "./AppText"
 import { Icon, type IconName } from "./Icon"
 import { Tappable } from "./Tappable"

@@ -1,8 +1,8 @@
 import { Children, type ReactElement, type ReactNode } from "react"
 import { View } from "react-native"
 import { RADIUS, SPACE } from "../../helpers/theme"
-import { useFirstThenAll } from "../../hooks/useFirstThenAll"
-import { themedStyles } from "../../hooks/useTheme"
+import { useFirstThenAll } from "../../hooks/ui/useFirstThenAll"
+import { themedStyles } from "../../hooks/ui/useTheme"
 import { AppText } from "./AppText"
 import { Tappable } from "./Tappable"
 
@@ -10,14 +10,14 @@ interface CardProps {
 	children: ReactNode
 	onPress?: () => void
 	/** Outlined, as the one open beside the list or the one that matters now. */
-	isMarked?: boolean
+	isHighlighted?: boolean
 }
 
 const ROWS_IN_VIEW = 7
 
-export function Card({ children, onPress, isMarked }: CardProps): ReactElement {
+export function Card({ children, onPress, isHighlighted }: CardProps): ReactElement {
 	const styles = useStyles()
-	const style = [styles.card, styles.padded, isMarked && styles.marked]
+	const style = [styles.card, styles.padded, isHighlighted && styles.highlighted]
 	return onPress ? (
 		<Tappable onPress={onPress} style={style}>
 			{children}
@@ -56,7 +56,7 @@ const useStyles = themedStyles((palette) => ({
 		boxShadow: `0 4px 12px ${palette.shadow}`,
 	},
 	padded: { padding: SPACE.gutter, gap: SPACE.snug },
-	marked: { borderColor: palette.brand, borderWidth: 2, padding: SPACE.gutter - 1 },
+	highlighted: { borderColor: palette.brand, borderWidth: 2, padding: SPACE.gutter - 1 },
 	clipped: { overflow: "hidden" },
 	band: { padding: SPACE.snug, backgroundColor: palette.blush },
 	divided: { borderTopWidth: 1, borderTopColor: palette.hairline },

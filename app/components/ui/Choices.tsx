@@ -1,6 +1,6 @@
 import type { ReactElement } from "react"
 import { RADIUS, SPACE } from "../../helpers/theme"
-import { themedStyles } from "../../hooks/useTheme"
+import { themedStyles } from "../../hooks/ui/useTheme"
 import { AppText } from "./AppText"
 import { Column, Row } from "./Flex"
 import { Tappable } from "./Tappable"

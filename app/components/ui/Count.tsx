@@ -1,7 +1,7 @@
 import type { ReactElement } from "react"
 import { View, type StyleProp, type ViewStyle } from "react-native"
 import { RADIUS } from "../../helpers/theme"
-import { themedStyles } from "../../hooks/useTheme"
+import { themedStyles } from "../../hooks/ui/useTheme"
 import { AppText } from "./AppText"
 
 interface CountProps {

@@ -1,9 +1,9 @@
 import { useState, type ComponentProps, type ReactElement, type ReactNode } from "react"
 import { Modal, ScrollView, View } from "react-native"
 import { RADIUS, SPACE } from "../../helpers/theme"
-import { themedStyles } from "../../hooks/useTheme"
-import { useIsUncovered } from "../../hooks/useVisibility"
-import { useWords } from "../../hooks/useWords"
+import { themedStyles } from "../../hooks/ui/useTheme"
+import { useIsUncovered } from "../../hooks/ui/useVisibility"
+import { useWords } from "../../hooks/ui/useWords"
 import { AppText } from "./AppText"
 import { Button } from "./Button"
 

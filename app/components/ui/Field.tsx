@@ -1,8 +1,8 @@
 import { use, useRef, type ReactElement, type ReactNode, type Ref } from "react"
 import { Platform, TextInput, View, type TextInputProps } from "react-native"
 import { RADIUS, SPACE } from "../../helpers/theme"
-import { ReportFocus } from "../../hooks/useFieldInView"
-import { themedStyles, useFont, usePalette } from "../../hooks/useTheme"
+import { ReportFocus } from "../../hooks/ui/useFieldInView"
+import { themedStyles, useFont, usePalette } from "../../hooks/ui/useTheme"
 import { AppText, Hint } from "./AppText"
 import { Row } from "./Flex"
 

@@ -2,8 +2,8 @@ import { formatAverage } from "@school-diary/core"
 import type { ReactElement } from "react"
 import { View } from "react-native"
 import { RADIUS, SPACE, toneOfGrade, TONES } from "../../helpers/theme"
-import { themedStyles, usePalette } from "../../hooks/useTheme"
-import { useWords } from "../../hooks/useWords"
+import { themedStyles, usePalette } from "../../hooks/ui/useTheme"
+import { useWords } from "../../hooks/ui/useWords"
 import { AppText } from "./AppText"
 
 interface GradeChipProps {

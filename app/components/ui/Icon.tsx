@@ -1,7 +1,7 @@
 import Ionicons from "@expo/vector-icons/Ionicons"
 import type { ReactElement } from "react"
 import type { ColorName } from "../../helpers/theme"
-import { usePalette } from "../../hooks/useTheme"
+import { usePalette } from "../../hooks/ui/useTheme"
 
 export type IconName = keyof typeof Ionicons.glyphMap
 

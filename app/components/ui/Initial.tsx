@@ -1,7 +1,7 @@
 import type { ReactElement } from "react"
 import { View } from "react-native"
 import { RADIUS, TARGET } from "../../helpers/theme"
-import { themedStyles } from "../../hooks/useTheme"
+import { themedStyles } from "../../hooks/ui/useTheme"
 import { AppText } from "./AppText"
 
 /** A name's first letter on a disc. */

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react"
 import { View } from "react-native"
 import { RADIUS, SPACE } from "../../helpers/theme"
-import { themedStyles } from "../../hooks/useTheme"
+import { themedStyles } from "../../hooks/ui/useTheme"
 import { AppText, Hint } from "./AppText"
 import { Column } from "./Flex"
 import { Icon, type IconName } from "./Icon"

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react"
-import type { OlderPages } from "../../hooks/useOnline"
-import { useWords } from "../../hooks/useWords"
+import type { OlderPages } from "../../hooks/engine/useRemoteQuery"
+import { useWords } from "../../hooks/ui/useWords"
 import { Button } from "./Button"
 import { Column } from "./Flex"
 import { FailureNotice } from "./Notice"

@@ -1,6 +1,6 @@
 import { addDays, mondayOf } from "@school-diary/core"
 import type { ReactElement, ReactNode } from "react"
-import { useWords } from "../../hooks/useWords"
+import { useWords } from "../../hooks/ui/useWords"
 import { AppText } from "./AppText"
 import { Column, Row } from "./Flex"
 import { IconButton } from "./IconButton"

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react"
-import { useWords } from "../../hooks/useWords"
+import { useWords } from "../../hooks/ui/useWords"
 import { Badge, type BadgeLook } from "./Badge"
 
 const LOOKS = {

@@ -6,20 +6,20 @@ import { DetailHeader } from "../../components/shell/Headers"
 import { Screen } from "../../components/shell/Screen"
 import { Hint } from "../../components/ui/AppText"
 import { Badge } from "../../components/ui/Badge"
-import { Awaited } from "../../components/ui/Blank"
+import { LoadingOrError } from "../../components/ui/Blank"
 import { RowsCard } from "../../components/ui/Card"
 import { ConfirmButton } from "../../components/ui/Dialog"
 import { FailureNotice } from "../../components/ui/Notice"
-import { useAccount, useReplica } from "../../hooks/useAccount"
-import { useAction } from "../../hooks/useAction"
-import { useOnline } from "../../hooks/useOnline"
-import { useWords } from "../../hooks/useWords"
+import { useRemoteQuery } from "../../hooks/engine/useRemoteQuery"
+import { useAccount, useEngine } from "../../hooks/school/account"
+import { useAction } from "../../hooks/ui/useAction"
+import { useWords } from "../../hooks/ui/useWords"
 
 export function DevicesScreen(): ReactElement {
 	const { t } = useWords()
 	const { deviceId } = useAccount()
-	const { connection } = useReplica()
-	const list = useOnline("/devices", devicesSchema)
+	const { connection } = useEngine()
+	const list = useRemoteQuery("/devices", devicesSchema)
 	const revoke = useAction((id: string) =>
 		connection.ask({ method: "DELETE", path: `/devices/${id}` }, okSchema).then(list.retry),
 	)
@@ -44,7 +44,7 @@ export function DevicesScreen(): ReactElement {
 					))}
 				</RowsCard>
 			) : (
-				<Awaited source={list} />
+				<LoadingOrError source={list} />
 			)}
 			<FailureNotice failure={revoke.failure} />
 			<SignOutButton reach="everywhere" />

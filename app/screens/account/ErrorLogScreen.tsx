@@ -8,10 +8,10 @@ import { Card } from "../../components/ui/Card"
 import { ConfirmButton } from "../../components/ui/Dialog"
 import { Row } from "../../components/ui/Flex"
 import { FailureNotice } from "../../components/ui/Notice"
-import { useAction } from "../../hooks/useAction"
-import { useWords } from "../../hooks/useWords"
+import { useAction } from "../../hooks/ui/useAction"
+import { useWords } from "../../hooks/ui/useWords"
+import { clearErrorLog, errorLogAsText, useErrorLog, type LoggedError } from "../../services/phone/errorLog"
 import { shareText, SHARING } from "../../services/phone/sharing"
-import { clearErrorLog, errorLogAsText, useErrorLog, type LoggedError } from "../../stores/errorLog"
 
 function ErrorCard({ time, message, stack }: LoggedError): ReactElement {
 	const { t, format } = useWords()

@@ -3,10 +3,10 @@ import { PasscodeCheck } from "../../components/account/PasscodeCheck"
 import { WelcomePage } from "../../components/account/WelcomePage"
 import { Button } from "../../components/ui/Button"
 import { Notice } from "../../components/ui/Notice"
-import { useWords } from "../../hooks/useWords"
-import { signOutEveryAccount } from "../../services/accounts"
+import { useWords } from "../../hooks/ui/useWords"
 import { checkBiometrics } from "../../services/phone/biometrics"
 import { changePasscode, unlock, useLock } from "../../stores/lock"
+import { signOutEveryAccount } from "../../stores/signIn"
 
 export function LockScreen(): ReactElement {
 	const { t } = useWords()

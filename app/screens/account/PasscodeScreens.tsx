@@ -5,8 +5,8 @@ import { WelcomePage } from "../../components/account/WelcomePage"
 import { DetailHeader } from "../../components/shell/Headers"
 import { Screen } from "../../components/shell/Screen"
 import { Card } from "../../components/ui/Card"
-import { useRouter } from "../../hooks/useRouter"
-import { useWords } from "../../hooks/useWords"
+import { useRouter } from "../../hooks/ui/useRouter"
+import { useWords } from "../../hooks/ui/useWords"
 
 export function FirstPasscodeScreen(): ReactElement {
 	return (

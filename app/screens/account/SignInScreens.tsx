@@ -6,9 +6,9 @@ import { DetailHeader } from "../../components/shell/Headers"
 import { Screen } from "../../components/shell/Screen"
 import { Button } from "../../components/ui/Button"
 import { Notice } from "../../components/ui/Notice"
-import { useUser } from "../../hooks/useAccount"
-import { useRouter } from "../../hooks/useRouter"
-import { useWords } from "../../hooks/useWords"
+import { useUser } from "../../hooks/school/account"
+import { useRouter } from "../../hooks/ui/useRouter"
+import { useWords } from "../../hooks/ui/useWords"
 import { BehindPasscode } from "./PasscodeScreens"
 
 interface SignInScreenProps {

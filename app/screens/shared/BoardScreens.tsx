@@ -3,9 +3,9 @@ import { Board } from "../../components/messages/Board"
 import { BoardPost } from "../../components/messages/BoardPost"
 import { DetailHeader } from "../../components/shell/Headers"
 import { Screen } from "../../components/shell/Screen"
-import { Awaited } from "../../components/ui/Blank"
-import { useView } from "../../hooks/useView"
-import { useWords } from "../../hooks/useWords"
+import { LoadingOrError } from "../../components/ui/Blank"
+import { useView } from "../../hooks/engine/useView"
+import { useWords } from "../../hooks/ui/useWords"
 
 export function BoardScreen(): ReactElement {
 	const { t } = useWords()
@@ -21,7 +21,7 @@ export function BoardPostScreen({ announcementId }: { announcementId: string }):
 	const view = useView("announcement", announcementId)
 	return (
 		<Screen header={<DetailHeader title={t("board.one")} />}>
-			{view.data ? <BoardPost post={view.data} /> : <Awaited source={view} />}
+			{view.data ? <BoardPost post={view.data} /> : <LoadingOrError source={view} />}
 		</Screen>
 	)
 }

@@ -4,20 +4,20 @@ import { DetailHeader } from "../../components/shell/Headers"
 import { Screen } from "../../components/shell/Screen"
 import { AppText, Hint } from "../../components/ui/AppText"
 import { Badge } from "../../components/ui/Badge"
-import { Awaited, Blank } from "../../components/ui/Blank"
+import { Blank, LoadingOrError } from "../../components/ui/Blank"
 import { RowsCard } from "../../components/ui/Card"
 import { Choices } from "../../components/ui/Choices"
 import { Row } from "../../components/ui/Flex"
 import { ListRow } from "../../components/ui/ListRow"
 import { OlderButton } from "../../components/ui/OlderButton"
 import { destinationOf, wordNews } from "../../helpers/news"
-import { useUser } from "../../hooks/useAccount"
-import { useNow } from "../../hooks/useNow"
-import { usePages } from "../../hooks/useOnline"
-import { useRouter } from "../../hooks/useRouter"
-import { useView } from "../../hooks/useView"
-import { useMarkRead } from "../../hooks/useVisibility"
-import { useWords } from "../../hooks/useWords"
+import { usePages } from "../../hooks/engine/useRemoteQuery"
+import { useView } from "../../hooks/engine/useView"
+import { useUser } from "../../hooks/school/account"
+import { useNow } from "../../hooks/school/calendar"
+import { useRouter } from "../../hooks/ui/useRouter"
+import { useReadReceipt } from "../../hooks/ui/useVisibility"
+import { useWords } from "../../hooks/ui/useWords"
 
 const ICONS = {
 	homework: "book-outline",
@@ -34,7 +34,7 @@ function FeedList({ type, isNew }: { type: string; isNew: (item: FeedItem) => bo
 	const { role } = useUser()
 	const pages = usePages("feed", type)
 	const items = pages.data?.flatMap((page) => page.notifications)
-	if (!items) return <Awaited source={pages} />
+	if (!items) return <LoadingOrError source={pages} />
 	if (items.length === 0) return <Blank icon="notifications-outline" title={t("feed.none")} />
 	return (
 		<>
@@ -66,9 +66,9 @@ export function FeedScreen(): ReactElement {
 	const { t } = useWords()
 	const [type, setType] = useState("")
 	const latest = useView("feed").data?.notifications ?? []
-	// Opening the feed reads all of it, but what was new then stays marked while it is open.
+	// Opening the feed reads all of it, but what was new then stays highlighted while it is open.
 	const [readBefore] = useState(latest.find((item) => item.read)?.seq ?? (latest.at(-1)?.seq ?? 1) - 1)
-	useMarkRead("/notifications/read", latest.find((item) => !item.read)?.seq)
+	useReadReceipt("/notifications/read", latest.find((item) => !item.read)?.seq)
 
 	const options = [
 		{ value: "", label: t("feed.all") },

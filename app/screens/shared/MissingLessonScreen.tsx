@@ -1,9 +1,9 @@
 import type { ReactElement } from "react"
 import { DetailHeader } from "../../components/shell/Headers"
 import { Screen } from "../../components/shell/Screen"
-import { Awaited, Blank } from "../../components/ui/Blank"
-import { useView } from "../../hooks/useView"
-import { useWords } from "../../hooks/useWords"
+import { Blank, LoadingOrError } from "../../components/ui/Blank"
+import { useView } from "../../hooks/engine/useView"
+import { useWords } from "../../hooks/ui/useWords"
 
 /** Stands for a lesson whose day has not arrived on the phone, or no longer has it. */
 export function MissingLessonScreen({ date }: { date: string }): ReactElement {
@@ -11,7 +11,7 @@ export function MissingLessonScreen({ date }: { date: string }): ReactElement {
 	const day = useView("day", date)
 	return (
 		<Screen header={<DetailHeader title={format.weekdayAndDate(date)} />}>
-			{day.data ? <Blank icon="swap-horizontal" title={t("lesson.gone")} /> : <Awaited source={day} />}
+			{day.data ? <Blank icon="swap-horizontal" title={t("lesson.gone")} /> : <LoadingOrError source={day} />}
 		</Screen>
 	)
 }

@@ -4,11 +4,11 @@ import { Screen } from "../../components/shell/Screen"
 import { RowsCard } from "../../components/ui/Card"
 import { Count } from "../../components/ui/Count"
 import { ListRow } from "../../components/ui/ListRow"
-import { useUser } from "../../hooks/useAccount"
-import { useRouter } from "../../hooks/useRouter"
-import { useUnsentCount } from "../../hooks/useUnsent"
-import { useView } from "../../hooks/useView"
-import { useWords } from "../../hooks/useWords"
+import { useView } from "../../hooks/engine/useView"
+import { useUser } from "../../hooks/school/account"
+import { useUnsentCount } from "../../hooks/school/unsent"
+import { useRouter } from "../../hooks/ui/useRouter"
+import { useWords } from "../../hooks/ui/useWords"
 
 export function MoreScreen(): ReactElement {
 	const { t } = useWords()

@@ -4,15 +4,15 @@ import { Bubble, type BubbleProps } from "../../components/messages/Bubble"
 import { Composer } from "../../components/messages/Composer"
 import { DetailHeader } from "../../components/shell/Headers"
 import { Screen } from "../../components/shell/Screen"
-import { Awaited } from "../../components/ui/Blank"
+import { LoadingOrError } from "../../components/ui/Blank"
 import { OlderButton } from "../../components/ui/OlderButton"
 import { COLUMN_WIDTH, SPACE } from "../../helpers/theme"
-import { useCanWrite, useUser } from "../../hooks/useAccount"
-import { useNow } from "../../hooks/useNow"
-import { usePages } from "../../hooks/useOnline"
-import { useQueued } from "../../hooks/useUnsent"
-import { useMarkRead } from "../../hooks/useVisibility"
-import { useWords } from "../../hooks/useWords"
+import { usePages } from "../../hooks/engine/useRemoteQuery"
+import { useCanWrite, useUser } from "../../hooks/school/account"
+import { useNow } from "../../hooks/school/calendar"
+import { useQueued } from "../../hooks/school/unsent"
+import { useReadReceipt } from "../../hooks/ui/useVisibility"
+import { useWords } from "../../hooks/ui/useWords"
 
 export function ThreadScreen({ threadId }: { threadId: string }): ReactElement {
 	const { t, format } = useWords()
@@ -21,7 +21,7 @@ export function ThreadScreen({ threadId }: { threadId: string }): ReactElement {
 	const pages = usePages("thread", threadId)
 	const thread = pages.data?.[0]?.thread
 	const messages = pages.data?.flatMap((page) => page.messages) ?? []
-	useMarkRead(`/threads/${threadId}/read`, messages.find((message) => message.authorId !== user.id)?.seq)
+	useReadReceipt(`/threads/${threadId}/read`, messages.find((message) => message.authorId !== user.id)?.seq)
 
 	// A message whose answer was lost is both queued and in the thread, and shows once.
 	const unsent = useQueued("message", threadId).filter(
@@ -59,7 +59,7 @@ export function ThreadScreen({ threadId }: { threadId: string }): ReactElement {
 				tabIndex={0}
 				data={bubbles}
 				renderItem={({ item }) => <Bubble {...item} />}
-				ListFooterComponent={thread ? <OlderButton older={pages.older} /> : <Awaited source={pages} />}
+				ListFooterComponent={thread ? <OlderButton older={pages.older} /> : <LoadingOrError source={pages} />}
 				keyboardShouldPersistTaps="handled"
 				contentContainerStyle={styles.bubbles}
 			/>

@@ -2,7 +2,7 @@ import type { ReactElement } from "react"
 import { TabHeader } from "../../components/shell/Headers"
 import { Screen } from "../../components/shell/Screen"
 import { AppText } from "../../components/ui/AppText"
-import { Awaited, Blank } from "../../components/ui/Blank"
+import { Blank, LoadingOrError } from "../../components/ui/Blank"
 import { RowsCard } from "../../components/ui/Card"
 import { Count } from "../../components/ui/Count"
 import { Row } from "../../components/ui/Flex"
@@ -11,11 +11,11 @@ import { Initial } from "../../components/ui/Initial"
 import { ListRow } from "../../components/ui/ListRow"
 import { OlderButton } from "../../components/ui/OlderButton"
 import { dotted } from "../../helpers/format"
-import { useCanWrite, useUser } from "../../hooks/useAccount"
-import { useNow } from "../../hooks/useNow"
-import { usePages } from "../../hooks/useOnline"
-import { useRouter } from "../../hooks/useRouter"
-import { useWords } from "../../hooks/useWords"
+import { usePages } from "../../hooks/engine/useRemoteQuery"
+import { useCanWrite, useUser } from "../../hooks/school/account"
+import { useNow } from "../../hooks/school/calendar"
+import { useRouter } from "../../hooks/ui/useRouter"
+import { useWords } from "../../hooks/ui/useWords"
 
 export function ThreadsScreen(): ReactElement {
 	const { t, format } = useWords()
@@ -43,7 +43,7 @@ export function ThreadsScreen(): ReactElement {
 			}
 		>
 			{!threads ? (
-				<Awaited source={pages} />
+				<LoadingOrError source={pages} />
 			) : threads.length === 0 ? (
 				<Blank icon="chatbubbles-outline" title={t("messages.none")} text={t(`messages.noneHelp.${role}`)} />
 			) : (

@@ -11,10 +11,10 @@ import { Fact } from "../../components/ui/Fact"
 import { Row } from "../../components/ui/Flex"
 import { StateBadge } from "../../components/ui/StateBadge"
 import { classAndGroup, dotted } from "../../helpers/format"
-import { useReplica } from "../../hooks/useAccount"
-import { useRouter } from "../../hooks/useRouter"
-import { useUnsent } from "../../hooks/useUnsent"
-import { useWords } from "../../hooks/useWords"
+import { useEngine } from "../../hooks/school/account"
+import { useUnsent } from "../../hooks/school/unsent"
+import { useRouter } from "../../hooks/ui/useRouter"
+import { useWords } from "../../hooks/ui/useWords"
 import type { Work } from "../../services/sync/work"
 
 function UnsentLog({ lesson }: { lesson: Lesson }): ReactElement {
@@ -51,7 +51,7 @@ function UnsentContent({ work: { kind, payload } }: { work: Work }): ReactElemen
 
 export function UnsentScreen(): ReactElement {
 	const { t } = useWords()
-	const replica = useReplica()
+	const engine = useEngine()
 	const { items, drafts } = useUnsent()
 	return (
 		<Screen header={<DetailHeader title={t("unsent.title")} />}>
@@ -74,7 +74,7 @@ export function UnsentScreen(): ReactElement {
 					<ConfirmButton
 						label={t("unsent.discard")}
 						text={t("unsent.discardEffect")}
-						onPress={() => void replica.drafts.set(lesson.id, undefined)}
+						onPress={() => void engine.drafts.set(lesson.id, undefined)}
 					/>
 				</Card>
 			))}

@@ -6,14 +6,14 @@ import { Swipe } from "../../components/diary/Swipe"
 import { WeekStrip } from "../../components/diary/WeekStrip"
 import { TabHeader } from "../../components/shell/Headers"
 import { Screen } from "../../components/shell/Screen"
-import { Awaited } from "../../components/ui/Blank"
+import { LoadingOrError } from "../../components/ui/Blank"
 import { Button } from "../../components/ui/Button"
 import { Row } from "../../components/ui/Flex"
-import { useAssignments } from "../../hooks/useLessons"
-import { useNow } from "../../hooks/useNow"
-import { useRouter } from "../../hooks/useRouter"
-import { useView } from "../../hooks/useView"
-import { useWords } from "../../hooks/useWords"
+import { useView } from "../../hooks/engine/useView"
+import { useNow } from "../../hooks/school/calendar"
+import { useAssignments } from "../../hooks/school/diary"
+import { useRouter } from "../../hooks/ui/useRouter"
+import { useWords } from "../../hooks/ui/useWords"
 import { usePlace } from "../../stores/place"
 import type { LessonRoute, ListPaneProps } from "../../types/navigation"
 
@@ -42,14 +42,14 @@ export function DiaryScreen({ opened, onOpen }: ListPaneProps<LessonRoute>): Rea
 				{date !== today && <Button grow look="soft" label={t("diary.today")} onPress={() => goTo(today)} />}
 			</Row>
 			<Swipe onSwipe={step}>
-				{!day.data && <Awaited source={day} />}
+				{!day.data && <LoadingOrError source={day} />}
 				{day.data?.lessons.length === 0 && <NoLessons date={date} onGoTo={goTo} />}
 				{day.data?.lessons.map((lesson) => (
 					<DiaryCard
 						key={lesson.id}
 						lesson={lesson}
 						assignments={assignments}
-						isMarked={opened ? opened.lessonId === lesson.id : isUnderWay(lesson, now)}
+						isHighlighted={opened ? opened.lessonId === lesson.id : isUnderWay(lesson, now)}
 						onPress={() => onOpen({ lessonId: lesson.id, date })}
 					/>
 				))}

@@ -4,13 +4,13 @@ import { FinalsList } from "../../components/grades/FinalsList"
 import { SubjectCard } from "../../components/grades/SubjectCard"
 import { TabHeader } from "../../components/shell/Headers"
 import { Screen } from "../../components/shell/Screen"
-import { Awaited, Blank } from "../../components/ui/Blank"
+import { Blank, LoadingOrError } from "../../components/ui/Blank"
 import { Choices } from "../../components/ui/Choices"
 import { dotted } from "../../helpers/format"
+import { useCalendar, useView } from "../../hooks/engine/useView"
+import { useNow } from "../../hooks/school/calendar"
+import { useWords } from "../../hooks/ui/useWords"
 import { useNewGrades } from "../../hooks/useMarks"
-import { useNow } from "../../hooks/useNow"
-import { useCalendar, useView } from "../../hooks/useView"
-import { useWords } from "../../hooks/useWords"
 import { usePlace } from "../../stores/place"
 import type { ListPaneProps, SubjectRoute } from "../../types/navigation"
 
@@ -24,7 +24,7 @@ function QuarterGrades({
 	const { t, format } = useWords()
 	const view = useView("grades", quarter)
 	const newGrades = useNewGrades()
-	if (!view.data) return <Awaited source={view} />
+	if (!view.data) return <LoadingOrError source={view} />
 	const { subjects } = view.data
 	return (
 		<>
@@ -38,7 +38,7 @@ function QuarterGrades({
 						key={subject.subjectId}
 						subject={subject}
 						newGrades={newGrades}
-						isMarked={opened?.subjectId === subject.subjectId && opened.quarter === quarter}
+						isHighlighted={opened?.subjectId === subject.subjectId && opened.quarter === quarter}
 						onPress={() => onOpen({ subjectId: subject.subjectId, quarter })}
 					/>
 				))}

@@ -3,12 +3,12 @@ import type { ReactElement } from "react"
 import { HomeworkRow } from "../../components/diary/HomeworkRow"
 import { DetailHeader } from "../../components/shell/Headers"
 import { Screen } from "../../components/shell/Screen"
-import { Awaited, Blank } from "../../components/ui/Blank"
+import { Blank, LoadingOrError } from "../../components/ui/Blank"
 import { RowsCard } from "../../components/ui/Card"
-import { useAssignments } from "../../hooks/useLessons"
-import { useNow } from "../../hooks/useNow"
-import { useView } from "../../hooks/useView"
-import { useWords } from "../../hooks/useWords"
+import { useView } from "../../hooks/engine/useView"
+import { useNow } from "../../hooks/school/calendar"
+import { useAssignments } from "../../hooks/school/diary"
+import { useWords } from "../../hooks/ui/useWords"
 
 /** What is due at the lessons still to come, by day. */
 export function HomeworkScreen(): ReactElement {
@@ -21,7 +21,7 @@ export function HomeworkScreen(): ReactElement {
 	return (
 		<Screen header={<DetailHeader title={t("homework.title")} />}>
 			{!saved.data ? (
-				<Awaited source={saved} />
+				<LoadingOrError source={saved} />
 			) : (
 				coming.length === 0 && <Blank icon="happy-outline" title={t("homework.none")} />
 			)}

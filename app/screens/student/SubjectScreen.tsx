@@ -10,10 +10,10 @@ import { Card, RowsCard } from "../../components/ui/Card"
 import { Column, Row } from "../../components/ui/Flex"
 import { GradeChip } from "../../components/ui/GradeChip"
 import { ListRow } from "../../components/ui/ListRow"
+import { useView } from "../../hooks/engine/useView"
+import { useWords } from "../../hooks/ui/useWords"
 import { useNewGrades } from "../../hooks/useMarks"
-import { useView } from "../../hooks/useView"
-import { useWords } from "../../hooks/useWords"
-import { gradeKey } from "../../services/seenGrades"
+import { gradeKey } from "../../services/school/seenGrades"
 import type { SubjectRoute } from "../../types/navigation"
 
 export function SubjectScreen({ subjectId, quarter }: SubjectRoute): ReactElement {

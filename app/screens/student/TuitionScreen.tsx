@@ -4,15 +4,15 @@ import { DetailHeader } from "../../components/shell/Headers"
 import { Screen } from "../../components/shell/Screen"
 import { InvoiceCard } from "../../components/tuition/InvoiceCard"
 import { MoneyStatus } from "../../components/tuition/MoneyStatus"
-import { Awaited, Blank } from "../../components/ui/Blank"
+import { Blank, LoadingOrError } from "../../components/ui/Blank"
 import { RowsCard } from "../../components/ui/Card"
 import { ListRow } from "../../components/ui/ListRow"
 import { OlderButton } from "../../components/ui/OlderButton"
 import { dotted } from "../../helpers/format"
-import { useNow } from "../../hooks/useNow"
-import { usePages } from "../../hooks/useOnline"
-import { useView } from "../../hooks/useView"
-import { useWords } from "../../hooks/useWords"
+import { usePages } from "../../hooks/engine/useRemoteQuery"
+import { useView } from "../../hooks/engine/useView"
+import { useNow } from "../../hooks/school/calendar"
+import { useWords } from "../../hooks/ui/useWords"
 
 export function TuitionScreen({ invoiceId }: { invoiceId?: string }): ReactElement {
 	const { t, format } = useWords()
@@ -33,7 +33,7 @@ export function TuitionScreen({ invoiceId }: { invoiceId?: string }): ReactEleme
 	return (
 		<Screen header={<DetailHeader title={t("tuition.title")} />}>
 			{!view.data ? (
-				<Awaited source={view} />
+				<LoadingOrError source={view} />
 			) : (
 				shown.length === 0 && (
 					<Blank icon="wallet-outline" title={t("tuition.none")} text={t("tuition.noneHelp")} />
@@ -44,7 +44,7 @@ export function TuitionScreen({ invoiceId }: { invoiceId?: string }): ReactEleme
 					key={invoice.id}
 					invoice={invoice}
 					providers={providers}
-					isMarked={invoice.id === invoiceId}
+					isHighlighted={invoice.id === invoiceId}
 				/>
 			))}
 			{payments.length > 0 && (

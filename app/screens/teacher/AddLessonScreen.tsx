@@ -10,20 +10,20 @@ import { Field } from "../../components/ui/Field"
 import { FailureNotice } from "../../components/ui/Notice"
 import { Pager } from "../../components/ui/Pager"
 import { dotted } from "../../helpers/format"
-import { useReplica } from "../../hooks/useAccount"
-import { useAction } from "../../hooks/useAction"
-import { useClassChoice } from "../../hooks/useClasses"
-import { useClientId } from "../../hooks/useClientId"
-import { useOnline } from "../../hooks/useOnline"
-import { useRouter } from "../../hooks/useRouter"
-import { useWords } from "../../hooks/useWords"
+import { useClientId } from "../../hooks/engine/useClientId"
+import { useRemoteQuery } from "../../hooks/engine/useRemoteQuery"
+import { useEngine } from "../../hooks/school/account"
+import { useClassChoice } from "../../hooks/school/classes"
+import { useAction } from "../../hooks/ui/useAction"
+import { useRouter } from "../../hooks/ui/useRouter"
+import { useWords } from "../../hooks/ui/useWords"
 
 const formSchema = newLessonSchema.omit({ clientId: true })
 
 export function AddLessonScreen(route: { date: string }): ReactElement {
 	const { t } = useWords()
 	const navigation = useRouter()
-	const { connection, pull } = useReplica()
+	const { connection, pull } = useEngine()
 	const withClientId = useClientId()
 	const { taught, choices } = useClassChoice((candidate) => candidate.subjects.length > 0)
 	const [date, setDate] = useState(route.date)
@@ -37,7 +37,7 @@ export function AddLessonScreen(route: { date: string }): ReactElement {
 		label: dotted(one.name, one.group),
 	}))
 	const subject = subjects.find(({ value }) => value === subjectLabel) ?? subjects[0]
-	const slots = useOnline(taught ? `/classes/${taught.id}/slots?date=${date}` : null, slotsSchema)
+	const slots = useRemoteQuery(taught ? `/classes/${taught.id}/slots?date=${date}` : null, slotsSchema)
 	const free = slots.data?.slots.filter((slot) => slot.free)
 	const period = free?.find((slot) => slot.period === chosenPeriod)?.period
 	const request = formSchema.safeParse({

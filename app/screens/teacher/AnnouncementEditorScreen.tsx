@@ -2,19 +2,19 @@ import type { AnnouncementText } from "@school-diary/core"
 import type { ReactElement } from "react"
 import { TitledTextForm } from "../../components/messages/TitledTextForm"
 import { DetailHeader } from "../../components/shell/Headers"
-import { useReplica } from "../../hooks/useAccount"
-import { useRouter } from "../../hooks/useRouter"
-import { useWords } from "../../hooks/useWords"
+import { useEngine } from "../../hooks/school/account"
+import { useRouter } from "../../hooks/ui/useRouter"
+import { useWords } from "../../hooks/ui/useWords"
 import { newId } from "../../services/phone/ports"
 import type { AnnouncementEditorRoute } from "../../types/navigation"
 
 export function AnnouncementEditorScreen({ classGroupId, editing }: AnnouncementEditorRoute): ReactElement {
 	const { t } = useWords()
 	const navigation = useRouter()
-	const replica = useReplica()
+	const engine = useEngine()
 
 	async function publish(text: AnnouncementText): Promise<void> {
-		await replica.queue({
+		await engine.queue({
 			kind: "announcement",
 			payload: {
 				...text,

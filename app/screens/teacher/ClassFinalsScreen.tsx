@@ -1,9 +1,9 @@
-import { type ReactElement } from "react"
+import type { ReactElement } from "react"
 import { ClassResults } from "../../components/classes/ClassResults"
 import { DetailHeader } from "../../components/shell/Headers"
 import { Screen } from "../../components/shell/Screen"
-import { useClassName } from "../../hooks/useClasses"
-import { useWords } from "../../hooks/useWords"
+import { useClassName } from "../../hooks/school/classes"
+import { useWords } from "../../hooks/ui/useWords"
 import type { ClassRoute } from "../../types/navigation"
 
 export function ClassFinalsScreen({ classGroupId }: ClassRoute): ReactElement {

@@ -1,13 +1,13 @@
-import { type ReactElement } from "react"
+import type { ReactElement } from "react"
 import { TabHeader } from "../../components/shell/Headers"
 import { Screen } from "../../components/shell/Screen"
-import { Awaited, Blank } from "../../components/ui/Blank"
+import { Blank, LoadingOrError } from "../../components/ui/Blank"
 import { RowsCard } from "../../components/ui/Card"
 import { ListRow } from "../../components/ui/ListRow"
 import { dotted } from "../../helpers/format"
-import { useRouter } from "../../hooks/useRouter"
-import { useView } from "../../hooks/useView"
-import { useWords } from "../../hooks/useWords"
+import { useView } from "../../hooks/engine/useView"
+import { useRouter } from "../../hooks/ui/useRouter"
+import { useWords } from "../../hooks/ui/useWords"
 
 export function ClassesScreen(): ReactElement {
 	const { t, format } = useWords()
@@ -29,7 +29,7 @@ export function ClassesScreen(): ReactElement {
 					</RowsCard>
 				))}
 			{!view.data ? (
-				<Awaited source={view} />
+				<LoadingOrError source={view} />
 			) : classes.length === 0 ? (
 				<Blank icon="people-outline" title={t("classes.none")} text={t("classes.noneHelp")} />
 			) : (

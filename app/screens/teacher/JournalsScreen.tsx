@@ -4,8 +4,8 @@ import { Screen } from "../../components/shell/Screen"
 import { JournalCard } from "../../components/teacher/JournalCard"
 import { Blank } from "../../components/ui/Blank"
 import { Button } from "../../components/ui/Button"
+import { useWords } from "../../hooks/ui/useWords"
 import { useJournals } from "../../hooks/useJournals"
-import { useWords } from "../../hooks/useWords"
 
 const AT_A_TIME = 20
 

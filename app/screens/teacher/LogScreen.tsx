@@ -9,11 +9,11 @@ import { DetailHeader } from "../../components/shell/Headers"
 import { Screen } from "../../components/shell/Screen"
 import { Notice } from "../../components/ui/Notice"
 import { classAndGroup, dotted } from "../../helpers/format"
-import { useReplica } from "../../hooks/useAccount"
-import { useLogEditor } from "../../hooks/useLogEditor"
-import { useQueued } from "../../hooks/useUnsent"
-import { useView } from "../../hooks/useView"
-import { useWords } from "../../hooks/useWords"
+import { useView } from "../../hooks/engine/useView"
+import { useEngine } from "../../hooks/school/account"
+import { useLogEditor } from "../../hooks/school/logEditor"
+import { useQueued } from "../../hooks/school/unsent"
+import { useWords } from "../../hooks/ui/useWords"
 import type { LessonRoute } from "../../types/navigation"
 import { MissingLessonScreen } from "../shared/MissingLessonScreen"
 
@@ -45,7 +45,7 @@ function LessonLog({ lesson }: { lesson: Lesson }): ReactElement {
 }
 
 export function LogScreen({ lessonId, date }: LessonRoute): ReactElement {
-	const { drafts, notices } = useReplica()
+	const { drafts, notices } = useEngine()
 	const listed = useView("day", date).data?.lessons.find(({ id }) => id === lessonId)
 	// The office may have taken the lesson off this teacher's day while their work on it is still here.
 	const drafted = useStore(drafts.store, (held) => (listed ? undefined : held[lessonId]?.lesson))

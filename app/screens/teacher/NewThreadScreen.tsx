@@ -7,18 +7,18 @@ import { Blank } from "../../components/ui/Blank"
 import { RowsCard } from "../../components/ui/Card"
 import { Choices } from "../../components/ui/Choices"
 import { ListRow } from "../../components/ui/ListRow"
-import { useReplica } from "../../hooks/useAccount"
-import { useClassChoice } from "../../hooks/useClasses"
-import { useClientId } from "../../hooks/useClientId"
-import { useNow } from "../../hooks/useNow"
-import { useRouter } from "../../hooks/useRouter"
-import { useView } from "../../hooks/useView"
-import { useWords } from "../../hooks/useWords"
+import { useClientId } from "../../hooks/engine/useClientId"
+import { useView } from "../../hooks/engine/useView"
+import { useEngine } from "../../hooks/school/account"
+import { useNow } from "../../hooks/school/calendar"
+import { useClassChoice } from "../../hooks/school/classes"
+import { useRouter } from "../../hooks/ui/useRouter"
+import { useWords } from "../../hooks/ui/useWords"
 
 function FirstMessage({ student: { studentId, displayName } }: { student: Enrolment }): ReactElement {
 	const { t } = useWords()
 	const navigation = useRouter()
-	const { connection, pull } = useReplica()
+	const { connection, pull } = useEngine()
 	const withClientId = useClientId()
 
 	async function send({ title: subject, body }: { title: string; body: string }): Promise<void> {

@@ -6,19 +6,19 @@ import { Screen } from "../../components/shell/Screen"
 import { AddLessonButton } from "../../components/teacher/AddLessonButton"
 import { JournalCard } from "../../components/teacher/JournalCard"
 import { AppText } from "../../components/ui/AppText"
-import { Awaited } from "../../components/ui/Blank"
+import { LoadingOrError } from "../../components/ui/Blank"
 import { RowsCard } from "../../components/ui/Card"
 import { Count } from "../../components/ui/Count"
 import { ListRow } from "../../components/ui/ListRow"
 import { classAndGroup, dotted } from "../../helpers/format"
 import { titleOfNotice } from "../../helpers/logNotices"
+import { useView } from "../../hooks/engine/useView"
+import { useNow } from "../../hooks/school/calendar"
+import { useLogNotices } from "../../hooks/school/logNotices"
+import { useUnsentCount } from "../../hooks/school/unsent"
+import { useRouter } from "../../hooks/ui/useRouter"
+import { useWords } from "../../hooks/ui/useWords"
 import { useJournals } from "../../hooks/useJournals"
-import { useLogNotices } from "../../hooks/useLogNotices"
-import { useNow } from "../../hooks/useNow"
-import { useRouter } from "../../hooks/useRouter"
-import { useUnsentCount } from "../../hooks/useUnsent"
-import { useView } from "../../hooks/useView"
-import { useWords } from "../../hooks/useWords"
 import type { LessonRoute, ListPaneProps } from "../../types/navigation"
 
 /** What waits for the teacher, from any day. */
@@ -69,13 +69,13 @@ export function TodayScreen({ opened, onOpen }: ListPaneProps<LessonRoute>): Rea
 			<AppText size="section" bold centered>
 				{format.weekdayAndDate(today)}
 			</AppText>
-			{!day.data && <Awaited source={day} />}
+			{!day.data && <LoadingOrError source={day} />}
 			{day.data?.lessons.length === 0 && <NoLessons date={today} />}
 			{day.data?.lessons.map((lesson) => (
 				<JournalCard
 					key={lesson.id}
 					lesson={lesson}
-					isMarked={opened ? opened.lessonId === lesson.id : isUnderWay(lesson, now)}
+					isHighlighted={opened ? opened.lessonId === lesson.id : isUnderWay(lesson, now)}
 					onOpen={onOpen}
 				/>
 			))}

@@ -8,10 +8,10 @@ import { RowsCard } from "../../components/ui/Card"
 import { ListRow } from "../../components/ui/ListRow"
 import { Pager } from "../../components/ui/Pager"
 import { dotted } from "../../helpers/format"
-import { useFirstThenAll } from "../../hooks/useFirstThenAll"
-import { useNow } from "../../hooks/useNow"
-import { useView } from "../../hooks/useView"
-import { useWords } from "../../hooks/useWords"
+import { useView } from "../../hooks/engine/useView"
+import { useNow } from "../../hooks/school/calendar"
+import { useFirstThenAll } from "../../hooks/ui/useFirstThenAll"
+import { useWords } from "../../hooks/ui/useWords"
 
 function WeekDay({ date }: { date: string }): ReactElement {
 	const { t, format } = useWords()

@@ -1,6 +1,6 @@
 import { BackgroundTaskResult, registerTaskAsync } from "expo-background-task"
 import { defineTask } from "expo-task-manager"
-import { logError } from "../../stores/errorLog"
+import { logError } from "./errorLog"
 
 const TASK = "school-diary-sync"
 const LEAST_MINUTES_BETWEEN = 15

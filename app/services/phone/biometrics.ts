@@ -1,5 +1,5 @@
 import * as LocalAuthentication from "expo-local-authentication"
-import { logError } from "../../stores/errorLog"
+import { logError } from "./errorLog"
 
 export async function hasBiometrics(): Promise<boolean> {
 	return (await LocalAuthentication.hasHardwareAsync()) && LocalAuthentication.isEnrolledAsync()

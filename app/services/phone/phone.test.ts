@@ -63,7 +63,7 @@ test.each([
 	["denied", []],
 ])("a scripted channel with permission %s shows %j", async (permission, expected) => {
 	phone.language = "ru"
-	require("../../locales/language").followLanguage()
+	require("../../stores/language").followLanguage()
 	const script = [
 		{ news: { type: "invoice", title: "Январь", amountTiyin: 450_000_050, dueDate: "2027-01-10" } },
 	]
@@ -71,7 +71,7 @@ test.each([
 		onNotification: (listener) => script.forEach(listener),
 		permissionState: async () => permission,
 	}
-	require("../newsBanners").showNewsAsBanners(channel, () => "Jasur")
+	require("../../startup/newsBanners").showNewsAsBanners(channel, () => "Jasur")
 	await jest.advanceTimersByTimeAsync(0)
 	expect(
 		require("expo-notifications").scheduleNotificationAsync.mock.calls.map(

@@ -1,6 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage"
-import { whenLive } from "../../stores/tab"
 import type { KeyValueStorage } from "../sync/ports"
+import { whenLive } from "./liveTab"
 
 export const storage: KeyValueStorage = {
 	getAllKeys: AsyncStorage.getAllKeys,

@@ -1,9 +1,9 @@
 // Chooses the live tab. A page on plain HTTP has no `navigator.locks`, so the tabs ask each other.
 import { SECOND } from "@school-diary/core"
 import { NIL } from "uuid"
-import { logError } from "../../stores/errorLog"
-import { isLive, useTab } from "../../stores/tab"
 import { KEY_ROOT } from "../sync/ports"
+import { logError } from "./errorLog"
+import { isLive, useTab } from "./liveTab"
 import { newId } from "./ports"
 
 interface TabMessage {

@@ -1,5 +1,5 @@
 // A browser has no secure store. Its own storage is private to the school's address.
-import { whenLive } from "../../stores/tab"
+import { whenLive } from "./liveTab"
 
 export async function readSecret(key: string): Promise<string | null> {
 	return localStorage.getItem(key)

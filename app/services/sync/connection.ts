@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from "zustand/vanilla"
 import { ask, Failure } from "./failure"
 import type { Call, Transport } from "./ports"
 
-export type Lapse = "expired" | "revoked"
+export type SessionEnd = "expired" | "revoked"
 
 /** One account's line to the server. */
 export class Connection {
@@ -14,7 +14,7 @@ export class Connection {
 
 	constructor(
 		private readonly transport: Transport,
-		private readonly onLapse: (lapse: Lapse) => void,
+		private readonly onSessionEnd: (reason: SessionEnd) => void,
 	) {}
 
 	/** Writes are blocked while the account is not signed in. */
@@ -36,7 +36,7 @@ export class Connection {
 		if (!(outcome instanceof Failure)) return outcome
 		if (outcome.status === 401) {
 			this.token = null
-			this.onLapse(outcome.code === "revoked" ? "revoked" : "expired")
+			this.onSessionEnd(outcome.code === "revoked" ? "revoked" : "expired")
 		}
 		throw outcome
 	}

@@ -1,10 +1,10 @@
 import { announcementSchema, messageSchema, okSchema, type Announcement } from "@school-diary/core"
-import { deliverLog } from "./logDelivery"
-import type { Replica } from "./replica"
+import { deliverLog } from "../school/logs/logDelivery"
+import type { SyncEngine } from "./syncEngine"
 import type { ItemOf, OutboxItem } from "./work"
 
 async function deliverMessage(
-	{ cache, connection }: Replica,
+	{ cache, connection }: SyncEngine,
 	{ id: clientId, payload: { threadId, body } }: ItemOf<"message">,
 ): Promise<void> {
 	const sent = await connection.ask(
@@ -27,7 +27,7 @@ export function withAnnouncement<Listed extends { id: string }>(
 }
 
 async function deliverAnnouncement(
-	{ cache, connection }: Replica,
+	{ cache, connection }: SyncEngine,
 	{ id: clientId, payload }: ItemOf<"announcement">,
 ): Promise<void> {
 	const { action, announcementId, ...content } = payload
@@ -50,7 +50,7 @@ async function deliverAnnouncement(
 		})
 }
 
-export function deliver(replica: Replica, item: OutboxItem): Promise<void> {
-	if (item.kind === "lessonLog") return deliverLog(replica, item)
-	return item.kind === "message" ? deliverMessage(replica, item) : deliverAnnouncement(replica, item)
+export function deliver(engine: SyncEngine, item: OutboxItem): Promise<void> {
+	if (item.kind === "lessonLog") return deliverLog(engine, item)
+	return item.kind === "message" ? deliverMessage(engine, item) : deliverAnnouncement(engine, item)
 }

@@ -14,17 +14,17 @@ test("an offline phone's A=4 and B=3 meet a tablet's later A=5 as A=5, B=3, and 
 	await save(phone)
 	await simulation.flush()
 	expect(await onServer()).toEqual([5, 3])
-	expect(phone.replica.notices.get(today.id).elsewhere.studentIds).toEqual([world.user("s0701").id])
-	expect(tablet.replica.notices.keys()).toEqual([])
+	expect(phone.engine.notices.get(today.id).elsewhere.studentIds).toEqual([world.user("s0701").id])
+	expect(tablet.engine.notices.keys()).toEqual([])
 })
 
 test("a phone an hour fast does not beat a later edit, and a slow round trip teaches it nothing", async () => {
 	const { simulation, phone, grade, save, gradeAndSave, onServer } = await phoneInClass(HOUR)
-	void phone.replica.sync()
+	void phone.engine.sync()
 	await simulation.move()
 	await simulation.wait(10 * SECOND)
 	await simulation.flush()
-	expect(phone.replica.now()).toBe(simulation.time)
+	expect(phone.engine.now()).toBe(simulation.time)
 
 	await grade(phone, "s0701", 3)
 	await simulation.wait(10 * MINUTE)
@@ -66,7 +66,7 @@ test("when storage refuses the save, it is an error and never pending, and the d
 	const { phone, today, gradeAndSave, states } = await phoneInClass()
 	phone.capacity = 0
 	await expect(gradeAndSave(phone, 5)).rejects.toThrow("storage_refused")
-	expect([states(), phone.replica.drafts.get(today.id).edits[0].value]).toEqual([[], 5])
+	expect([states(), phone.engine.drafts.get(today.id).edits[0].value]).toEqual([[], 5])
 })
 
 test("a save whose answer is lost is stored once, with no false conflict", async () => {
@@ -75,7 +75,7 @@ test("a save whose answer is lost is stored once, with no false conflict", async
 	await simulation.flush("answerLost")
 	await gradeAndSave(phone, 5)
 	await simulation.flush()
-	expect([states(), phone.replica.cache.get("log", today.id).version, phone.replica.notices.keys()]).toEqual([
+	expect([states(), phone.engine.cache.get("log", today.id).version, phone.engine.notices.keys()]).toEqual([
 		[],
 		2,
 		[],
@@ -110,7 +110,7 @@ test.each([
 	simulation.transport = async () => ({ status, body })
 	await gradeAndSave(phone, 5)
 	await simulation.settle()
-	expect([states(), phone.replica.connection.token]).toEqual([[state], phone.token])
+	expect([states(), phone.engine.connection.token]).toEqual([[state], phone.token])
 })
 
 test("a save waits out an expired session, during which new ones are blocked", async () => {
@@ -130,7 +130,7 @@ test("a failed save blocks no other lesson, and the next save of its own carries
 	await gradeAndSave(phone, 4, tomorrow)
 	await gradeAndSave(phone, 5)
 	await simulation.flush()
-	expect(phone.replica.outbox.items()).toMatchObject([{ state: "failed", reason: "lesson_not_begun" }])
+	expect(phone.engine.outbox.items()).toMatchObject([{ state: "failed", reason: "lesson_not_begun" }])
 	expect(await onServer()).toEqual([5, null])
 
 	await simulation.wait(24 * HOUR)
@@ -145,7 +145,7 @@ test("the teacher is told by name who was left out after a roster change", async
 	await gradeAndSave(phone, 5)
 	await loadFiles(world, { "students.csv": "username,name,class,from\ns0701,Aliyev Jasur,7-B,2026-09-02" })
 	await simulation.flush()
-	expect(phone.replica.notices.get(today.id)).toMatchObject({ leftOut: ["s0701"], elsewhere: null })
+	expect(phone.engine.notices.get(today.id)).toMatchObject({ leftOut: ["s0701"], elsewhere: null })
 })
 
 test("a slow reply is stored for its own account alone, and not at all after that one is signed out", async () => {
@@ -155,8 +155,8 @@ test("a slow reply is stored for its own account alone, and not at all after tha
 	phone.launch()
 	await simulation.move()
 	expect([...phone.disk.keys()].every((key) => key.startsWith(`sd1/${phone.userId}/`))).toBe(true)
-	await phone.replica.erase()
+	await phone.engine.erase()
 	await simulation.flush()
 	expect([...phone.disk.keys()]).toEqual([expect.stringContaining("/draft/")])
-	expect(phone.replica.cache.views.keys()).toEqual([])
+	expect(phone.engine.cache.views.keys()).toEqual([])
 })

@@ -1,8 +1,8 @@
 import { retryDelay } from "@school-diary/core"
 import { coalesce } from "./coalesce"
 import { Failure, toFailure } from "./failure"
+import { valuesOf, type PersistedMap } from "./persistedMap"
 import type { Ports } from "./ports"
-import { valuesOf, type Shelf } from "./shelf"
 import { inOrder, laneOf, type OutboxItem, type Work } from "./work"
 
 interface Lane {
@@ -19,7 +19,7 @@ export class Outbox {
 	private lastSeq = 0
 
 	constructor(
-		readonly shelf: Shelf<OutboxItem>,
+		readonly shelf: PersistedMap<OutboxItem>,
 		private readonly ports: Pick<Ports, "clock" | "after" | "newId" | "logError">,
 		private readonly deliver: Deliver,
 	) {}
@@ -40,8 +40,8 @@ export class Outbox {
 			reason: null,
 			createdAt: this.ports.clock(),
 		}
-		await this.shelf.write(item.id, item)
-		this.shelf.show([[item.id, item]])
+		await this.shelf.persist(item.id, item)
+		this.shelf.setInMemory([[item.id, item]])
 		await beforeSending?.()
 		void this.lane(item).send()
 	}
@@ -79,8 +79,8 @@ export class Outbox {
 			if (item?.state !== "pending") return
 			try {
 				await this.deliver(item)
-				await this.shelf.write(item.id, undefined)
-				this.shelf.show([[item.id, undefined]])
+				await this.shelf.persist(item.id, undefined)
+				this.shelf.setInMemory([[item.id, undefined]])
 			} catch (error) {
 				if (!(error instanceof Failure)) this.ports.logError(error)
 				if (!this.shelf.get(item.id)) continue

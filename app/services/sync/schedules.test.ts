@@ -3,7 +3,7 @@ import * as fc from "fast-check"
 import { expect, test } from "vitest"
 import { loadFiles } from "../../../server/testing/actions"
 import { sampleSchool } from "../../../server/testing/eachTest"
-import { logNotices } from "./logNotices"
+import { logNotices } from "../school/logs/logNotices"
 import { play, scheduleArbitrary } from "./testing/schedule"
 
 const SCHEDULES = Number(process.env.SCHEDULES ?? 150)
@@ -21,8 +21,7 @@ function mustWinOver(edit, other, mayChangeClocks) {
 }
 
 function wasTold({ phone, lesson, ...lost }) {
-	const conflicts =
-		logNotices(phone.replica).find((notice) => notice.lesson.id === lesson.id)?.conflicts ?? []
+	const conflicts = logNotices(phone.engine).find((notice) => notice.lesson.id === lesson.id)?.conflicts ?? []
 	return conflicts.some((conflict) => sameField(conflict.lost, lost) && conflict.lost.value === lost.value)
 }
 
@@ -59,9 +58,9 @@ test(
 					)
 					const byStudent = (held) =>
 						held && { ...held, entries: new Map(held.entries.map((entry) => [entry.studentId, entry])) }
-					for (const { replica, errors } of phones) {
-						expect([replica.outbox.items(), errors]).toEqual([[], []])
-						const held = replica.cache.get("log", lesson.id)
+					for (const { engine, errors } of phones) {
+						expect([engine.outbox.items(), errors]).toEqual([[], []])
+						const held = engine.cache.get("log", lesson.id)
 						if (log.version === 0) expect(held?.version ?? 0).toBe(0)
 						else expect(byStudent(held)).toEqual(byStudent(log))
 					}

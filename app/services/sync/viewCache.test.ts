@@ -1,6 +1,6 @@
 import { quarterOn } from "@school-diary/core"
 import { expect, test } from "vitest"
-import { subjectMarks } from "./gradebook"
+import { subjectMarks } from "../school/logs/gradebook"
 import { phoneInClass } from "./testing/phoneInClass"
 
 test.each([
@@ -17,7 +17,7 @@ test.each([
 		phone.disk.set(key, text)
 		phone.launch()
 		await simulation.settle()
-		expect(phone.replica.cache.get("day", "2027-01-16")).toBeDefined()
+		expect(phone.engine.cache.get("day", "2027-01-16")).toBeDefined()
 		await simulation.flush()
 		expect([phone.disk.get(key), await onServer(), phone.errors.length]).toEqual([whole, [5, null], 1])
 	},
@@ -46,7 +46,7 @@ test("an unreadable outbox item stays in the storage, and the others go", async 
 
 test("a fault in the app's own code during a sync is logged", async () => {
 	const { phone, sync } = await phoneInClass()
-	phone.replica.onSynced(() => null.field)
+	phone.engine.onSynced(() => null.field)
 	await sync(phone)
 	expect(phone.errors).toEqual([expect.any(TypeError)])
 })
@@ -58,9 +58,9 @@ test("a quarter's grades count once each while a save is answered and no sync fo
 	await gradeAndSave(phone, 2)
 	await sync()
 	const { lessons, isWhole } = subjectMarks(
-		phone.replica,
+		phone.engine,
 		today,
-		quarterOn(phone.replica.cache.get("calendar").quarters, today.date),
+		quarterOn(phone.engine.cache.get("calendar").quarters, today.date),
 	)
 	expect([lessons.flatMap(({ entries }) => entries.flatMap((entry) => entry.grade ?? [])), isWhole]).toEqual([
 		[5, 2],

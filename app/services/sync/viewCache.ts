@@ -8,7 +8,7 @@ import {
 	type ViewData,
 	type ViewKind,
 } from "@school-diary/core"
-import { isStored, type Contents, type Shelf } from "./shelf"
+import { isStored, type Contents, type PersistedMap } from "./persistedMap"
 import type { StoredView } from "./viewCodec"
 
 const EVICTION_BATCH = 25
@@ -41,8 +41,8 @@ export class ViewCache {
 	private readonly storedPosition = new Map<string, string>()
 
 	constructor(
-		readonly views: Shelf<StoredView>,
-		private readonly position: Shelf<string>,
+		readonly views: PersistedMap<StoredView>,
+		private readonly position: PersistedMap<string>,
 	) {}
 
 	get cursor(): string | undefined {
@@ -103,9 +103,9 @@ export class ViewCache {
 		// The cursor goes last, and only after the other two.
 		const position = Object.entries({ epoch, shape: VIEWS_SHAPE, cursor })
 		const unwritten = position.filter(([key, value]) => this.storedPosition.get(key) !== value)
-		this.position.show(position)
+		this.position.setInMemory(position)
 		for (const [key, value] of unwritten) {
-			if (this.unstored.size > 0 || !(await isStored(this.position.write(key, value)))) return
+			if (this.unstored.size > 0 || !(await isStored(this.position.persist(key, value)))) return
 			if (key !== "cursor") this.storedPosition.set(key, value)
 		}
 	}
@@ -120,10 +120,10 @@ export class ViewCache {
 			...new Set([...stored.filter(isOfKind("log")), ...stored.filter(isOfKind("day")), ...stored]),
 		].slice(0, EVICTION_BATCH)
 		for (const key of batch) this.unstored.add(key)
-		await this.position.write("cursor", undefined)
+		await this.position.persist("cursor", undefined)
 		for (const key of batch) {
 			// A sync may have stored it again in the meantime, and its cursor after it.
-			if (this.unstored.has(key)) await this.views.write(key, undefined)
+			if (this.unstored.has(key)) await this.views.persist(key, undefined)
 		}
 		return batch.length > 0
 	}
@@ -149,7 +149,7 @@ export class ViewCache {
 
 	private async change(changes: (readonly [string, StoredView | undefined])[]): Promise<void> {
 		const accepted = changes.filter(([key, view]) => !this.isOlderLog(key, view))
-		this.views.show(accepted)
+		this.views.setInMemory(accepted)
 		for (const [key] of accepted) this.unstored.add(key)
 		await this.store(accepted.map(([key]) => key))
 	}
@@ -158,7 +158,7 @@ export class ViewCache {
 	private async store(keys: string[]): Promise<void> {
 		for (const key of keys) {
 			const view = this.views.get(key)
-			if (!(await isStored(this.views.write(key, view)))) return
+			if (!(await isStored(this.views.persist(key, view)))) return
 			if (this.views.get(key) === view) this.unstored.delete(key)
 		}
 	}

@@ -8,8 +8,8 @@ import {
 	type LogEntry,
 } from "@school-diary/core"
 import { z } from "zod"
-import { VIEW_UPGRADES } from "./format1"
-import type { Codec } from "./shelf"
+import { VIEW_UPGRADES } from "../school/logs/format1"
+import type { Codec } from "./persistedMap"
 
 export interface StoredView {
 	data: unknown

@@ -1,5 +1,5 @@
 import { sampleSchool } from "../../../../server/testing/eachTest"
-import { editMark, saveLog } from "../logBook"
+import { editMark, saveLog } from "../../school/logs/logBook"
 import { Simulation } from "./simulation"
 
 /** t.math's phone during their first lesson of the sample school's day. */
@@ -7,16 +7,16 @@ export async function phoneInClass(skew = 0) {
 	const world = await sampleSchool()
 	const simulation = new Simulation(world)
 	const phone = await simulation.phone("t.math", skew)
-	const lessonOn = (date) => phone.replica.cache.get("day", date).lessons[0]
+	const lessonOn = (date) => phone.engine.cache.get("day", date).lessons[0]
 	const today = lessonOn("2027-01-18")
 	const observer = await world.as("t.math")
 
 	const mark = (device, username, change, lesson = today) =>
-		editMark(device.replica, lesson, world.user(username).id, change)
+		editMark(device.engine, lesson, world.user(username).id, change)
 	const grade = (device, username, value, lesson = today) => mark(device, username, { grade: value }, lesson)
 	const save = (device, lesson = today) =>
 		saveLog(
-			device.replica,
+			device.engine,
 			lesson,
 			["s0701", "s0702"].map((name) => ({ studentId: world.user(name).id, displayName: name })),
 		)
@@ -35,10 +35,10 @@ export async function phoneInClass(skew = 0) {
 		gradeAndSave: (device, value, lesson = today) =>
 			grade(device, "s0701", value, lesson).then(() => save(device, lesson)),
 		onServer: async (lesson = today) => (await logOnServer(lesson)).entries.map((entry) => entry.grade),
-		states: () => phone.replica.outbox.items().map((item) => item.state),
+		states: () => phone.engine.outbox.items().map((item) => item.state),
 		async sync(...devices) {
 			await simulation.flush()
-			for (const device of devices) void device.replica.sync()
+			for (const device of devices) void device.engine.sync()
 			await simulation.flush()
 		},
 	}

@@ -1,6 +1,6 @@
 import { fieldsOfMark, heldIn, HOUR, MINUTE, SECOND } from "@school-diary/core"
 import * as fc from "fast-check"
-import { editFields, saveLog, shownLog } from "../logBook"
+import { editFields, saveLog, shownLog } from "../../school/logs/logBook"
 import { FATES, Simulation } from "./simulation"
 
 const weighted = (weights) =>
@@ -58,7 +58,7 @@ export async function play(world, { skews, mayChangeClocks, mayRestore, holdsDra
 	const phones = []
 	for (const skew of skews) phones.push(await simulation.phone("t.math", skew))
 	const lessons = ["2027-01-16", "2027-01-18"].map(
-		(date) => phones[0].replica.cache.get("day", date).lessons[0],
+		(date) => phones[0].engine.cache.get("day", date).lessons[0],
 	)
 	const roster = ["s0701", "s0702", "s0703"].map((name) => ({
 		studentId: world.user(name).id,
@@ -88,23 +88,23 @@ export async function play(world, { skews, mayChangeClocks, mayRestore, holdsDra
 				phone,
 				lesson,
 				time: simulation.time,
-				saw: heldIn(shownLog(phone.replica, lesson.id), value),
+				saw: heldIn(shownLog(phone.engine, lesson.id), value),
 			}))
 			edits.push(...made)
-			void editFields(phone.replica, lesson, values).then((isStored) =>
+			void editFields(phone.engine, lesson, values).then((isStored) =>
 				made.forEach((edit) => (edit.isStored = isStored)),
 			)
 		},
 		save(phone, lesson) {
-			const { replica } = phone
+			const { engine } = phone
 			if (holdsDrafts && phone === phones[0]) return
 			const onScreen = edits.filter(
 				(edit) => edit.phone === phone && edit.lesson === lesson && !edit.mayBeGone,
 			)
-			const stop = replica.outbox.shelf.store.subscribe((items) =>
+			const stop = engine.outbox.shelf.store.subscribe((items) =>
 				Object.keys(items).forEach((id) => pendingIds.add(id)),
 			)
-			void saveLog(replica, lesson, roster)
+			void saveLog(engine, lesson, roster)
 				.then(
 					() => onScreen.forEach((edit) => (edit.isPromised = true)),
 					() => undefined,
@@ -114,15 +114,15 @@ export async function play(world, { skews, mayChangeClocks, mayRestore, holdsDra
 		network: (_phone, _lesson, { pick, fate }) => simulation.move(pick, fate),
 		wait: (_phone, _lesson, { pick }) =>
 			simulation.wait([300, 1500, 6 * SECOND, 40 * SECOND, 11 * MINUTE][pick % 5]),
-		sync: (phone) => void phone.replica.sync(),
-		calm: (phone) => (void phone.replica.sync(), simulation.flush()),
+		sync: (phone) => void phone.engine.sync(),
+		calm: (phone) => (void phone.engine.sync(), simulation.flush()),
 		kill: (phone, _lesson, { pick }) => (phone.callsLeft = pick % 6),
 		fillStorage: (phone, _lesson, { pick }) =>
 			Object.assign(phone, { capacity: pick % 3 ? phone.used : 0, hasEvicted: true }),
 		freeStorage: (phone) => (phone.capacity = Infinity),
 		async evict(phone) {
 			phone.hasEvicted = true
-			void phone.replica.cache.makeRoom()
+			void phone.engine.cache.makeRoom()
 			await simulation.settle()
 			phone.life.isOver = true
 		},
@@ -149,7 +149,7 @@ export async function play(world, { skews, mayChangeClocks, mayRestore, holdsDra
 	}
 	for (let round = 0; round < 3; round++) {
 		await simulation.flush()
-		for (const phone of phones) void phone.replica.sync()
+		for (const phone of phones) void phone.engine.sync()
 	}
 	await simulation.flush()
 	// What counts is what a phone still has after one more launch, before any network.

@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto"
 import { setImmediate } from "node:timers/promises"
 import { openSession } from "../../../../server/accounts/sessions"
 import type { SampleSchool } from "../../../../server/testing/sampleSchool"
-import { Replica } from "../replica"
+import { SyncEngine } from "../syncEngine"
 
 export const FATES = ["arrives", "lost", "answerLost", "repeated", "serverError", "loginPage"] as const
 
@@ -75,7 +75,7 @@ class SimulatedPhone {
 	deviceId = randomUUID()
 	token = null
 	errors = []
-	replica: Replica
+	engine: SyncEngine
 	life = { isOver: false }
 
 	constructor(
@@ -124,9 +124,9 @@ class SimulatedPhone {
 				return () => simulation.timers.delete(timer)
 			},
 		}
-		this.replica = new Replica(this.userId, ports, () => undefined)
-		Object.assign(this.replica.connection, { token: this.token, deviceId: this.deviceId })
-		void this.replica.sync()
+		this.engine = new SyncEngine(this.userId, ports, () => undefined)
+		Object.assign(this.engine.connection, { token: this.token, deviceId: this.deviceId })
+		void this.engine.sync()
 	}
 
 	/** Makes the server forget this phone's token, and returns the one that replaces it. */
@@ -140,7 +140,7 @@ class SimulatedPhone {
 	}
 
 	async signIn() {
-		this.replica.connection.token = this.token = await this.expire()
-		void this.replica.sync()
+		this.engine.connection.token = this.token = await this.expire()
+		void this.engine.sync()
 	}
 }

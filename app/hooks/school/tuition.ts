@@ -1,0 +1,38 @@
+import {
+	checkoutSchema,
+	invoiceSchema,
+	SECOND,
+	type Invoice,
+	type PayRequest,
+	type Provider,
+} from "@school-diary/core"
+import { useEffect } from "react"
+import { visitCheckoutPage } from "../../services/phone/checkoutPage"
+import { useRemoteQuery } from "../engine/useRemoteQuery"
+import { useAction, type Action } from "../ui/useAction"
+import { useWords } from "../ui/useWords"
+import { useEngine } from "./account"
+
+const POLL_EVERY = 3 * SECOND
+
+/** Pays an invoice on a provider's page. Its status is only ever the server's, which is polled while it is pending. */
+export function usePayment({ id, status }: Invoice): Action<[Provider]> {
+	const { connection, pull } = useEngine()
+	const { language } = useWords()
+	const path = `/invoices/${id}`
+
+	const polled = useRemoteQuery(status === "pending" ? path : null, invoiceSchema, POLL_EVERY).data
+	useEffect(() => {
+		if (polled && polled.status !== "pending") void pull()
+	}, [polled, pull])
+
+	return useAction(async (provider) => {
+		const body: PayRequest = { provider, locale: language }
+		const { payUrl, paymentId } = await connection
+			.ask({ method: "POST", path: `${path}/pay`, body }, checkoutSchema)
+			.finally(() => void pull())
+		await visitCheckoutPage(payUrl)
+		await connection.ask({ method: "POST", path: `${path}/return`, body: { paymentId } }, invoiceSchema)
+		await pull()
+	})
+}

@@ -1,0 +1,34 @@
+import { useRef, useState } from "react"
+import { logUnlessExpected } from "../../services/phone/errorLog"
+import { toFailure, type Failure } from "../../services/sync/failure"
+
+export interface Action<Input extends unknown[]> {
+	/** Does nothing while a run is under way, so a double tap acts once. */
+	run: (...input: Input) => void
+	isBusy: boolean
+	failure: Failure | undefined
+}
+
+export function useAction<Input extends unknown[]>(
+	work: (...input: Input) => Promise<unknown>,
+): Action<Input> {
+	const isRunning = useRef(false)
+	const [state, setState] = useState<Omit<Action<Input>, "run">>({ isBusy: false, failure: undefined })
+
+	async function run(...input: Input): Promise<void> {
+		if (isRunning.current) return
+		isRunning.current = true
+		setState((last) => ({ ...last, isBusy: true }))
+		let failure: Failure | undefined
+		try {
+			await work(...input)
+		} catch (error) {
+			logUnlessExpected(error)
+			failure = toFailure(error)
+		}
+		isRunning.current = false
+		setState({ isBusy: false, failure })
+	}
+
+	return { ...state, run: (...input) => void run(...input) }
+}

@@ -1,0 +1,40 @@
+import { createContext, use } from "react"
+import { StyleSheet, useWindowDimensions, type TextStyle } from "react-native"
+import { FONT, LINE_HEIGHT, PALETTES, TEXT_SIZES, TWO_PANE_WIDTH, type Palette } from "../../helpers/theme"
+
+export const Scheme = createContext<keyof typeof PALETTES>("light")
+export const TextScale = createContext(1)
+
+export function usePalette(): Palette {
+	return PALETTES[use(Scheme)]
+}
+
+/** Makes a hook that gives a component its style sheet in the current theme. */
+export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+	build: (palette: Palette) => Styles,
+): () => Styles {
+	const sheets = {
+		light: StyleSheet.create(build(PALETTES.light)),
+		dark: StyleSheet.create(build(PALETTES.dark)),
+	}
+	return function useStyles(): Styles {
+		return sheets[use(Scheme)]
+	}
+}
+
+/** A font at the user's text size. */
+export function useFont(
+	size: keyof typeof TEXT_SIZES,
+	isBold: boolean = false,
+): Required<Pick<TextStyle, "fontFamily" | "fontSize" | "lineHeight">> {
+	const fontSize = TEXT_SIZES[size] * use(TextScale)
+	return {
+		fontFamily: isBold ? FONT.bold : FONT.regular,
+		fontSize,
+		lineHeight: Math.round(fontSize * LINE_HEIGHT),
+	}
+}
+
+export function useIsWide(): boolean {
+	return useWindowDimensions().width >= TWO_PANE_WIDTH
+}
