@@ -1,15 +1,14 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs"
 import { getFocusedRouteNameFromRoute } from "@react-navigation/native"
-import { useEffect, type ReactElement } from "react"
+import type { ReactElement } from "react"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { containCrash } from "../components/shell/Boundaries"
 import { SPACE } from "../helpers/theme"
-import { useView } from "../hooks/engine/useView"
-import { useEngine, useUser } from "../hooks/school/account"
+import { useUser } from "../hooks/school/account"
+import { useGradesSeenOnLeaving, useNewGradeCount } from "../hooks/school/grades"
+import { useUnreadMessageCount } from "../hooks/school/messages"
 import { useIsWide } from "../hooks/ui/useTheme"
-import { useIsOnScreen } from "../hooks/ui/useVisibility"
 import { useWords } from "../hooks/ui/useWords"
-import { useNewGrades } from "../hooks/useMarks"
 import { MoreScreen } from "../screens/shared/MoreScreen"
 import { ThreadsScreen } from "../screens/shared/ThreadsScreen"
 import { DiaryScreen } from "../screens/student/DiaryScreen"
@@ -21,7 +20,6 @@ import { ClassesScreen } from "../screens/teacher/ClassesScreen"
 import { LogScreen } from "../screens/teacher/LogScreen"
 import { TodayScreen } from "../screens/teacher/TodayScreen"
 import { WeekScreen } from "../screens/teacher/WeekScreen"
-import { recordGradesSeen } from "../services/school/seenGrades"
 import type { TabRoutes } from "../types/navigation"
 import { withPanes } from "./panes"
 import { GLYPH_SIZE, TabGlyph } from "./TabGlyph"
@@ -32,11 +30,8 @@ const DiaryPanes = withPanes(DiaryScreen, LessonScreen, "pane.lesson")
 const GradesPanes = withPanes(GradesScreen, SubjectScreen, "pane.subject")
 const TodayPanes = withPanes(TodayScreen, LogScreen, "pane.lesson")
 
-/** New grades stay highlighted for as long as the tab is in view. */
 function GradesTab(): ReactElement {
-	const engine = useEngine()
-	const isOnScreen = useIsOnScreen()
-	useEffect(() => (isOnScreen ? (): void => recordGradesSeen(engine) : undefined), [isOnScreen, engine])
+	useGradesSeenOnLeaving()
 	return <GradesPanes />
 }
 
@@ -46,8 +41,8 @@ export function RoleTabs(): ReactElement {
 	const isWide = useIsWide()
 	const height = GLYPH_SIZE + SPACE.gutter + useSafeAreaInsets().bottom
 	const counts: Partial<Record<keyof TabRoutes, number>> = {
-		Grades: useNewGrades().size,
-		Messages: useView("threads").data?.threads.reduce((sum, thread) => sum + thread.unread, 0),
+		Grades: useNewGradeCount(),
+		Messages: useUnreadMessageCount(),
 	}
 
 	return (

@@ -5,10 +5,10 @@ import { newId, phonePorts } from "../services/phone/ports"
 import { readStored } from "../services/phone/readStored"
 import { storage } from "../services/phone/storage"
 import { readSecret, writeSecret } from "../services/phone/vault"
+import { SchoolEngine } from "../services/schoolEngine"
 import { coalesce } from "../services/sync/coalesce"
 import type { SessionEnd } from "../services/sync/connection"
 import { KEY_ROOT } from "../services/sync/ports"
-import { SyncEngine } from "../services/sync/syncEngine"
 
 export interface Account {
 	/** As at sign-in. Sync keeps a fresher copy. */
@@ -27,7 +27,7 @@ interface Session {
 const SESSION_KEY = `${KEY_ROOT}/session`
 const TOKENS_KEY = `${KEY_ROOT}.tokens`
 
-const engines = new Map<string, SyncEngine>()
+const engines = new Map<string, SchoolEngine>()
 
 export const useSession = create<Session>(() => ({ installationId: newId(), accounts: [], currentId: null }))
 
@@ -48,14 +48,14 @@ export function changeSession(change: Partial<Session>): Promise<void> {
 	return storeSession().catch(logError)
 }
 
-export function engineOf(userId: string): SyncEngine {
+export function engineOf(userId: string): SchoolEngine {
 	const onSessionEnd = (status: SessionEnd): void =>
 		void changeSession({
 			accounts: useSession
 				.getState()
 				.accounts.map((account) => (account.user.id === userId ? { ...account, status } : account)),
 		})
-	const engine = engines.get(userId) ?? new SyncEngine(userId, phonePorts, onSessionEnd)
+	const engine = engines.get(userId) ?? new SchoolEngine(userId, phonePorts, onSessionEnd)
 	engines.set(userId, engine)
 	return engine
 }

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from "react"
 import { StyleSheet } from "react-native"
 import { dotted } from "../../helpers/format"
 import { SPACE } from "../../helpers/theme"
-import { useView } from "../../hooks/engine/useView"
+import { useClassFinals } from "../../hooks/school/classes"
 import { useWords } from "../../hooks/ui/useWords"
 import type { ClassRoute } from "../../types/navigation"
 import { Hint } from "../ui/AppText"
@@ -41,11 +41,11 @@ export function ClassResults({
 	withFinals,
 }: ClassRoute & { withFinals?: boolean }): ReactElement {
 	const { t, format } = useWords()
-	const view = useView("classFinals", classGroupId)
+	const query = useClassFinals(classGroupId)
 	const [chosen, setChosen] = useState<Term>()
-	if (!view.data) return <LoadingOrError source={view} />
+	if (!query.data) return <LoadingOrError query={query} />
 
-	const { terms, subjects } = view.data
+	const { terms, subjects } = query.data
 	// The year comes last, after the current quarter.
 	const shown = terms.find(({ term }) => term === chosen) ?? terms.at(-2)
 	if (!shown) return <Blank icon="ribbon-outline" title={t("grades.none")} />

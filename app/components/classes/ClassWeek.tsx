@@ -1,8 +1,8 @@
 import { addDays, groupBy, mondayOf } from "@school-diary/core"
 import type { ReactElement } from "react"
 import { clockSpan, dotted } from "../../helpers/format"
-import { useView } from "../../hooks/engine/useView"
 import { useNow } from "../../hooks/school/calendar"
+import { useClassTimetable } from "../../hooks/school/classes"
 import { useWords } from "../../hooks/ui/useWords"
 import type { ClassRoute } from "../../types/navigation"
 import { Blank, LoadingOrError } from "../ui/Blank"
@@ -13,12 +13,12 @@ import { ListRow } from "../ui/ListRow"
 export function ClassWeek({ classGroupId }: ClassRoute): ReactElement {
 	const { t, format } = useWords()
 	const monday = mondayOf(useNow().today)
-	const view = useView("classTimetable", classGroupId)
-	if (!view.data) return <LoadingOrError source={view} />
-	if (view.data.slots.length === 0) return <Blank icon="calendar-outline" title={t("diary.noLessons")} />
+	const query = useClassTimetable(classGroupId)
+	if (!query.data) return <LoadingOrError query={query} />
+	if (query.data.slots.length === 0) return <Blank icon="calendar-outline" title={t("diary.noLessons")} />
 	return (
 		<>
-			{[...groupBy(view.data.slots, (slot) => slot.weekday)].map(([weekday, slots]) => (
+			{[...groupBy(query.data.slots, (slot) => slot.weekday)].map(([weekday, slots]) => (
 				<RowsCard key={weekday} title={format.weekday(addDays(monday, weekday - 1))}>
 					{slots.map(({ period, group, room, ...slot }) => (
 						<ListRow

@@ -1,7 +1,7 @@
-import { classDayId, groupBy, type StudentDay } from "@school-diary/core"
+import { groupBy, type StudentDay } from "@school-diary/core"
 import { useState, type ReactElement } from "react"
-import { useView } from "../../hooks/engine/useView"
 import { useNow } from "../../hooks/school/calendar"
+import { useClassAttendance } from "../../hooks/school/classes"
 import { useWords } from "../../hooks/ui/useWords"
 import type { ClassRoute } from "../../types/navigation"
 import { NoLessons } from "../diary/NoLessons"
@@ -37,8 +37,8 @@ function StudentDayRow({ student }: { student: StudentDay }): ReactElement {
 export function DayAttendance({ classGroupId }: ClassRoute): ReactElement {
 	const { t, format } = useWords()
 	const [date, setDate] = useState(useNow().today)
-	const view = useView("attendance", classDayId(classGroupId, date))
-	const expected = (view.data?.students ?? []).filter((student) => student.marks.length > 0)
+	const query = useClassAttendance(classGroupId, date)
+	const expected = (query.data?.students ?? []).filter((student) => student.marks.length > 0)
 	const byState = groupBy(
 		format.sorted(expected, (student) => student.displayName),
 		dayStateOf,
@@ -46,8 +46,8 @@ export function DayAttendance({ classGroupId }: ClassRoute): ReactElement {
 	return (
 		<>
 			<Pager step="day" date={date} onChange={setDate} />
-			{!view.data ? (
-				<LoadingOrError source={view} />
+			{!query.data ? (
+				<LoadingOrError query={query} />
 			) : expected.length === 0 ? (
 				<NoLessons date={date} />
 			) : (

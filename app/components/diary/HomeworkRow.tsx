@@ -1,6 +1,6 @@
 import type { Assignment } from "@school-diary/core"
 import type { ReactElement } from "react"
-import { useDoneTick } from "../../hooks/useMarks"
+import { useDoneTick } from "../../hooks/school/diary"
 import { AppText } from "../ui/AppText"
 import { Icon } from "../ui/Icon"
 import { ListRow } from "../ui/ListRow"

@@ -2,7 +2,7 @@ import type { ReactElement } from "react"
 import { View } from "react-native"
 import { dotted } from "../../helpers/format"
 import { RADIUS, SPACE } from "../../helpers/theme"
-import { useView } from "../../hooks/engine/useView"
+import { useDiaryDay } from "../../hooks/school/diary"
 import { themedStyles } from "../../hooks/ui/useTheme"
 import { useWords } from "../../hooks/ui/useWords"
 import { AppText, Hint } from "../ui/AppText"
@@ -19,7 +19,7 @@ interface TimetableDayProps {
 export function TimetableDay({ date, isToday, onPress }: TimetableDayProps): ReactElement {
 	const { t, format } = useWords()
 	const styles = useStyles()
-	const { data, failure } = useView("day", date)
+	const { data, failure } = useDiaryDay(date)
 	return (
 		<Tappable onPress={onPress} style={[styles.cell, isToday && styles.today]}>
 			<View style={[styles.band, isToday && styles.todayBand]}>

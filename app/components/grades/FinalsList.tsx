@@ -1,6 +1,6 @@
 import { groupBy, TERMS } from "@school-diary/core"
 import type { ReactElement } from "react"
-import { useView } from "../../hooks/engine/useView"
+import { useFinals } from "../../hooks/school/grades"
 import { useWords } from "../../hooks/ui/useWords"
 import { AppText, Hint } from "../ui/AppText"
 import { Blank, LoadingOrError } from "../ui/Blank"
@@ -11,9 +11,9 @@ import { ListRow } from "../ui/ListRow"
 
 export function FinalsList(): ReactElement {
 	const { t, format } = useWords()
-	const view = useView("finals")
-	if (!view.data) return <LoadingOrError source={view} />
-	const { finals, rankings } = view.data
+	const query = useFinals()
+	if (!query.data) return <LoadingOrError query={query} />
+	const { finals, rankings } = query.data
 	const bySubject = groupBy(
 		format.sorted(finals, (final) => final.subjectName),
 		(final) => final.subjectName,

@@ -1,7 +1,6 @@
-import type { SubjectGrades } from "@school-diary/core"
+import type { GivenGrade, SubjectGrades } from "@school-diary/core"
 import type { ReactElement } from "react"
 import { useWords } from "../../hooks/ui/useWords"
-import { gradeKey } from "../../services/school/seenGrades"
 import { AppText, Hint } from "../ui/AppText"
 import { Card } from "../ui/Card"
 import { Column, Row } from "../ui/Flex"
@@ -9,12 +8,12 @@ import { GradeChip } from "../ui/GradeChip"
 
 interface SubjectCardProps {
 	subject: SubjectGrades
-	newGrades: Set<string>
+	isNew: (given: GivenGrade) => boolean
 	isHighlighted: boolean
 	onPress: () => void
 }
 
-export function SubjectCard({ subject, newGrades, ...card }: SubjectCardProps): ReactElement {
+export function SubjectCard({ subject, isNew, ...card }: SubjectCardProps): ReactElement {
 	const { t } = useWords()
 	return (
 		<Card {...card}>
@@ -27,7 +26,7 @@ export function SubjectCard({ subject, newGrades, ...card }: SubjectCardProps): 
 			<Row wrap gap="hair">
 				{subject.grades.length === 0 && <Hint>{t("grades.none")}</Hint>}
 				{subject.grades.map((given) => (
-					<GradeChip key={given.lessonId} value={given.grade} isNew={newGrades.has(gradeKey(given))} />
+					<GradeChip key={given.lessonId} value={given.grade} isNew={isNew(given)} />
 				))}
 			</Row>
 		</Card>

@@ -1,10 +1,8 @@
-import { LOG_TEXTS, plansOfferedAt } from "@school-diary/core"
+import { LOG_TEXTS } from "@school-diary/core"
 import type { ReactElement } from "react"
 import { dotted } from "../../helpers/format"
-import { useView } from "../../hooks/engine/useView"
-import { useKeptLessons } from "../../hooks/school/diary"
 import type { LogEditor } from "../../hooks/school/logEditor"
-import { useShownLog } from "../../hooks/school/logs"
+import { useDisplacedPlans, useShownLog } from "../../hooks/school/logs"
 import { useWords } from "../../hooks/ui/useWords"
 import { Button } from "../ui/Button"
 import { Fact } from "../ui/Fact"
@@ -14,8 +12,7 @@ import { Column } from "../ui/Flex"
 export function DisplacedPlans({ editor: { lesson, changeText } }: { editor: LogEditor }): ReactElement[] {
 	const { t, format } = useWords()
 	const texts = useShownLog(lesson.id, ({ topic, homework }) => ({ topic, homework }))
-	const plans = useView("displacedPlans", lesson.classGroupId).data?.plans ?? []
-	return plansOfferedAt(lesson, plans, useKeptLessons())
+	return useDisplacedPlans(lesson)
 		.filter((plan) => !LOG_TEXTS.some((field) => plan[field] !== null && plan[field] === texts[field]))
 		.map((plan) => (
 			<Column key={plan.lessonId} gap="hair">

@@ -4,8 +4,7 @@ import { StyleSheet } from "react-native"
 import { SPACE } from "../../helpers/theme"
 import { useOtherGrades } from "../../hooks/school/gradebook"
 import type { LogEditor } from "../../hooks/school/logEditor"
-import { useShownLog } from "../../hooks/school/logs"
-import { markIn } from "../../services/school/logs/logBook"
+import { useHeadCounts } from "../../hooks/school/logs"
 import { LoadingOrError } from "../ui/Blank"
 import { RowsCard } from "../ui/Card"
 import { Row } from "../ui/Flex"
@@ -26,17 +25,14 @@ const Badges = memo(function Badges({ counts }: { counts: number[] }): ReactElem
 
 /** The counts also explain the keys' icons. They follow a moment after the key that was tapped. */
 function HeadCounts({ lessonId, members }: { lessonId: string; members: RosterMember[] }): ReactElement {
-	const counts = useShownLog(lessonId, (log) => {
-		const marks = members.map(({ studentId }) => markIn(log, studentId))
-		return ATTENDANCE.map((state) => marks.filter((mark) => mark.attendance === state).length)
-	})
+	const counts = useHeadCounts(lessonId, members)
 	return <Badges counts={useDeferredValue(counts)} />
 }
 
 export function Roster({ editor }: { editor: LogEditor }): ReactElement {
 	const { lesson, roster, access, changeMark } = editor
 	const totals = useOtherGrades(lesson)
-	if (!roster.data) return <LoadingOrError source={roster} />
+	if (!roster.data) return <LoadingOrError query={roster} />
 	return (
 		<RowsCard>
 			{!editor.isMissing && <HeadCounts lessonId={lesson.id} members={roster.data} />}

@@ -1,11 +1,9 @@
+import { entryIn } from "@school-diary/core"
 import type { ReactElement } from "react"
-import { useStore } from "zustand"
-import { useEngine } from "../../hooks/school/account"
 import type { LogEditor } from "../../hooks/school/logEditor"
-import { useShownLog } from "../../hooks/school/logs"
+import { useHasDraft, useJournals, useShownLog, useUnsentState } from "../../hooks/school/logs"
 import { useRouter } from "../../hooks/ui/useRouter"
 import { useWords } from "../../hooks/ui/useWords"
-import { useJournals, useUnsentState } from "../../hooks/useJournals"
 import { Button } from "../ui/Button"
 import { Row } from "../ui/Flex"
 import { StateBadge } from "../ui/StateBadge"
@@ -18,12 +16,10 @@ export function SaveBar({
 }): ReactElement {
 	const { t } = useWords()
 	const navigation = useRouter()
-	const hasDraft = useStore(useEngine().drafts.store, (held) => lesson.id in held)
-	const { wasSent, hasUnmarked } = useShownLog(lesson.id, ({ version, entries }) => ({
-		wasSent: version > 0,
-		hasUnmarked: roster.data?.some(
-			({ studentId }) => !entries.some((entry) => entry.studentId === studentId),
-		),
+	const hasDraft = useHasDraft(lesson.id)
+	const { wasSent, hasUnmarked } = useShownLog(lesson.id, (log) => ({
+		wasSent: log.version > 0,
+		hasUnmarked: roster.data?.some(({ studentId }) => !entryIn(log, studentId)),
 	}))
 	const state = useUnsentState(lesson.id) ?? (wasSent ? "sent" : null)
 	const next = useJournals().find(({ id }) => id !== lesson.id)

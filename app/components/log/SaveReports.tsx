@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet } from "react-native"
 import { SPACE } from "../../helpers/theme"
 import type { LogEditor } from "../../hooks/school/logEditor"
 import { useLogNotices } from "../../hooks/school/logNotices"
-import { useQueued } from "../../hooks/school/unsent"
+import { useFailedSave } from "../../hooks/school/logs"
 import { useWords } from "../../hooks/ui/useWords"
 import { UnsentActions } from "../shell/UnsentActions"
 import { AppText } from "../ui/AppText"
@@ -19,7 +19,7 @@ export function SaveReports({ editor }: { editor: LogEditor }): ReactElement | n
 	const { lesson, cleared, failure, changeMark } = editor
 	const { t } = useWords()
 	const notice = useLogNotices().find((one) => one.lesson.id === lesson.id)
-	const failed = useQueued("lessonLog", lesson.id).find((item) => item.state === "failed")
+	const failed = useFailedSave(lesson.id)
 	if (!notice && !failed && !failure && !cleared) return null
 	return (
 		<ScrollView

@@ -1,12 +1,9 @@
-import { toInstant, type Announcement } from "@school-diary/core"
 import type { ReactElement } from "react"
-import { usePages } from "../../hooks/engine/useRemoteQuery"
-import { useCanWrite, useEngine, useUser } from "../../hooks/school/account"
-import { useQueued } from "../../hooks/school/unsent"
+import { useCanWrite, useUser } from "../../hooks/school/account"
+import { useBoard, useBoardActions, type ShownAnnouncement } from "../../hooks/school/announcements"
 import { useAction } from "../../hooks/ui/useAction"
 import { useRouter } from "../../hooks/ui/useRouter"
 import { useWords } from "../../hooks/ui/useWords"
-import { withAnnouncement } from "../../services/sync/deliveries"
 import { Blank, LoadingOrError } from "../ui/Blank"
 import { Button } from "../ui/Button"
 import { ConfirmButton } from "../ui/Dialog"
@@ -17,22 +14,17 @@ import { StateBadge } from "../ui/StateBadge"
 import { BoardPost } from "./BoardPost"
 
 function OwnPostActions({
-	post: { id, title, body },
+	post,
 	classGroupId,
 }: {
-	post: Announcement
+	post: ShownAnnouncement
 	classGroupId: string
 }): ReactElement {
 	const { t } = useWords()
 	const navigation = useRouter()
-	const engine = useEngine()
-	const [unsent] = useQueued("announcement", id)
-	const remove = useAction(() =>
-		engine.queue({
-			kind: "announcement",
-			payload: { action: "delete", announcementId: id, classGroupId, title, body },
-		}),
-	)
+	const { id, title, body, unsent } = post
+	const board = useBoardActions(classGroupId)
+	const remove = useAction(() => board.remove(post))
 	return (
 		<>
 			{unsent && (
@@ -67,26 +59,14 @@ function OwnPostActions({
 export function Board(): ReactElement {
 	const { t } = useWords()
 	const user = useUser()
-	const pages = usePages("announcements")
-	const posts = useQueued("announcement").reduce(
-		(list, { payload, createdAt }) => {
-			const { announcementId: id, action } = payload
-			const held = list.find((post) => post.id === id) ?? {
-				id,
-				authorId: user.id,
-				authorName: user.displayName,
-				publishedAt: toInstant(createdAt),
-			}
-			return withAnnouncement(list, id, action === "delete" ? null : { ...held, ...payload })
-		},
-		pages.data?.flatMap((page) => page.announcements) ?? [],
-	)
+	const board = useBoard()
+	const posts = board.data ?? []
 
 	if (posts.length === 0)
-		return pages.data ? (
+		return board.data ? (
 			<Blank icon="megaphone-outline" title={t("board.none")} />
 		) : (
-			<LoadingOrError source={pages} />
+			<LoadingOrError query={board} />
 		)
 	return (
 		<>
@@ -97,7 +77,7 @@ export function Board(): ReactElement {
 					)}
 				</BoardPost>
 			))}
-			<OlderButton older={pages.older} />
+			<OlderButton older={board.older} />
 		</>
 	)
 }

@@ -1,19 +1,19 @@
 import type { ReactElement } from "react"
 import { View } from "react-native"
 import { SPACE } from "../../helpers/theme"
+import type { UnsentItem } from "../../hooks/school/unsent"
 import { themedStyles } from "../../hooks/ui/useTheme"
-import type { OutboxItem } from "../../services/sync/work"
 import { UnsentActions } from "../shell/UnsentActions"
 import { AppText } from "../ui/AppText"
 import { Column } from "../ui/Flex"
 import { StateBadge } from "../ui/StateBadge"
 
-export interface BubbleProps {
+interface BubbleProps {
 	body: string
 	isOwn: boolean
 	time: string
 	/** Set while the message is still on this phone. */
-	unsent?: OutboxItem
+	unsent?: UnsentItem
 }
 
 export function Bubble({ body, isOwn, time, unsent }: BubbleProps): ReactElement {

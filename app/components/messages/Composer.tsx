@@ -1,11 +1,10 @@
 import { bodySchema, MESSAGE_LIMIT } from "@school-diary/core"
 import type { ReactElement } from "react"
 import { RADIUS } from "../../helpers/theme"
-import { useEngine } from "../../hooks/school/account"
+import { useReplyDraft, useSendMessage } from "../../hooks/school/messages"
 import { useAction } from "../../hooks/ui/useAction"
 import { themedStyles } from "../../hooks/ui/useTheme"
 import { useWords } from "../../hooks/ui/useWords"
-import { useKeptText } from "../../hooks/useMarks"
 import { Field } from "../ui/Field"
 import { Column, Row } from "../ui/Flex"
 import { Icon } from "../ui/Icon"
@@ -15,11 +14,11 @@ import { Tappable } from "../ui/Tappable"
 export function Composer({ threadId }: { threadId: string }): ReactElement {
 	const { t } = useWords()
 	const styles = useStyles()
-	const engine = useEngine()
-	const [text, setText] = useKeptText(`reply/${threadId}`)
+	const sendMessage = useSendMessage(threadId)
+	const [text, setText] = useReplyDraft(threadId)
 	const body = bodySchema.safeParse(text).data
 	const send = useAction(async (message: string) => {
-		await engine.queue({ kind: "message", payload: { threadId, body: message } })
+		await sendMessage(message)
 		setText(undefined)
 	})
 	return (

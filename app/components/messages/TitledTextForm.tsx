@@ -1,7 +1,7 @@
 import { announcementTextSchema, MESSAGE_LIMIT, TITLE_LIMIT, type AnnouncementText } from "@school-diary/core"
 import type { ReactElement, ReactNode } from "react"
+import { useTitledDraft } from "../../hooks/school/messages"
 import { useAction } from "../../hooks/ui/useAction"
-import { useKeptText } from "../../hooks/useMarks"
 import { Screen } from "../shell/Screen"
 import { Button } from "../ui/Button"
 import { Card } from "../ui/Card"
@@ -10,7 +10,7 @@ import { FailureNotice } from "../ui/Notice"
 
 interface TitledTextFormProps {
 	header: ReactNode
-	/** What is typed is kept under this name until it is submitted. */
+	/** What is typed is kept under this id until it is submitted. */
 	keptAs: string
 	initial?: AnnouncementText
 	labels: { title: string; body: string; submit: string }
@@ -25,8 +25,9 @@ export function TitledTextForm({
 	labels,
 	onSubmit,
 }: TitledTextFormProps): ReactElement {
-	const [title, setTitle] = useKeptText(`title/${keptAs}`, initial?.title)
-	const [body, setBody] = useKeptText(`body/${keptAs}`, initial?.body)
+	const draft = useTitledDraft(keptAs, initial)
+	const [title, setTitle] = draft.title
+	const [body, setBody] = draft.body
 	const content = announcementTextSchema.safeParse({ title, body }).data
 	const submit = useAction(async (text: AnnouncementText) => {
 		await onSubmit(text)

@@ -2,8 +2,8 @@ import { useState, type ReactElement, type ReactNode } from "react"
 import { StyleSheet } from "react-native"
 import { briefName, dotted } from "../../helpers/format"
 import { SPACE } from "../../helpers/theme"
-import { useView } from "../../hooks/engine/useView"
 import { useUser } from "../../hooks/school/account"
+import { useUnreadFeedCount } from "../../hooks/school/feed"
 import { useRouter } from "../../hooks/ui/useRouter"
 import { useWords } from "../../hooks/ui/useWords"
 import { ChildSwitcher } from "../account/ChildSwitcher"
@@ -25,7 +25,7 @@ export function TabHeader({ title, action }: HeaderProps): ReactElement {
 	const navigation = useRouter()
 	const user = useUser()
 	const [isSwitching, setSwitching] = useState(false)
-	const unread = useView("feed").data?.notifications.filter((item) => !item.read).length
+	const unread = useUnreadFeedCount()
 	const isFamily = user.role === "student"
 
 	const heading = (

@@ -1,14 +1,12 @@
 import type { ReactElement } from "react"
 import { RefreshControl, type RefreshControlProps } from "react-native"
-import { useEngine } from "../../hooks/school/account"
-import { useAction } from "../../hooks/ui/useAction"
+import { useSyncNow } from "../../hooks/school/account"
 import { usePalette } from "../../hooks/ui/useTheme"
 
 /** A scroll view hands its refresh control a style and children, which are passed on. */
 export function PullToSync(props: Partial<RefreshControlProps>): ReactElement {
-	const engine = useEngine()
 	const { brand } = usePalette()
-	const sync = useAction(() => engine.sync())
+	const sync = useSyncNow()
 	return (
 		<RefreshControl
 			{...props}

@@ -1,8 +1,6 @@
-import { schoolDate } from "@school-diary/core"
 import { createContext, use, type ReactElement } from "react"
-import { useStore } from "zustand"
 import { SPACE } from "../../helpers/theme"
-import { useCanWrite, useEngine } from "../../hooks/school/account"
+import { useCanWrite, useSyncStatus } from "../../hooks/school/account"
 import { useRouter } from "../../hooks/ui/useRouter"
 import { themedStyles } from "../../hooks/ui/useTheme"
 import { useWords } from "../../hooks/ui/useWords"
@@ -18,16 +16,14 @@ export function StatusStrip(): ReactElement | null {
 	const { t, format } = useWords()
 	const styles = useStyles()
 	const navigation = useRouter()
-	const engine = useEngine()
 	const isSignedIn = useCanWrite()
-	const isOffline = useStore(engine.connection.store, (state) => state.isOffline)
-	const syncedAt = useStore(engine.times.store, (times) => times.syncedAt)
+	const { isOffline, syncedAt, today } = useSyncStatus()
 	if ((isSignedIn && !isOffline) || use(IsBesideList)) return null
 
 	const offline =
 		syncedAt === undefined
 			? t("status.nothingSaved")
-			: t("status.offline", { time: format.moment(syncedAt, schoolDate(engine.now())) })
+			: t("status.offline", { time: format.moment(syncedAt, today) })
 	return (
 		<Column gap="hair" role="status" aria-live="polite" style={styles.strip}>
 			<AppText size="badge" bold centered color="cautionInk">

@@ -1,21 +1,16 @@
 import type { ReactElement } from "react"
 import { wordFailure } from "../../helpers/failures"
-import { useEngine } from "../../hooks/school/account"
-import { useUnsent } from "../../hooks/school/unsent"
-import { useAction } from "../../hooks/ui/useAction"
+import { useUnsentActions, type UnsentItem } from "../../hooks/school/unsent"
 import { useWords } from "../../hooks/ui/useWords"
-import { mayHaveArrived, type OutboxItem } from "../../services/sync/work"
 import { Hint } from "../ui/AppText"
 import { Button } from "../ui/Button"
 import { ConfirmButton } from "../ui/Dialog"
 import { Column, Row } from "../ui/Flex"
 
 /** Why an item has not gone, with Retry and Discard. */
-export function UnsentActions({ item }: { item: OutboxItem }): ReactElement {
+export function UnsentActions({ item }: { item: UnsentItem }): ReactElement {
 	const { t } = useWords()
-	const { outbox } = useEngine()
-	const { items } = useUnsent()
-	const retry = useAction(() => outbox.retry(item.id))
+	const { retry, discard, mayHaveArrived } = useUnsentActions(item)
 	return (
 		<Column gap="tight">
 			{item.reason !== null && (
@@ -26,8 +21,8 @@ export function UnsentActions({ item }: { item: OutboxItem }): ReactElement {
 				<ConfirmButton
 					grow
 					label={t("unsent.discard")}
-					text={t(mayHaveArrived(item, items) ? "unsent.discardMayHaveArrived" : "unsent.discardEffect")}
-					onPress={() => void outbox.discard(item)}
+					text={t(mayHaveArrived ? "unsent.discardMayHaveArrived" : "unsent.discardEffect")}
+					onPress={discard}
 				/>
 			</Row>
 		</Column>

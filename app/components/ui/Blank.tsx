@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from "react"
 import { ActivityIndicator, StyleSheet } from "react-native"
 import { wordFailure } from "../../helpers/failures"
 import { SPACE } from "../../helpers/theme"
-import type { Query } from "../../hooks/engine/useView"
+import type { Query } from "../../hooks/ui/query"
 import { usePalette } from "../../hooks/ui/useTheme"
 import { useWords } from "../../hooks/ui/useWords"
 import { AppText } from "./AppText"
@@ -36,7 +36,7 @@ export function Blank({ icon, title, text, children }: BlankProps): ReactElement
 }
 
 /** Stands for data that is not on the phone: still on its way, or out of reach. */
-export function LoadingOrError({ source: { failure, retry } }: { source: Query<unknown> }): ReactElement {
+export function LoadingOrError({ query: { failure, retry } }: { query: Query<unknown> }): ReactElement {
 	const { t } = useWords()
 	const { brand } = usePalette()
 	if (!failure)

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react"
-import type { OlderPages } from "../../hooks/engine/useRemoteQuery"
+import type { OlderPages } from "../../hooks/ui/query"
 import { useWords } from "../../hooks/ui/useWords"
 import { Button } from "./Button"
 import { Column } from "./Flex"

@@ -1,26 +1,24 @@
-import { viewKey, VIEWS, type Calendar, type ViewData, type ViewKind } from "@school-diary/core"
+import { viewKey, VIEWS, type ViewData, type ViewKind } from "@school-diary/core"
 import { useEffect, useMemo } from "react"
 import useSWR from "swr"
 import { useStore } from "zustand"
 import type { Failure } from "../../services/sync/failure"
+import type { PagedKind } from "../../services/sync/pages"
+import type { Shown } from "../../services/sync/queuedWrite"
 import { keptViewsIn } from "../../services/sync/viewCache"
-import { useCanWrite, useEngine } from "../school/account"
-
-/** With neither data nor a failure, it is still on its way. */
-export interface Query<Data> {
-	data: Data | undefined
-	failure: Failure | undefined
-	retry: () => void
-}
-
-const NO_CALENDAR: Calendar = { quarters: [], daysOff: [], bells: [] }
+import { useCanWrite } from "../school/account"
+import type { Query } from "../ui/query"
+import { useEngine, useIsOffline } from "./useEngine"
 
 /** Saved data at once. A view that sync does not keep is fetched, and saved too. A null id asks for nothing. */
-export function useView<Kind extends ViewKind>(kind: Kind, id: string | null = ""): Query<ViewData<Kind>> {
+export function useSavedView<Kind extends ViewKind>(
+	kind: Kind,
+	id: string | null = "",
+): Query<ViewData<Kind>> {
 	const { userId, cache, connection, times } = useEngine()
 	const key = viewKey(kind, id ?? "")
 	const stored = useStore(cache.views.store, (views) => (id === null ? undefined : views[key]))
-	const isOffline = useStore(connection.store, (state) => state.isOffline)
+	const isOffline = useIsOffline()
 	const hasSynced = useStore(times.store, (held) => held.syncedAt !== undefined)
 	const isSignedIn = useCanWrite()
 	const isLeftToSync = stored ? !stored.adHoc : !hasSynced && !isOffline && isSignedIn
@@ -44,12 +42,26 @@ export function useView<Kind extends ViewKind>(kind: Kind, id: string | null = "
 	return { data: data as ViewData<Kind> | undefined, failure: error, retry: () => void mutate() }
 }
 
+export function useWithUnsent<Kind extends ViewKind>(
+	kind: Kind,
+	id: string,
+	saved: Shown<Kind> | undefined,
+): Shown<Kind> | undefined {
+	const engine = useEngine()
+	return useStore(engine.outbox.store, () => saved && engine.withUnsent(kind, id, saved))
+}
+
+/** A view with the account's unsent work laid over it. */
+export function useView<Kind extends Exclude<ViewKind, PagedKind>>(
+	kind: Kind,
+	id: string | null = "",
+): Query<Shown<Kind>> {
+	const saved = useSavedView(kind, id)
+	return { ...saved, data: useWithUnsent(kind, id ?? "", saved.data as Shown<Kind> | undefined) }
+}
+
 /** Every view of a kind that sync keeps, in order of id. */
 export function useKeptViews<Kind extends ViewKind>(kind: Kind): ViewData<Kind>[] {
 	const views = useStore(useEngine().cache.views.store)
 	return useMemo(() => keptViewsIn(views, kind), [kind, views])
-}
-
-export function useCalendar(): Calendar {
-	return useView("calendar").data ?? NO_CALENDAR
 }

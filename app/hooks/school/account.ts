@@ -1,22 +1,13 @@
-import type { User } from "@school-diary/core"
-import { createContext, use } from "react"
+import { devicesSchema, okSchema, schoolDate, type Device, type User } from "@school-diary/core"
 import { useStore } from "zustand"
-import type { SyncEngine } from "../../services/sync/syncEngine"
 import { viewIn } from "../../services/sync/viewCache"
 import { engineOf, type Account } from "../../stores/session"
+import { useAccount, useEngine, useIsOffline } from "../engine/useEngine"
+import { useRemoteQuery } from "../engine/useRemoteQuery"
+import type { Query } from "../ui/query"
+import { useAction, type Action } from "../ui/useAction"
 
-/** The account whose screens these are. Each account has its own tree, so nothing of one shows under another. */
-export const ShownAccount = createContext<Account | null>(null)
-
-export function useAccount(): Account {
-	const account = use(ShownAccount)
-	if (!account) throw new Error("This screen needs an account")
-	return account
-}
-
-export function useEngine(): SyncEngine {
-	return engineOf(useAccount().user.id)
-}
+export { ShownAccount, useAccount, useCanWrite } from "../engine/useEngine"
 
 export function useUserOf({ user }: Account): User {
 	return useStore(engineOf(user.id).cache.views.store, (views) => viewIn(views, "me")) ?? user
@@ -26,7 +17,22 @@ export function useUser(): User {
 	return useUserOf(useAccount())
 }
 
-/** False while the session has expired or was revoked. */
-export function useCanWrite(): boolean {
-	return useAccount().status === "active"
+export function useDevices(): Query<Device[]> & { revoke: Action<[deviceId: string]> } {
+	const { connection } = useEngine()
+	const query = useRemoteQuery("/devices", devicesSchema)
+	const revoke = useAction((id: string) =>
+		connection.ask({ method: "DELETE", path: `/devices/${id}` }, okSchema).then(query.retry),
+	)
+	return { ...query, data: query.data?.devices, revoke }
+}
+
+export function useSyncStatus(): { isOffline: boolean; syncedAt: number | undefined; today: string } {
+	const engine = useEngine()
+	const syncedAt = useStore(engine.times.store, (times) => times.syncedAt)
+	return { isOffline: useIsOffline(), syncedAt, today: schoolDate(engine.now()) }
+}
+
+export function useSyncNow(): Action<[]> {
+	const engine = useEngine()
+	return useAction(() => engine.sync())
 }

@@ -1,9 +1,15 @@
-import { MINUTE, schoolDate, SECOND } from "@school-diary/core"
+import { MINUTE, schoolDate, SECOND, type Calendar } from "@school-diary/core"
 import { useCallback, useSyncExternalStore } from "react"
 import { onForeground } from "../../services/phone/foreground"
-import { useEngine } from "./account"
+import { useEngine } from "../engine/useEngine"
+import { useView } from "../engine/useView"
 
 const CHECK_EVERY = 5 * SECOND
+const NO_CALENDAR: Calendar = { quarters: [], daysOff: [], bells: [] }
+
+export function useCalendar(): Calendar {
+	return useView("calendar").data ?? NO_CALENDAR
+}
 
 /** The school's time to the minute, and its date. */
 export function useNow(): { now: number; today: string } {

@@ -1,25 +1,28 @@
-import type { TaughtClass } from "@school-diary/core"
-import { useState } from "react"
-import type { ChoicesProps } from "../../components/ui/Choices"
+import { classDayId, type ViewData } from "@school-diary/core"
 import { useView } from "../engine/useView"
-import { useWords } from "../ui/useWords"
+import type { Query } from "../ui/query"
 
-/** A choice among the teacher's own classes, which starts on the first. */
-export function useClassChoice(isOffered: (taught: TaughtClass) => boolean = () => true): {
-	taught: TaughtClass | undefined
-	choices: ChoicesProps<string>
-} {
-	const { t, format } = useWords()
-	const [chosenId, onChoose] = useState<string>()
-	const classes = format.sorted(useView("classes").data?.classes.filter(isOffered) ?? [], ({ name }) => name)
-	const taught = classes.find(({ id }) => id === chosenId) ?? classes[0]
-	const options = classes.map(({ id, name }) => ({ value: id, label: name }))
-	return {
-		taught,
-		choices: { label: t("field.class"), showLabel: true, options, chosen: taught?.id, onChoose },
-	}
+/** The teacher's own classes. */
+export function useClasses(): Query<ViewData<"classes">> {
+	return useView("classes")
 }
 
 export function useClassName(classGroupId: string): string | undefined {
-	return useView("classes").data?.classes.find(({ id }) => id === classGroupId)?.name
+	return useClasses().data?.classes.find(({ id }) => id === classGroupId)?.name
+}
+
+export function useEnrolments(classGroupId: string | null): Query<ViewData<"enrolments">> {
+	return useView("enrolments", classGroupId)
+}
+
+export function useClassAttendance(classGroupId: string, date: string): Query<ViewData<"attendance">> {
+	return useView("attendance", classDayId(classGroupId, date))
+}
+
+export function useClassTimetable(classGroupId: string): Query<ViewData<"classTimetable">> {
+	return useView("classTimetable", classGroupId)
+}
+
+export function useClassFinals(classGroupId: string): Query<ViewData<"classFinals">> {
+	return useView("classFinals", classGroupId)
 }

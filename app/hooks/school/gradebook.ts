@@ -1,12 +1,12 @@
 import { groupBy, quarterOn, totalOf, type GradeTotal, type Lesson } from "@school-diary/core"
 import { subjectMarks } from "../../services/school/logs/gradebook"
 import { useDerived } from "../engine/useDerived"
-import { useEngine } from "./account"
+import { useEngine } from "../engine/useEngine"
 
 /** Each student's grades of this subject and quarter in every other lesson. Null if the phone does not hold them all. */
 export function useOtherGrades(lesson: Lesson): Map<string, GradeTotal> | null {
 	const engine = useEngine()
-	return useDerived([engine.cache.views, engine.outbox.shelf], lesson, () => {
+	return useDerived([engine.cache.views, engine.outbox], lesson, () => {
 		const quarter = quarterOn(engine.cache.get("calendar")?.quarters ?? [], lesson.date)
 		const marks = quarter && subjectMarks(engine, lesson, quarter)
 		if (!marks?.isWhole) return null

@@ -1,5 +1,6 @@
 import {
 	logAccess,
+	momentOf,
 	rosterOfLog,
 	type Lesson,
 	type LogAccess,
@@ -9,12 +10,17 @@ import {
 } from "@school-diary/core"
 import { useCallback, useMemo, useRef, useState } from "react"
 import { logUnlessExpected } from "../../services/phone/errorLog"
-import { editMark, editText, markIn, saveLog, shownLog } from "../../services/school/logs/logBook"
+import { editMark, editText, markIn, moveSaves, saveLog, shownLog } from "../../services/school/logs/logBook"
 import { Failure, toFailure } from "../../services/sync/failure"
-import { useCalendar, useView, type Query } from "../engine/useView"
+import { useEngine } from "../engine/useEngine"
+import { useSavedView } from "../engine/useView"
+import type { Query } from "../ui/query"
+import { useAction, type Action } from "../ui/useAction"
 import { useWords } from "../ui/useWords"
-import { useCanWrite, useEngine } from "./account"
-import { useNow } from "./calendar"
+import { useCanWrite } from "./account"
+import { useCalendar, useNow } from "./calendar"
+import { useEnrolments } from "./classes"
+import { useKeptLessons } from "./diary"
 import { useShownLog } from "./logs"
 
 /** What can be done to a log. Its values are read with `useShownLog`, each by the part that shows it. */
@@ -39,7 +45,7 @@ function useRoster(
 	formerStudents: RosterMember[] | undefined,
 ): Query<RosterMember[]> {
 	const { format } = useWords()
-	const view = useView("enrolments", classGroupId)
+	const view = useEnrolments(classGroupId)
 	const data = useMemo(
 		() =>
 			view.data &&
@@ -62,7 +68,7 @@ export function useLogEditor(lesson: Lesson): LogEditor {
 	const { now } = useNow()
 	const access = useCanWrite() ? logAccess(lesson, quarters, now) : "signedOut"
 	// Asked for only when the server has one, so that a first log never waits for the network.
-	const held = useView("log", lesson.logVersion > 0 ? lesson.id : null).data
+	const held = useSavedView("log", lesson.logVersion > 0 ? lesson.id : null).data
 	const isMissing = useShownLog(lesson.id, (log) => log.version === 0) && lesson.logVersion > 0
 	const isEditable = access === "full" || access === "planOnly"
 	const roster = useRoster(lesson, held?.formerStudents)
@@ -100,4 +106,30 @@ export function useLogEditor(lesson: Lesson): LogEditor {
 	const changeText = (field: LogText, text: string): void =>
 		void editText(engine, lesson, field, text).then(failureOfDraft).then(setFailure)
 	return { lesson, roster, access, isEditable, isMissing, cleared, failure, changeMark, changeText, save }
+}
+
+const TARGETS_OFFERED = 8
+
+/** The nearest lessons that could take another's refused marks, and the moving of them. */
+export function useMoveMarks(
+	from: Lesson,
+	onMoved: (to: Lesson) => void,
+): { targets: Lesson[]; move: Action<[Lesson]> } {
+	const engine = useEngine()
+	const { quarters } = useCalendar()
+	const { now } = useNow()
+	const distanceTo = ({ date }: Lesson): number => Math.abs(momentOf(date) - momentOf(from.date))
+	const open = useKeptLessons().filter(
+		(lesson) =>
+			lesson.id !== from.id &&
+			lesson.classGroupId === from.classGroupId &&
+			logAccess(lesson, quarters, now) === "full",
+	)
+	const nearest = [...open]
+		.sort((one, other) => distanceTo(one) - distanceTo(other))
+		.slice(0, TARGETS_OFFERED)
+	return {
+		targets: open.filter((lesson) => nearest.includes(lesson)).reverse(),
+		move: useAction((to: Lesson) => moveSaves(engine, from.id, to).then(() => onMoved(to))),
+	}
 }

@@ -2,8 +2,8 @@ import type { FieldValue } from "@school-diary/core"
 import { putBack } from "../../services/school/logs/logBook"
 import { dismissLogNotice, logNotices, type LogNotice } from "../../services/school/logs/logNotices"
 import { useDerived } from "../engine/useDerived"
+import { useEngine } from "../engine/useEngine"
 import { useAction, type Action } from "../ui/useAction"
-import { useEngine } from "./account"
 
 export type { LogNotice }
 

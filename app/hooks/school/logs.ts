@@ -1,16 +1,34 @@
-import type { Log, Mark } from "@school-diary/core"
-import { useCallback, useSyncExternalStore } from "react"
+import {
+	ATTENDANCE,
+	isLogComplete,
+	needsCompleting,
+	plansOfferedAt,
+	type DisplacedPlan,
+	type Lesson,
+	type Log,
+	type Mark,
+	type RosterMember,
+} from "@school-diary/core"
+import { useCallback, useMemo, useSyncExternalStore } from "react"
+import { useStore } from "zustand"
 import { useShallow } from "zustand/react/shallow"
-import { markIn, shownLog } from "../../services/school/logs/logBook"
-import { useEngine } from "./account"
+import { logAsSaved, markIn, shownLog } from "../../services/school/logs/logBook"
+import type { LogWork } from "../../services/school/logs/logEngine"
+import { logWrite } from "../../services/school/logs/logWrite"
+import type { OutboxItem } from "../../services/sync/queuedWrite"
+import { useEngine } from "../engine/useEngine"
+import { useQueued } from "../engine/useQueued"
+import { useView } from "../engine/useView"
+import { useCalendar, useNow } from "./calendar"
+import { useKeptLessons, useLesson } from "./diary"
 
 /** A part of the log as the teacher sees it. Only a change of that part draws the caller again, so a tap draws one row. */
 export function useShownLog<Part>(lessonId: string, pick: (log: Log) => Part): Part {
 	const engine = useEngine()
 	const subscribe = useCallback(
 		(onChange: () => void) => {
-			const stops = [engine.cache.views, engine.outbox.shelf, engine.drafts].map((shelf) =>
-				shelf.store.subscribe(onChange),
+			const stops = [engine.cache.views, engine.outbox, engine.drafts].map(({ store }) =>
+				store.subscribe(onChange),
 			)
 			return (): void => stops.forEach((stop) => stop())
 		},
@@ -22,4 +40,68 @@ export function useShownLog<Part>(lessonId: string, pick: (log: Log) => Part): P
 
 export function useShownMark(lessonId: string, studentId: string): Mark {
 	return useShownLog(lessonId, (log) => markIn(log, studentId))
+}
+
+/** How many of the students have each state of `ATTENDANCE`. */
+export function useHeadCounts(lessonId: string, members: RosterMember[]): number[] {
+	return useShownLog(lessonId, (log) => {
+		const marks = members.map(({ studentId }) => markIn(log, studentId))
+		return ATTENDANCE.map((state) => marks.filter((mark) => mark.attendance === state).length)
+	})
+}
+
+/** A log's lesson. The office may have taken it off this teacher's day while their work on it is still here. */
+export function useLogLesson(lessonId: string, date: string): Lesson | undefined {
+	const { drafts, notices } = useEngine()
+	const listed = useLesson(lessonId, date)
+	const drafted = useStore(drafts.store, (held) => (listed ? undefined : held[lessonId]?.lesson))
+	const noticed = useStore(notices.store, (held) => held[lessonId]?.lesson)
+	const [queued] = useQueued(logWrite, lessonId)
+	return listed ?? drafted ?? queued?.payload.lesson ?? noticed
+}
+
+/** What was planned for lessons of this course that did not take place. */
+export function useDisplacedPlans(lesson: Lesson): DisplacedPlan[] {
+	const plans = useView("displacedPlans", lesson.classGroupId).data?.plans ?? []
+	return plansOfferedAt(lesson, plans, useKeptLessons())
+}
+
+export function useHasDraft(lessonId: string): boolean {
+	return useStore(useEngine().drafts.store, (drafts) => lessonId in drafts)
+}
+
+export function useFailedSave(lessonId: string): OutboxItem<LogWork> | undefined {
+	return useQueued(logWrite, lessonId).find((item) => item.state === "failed")
+}
+
+export type UnsentState = "unsaved" | "pending" | "failed"
+
+/** How far a lesson's latest changes are from the server, or null when it has them all. */
+export function useUnsentState(lessonId: string): UnsentState | null {
+	const hasDraft = useHasDraft(lessonId)
+	const queued = useQueued(logWrite, lessonId)
+	if (queued.some((item) => item.state === "failed")) return "failed"
+	if (hasDraft) return "unsaved"
+	return queued.length > 0 ? "pending" : null
+}
+
+/** The journals to complete, latest first. One that was completed offline is done, though the server has not heard. */
+export function useJournals(): Lesson[] {
+	const engine = useEngine()
+	const lessons = useKeptLessons()
+	const { quarters } = useCalendar()
+	const { now } = useNow()
+	const queued = useQueued(logWrite)
+	const incomplete = useMemo(
+		() => lessons.filter((lesson) => needsCompleting(lesson, quarters, now)).reverse(),
+		[lessons, now, quarters],
+	)
+	return incomplete.filter(({ id, topic }) => {
+		const saves = queued.filter(({ state, payload }) => state === "pending" && payload.lesson.id === id)
+		return !saves.some(({ payload: { roster } }) => {
+			const log = logAsSaved(engine, id)
+			// The day holds the topic of a log that is not on the phone.
+			return roster.length > 0 && isLogComplete({ ...log, topic: log.topic ?? topic }, roster)
+		})
+	})
 }

@@ -1,4 +1,3 @@
-import { devicesSchema, okSchema } from "@school-diary/core"
 import type { ReactElement } from "react"
 import { DeviceRow } from "../../components/account/DeviceRow"
 import { SignOutButton } from "../../components/account/SignOutButton"
@@ -10,25 +9,19 @@ import { LoadingOrError } from "../../components/ui/Blank"
 import { RowsCard } from "../../components/ui/Card"
 import { ConfirmButton } from "../../components/ui/Dialog"
 import { FailureNotice } from "../../components/ui/Notice"
-import { useRemoteQuery } from "../../hooks/engine/useRemoteQuery"
-import { useAccount, useEngine } from "../../hooks/school/account"
-import { useAction } from "../../hooks/ui/useAction"
+import { useAccount, useDevices } from "../../hooks/school/account"
 import { useWords } from "../../hooks/ui/useWords"
 
 export function DevicesScreen(): ReactElement {
 	const { t } = useWords()
 	const { deviceId } = useAccount()
-	const { connection } = useEngine()
-	const list = useRemoteQuery("/devices", devicesSchema)
-	const revoke = useAction((id: string) =>
-		connection.ask({ method: "DELETE", path: `/devices/${id}` }, okSchema).then(list.retry),
-	)
+	const { revoke, ...list } = useDevices()
 	return (
 		<Screen header={<DetailHeader title={t("devices.title")} />}>
 			<Hint centered>{t("devices.help")}</Hint>
 			{list.data ? (
 				<RowsCard>
-					{list.data.devices.map((device) => (
+					{list.data.map((device) => (
 						<DeviceRow key={device.id} device={device}>
 							{device.id === deviceId ? (
 								<Badge tone="good" icon="checkmark" label={t("devices.thisOne")} />
@@ -44,7 +37,7 @@ export function DevicesScreen(): ReactElement {
 					))}
 				</RowsCard>
 			) : (
-				<LoadingOrError source={list} />
+				<LoadingOrError query={list} />
 			)}
 			<FailureNotice failure={revoke.failure} />
 			<SignOutButton reach="everywhere" />

@@ -4,7 +4,7 @@ import { BoardPost } from "../../components/messages/BoardPost"
 import { DetailHeader } from "../../components/shell/Headers"
 import { Screen } from "../../components/shell/Screen"
 import { LoadingOrError } from "../../components/ui/Blank"
-import { useView } from "../../hooks/engine/useView"
+import { useAnnouncement } from "../../hooks/school/announcements"
 import { useWords } from "../../hooks/ui/useWords"
 
 export function BoardScreen(): ReactElement {
@@ -18,10 +18,10 @@ export function BoardScreen(): ReactElement {
 
 export function BoardPostScreen({ announcementId }: { announcementId: string }): ReactElement {
 	const { t } = useWords()
-	const view = useView("announcement", announcementId)
+	const query = useAnnouncement(announcementId)
 	return (
 		<Screen header={<DetailHeader title={t("board.one")} />}>
-			{view.data ? <BoardPost post={view.data} /> : <LoadingOrError source={view} />}
+			{query.data ? <BoardPost post={query.data} /> : <LoadingOrError query={query} />}
 		</Screen>
 	)
 }

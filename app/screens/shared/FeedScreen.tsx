@@ -11,12 +11,10 @@ import { Row } from "../../components/ui/Flex"
 import { ListRow } from "../../components/ui/ListRow"
 import { OlderButton } from "../../components/ui/OlderButton"
 import { destinationOf, wordNews } from "../../helpers/news"
-import { usePages } from "../../hooks/engine/useRemoteQuery"
-import { useView } from "../../hooks/engine/useView"
 import { useUser } from "../../hooks/school/account"
 import { useNow } from "../../hooks/school/calendar"
+import { useFeed, useReadFeed } from "../../hooks/school/feed"
 import { useRouter } from "../../hooks/ui/useRouter"
-import { useReadReceipt } from "../../hooks/ui/useVisibility"
 import { useWords } from "../../hooks/ui/useWords"
 
 const ICONS = {
@@ -32,9 +30,9 @@ function FeedList({ type, isNew }: { type: string; isNew: (item: FeedItem) => bo
 	const navigation = useRouter()
 	const { today } = useNow()
 	const { role } = useUser()
-	const pages = usePages("feed", type)
-	const items = pages.data?.flatMap((page) => page.notifications)
-	if (!items) return <LoadingOrError source={pages} />
+	const feed = useFeed(type)
+	const items = feed.data
+	if (!items) return <LoadingOrError query={feed} />
 	if (items.length === 0) return <Blank icon="notifications-outline" title={t("feed.none")} />
 	return (
 		<>
@@ -57,7 +55,7 @@ function FeedList({ type, isNew }: { type: string; isNew: (item: FeedItem) => bo
 					)
 				})}
 			</RowsCard>
-			<OlderButton older={pages.older} />
+			<OlderButton older={feed.older} />
 		</>
 	)
 }
@@ -65,10 +63,7 @@ function FeedList({ type, isNew }: { type: string; isNew: (item: FeedItem) => bo
 export function FeedScreen(): ReactElement {
 	const { t } = useWords()
 	const [type, setType] = useState("")
-	const latest = useView("feed").data?.notifications ?? []
-	// Opening the feed reads all of it, but what was new then stays highlighted while it is open.
-	const [readBefore] = useState(latest.find((item) => item.read)?.seq ?? (latest.at(-1)?.seq ?? 1) - 1)
-	useReadReceipt("/notifications/read", latest.find((item) => !item.read)?.seq)
+	const isNew = useReadFeed()
 
 	const options = [
 		{ value: "", label: t("feed.all") },
@@ -77,7 +72,7 @@ export function FeedScreen(): ReactElement {
 	return (
 		<Screen header={<DetailHeader title={t("feed.title")} />}>
 			<Choices label={t("feed.title")} options={options} chosen={type} onChoose={setType} />
-			<FeedList key={type} type={type} isNew={(item) => item.seq > readBefore} />
+			<FeedList key={type} type={type} isNew={isNew} />
 		</Screen>
 	)
 }

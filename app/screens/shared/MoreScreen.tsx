@@ -4,8 +4,8 @@ import { Screen } from "../../components/shell/Screen"
 import { RowsCard } from "../../components/ui/Card"
 import { Count } from "../../components/ui/Count"
 import { ListRow } from "../../components/ui/ListRow"
-import { useView } from "../../hooks/engine/useView"
 import { useUser } from "../../hooks/school/account"
+import { useInvoices } from "../../hooks/school/tuition"
 import { useUnsentCount } from "../../hooks/school/unsent"
 import { useRouter } from "../../hooks/ui/useRouter"
 import { useWords } from "../../hooks/ui/useWords"
@@ -14,9 +14,7 @@ export function MoreScreen(): ReactElement {
 	const { t } = useWords()
 	const navigation = useRouter()
 	const isFamily = useUser().role === "student"
-	const unpaid =
-		useView("invoices", isFamily ? "" : null).data?.invoices.filter((invoice) => invoice.status !== "paid") ??
-		[]
+	const unpaid = useInvoices().data?.invoices.filter((invoice) => invoice.status !== "paid") ?? []
 	return (
 		<Screen header={<TabHeader title={t("tab.More")} />}>
 			<RowsCard>

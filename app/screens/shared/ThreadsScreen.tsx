@@ -11,9 +11,9 @@ import { Initial } from "../../components/ui/Initial"
 import { ListRow } from "../../components/ui/ListRow"
 import { OlderButton } from "../../components/ui/OlderButton"
 import { dotted } from "../../helpers/format"
-import { usePages } from "../../hooks/engine/useRemoteQuery"
 import { useCanWrite, useUser } from "../../hooks/school/account"
 import { useNow } from "../../hooks/school/calendar"
+import { useThreads } from "../../hooks/school/messages"
 import { useRouter } from "../../hooks/ui/useRouter"
 import { useWords } from "../../hooks/ui/useWords"
 
@@ -23,8 +23,8 @@ export function ThreadsScreen(): ReactElement {
 	const { today } = useNow()
 	const { role } = useUser()
 	const canStart = useCanWrite() && role === "teacher"
-	const pages = usePages("threads")
-	const threads = pages.data?.flatMap((page) => page.threads)
+	const query = useThreads()
+	const threads = query.data
 	return (
 		<Screen
 			header={
@@ -43,7 +43,7 @@ export function ThreadsScreen(): ReactElement {
 			}
 		>
 			{!threads ? (
-				<LoadingOrError source={pages} />
+				<LoadingOrError query={query} />
 			) : threads.length === 0 ? (
 				<Blank icon="chatbubbles-outline" title={t("messages.none")} text={t(`messages.noneHelp.${role}`)} />
 			) : (
@@ -69,7 +69,7 @@ export function ThreadsScreen(): ReactElement {
 					})}
 				</RowsCard>
 			)}
-			<OlderButton older={pages.older} />
+			<OlderButton older={query.older} />
 		</Screen>
 	)
 }

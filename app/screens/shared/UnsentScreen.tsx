@@ -11,11 +11,9 @@ import { Fact } from "../../components/ui/Fact"
 import { Row } from "../../components/ui/Flex"
 import { StateBadge } from "../../components/ui/StateBadge"
 import { classAndGroup, dotted } from "../../helpers/format"
-import { useEngine } from "../../hooks/school/account"
-import { useUnsent } from "../../hooks/school/unsent"
+import { useUnsent, type UnsentSummary } from "../../hooks/school/unsent"
 import { useRouter } from "../../hooks/ui/useRouter"
 import { useWords } from "../../hooks/ui/useWords"
-import type { Work } from "../../services/sync/work"
 
 function UnsentLog({ lesson }: { lesson: Lesson }): ReactElement {
 	const { t, format } = useWords()
@@ -37,35 +35,31 @@ function UnsentLog({ lesson }: { lesson: Lesson }): ReactElement {
 	)
 }
 
-function UnsentContent({ work: { kind, payload } }: { work: Work }): ReactElement {
+function UnsentContent({ summary }: { summary: UnsentSummary }): ReactElement {
 	const { t } = useWords()
-	if (kind === "lessonLog") return <UnsentLog lesson={payload.lesson} />
-	if (kind === "message") return <Fact label={t("messages.text")} text={payload.body} />
-	return (
-		<Fact
-			label={t(payload.action === "delete" ? "board.deletion" : "board.one")}
-			text={`${payload.title}\n${payload.body}`}
-		/>
+	return "lesson" in summary ? (
+		<UnsentLog lesson={summary.lesson} />
+	) : (
+		<Fact label={t(summary.label)} text={summary.text} />
 	)
 }
 
 export function UnsentScreen(): ReactElement {
 	const { t } = useWords()
-	const engine = useEngine()
-	const { items, drafts } = useUnsent()
+	const { items, drafted, discardDraft } = useUnsent()
 	return (
 		<Screen header={<DetailHeader title={t("unsent.title")} />}>
-			{items.length + drafts.length === 0 && <Blank icon="cloud-done-outline" title={t("unsent.none")} />}
+			{items.length + drafted.length === 0 && <Blank icon="cloud-done-outline" title={t("unsent.none")} />}
 			{items.map((item) => (
 				<Card key={item.id}>
 					<Row>
 						<StateBadge state={item.state} />
 					</Row>
-					<UnsentContent work={item} />
+					<UnsentContent summary={item.summary} />
 					<UnsentActions item={item} />
 				</Card>
 			))}
-			{drafts.map(({ lesson }) => (
+			{drafted.map((lesson) => (
 				<Card key={lesson.id}>
 					<Row>
 						<StateBadge state="unsaved" />
@@ -74,7 +68,7 @@ export function UnsentScreen(): ReactElement {
 					<ConfirmButton
 						label={t("unsent.discard")}
 						text={t("unsent.discardEffect")}
-						onPress={() => void engine.drafts.set(lesson.id, undefined)}
+						onPress={() => discardDraft(lesson.id)}
 					/>
 				</Card>
 			))}

@@ -9,9 +9,8 @@ import { Screen } from "../../components/shell/Screen"
 import { LoadingOrError } from "../../components/ui/Blank"
 import { Button } from "../../components/ui/Button"
 import { Row } from "../../components/ui/Flex"
-import { useView } from "../../hooks/engine/useView"
 import { useNow } from "../../hooks/school/calendar"
-import { useAssignments } from "../../hooks/school/diary"
+import { useAssignments, useDiaryDay } from "../../hooks/school/diary"
 import { useRouter } from "../../hooks/ui/useRouter"
 import { useWords } from "../../hooks/ui/useWords"
 import { usePlace } from "../../stores/place"
@@ -22,7 +21,7 @@ export function DiaryScreen({ opened, onOpen }: ListPaneProps<LessonRoute>): Rea
 	const navigation = useRouter()
 	const { now, today } = useNow()
 	const date = usePlace((place) => place.diaryDate) ?? today
-	const day = useView("day", date)
+	const day = useDiaryDay(date)
 	const assignments = useAssignments()
 
 	const goTo = (chosen: string): void => usePlace.setState({ diaryDate: chosen === today ? null : chosen })
@@ -42,7 +41,7 @@ export function DiaryScreen({ opened, onOpen }: ListPaneProps<LessonRoute>): Rea
 				{date !== today && <Button grow look="soft" label={t("diary.today")} onPress={() => goTo(today)} />}
 			</Row>
 			<Swipe onSwipe={step}>
-				{!day.data && <LoadingOrError source={day} />}
+				{!day.data && <LoadingOrError query={day} />}
 				{day.data?.lessons.length === 0 && <NoLessons date={date} onGoTo={goTo} />}
 				{day.data?.lessons.map((lesson) => (
 					<DiaryCard

@@ -7,10 +7,9 @@ import { Screen } from "../../components/shell/Screen"
 import { Blank, LoadingOrError } from "../../components/ui/Blank"
 import { Choices } from "../../components/ui/Choices"
 import { dotted } from "../../helpers/format"
-import { useCalendar, useView } from "../../hooks/engine/useView"
-import { useNow } from "../../hooks/school/calendar"
+import { useCalendar, useNow } from "../../hooks/school/calendar"
+import { useGrades, useIsNewGrade } from "../../hooks/school/grades"
 import { useWords } from "../../hooks/ui/useWords"
-import { useNewGrades } from "../../hooks/useMarks"
 import { usePlace } from "../../stores/place"
 import type { ListPaneProps, SubjectRoute } from "../../types/navigation"
 
@@ -22,10 +21,10 @@ function QuarterGrades({
 	onOpen,
 }: ListPaneProps<SubjectRoute> & { quarter: string }): ReactElement {
 	const { t, format } = useWords()
-	const view = useView("grades", quarter)
-	const newGrades = useNewGrades()
-	if (!view.data) return <LoadingOrError source={view} />
-	const { subjects } = view.data
+	const query = useGrades(quarter)
+	const isNew = useIsNewGrade()
+	if (!query.data) return <LoadingOrError query={query} />
+	const { subjects } = query.data
 	return (
 		<>
 			{subjects.every((subject) => subject.average === null) && (
@@ -37,7 +36,7 @@ function QuarterGrades({
 					<SubjectCard
 						key={subject.subjectId}
 						subject={subject}
-						newGrades={newGrades}
+						isNew={isNew}
 						isHighlighted={opened?.subjectId === subject.subjectId && opened.quarter === quarter}
 						onPress={() => onOpen({ subjectId: subject.subjectId, quarter })}
 					/>

@@ -5,23 +5,22 @@ import { DetailHeader } from "../../components/shell/Headers"
 import { Screen } from "../../components/shell/Screen"
 import { Blank, LoadingOrError } from "../../components/ui/Blank"
 import { RowsCard } from "../../components/ui/Card"
-import { useView } from "../../hooks/engine/useView"
 import { useNow } from "../../hooks/school/calendar"
-import { useAssignments } from "../../hooks/school/diary"
+import { useAssignments, useDiaryDay } from "../../hooks/school/diary"
 import { useWords } from "../../hooks/ui/useWords"
 
 /** What is due at the lessons still to come, by day. */
 export function HomeworkScreen(): ReactElement {
 	const { t, format } = useWords()
 	const { now, today } = useNow()
-	const saved = useView("day", today)
+	const saved = useDiaryDay(today)
 	const coming = useAssignments()
 		.flatMap(({ due, ...assignment }) => (due && !hasBegun(due, now) ? [{ ...assignment, due }] : []))
 		.sort((one, other) => (one.due.date + one.due.start).localeCompare(other.due.date + other.due.start))
 	return (
 		<Screen header={<DetailHeader title={t("homework.title")} />}>
 			{!saved.data ? (
-				<LoadingOrError source={saved} />
+				<LoadingOrError query={saved} />
 			) : (
 				coming.length === 0 && <Blank icon="happy-outline" title={t("homework.none")} />
 			)}

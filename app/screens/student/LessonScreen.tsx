@@ -5,8 +5,7 @@ import { Screen } from "../../components/shell/Screen"
 import { RowsCard } from "../../components/ui/Card"
 import { Fact } from "../../components/ui/Fact"
 import { ListRow } from "../../components/ui/ListRow"
-import { useView } from "../../hooks/engine/useView"
-import { useAssignments } from "../../hooks/school/diary"
+import { useAssignments, useLesson } from "../../hooks/school/diary"
 import { useWords } from "../../hooks/ui/useWords"
 import type { LessonRoute } from "../../types/navigation"
 import { MissingLessonScreen } from "../shared/MissingLessonScreen"
@@ -15,9 +14,8 @@ const SUBSTITUTED = ["subjectName", "teacherName", "room"] as const
 
 export function LessonScreen({ lessonId, date }: LessonRoute): ReactElement {
 	const { t, format } = useWords()
-	const day = useView("day", date)
 	const assignments = useAssignments()
-	const lesson = day.data?.lessons.find(({ id }) => id === lessonId)
+	const lesson = useLesson(lessonId, date)
 	if (!lesson) return <MissingLessonScreen date={date} />
 
 	const { planned } = lesson

@@ -10,16 +10,14 @@ import { Card, RowsCard } from "../../components/ui/Card"
 import { Column, Row } from "../../components/ui/Flex"
 import { GradeChip } from "../../components/ui/GradeChip"
 import { ListRow } from "../../components/ui/ListRow"
-import { useView } from "../../hooks/engine/useView"
+import { useGrades, useIsNewGrade } from "../../hooks/school/grades"
 import { useWords } from "../../hooks/ui/useWords"
-import { useNewGrades } from "../../hooks/useMarks"
-import { gradeKey } from "../../services/school/seenGrades"
 import type { SubjectRoute } from "../../types/navigation"
 
 export function SubjectScreen({ subjectId, quarter }: SubjectRoute): ReactElement {
 	const { t, format } = useWords()
-	const newGrades = useNewGrades()
-	const { data } = useView("grades", quarter)
+	const isNew = useIsNewGrade()
+	const { data } = useGrades(quarter)
 	const subject = data?.subjects.find((candidate) => candidate.subjectId === subjectId)
 	const header = (
 		<DetailHeader
@@ -53,7 +51,7 @@ export function SubjectScreen({ subjectId, quarter }: SubjectRoute): ReactElemen
 						key={given.lessonId}
 						title={format.dayAndMonth(given.date)}
 						detail={given.topic}
-						end={<GradeChip value={given.grade} isNew={newGrades.has(gradeKey(given))} />}
+						end={<GradeChip value={given.grade} isNew={isNew(given)} />}
 					>
 						{given.comment !== null && <AppText size="small">{given.comment}</AppText>}
 					</ListRow>

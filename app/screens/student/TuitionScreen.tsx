@@ -9,18 +9,17 @@ import { RowsCard } from "../../components/ui/Card"
 import { ListRow } from "../../components/ui/ListRow"
 import { OlderButton } from "../../components/ui/OlderButton"
 import { dotted } from "../../helpers/format"
-import { usePages } from "../../hooks/engine/useRemoteQuery"
-import { useView } from "../../hooks/engine/useView"
 import { useNow } from "../../hooks/school/calendar"
+import { useInvoices, usePaymentHistory } from "../../hooks/school/tuition"
 import { useWords } from "../../hooks/ui/useWords"
 
 export function TuitionScreen({ invoiceId }: { invoiceId?: string }): ReactElement {
 	const { t, format } = useWords()
 	const { now } = useNow()
-	const view = useView("invoices")
-	const history = usePages("payments")
-	const { invoices = [], providers = [] } = view.data ?? {}
-	const payments = history.data?.flatMap((page) => page.payments) ?? []
+	const query = useInvoices()
+	const history = usePaymentHistory()
+	const { invoices = [], providers = [] } = query.data ?? {}
+	const payments = history.data ?? []
 
 	// A paid invoice stays for a day, so that the payer sees it turn. The one asked for comes first.
 	const shown = invoices
@@ -32,8 +31,8 @@ export function TuitionScreen({ invoiceId }: { invoiceId?: string }): ReactEleme
 
 	return (
 		<Screen header={<DetailHeader title={t("tuition.title")} />}>
-			{!view.data ? (
-				<LoadingOrError source={view} />
+			{!query.data ? (
+				<LoadingOrError query={query} />
 			) : (
 				shown.length === 0 && (
 					<Blank icon="wallet-outline" title={t("tuition.none")} text={t("tuition.noneHelp")} />

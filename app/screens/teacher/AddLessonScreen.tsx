@@ -1,5 +1,6 @@
-import { lessonSchema, newLessonSchema, ROOM_LIMIT, slotsSchema, type NewLesson } from "@school-diary/core"
+import { newLessonSchema, ROOM_LIMIT, type NewLesson } from "@school-diary/core"
 import { useState, type ReactElement } from "react"
+import { useClassChoice } from "../../components/classes/useClassChoice"
 import { DetailHeader } from "../../components/shell/Headers"
 import { Screen } from "../../components/shell/Screen"
 import { Hint } from "../../components/ui/AppText"
@@ -10,10 +11,7 @@ import { Field } from "../../components/ui/Field"
 import { FailureNotice } from "../../components/ui/Notice"
 import { Pager } from "../../components/ui/Pager"
 import { dotted } from "../../helpers/format"
-import { useClientId } from "../../hooks/engine/useClientId"
-import { useRemoteQuery } from "../../hooks/engine/useRemoteQuery"
-import { useEngine } from "../../hooks/school/account"
-import { useClassChoice } from "../../hooks/school/classes"
+import { useAddLesson, useFreePeriods } from "../../hooks/school/addedLessons"
 import { useAction } from "../../hooks/ui/useAction"
 import { useRouter } from "../../hooks/ui/useRouter"
 import { useWords } from "../../hooks/ui/useWords"
@@ -23,8 +21,7 @@ const formSchema = newLessonSchema.omit({ clientId: true })
 export function AddLessonScreen(route: { date: string }): ReactElement {
 	const { t } = useWords()
 	const navigation = useRouter()
-	const { connection, pull } = useEngine()
-	const withClientId = useClientId()
+	const addLesson = useAddLesson()
 	const { taught, choices } = useClassChoice((candidate) => candidate.subjects.length > 0)
 	const [date, setDate] = useState(route.date)
 	const [subjectLabel, setSubjectLabel] = useState<string>()
@@ -37,8 +34,8 @@ export function AddLessonScreen(route: { date: string }): ReactElement {
 		label: dotted(one.name, one.group),
 	}))
 	const subject = subjects.find(({ value }) => value === subjectLabel) ?? subjects[0]
-	const slots = useRemoteQuery(taught ? `/classes/${taught.id}/slots?date=${date}` : null, slotsSchema)
-	const free = slots.data?.slots.filter((slot) => slot.free)
+	const slots = useFreePeriods(taught?.id, date)
+	const free = slots.data
 	const period = free?.find((slot) => slot.period === chosenPeriod)?.period
 	const request = formSchema.safeParse({
 		classGroupId: taught?.id,
@@ -50,10 +47,7 @@ export function AddLessonScreen(route: { date: string }): ReactElement {
 	}).data
 
 	const add = useAction(async (lesson: Omit<NewLesson, "clientId">) => {
-		await connection
-			.ask({ method: "POST", path: "/lessons", body: withClientId(lesson) }, lessonSchema)
-			.finally(slots.retry)
-		await pull()
+		await addLesson(lesson).finally(slots.retry)
 		navigation.goBack()
 	})
 

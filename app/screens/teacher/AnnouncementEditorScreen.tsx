@@ -2,27 +2,18 @@ import type { AnnouncementText } from "@school-diary/core"
 import type { ReactElement } from "react"
 import { TitledTextForm } from "../../components/messages/TitledTextForm"
 import { DetailHeader } from "../../components/shell/Headers"
-import { useEngine } from "../../hooks/school/account"
+import { useBoardActions } from "../../hooks/school/announcements"
 import { useRouter } from "../../hooks/ui/useRouter"
 import { useWords } from "../../hooks/ui/useWords"
-import { newId } from "../../services/phone/ports"
 import type { AnnouncementEditorRoute } from "../../types/navigation"
 
 export function AnnouncementEditorScreen({ classGroupId, editing }: AnnouncementEditorRoute): ReactElement {
 	const { t } = useWords()
 	const navigation = useRouter()
-	const engine = useEngine()
+	const board = useBoardActions(classGroupId)
 
 	async function publish(text: AnnouncementText): Promise<void> {
-		await engine.queue({
-			kind: "announcement",
-			payload: {
-				...text,
-				action: editing ? "edit" : "create",
-				announcementId: editing?.id ?? newId(),
-				classGroupId,
-			},
-		})
+		await board.publish(text, editing?.id)
 		navigation.goBack()
 	}
 

@@ -5,15 +5,15 @@ import { Blank, LoadingOrError } from "../../components/ui/Blank"
 import { RowsCard } from "../../components/ui/Card"
 import { ListRow } from "../../components/ui/ListRow"
 import { dotted } from "../../helpers/format"
-import { useView } from "../../hooks/engine/useView"
+import { useClasses } from "../../hooks/school/classes"
 import { useRouter } from "../../hooks/ui/useRouter"
 import { useWords } from "../../hooks/ui/useWords"
 
 export function ClassesScreen(): ReactElement {
 	const { t, format } = useWords()
 	const navigation = useRouter()
-	const view = useView("classes")
-	const classes = format.sorted(view.data?.classes ?? [], ({ name }) => name)
+	const query = useClasses()
+	const classes = format.sorted(query.data?.classes ?? [], ({ name }) => name)
 	return (
 		<Screen header={<TabHeader title={t("tab.Classes")} />}>
 			{classes
@@ -28,8 +28,8 @@ export function ClassesScreen(): ReactElement {
 						/>
 					</RowsCard>
 				))}
-			{!view.data ? (
-				<LoadingOrError source={view} />
+			{!query.data ? (
+				<LoadingOrError query={query} />
 			) : classes.length === 0 ? (
 				<Blank icon="people-outline" title={t("classes.none")} text={t("classes.noneHelp")} />
 			) : (

@@ -4,8 +4,8 @@ import { Screen } from "../../components/shell/Screen"
 import { JournalCard } from "../../components/teacher/JournalCard"
 import { Blank } from "../../components/ui/Blank"
 import { Button } from "../../components/ui/Button"
+import { useJournals } from "../../hooks/school/logs"
 import { useWords } from "../../hooks/ui/useWords"
-import { useJournals } from "../../hooks/useJournals"
 
 const AT_A_TIME = 20
 

@@ -1,6 +1,5 @@
 import type { Lesson } from "@school-diary/core"
 import type { ReactElement } from "react"
-import { useStore } from "zustand"
 import { LogTexts } from "../../components/log/LogTexts"
 import { Roster } from "../../components/log/Roster"
 import { SaveBar } from "../../components/log/SaveBar"
@@ -9,10 +8,8 @@ import { DetailHeader } from "../../components/shell/Headers"
 import { Screen } from "../../components/shell/Screen"
 import { Notice } from "../../components/ui/Notice"
 import { classAndGroup, dotted } from "../../helpers/format"
-import { useView } from "../../hooks/engine/useView"
-import { useEngine } from "../../hooks/school/account"
 import { useLogEditor } from "../../hooks/school/logEditor"
-import { useQueued } from "../../hooks/school/unsent"
+import { useLogLesson } from "../../hooks/school/logs"
 import { useWords } from "../../hooks/ui/useWords"
 import type { LessonRoute } from "../../types/navigation"
 import { MissingLessonScreen } from "../shared/MissingLessonScreen"
@@ -45,12 +42,6 @@ function LessonLog({ lesson }: { lesson: Lesson }): ReactElement {
 }
 
 export function LogScreen({ lessonId, date }: LessonRoute): ReactElement {
-	const { drafts, notices } = useEngine()
-	const listed = useView("day", date).data?.lessons.find(({ id }) => id === lessonId)
-	// The office may have taken the lesson off this teacher's day while their work on it is still here.
-	const drafted = useStore(drafts.store, (held) => (listed ? undefined : held[lessonId]?.lesson))
-	const noticed = useStore(notices.store, (held) => held[lessonId]?.lesson)
-	const [queued] = useQueued("lessonLog", lessonId)
-	const lesson = listed ?? drafted ?? queued?.payload.lesson ?? noticed
+	const lesson = useLogLesson(lessonId, date)
 	return lesson ? <LessonLog key={lessonId} lesson={lesson} /> : <MissingLessonScreen date={date} />
 }

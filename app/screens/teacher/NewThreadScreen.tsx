@@ -1,5 +1,6 @@
-import { studentsTaught, threadSchema, type Enrolment } from "@school-diary/core"
+import { studentsTaught, type Enrolment } from "@school-diary/core"
 import { useState, type ReactElement } from "react"
+import { useClassChoice } from "../../components/classes/useClassChoice"
 import { TitledTextForm } from "../../components/messages/TitledTextForm"
 import { DetailHeader } from "../../components/shell/Headers"
 import { Screen } from "../../components/shell/Screen"
@@ -7,26 +8,19 @@ import { Blank } from "../../components/ui/Blank"
 import { RowsCard } from "../../components/ui/Card"
 import { Choices } from "../../components/ui/Choices"
 import { ListRow } from "../../components/ui/ListRow"
-import { useClientId } from "../../hooks/engine/useClientId"
-import { useView } from "../../hooks/engine/useView"
-import { useEngine } from "../../hooks/school/account"
 import { useNow } from "../../hooks/school/calendar"
-import { useClassChoice } from "../../hooks/school/classes"
+import { useEnrolments } from "../../hooks/school/classes"
+import { useStartThread } from "../../hooks/school/messages"
 import { useRouter } from "../../hooks/ui/useRouter"
 import { useWords } from "../../hooks/ui/useWords"
 
 function FirstMessage({ student: { studentId, displayName } }: { student: Enrolment }): ReactElement {
 	const { t } = useWords()
 	const navigation = useRouter()
-	const { connection, pull } = useEngine()
-	const withClientId = useClientId()
+	const startThread = useStartThread()
 
 	async function send({ title: subject, body }: { title: string; body: string }): Promise<void> {
-		const thread = await connection.ask(
-			{ method: "POST", path: "/threads", body: withClientId({ studentId, subject, body }) },
-			threadSchema,
-		)
-		void pull()
+		const thread = await startThread({ studentId, subject, body })
 		navigation.replace("Thread", { threadId: thread.id })
 	}
 
@@ -44,7 +38,7 @@ export function NewThreadScreen(): ReactElement {
 	const { t, format } = useWords()
 	const { today } = useNow()
 	const { taught, choices } = useClassChoice()
-	const enrolments = useView("enrolments", taught?.id ?? null).data?.enrolments ?? []
+	const enrolments = useEnrolments(taught?.id ?? null).data?.enrolments ?? []
 	const [student, setStudent] = useState<Enrolment>()
 	if (student) return <FirstMessage student={student} />
 

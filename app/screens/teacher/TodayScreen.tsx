@@ -12,13 +12,13 @@ import { Count } from "../../components/ui/Count"
 import { ListRow } from "../../components/ui/ListRow"
 import { classAndGroup, dotted } from "../../helpers/format"
 import { titleOfNotice } from "../../helpers/logNotices"
-import { useView } from "../../hooks/engine/useView"
 import { useNow } from "../../hooks/school/calendar"
+import { useDiaryDay } from "../../hooks/school/diary"
 import { useLogNotices } from "../../hooks/school/logNotices"
+import { useJournals } from "../../hooks/school/logs"
 import { useUnsentCount } from "../../hooks/school/unsent"
 import { useRouter } from "../../hooks/ui/useRouter"
 import { useWords } from "../../hooks/ui/useWords"
-import { useJournals } from "../../hooks/useJournals"
 import type { LessonRoute, ListPaneProps } from "../../types/navigation"
 
 /** What waits for the teacher, from any day. */
@@ -62,14 +62,14 @@ function Reminders({ onOpen }: ListPaneProps<LessonRoute>): ReactElement | null 
 export function TodayScreen({ opened, onOpen }: ListPaneProps<LessonRoute>): ReactElement {
 	const { t, format } = useWords()
 	const { now, today } = useNow()
-	const day = useView("day", today)
+	const day = useDiaryDay(today)
 	return (
 		<Screen header={<TabHeader title={t("tab.Today")} action={<AddLessonButton date={today} />} />}>
 			<Reminders onOpen={onOpen} />
 			<AppText size="section" bold centered>
 				{format.weekdayAndDate(today)}
 			</AppText>
-			{!day.data && <LoadingOrError source={day} />}
+			{!day.data && <LoadingOrError query={day} />}
 			{day.data?.lessons.length === 0 && <NoLessons date={today} />}
 			{day.data?.lessons.map((lesson) => (
 				<JournalCard

@@ -8,15 +8,15 @@ import { RowsCard } from "../../components/ui/Card"
 import { ListRow } from "../../components/ui/ListRow"
 import { Pager } from "../../components/ui/Pager"
 import { dotted } from "../../helpers/format"
-import { useView } from "../../hooks/engine/useView"
 import { useNow } from "../../hooks/school/calendar"
+import { useDiaryDay } from "../../hooks/school/diary"
 import { useFirstThenAll } from "../../hooks/ui/useFirstThenAll"
 import { useWords } from "../../hooks/ui/useWords"
 
 function WeekDay({ date }: { date: string }): ReactElement {
 	const { t, format } = useWords()
 	const { today } = useNow()
-	const { data, failure } = useView("day", date)
+	const { data, failure } = useDiaryDay(date)
 	return (
 		<RowsCard title={dotted(format.weekdayAndDate(date), date === today && t("diary.today"))}>
 			{!data?.lessons.length && (

@@ -3,15 +3,16 @@ import { coalesce } from "./coalesce"
 import { Failure, toFailure } from "./failure"
 import { valuesOf, type PersistedMap } from "./persistedMap"
 import type { Ports } from "./ports"
-import { inOrder, laneOf, type OutboxItem, type Work } from "./work"
+import { writeOf, type OutboxItem, type QueuedWrite } from "./queuedWrite"
 
 interface Lane {
 	send: () => Promise<void>
 	cancelRetry?: () => void
 }
 
-/** Sends one item and stores its reply, or throws a `Failure`. */
-export type Deliver = (item: OutboxItem) => Promise<void>
+function inOrder(items: readonly OutboxItem[]): OutboxItem[] {
+	return [...items].sort((one, other) => one.seq - other.seq)
+}
 
 /** An account's unsent work, and the sending of it. */
 export class Outbox {
@@ -19,17 +20,38 @@ export class Outbox {
 	private lastSeq = 0
 
 	constructor(
-		readonly shelf: PersistedMap<OutboxItem>,
+		private readonly map: PersistedMap<OutboxItem>,
+		private readonly writes: readonly QueuedWrite[],
 		private readonly ports: Pick<Ports, "clock" | "after" | "newId" | "logError">,
-		private readonly deliver: Deliver,
+		private readonly deliver: (item: OutboxItem) => Promise<void>,
 	) {}
 
+	get store(): PersistedMap<OutboxItem>["store"] {
+		return this.map.store
+	}
+
 	items(): OutboxItem[] {
-		return inOrder(valuesOf(this.shelf.store.getState()))
+		return inOrder(valuesOf(this.store.getState()))
+	}
+
+	/** The items of a kind, oldest first: all of them, or one lane's. */
+	itemsOf<Payload>(
+		{ kind }: Pick<QueuedWrite<Payload>, "kind" | "schema">,
+		lane?: string,
+	): OutboxItem<Payload>[] {
+		return this.items().filter(
+			(item): item is OutboxItem<Payload> =>
+				item.kind === kind && (lane === undefined || this.laneOf(item) === lane),
+		)
+	}
+
+	/** A pending item at the head of its lane has been tried, and a lost answer looks like no network. */
+	mayHaveArrived(item: OutboxItem): boolean {
+		return item.state === "pending" && this.headOf(this.laneOf(item))?.id === item.id
 	}
 
 	/** Resolves once the item is on disk; only then does it show as pending. `beforeSending` runs in between. */
-	async add(work: Work, beforeSending?: () => Promise<void>): Promise<void> {
+	async add(work: Pick<OutboxItem, "kind" | "payload">, beforeSending?: () => Promise<void>): Promise<void> {
 		this.lastSeq = Math.max(this.lastSeq, this.items().at(-1)?.seq ?? 0) + 1
 		const item: OutboxItem = {
 			...work,
@@ -40,8 +62,8 @@ export class Outbox {
 			reason: null,
 			createdAt: this.ports.clock(),
 		}
-		await this.shelf.persist(item.id, item)
-		this.shelf.setInMemory([[item.id, item]])
+		await this.map.persist(item.id, item)
+		this.map.setInMemory([[item.id, item]])
 		await beforeSending?.()
 		void this.lane(item).send()
 	}
@@ -52,20 +74,28 @@ export class Outbox {
 	}
 
 	async retry(id: string): Promise<void> {
-		const item = this.shelf.get(id)
+		const item = this.map.get(id)
 		if (!item) return
-		await this.shelf.set(id, { ...item, state: "pending", attempts: 0 })
+		await this.map.set(id, { ...item, state: "pending", attempts: 0 })
 		await this.lane(item).send()
 	}
 
 	/** Newest first, so that a failed one holds its lane until the rest are gone. */
 	async discard(...items: OutboxItem[]): Promise<void> {
-		for (const { id } of inOrder(items).reverse()) await this.shelf.set(id, undefined)
+		for (const { id } of inOrder(items).reverse()) await this.map.set(id, undefined)
 		for (const item of items) void this.lane(item).send()
 	}
 
-	private lane(work: Work): Lane {
-		const name = laneOf(work)
+	private laneOf(item: OutboxItem): string {
+		return writeOf(this.writes, item).lane(item.payload)
+	}
+
+	private headOf(lane: string): OutboxItem | undefined {
+		return this.items().find((item) => this.laneOf(item) === lane)
+	}
+
+	private lane(item: OutboxItem): Lane {
+		const name = this.laneOf(item)
 		const lane: Lane = this.lanes.get(name) ?? { send: coalesce(() => this.sendInOrder(name, lane)) }
 		this.lanes.set(name, lane)
 		return lane
@@ -75,20 +105,20 @@ export class Outbox {
 	private async sendInOrder(name: string, lane: Lane): Promise<void> {
 		lane.cancelRetry?.()
 		for (;;) {
-			const item = this.items().find((candidate) => laneOf(candidate) === name)
+			const item = this.headOf(name)
 			if (item?.state !== "pending") return
 			try {
 				await this.deliver(item)
-				await this.shelf.persist(item.id, undefined)
-				this.shelf.setInMemory([[item.id, undefined]])
+				await this.map.persist(item.id, undefined)
+				this.map.setInMemory([[item.id, undefined]])
 			} catch (error) {
 				if (!(error instanceof Failure)) this.ports.logError(error)
-				if (!this.shelf.get(item.id)) continue
+				if (!this.map.get(item.id)) continue
 				const { code, status, isFinal } = toFailure(error)
 				const attempts = item.attempts + 1
 				if (!isFinal && status !== 401)
 					lane.cancelRetry = this.ports.after(retryDelay(attempts), () => void lane.send())
-				await this.shelf.set(item.id, {
+				await this.map.set(item.id, {
 					...item,
 					attempts,
 					reason: code,

@@ -1,3 +1,4 @@
+import { z } from "zod"
 import { createStore, type StoreApi } from "zustand/vanilla"
 import { Failure } from "./failure"
 import type { KeyValueStorage, Ports } from "./ports"
@@ -8,6 +9,10 @@ export type Contents<Value> = Readonly<Partial<Record<string, Value>>>
 export interface Codec<Value> {
 	encode?: (value: Value, key: string) => unknown
 	decode: (stored: unknown, key: string) => Value
+}
+
+export function checkedBy<Value>(schema: z.ZodType<Value>): Codec<Value> {
+	return { decode: (stored) => schema.parse(stored) }
 }
 
 /** Values under one storage prefix, a key each, mirrored in a store that screens read without waiting. */
@@ -47,7 +52,7 @@ export class PersistedMap<Value> {
 		return Object.keys(this.store.getState())
 	}
 
-	/** Changes the mirror alone. Undefined removes a key. */
+	/** Undefined removes a key. */
 	setInMemory(changes: readonly (readonly [string, Value | undefined])[]): void {
 		if (changes.length === 0) return
 		const merged = Object.entries({ ...this.store.getState(), ...Object.fromEntries(changes) })

@@ -1,19 +1,16 @@
-import { retryDelay, SECOND, syncPageSchema, type SyncPage } from "@school-diary/core"
+import weakMemoize from "@emotion/weak-memoize"
+import { retryDelay, SECOND, syncPageSchema, viewKey, type SyncPage, type ViewKind } from "@school-diary/core"
+import { createNanoEvents } from "nanoevents"
 import { z } from "zod"
-import { upgradeDraft, upgradeOutboxItem } from "../school/logs/format1"
-import { dropSavedEdits } from "../school/logs/logBook"
-import { logNoticeSchema, type LogNotice } from "../school/logs/logNotices"
-import { applyRestored } from "../school/logs/restore"
 import { coalesce } from "./coalesce"
 import { Connection, type SessionEnd } from "./connection"
-import { deliver } from "./deliveries"
 import { Failure } from "./failure"
 import { Outbox } from "./outbox"
-import { PersistedMap, type Codec } from "./persistedMap"
+import { checkedBy, PersistedMap, type Codec } from "./persistedMap"
 import { KEY_ROOT, type KeyValueStorage, type Ports } from "./ports"
-import { ViewCache } from "./viewCache"
+import { outboxCodec, writeOf, type OutboxItem, type QueuedWrite, type Shown } from "./queuedWrite"
+import { ViewCache, type CachePolicy } from "./viewCache"
 import { viewCodec } from "./viewCodec"
-import { draftSchema, itemsOf, outboxItemSchema, type Draft, type Work } from "./work"
 
 /** A slower round trip says too little of when the server read its clock. */
 const TRUSTED_ROUND_TRIP = 2 * SECOND
@@ -31,25 +28,41 @@ function withPriority(storage: KeyValueStorage, cache: ViewCache): KeyValueStora
 	return { ...storage, setItem }
 }
 
-function checkedBy<Value>(schema: z.ZodType<Value>, upgrade?: (stored: unknown) => unknown): Codec<Value> {
-	return { decode: (stored) => schema.parse(upgrade?.(stored) ?? stored) }
+interface MapOptions {
+	/** When the storage is full, views give way to it. */
+	hasPriority?: boolean
+	/** It can be downloaded or worked out again, so a failure to load it holds nothing up. */
+	isDispensable?: boolean
+	outlivesSignOut?: boolean
+}
+
+export const UNSENT_WORK: MapOptions = { hasPriority: true, outlivesSignOut: true }
+
+/** What the engine is told of the school's subjects. */
+export interface EngineSetup extends CachePolicy {
+	writes: QueuedWrite[]
 }
 
 /** All that a phone holds for one account, and the exchange of it with the server. */
-export class SyncEngine {
+export abstract class SyncEngine {
 	readonly connection: Connection
 	readonly cache: ViewCache
 	readonly outbox: Outbox
-	readonly drafts: PersistedMap<Draft>
-	readonly notices: PersistedMap<LogNotice>
-	/** What only this phone knows: homework ticks, grades seen, news announced, text typed but not sent. */
+	/** What only this phone knows: homework ticks, grades seen, the last banner, text typed but not sent. */
 	readonly localState: PersistedMap<string[]>
 	/** `syncedAt`, and `offset`: how far the server's clock is ahead of the phone's. */
 	readonly times: PersistedMap<number>
 	/** Brings what changed on the server. It never rejects: a failure is retried. */
 	readonly pull: () => Promise<void> = coalesce(() => this.pullOrRetry())
 
-	private readonly syncListeners = new Set<() => void>()
+	private readonly events = createNanoEvents<{ synced: () => void }>()
+	private readonly parts: (MapOptions & {
+		part: Pick<PersistedMap<unknown>, "load" | "clear"> | ViewCache
+	})[] = []
+	/** The same item over the same data gives the same object, so that nothing is drawn again for it. */
+	private readonly overlayOf = weakMemoize((item: OutboxItem) =>
+		weakMemoize((shown: Shown<ViewKind>) => this.writeOf(item).overlay(shown, item, this)),
+	)
 	private loading: Promise<void> | null = null
 	private storingPage: Promise<unknown> = Promise.resolve()
 	private failedPulls = 0
@@ -59,31 +72,26 @@ export class SyncEngine {
 		readonly userId: string,
 		private readonly ports: Ports,
 		onSessionEnd: (reason: SessionEnd) => void,
+		private readonly setup: EngineSetup,
 	) {
-		const shelf = <Value>(
-			name: string,
-			codec: Codec<Value>,
-			storage: KeyValueStorage = ports.storage,
-		): PersistedMap<Value> =>
-			new PersistedMap(storage, `${KEY_ROOT}/${userId}/${name}/`, codec, ports.logError)
 		this.connection = new Connection(ports.transport, onSessionEnd)
 		this.cache = new ViewCache(
-			shelf(
+			this.newMap(
 				"view",
-				viewCodec(() => this.cache.epoch ?? ""),
+				viewCodec(setup.rules, () => this.cache.epoch ?? ""),
 			),
-			shelf("sync", checkedBy(z.string())),
+			this.newMap("sync", checkedBy(z.string())),
+			setup,
 		)
-		const priority = withPriority(ports.storage, this.cache)
+		this.parts.push({ part: this.cache, isDispensable: true })
 		this.outbox = new Outbox(
-			shelf("outbox", checkedBy(outboxItemSchema, upgradeOutboxItem), priority),
+			this.addMap("outbox", outboxCodec(setup.writes), UNSENT_WORK),
+			setup.writes,
 			{ ...ports, clock: (): number => this.now() },
-			(item) => deliver(this, item),
+			(item) => this.writeOf(item).deliver(this, item),
 		)
-		this.drafts = shelf("draft", checkedBy(draftSchema, upgradeDraft), priority)
-		this.notices = shelf("notice", checkedBy(logNoticeSchema), priority)
-		this.localState = shelf("mark", checkedBy(z.array(z.string())))
-		this.times = shelf("time", checkedBy(z.number()))
+		this.times = this.addMap("time", checkedBy(z.number()), { isDispensable: true })
+		this.localState = this.addMap("mark", checkedBy(z.array(z.string())), {})
 	}
 
 	/** Reads the storage, once. After a failure the next call tries again. */
@@ -106,14 +114,29 @@ export class SyncEngine {
 
 	/** Calls back after each whole sync. Returns what stops that. */
 	onSynced(listener: () => void): () => void {
-		this.syncListeners.add(listener)
-		return () => void this.syncListeners.delete(listener)
+		return this.events.on("synced", listener)
 	}
 
-	async queue(work: Work, beforeSending?: () => Promise<void>): Promise<void> {
+	async queue<Payload>(
+		{ kind }: Pick<QueuedWrite<Payload>, "kind" | "schema">,
+		payload: NoInfer<Payload>,
+		beforeSending?: () => Promise<void>,
+	): Promise<void> {
 		await this.load()
 		this.connection.requireToken()
-		await this.outbox.add(work, beforeSending)
+		await this.outbox.add({ kind, payload }, beforeSending)
+	}
+
+	writeOf(item: OutboxItem): QueuedWrite {
+		return writeOf(this.setup.writes, item)
+	}
+
+	/** A view's saved data, with the unsent writes that show in it laid over it, oldest first. */
+	withUnsent<Kind extends ViewKind>(kind: Kind, id: string, saved: Shown<Kind>): Shown<Kind> {
+		return this.outbox
+			.items()
+			.filter((item) => viewKey(...this.writeOf(item).view(item.payload)) === viewKey(kind, id))
+			.reduce((shown, item) => this.overlayOf(item)(shown) as Shown<Kind>, saved)
 	}
 
 	/** Sends and fetches at once: at launch, on reconnect, on foreground and from the background task. */
@@ -126,19 +149,39 @@ export class SyncEngine {
 	async erase(): Promise<void> {
 		this.connection.token = null
 		await this.storingPage
-		for (const part of [this.cache, this.times, this.notices, this.localState]) await part.clear()
+		for (const { part, outlivesSignOut } of this.parts) if (!outlivesSignOut) await part.clear()
+	}
+
+	/** Mends what a kill left half done. */
+	protected abstract afterLoad(): Promise<void>
+
+	/** Takes a restored server's whole data in place of the phone's. */
+	protected abstract applyRestored(whole: SyncPage): Promise<void>
+
+	/** A map under the account's keys, which loads and is erased with the rest. */
+	protected addMap<Value>(name: string, codec: Codec<Value>, options: MapOptions): PersistedMap<Value> {
+		const { storage } = this.ports
+		const part = this.newMap(name, codec, options.hasPriority ? withPriority(storage, this.cache) : storage)
+		this.parts.push({ ...options, part })
+		return part
+	}
+
+	private newMap<Value>(
+		name: string,
+		codec: Codec<Value>,
+		storage: KeyValueStorage = this.ports.storage,
+	): PersistedMap<Value> {
+		return new PersistedMap(storage, `${KEY_ROOT}/${this.userId}/${name}/`, codec, this.ports.logError)
 	}
 
 	private async readStorage(): Promise<void> {
 		const keys = await this.ports.storage.getAllKeys()
-		const { logError } = this.ports
-		await Promise.all([
-			// These can all be downloaded or worked out again, so none of them stands in the way of the outbox.
-			...[this.cache, this.notices, this.times].map((part) => part.load(keys).catch(logError)),
-			...[this.outbox.shelf, this.drafts, this.localState].map((shelf) => shelf.load(keys)),
-		])
-		// The app may have been killed between storing a save and clearing its draft.
-		for (const item of itemsOf(this.outbox.items(), "lessonLog")) await dropSavedEdits(this, item.payload)
+		await Promise.all(
+			this.parts.map(({ part, isDispensable }) =>
+				isDispensable ? part.load(keys).catch(this.ports.logError) : part.load(keys),
+			),
+		)
+		await this.afterLoad()
 	}
 
 	private async fetchPage(cursor: string = ""): Promise<SyncPage> {
@@ -165,9 +208,9 @@ export class SyncEngine {
 		const next = await this.fetchPage(this.cache.cursor)
 		const isRestored = this.cache.holdsOtherEpochThan(next.epoch)
 		const page = isRestored ? await this.fetchWhole() : next
-		const storing = (isRestored ? applyRestored(this, page) : this.cache.applyPage(page)).then(async () => {
+		const storing = (isRestored ? this.applyRestored(page) : this.cache.applyPage(page)).then(async () => {
 			if (page.more) return
-			for (const listener of this.syncListeners) listener()
+			this.events.emit("synced")
 			await this.times.set("syncedAt", Date.parse(page.serverTime))
 		})
 		this.storingPage = Promise.allSettled([storing])

@@ -2,14 +2,14 @@ import {
 	splitViewKey,
 	viewKey,
 	VIEWS_SHAPE,
-	type Lesson,
-	type Log,
 	type SyncPage,
 	type ViewData,
 	type ViewKind,
 } from "@school-diary/core"
+import { createNanoEvents } from "nanoevents"
+import { ITEMS_FIELD, toPage, type ListItem, type PagedKind } from "./pages"
 import { isStored, type Contents, type PersistedMap } from "./persistedMap"
-import type { StoredView } from "./viewCodec"
+import { rulesOf, type RulesByKind, type StoredView } from "./viewCodec"
 
 const EVICTION_BATCH = 25
 
@@ -34,15 +34,25 @@ function isOfKind(kind: ViewKind): (key: string) => boolean {
 	return (key) => key.startsWith(viewKey(kind))
 }
 
+export interface CachePolicy {
+	rules: RulesByKind
+	/** The kinds that give way first when the storage is full. */
+	evictFirst: ViewKind[]
+}
+
+type ListChange<Item> = (items: Item[]) => Item[]
+
 /** An account's downloaded data. The stored cursor never claims more than the storage holds. */
 export class ViewCache {
 	/** Keys whose stored value is behind the mirror's. */
 	private readonly unstored = new Set<string>()
 	private readonly storedPosition = new Map<string, string>()
+	private readonly listChanges = createNanoEvents()
 
 	constructor(
 		readonly views: PersistedMap<StoredView>,
 		private readonly position: PersistedMap<string>,
+		private readonly policy: CachePolicy,
 	) {}
 
 	get cursor(): string | undefined {
@@ -57,14 +67,19 @@ export class ViewCache {
 		return viewIn(this.views.store.getState(), kind, id)
 	}
 
-	/** The lessons of every day that the phone holds. */
-	lessons(): Lesson[] {
-		return this.all("day").flatMap((day) => day.lessons)
+	all<Kind extends ViewKind>(kind: Kind): ViewData<Kind>[] {
+		return this.views
+			.keys()
+			.filter(isOfKind(kind))
+			.map((key) => this.views.get(key)?.data as ViewData<Kind>)
 	}
 
 	/** Whether anything here came from the server as it was before, or after, another restore. */
 	holdsOtherEpochThan(epoch: string): boolean {
-		return (this.epoch ?? epoch) !== epoch || this.all("log").some((log) => log.epoch !== epoch)
+		const ofViews = this.views
+			.keys()
+			.map((key) => rulesOf(this.policy.rules, key)?.epochOf?.(this.views.get(key)?.data))
+		return [this.epoch, ...ofViews].some((held) => held !== undefined && held !== epoch)
 	}
 
 	/** If any view cannot be read, or this release keeps other kinds, the next sync brings them all again. */
@@ -82,6 +97,26 @@ export class ViewCache {
 	/** Keeps a reply to a write. */
 	async put<Kind extends ViewKind>(kind: Kind, id: string, data: ViewData<Kind>): Promise<void> {
 		await this.change([[viewKey(kind, id), { data }]])
+	}
+
+	/** Keeps a reply to a write in a long list: in its saved first page, and in any older pages on screen. */
+	async changeList<Kind extends PagedKind>(
+		kind: Kind,
+		id: string,
+		change: ListChange<ListItem<Kind>>,
+	): Promise<void> {
+		const first = this.get(kind, id)
+		if (first) await this.put(kind, id, { ...first, [ITEMS_FIELD[kind]]: change(toPage(kind, first).items) })
+		this.listChanges.emit(viewKey(kind, id), change)
+	}
+
+	/** Returns what stops the listening. */
+	onListChange<Kind extends PagedKind>(
+		kind: Kind,
+		id: string,
+		listener: (change: ListChange<ListItem<Kind>>) => void,
+	): () => void {
+		return this.listChanges.on(viewKey(kind, id), listener)
 	}
 
 	/** Keeps a screen's own read, unless sync has brought the view in the meantime. */
@@ -110,15 +145,14 @@ export class ViewCache {
 		}
 	}
 
-	/** Gives up some storage, old logs and days first. The views stay on screen. False when none is left to give. */
+	/** Gives up some storage. The views stay on screen. False when none is left to give. */
 	async makeRoom(): Promise<boolean> {
 		const stored = this.views
 			.keys()
 			.filter((key) => !this.unstored.has(key))
 			.sort()
-		const batch = [
-			...new Set([...stored.filter(isOfKind("log")), ...stored.filter(isOfKind("day")), ...stored]),
-		].slice(0, EVICTION_BATCH)
+		const first = this.policy.evictFirst.flatMap((kind) => stored.filter(isOfKind(kind)))
+		const batch = [...new Set([...first, ...stored])].slice(0, EVICTION_BATCH)
 		for (const key of batch) this.unstored.add(key)
 		await this.position.persist("cursor", undefined)
 		for (const key of batch) {
@@ -135,20 +169,13 @@ export class ViewCache {
 		await this.views.clear()
 	}
 
-	private all<Kind extends ViewKind>(kind: Kind): ViewData<Kind>[] {
-		return this.views
-			.keys()
-			.filter(isOfKind(kind))
-			.map((key) => this.views.get(key)?.data as ViewData<Kind>)
-	}
-
-	private isOlderLog(key: string, view: StoredView | undefined): boolean {
-		const [log, held] = [view, this.views.get(key)].map((one) => one?.data as Log | undefined)
-		return isOfKind("log")(key) && !!log && log.epoch === held?.epoch && log.version < held.version
+	private isOlder(key: string, view: StoredView | undefined): boolean {
+		const held = this.views.get(key)
+		return !!view && !!held && !!rulesOf(this.policy.rules, key)?.isOlder?.(view.data, held.data)
 	}
 
 	private async change(changes: (readonly [string, StoredView | undefined])[]): Promise<void> {
-		const accepted = changes.filter(([key, view]) => !this.isOlderLog(key, view))
+		const accepted = changes.filter(([key, view]) => !this.isOlder(key, view))
 		this.views.setInMemory(accepted)
 		for (const [key] of accepted) this.unstored.add(key)
 		await this.store(accepted.map(([key]) => key))

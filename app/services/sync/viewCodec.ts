@@ -1,14 +1,5 @@
-import {
-	logEntrySchema,
-	splitViewKey,
-	untouchedEntry,
-	VIEW_FORMAT,
-	VIEWS,
-	type Log,
-	type LogEntry,
-} from "@school-diary/core"
+import { splitViewKey, VIEW_FORMAT, VIEWS, type ViewKind } from "@school-diary/core"
 import { z } from "zod"
-import { VIEW_UPGRADES } from "../school/logs/format1"
 import type { Codec } from "./persistedMap"
 
 export interface StoredView {
@@ -22,46 +13,39 @@ const storedSchema = z.object({
 	adHoc: z.literal(true).optional(),
 	format: z.int().default(1),
 })
-const packedLogSchema = z.looseObject({ entries: z.array(z.array(z.unknown())) })
 
-// Entries are most of a teacher's storage. Each is stored as its values alone, up to the last that says anything.
-const BLANK_ENTRY = untouchedEntry("")
-const ENTRY_FIELDS = [...new Set(["studentId", ...logEntrySchema.keyof().options] as const)]
-
-function packEntry(entry: LogEntry): unknown[] {
-	const last = ENTRY_FIELDS.map((field) => entry[field] !== BLANK_ENTRY[field]).lastIndexOf(true)
-	return ENTRY_FIELDS.slice(0, last + 1).map((field) => entry[field])
+/** For a kind of view that is more than stored and replaced as it comes. */
+export interface ViewRules<Data = unknown> {
+	pack?(data: Data): unknown
+	unpack?(stored: unknown): unknown
+	/** Converts what release 0.1.0 stored. `epoch` is that of the last sync. */
+	fromFormat1?(stored: unknown, epoch: string): unknown
+	/** Whether a reply was overtaken by the one held, and so is dropped. */
+	isOlder?(data: Data, held: Data): boolean
+	epochOf?(data: Data): string
 }
 
-function unpackEntry(cells: unknown[]): unknown {
-	return { ...BLANK_ENTRY, ...Object.fromEntries(cells.map((cell, index) => [ENTRY_FIELDS[index], cell])) }
-}
+export type RulesByKind = Partial<Record<ViewKind, ViewRules>>
 
-function unpackLog(data: unknown): unknown {
-	const log = packedLogSchema.parse(data)
-	return { ...log, entries: log.entries.map(unpackEntry) }
+export function rulesOf(rules: RulesByKind, key: string): ViewRules | undefined {
+	const kind = splitViewKey(key)?.kind
+	return kind && rules[kind]
 }
 
 /** Stores views, and checks them as they load. `lastEpoch` is that of the stored cursor. */
-export function viewCodec(lastEpoch: () => string): Codec<StoredView> {
+export function viewCodec(rules: RulesByKind, lastEpoch: () => string): Codec<StoredView> {
 	return {
 		encode({ data, adHoc }, key) {
-			const log = splitViewKey(key)?.kind === "log" && (data as Log)
-			return {
-				data: log ? { ...log, entries: log.entries.map(packEntry) } : data,
-				adHoc,
-				format: VIEW_FORMAT,
-			}
+			return { data: rulesOf(rules, key)?.pack?.(data) ?? data, adHoc, format: VIEW_FORMAT }
 		},
 		decode(stored, key) {
 			const kind = splitViewKey(key)?.kind
 			const { data, adHoc, format } = storedSchema.parse(stored)
 			// A kind that this release has dropped is never read, and the next sync prunes it.
 			if (!kind) return { data }
-			let current = data
-			if (format === 1) current = VIEW_UPGRADES[kind]?.(data, lastEpoch()) ?? data
-			else if (kind === "log") current = unpackLog(data)
-			return { data: VIEWS[kind].schema.parse(current), adHoc }
+			const current =
+				format === 1 ? rules[kind]?.fromFormat1?.(data, lastEpoch()) : rules[kind]?.unpack?.(data)
+			return { data: VIEWS[kind].schema.parse(current ?? data), adHoc }
 		},
 	}
 }

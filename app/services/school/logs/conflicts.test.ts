@@ -2,7 +2,6 @@ import { MINUTE } from "@school-diary/core"
 import { expect, test } from "vitest"
 import { loadFiles } from "../../../../server/testing/actions"
 import { phoneInClass } from "../../sync/testing/phoneInClass"
-import { mayHaveArrived } from "../../sync/work"
 import { moveSaves, putBack } from "./logBook"
 import { dismissLogNotice, logNotices } from "./logNotices"
 
@@ -85,5 +84,5 @@ test("only a save that was tried and not refused may have arrived", async () => 
 	for (const value of [4, 5]) await gradeAndSave(phone, value)
 	await simulation.flush("answerLost")
 	const items = phone.engine.outbox.items()
-	expect(items.map((item) => mayHaveArrived(item, items))).toEqual([false, true, false])
+	expect(items.map((item) => phone.engine.outbox.mayHaveArrived(item))).toEqual([false, true, false])
 })

@@ -1,13 +1,6 @@
-import {
-	editsIn,
-	EMPTY_LOG,
-	logSchema,
-	toInstant,
-	wholeEntrySchema,
-	type Log,
-	type ViewKind,
-} from "@school-diary/core"
+import { editsIn, EMPTY_LOG, logSchema, toInstant, wholeEntrySchema, type Log } from "@school-diary/core"
 import { z } from "zod"
+import type { OutboxItem } from "../../sync/queuedWrite"
 
 // Turns what release 0.1.0 stored into today's shapes. Anything else passes through unchanged.
 
@@ -27,10 +20,7 @@ const packedEntrySchema = z
 	.pipe(wholeEntrySchema)
 const logViewSchema = contentSchema.extend({ version: z.int(), entries: z.array(packedEntrySchema) })
 const draftSchema = z.looseObject({ lesson: z.looseObject({ logVersion: z.int() }), edits: contentSchema })
-const logItemSchema = z.looseObject({
-	createdAt: z.number(),
-	payload: draftSchema.extend({ shown: contentSchema }),
-})
+const logWorkSchema = draftSchema.extend({ shown: contentSchema })
 
 /** An entry had one stamp, which stood for all three of its fields. */
 function toLog({ entries, ...texts }: z.infer<typeof contentSchema>): Log {
@@ -47,9 +37,8 @@ function toLog({ entries, ...texts }: z.infer<typeof contentSchema>): Log {
 	}
 }
 
-/** Each takes a view's data, and the epoch of the last sync. */
-export const VIEW_UPGRADES: Partial<Record<ViewKind, (data: unknown, epoch: string) => unknown>> = {
-	log: (data, epoch) => ({ ...toLog(logViewSchema.parse(data)), epoch }),
+export function upgradeLogView(stored: unknown, epoch: string): Log {
+	return { ...toLog(logViewSchema.parse(stored)), epoch }
 }
 
 export function upgradeDraft(stored: unknown): unknown {
@@ -59,16 +48,15 @@ export function upgradeDraft(stored: unknown): unknown {
 		: stored
 }
 
-export function upgradeOutboxItem(stored: unknown): unknown {
-	const item = logItemSchema.safeParse(stored).data
-	if (!item) return stored
-	const { edits, shown } = item.payload
-	const payload = {
-		...item.payload,
+export function upgradeLogWork({ payload, createdAt }: OutboxItem): unknown {
+	const work = logWorkSchema.safeParse(payload).data
+	if (!work) return payload
+	const { edits, shown } = work
+	return {
+		...work,
 		edits: editsIn(toLog(edits)),
 		shown: editsIn(toLog(shown)),
 		roster: edits.entries.map((entry) => entry.studentId),
-		savedAt: toInstant(item.createdAt),
+		savedAt: toInstant(createdAt),
 	}
-	return { ...item, payload }
 }

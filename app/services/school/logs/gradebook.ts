@@ -5,8 +5,8 @@ import {
 	type Lesson,
 	type QuarterSpan,
 } from "@school-diary/core"
-import type { SyncEngine } from "../../sync/syncEngine"
 import { shownLog } from "./logBook"
+import { heldLessons, type LogEngine } from "./logEngine"
 
 export interface SubjectMarks {
 	lessons: GradebookLesson[]
@@ -16,7 +16,7 @@ export interface SubjectMarks {
 
 /** A class's lessons in a subject and quarter, with their marks as the teacher sees them, unsent ones too. */
 export function subjectMarks(
-	engine: SyncEngine,
+	engine: LogEngine,
 	{ classGroupId, subjectId }: Pick<Lesson, "classGroupId" | "subjectId">,
 	quarter: QuarterSpan,
 ): SubjectMarks {
@@ -26,7 +26,7 @@ export function subjectMarks(
 		others?.filter((lesson) => lesson.subjectId === subjectId).map((lesson) => [lesson.id, lesson]),
 	)
 	let isWhole = others !== undefined
-	for (const lesson of cache.lessons()) {
+	for (const lesson of heldLessons(cache)) {
 		const { id, date, logVersion } = lesson
 		if (
 			lesson.classGroupId !== classGroupId ||

@@ -1,3 +1,4 @@
+import weakMemoize from "@emotion/weak-memoize"
 import {
 	editsIn,
 	EMPTY_LOG,
@@ -19,31 +20,30 @@ import {
 	type Mark,
 	type RosterMember,
 } from "@school-diary/core"
-import { shallow } from "zustand/vanilla/shallow"
 import { Failure } from "../../sync/failure"
-import type { SyncEngine } from "../../sync/syncEngine"
-import { itemsOf, type ItemOf, type LogWork } from "../../sync/work"
+import type { OutboxItem } from "../../sync/queuedWrite"
+import { namesIn, type Draft, type LogEngine, type LogWork } from "./logEngine"
+import { logWrite } from "./logWrite"
 
-function queuedFor({ outbox }: SyncEngine, lessonId: string): ItemOf<"lessonLog">[] {
-	return itemsOf(outbox.items(), "lessonLog", lessonId)
+function queuedFor({ outbox }: LogEngine, lessonId: string): OutboxItem<LogWork>[] {
+	return outbox.itemsOf(logWrite, lessonId)
 }
 
-/** By the last layer, since every row of a roster asks for the same log after each change. */
-const layered = new WeakMap<object, { sources: unknown[]; log: Log }>()
+/** Memoized, since every row of a roster asks for the same log after each change. */
+const draftOver = weakMemoize(({ edits }: Draft) =>
+	weakMemoize((log: Log) => mergeLog(log, { edits, roster: [] })),
+)
 
-/** The log as the teacher sees it: the server's, then the saves on their way, then the draft. */
-export function shownLog(engine: SyncEngine, lessonId: string): Log {
-	const held = engine.cache.get("log", lessonId) ?? EMPTY_LOG
+/** The server's log, with the saves on their way. */
+export function logAsSaved(engine: LogEngine, lessonId: string): Log {
+	return engine.withUnsent("log", lessonId, engine.cache.get("log", lessonId) ?? EMPTY_LOG)
+}
+
+/** The log as the teacher sees it, draft included. */
+export function shownLog(engine: LogEngine, lessonId: string): Log {
+	const saved = logAsSaved(engine, lessonId)
 	const draft = engine.drafts.get(lessonId)
-	const layers = [...queuedFor(engine, lessonId).map((item) => item.payload), ...(draft ? [draft] : [])]
-	const top = layers.at(-1)
-	if (!top) return held
-	const sources = [held, ...layers]
-	const known = layered.get(top)
-	if (known && shallow(known.sources, sources)) return known.log
-	const log = layers.reduce<Log>((under, layer) => mergeLog(under, { roster: [], ...layer }), held)
-	layered.set(top, { sources, log })
-	return log
+	return draft ? draftOver(draft)(saved) : saved
 }
 
 export function markIn(log: Log, studentId: string): Mark {
@@ -51,17 +51,12 @@ export function markIn(log: Log, studentId: string): Mark {
 	return { attendance, grade, comment }
 }
 
-export function namesIn(edits: readonly LogEdit[], roster: readonly RosterMember[]): LogWork["names"] {
-	const marked = roster.filter(({ studentId }) => edits.some((edit) => edit.studentId === studentId))
-	return Object.fromEntries(marked.map(({ studentId, displayName }) => [studentId, displayName]))
-}
-
-function seenVersionOf({ drafts, cache }: SyncEngine, { id, logVersion }: Lesson): number {
+function seenVersionOf({ drafts, cache }: LogEngine, { id, logVersion }: Lesson): number {
 	return drafts.get(id)?.seenVersion ?? cache.get("log", id)?.version ?? logVersion
 }
 
 /** Values that are set together share a stamp, which is later than that of any value they replace. */
-function stamp(engine: SyncEngine, lessonId: string, values: FieldValue[]): LogEdit[] {
+function stamp(engine: LogEngine, lessonId: string, values: FieldValue[]): LogEdit[] {
 	const shown = shownLog(engine, lessonId)
 	const drafted = engine.drafts.get(lessonId)?.edits ?? []
 	const editedAt = stampAfter(latestStamp(values.map((value) => heldIn(shown, value).editedAt)), engine.now())
@@ -72,7 +67,7 @@ function stamp(engine: SyncEngine, lessonId: string, values: FieldValue[]): LogE
 }
 
 /** Shows at once, and resolves to whether the draft was also stored. */
-export function editFields(engine: SyncEngine, lesson: Lesson, values: FieldValue[]): Promise<boolean> {
+export function editFields(engine: LogEngine, lesson: Lesson, values: FieldValue[]): Promise<boolean> {
 	const others = engine.drafts
 		.get(lesson.id)
 		?.edits.filter((edit) => !values.some((value) => sameField(edit, value)))
@@ -81,7 +76,7 @@ export function editFields(engine: SyncEngine, lesson: Lesson, values: FieldValu
 }
 
 export function editMark(
-	engine: SyncEngine,
+	engine: LogEngine,
 	lesson: Lesson,
 	studentId: string,
 	change: Partial<Mark>,
@@ -89,18 +84,13 @@ export function editMark(
 	return editFields(engine, lesson, fieldsOfMark(studentId, change))
 }
 
-export function editText(
-	engine: SyncEngine,
-	lesson: Lesson,
-	field: LogText,
-	value: string,
-): Promise<boolean> {
+export function editText(engine: LogEngine, lesson: Lesson, field: LogText, value: string): Promise<boolean> {
 	return editFields(engine, lesson, [{ field, value }])
 }
 
 /** Takes what the teacher saved out of its lesson's draft. Edits made since then stay. */
 export async function dropSavedEdits(
-	{ drafts }: SyncEngine,
+	{ drafts }: LogEngine,
 	{ lesson, edits: saved, shown }: LogWork,
 ): Promise<void> {
 	const draft = drafts.get(lesson.id)
@@ -113,7 +103,7 @@ export async function dropSavedEdits(
 
 /** If an earlier save failed, this one carries its content and takes its place. */
 async function queueSave(
-	engine: SyncEngine,
+	engine: LogEngine,
 	lesson: Lesson,
 	fresh: LogEdit[],
 	roster: readonly RosterMember[],
@@ -133,7 +123,7 @@ async function queueSave(
 		seenVersion: Math.min(seenVersionOf(engine, lesson), ...carried.map((work) => work.seenVersion)),
 		shown: editsIn(mergeLog(shownLog(engine, lesson.id), { edits, roster: [] })),
 	}
-	await engine.queue({ kind: "lessonLog", payload }, async () => {
+	await engine.queue(logWrite, payload, async () => {
 		await dropSavedEdits(engine, payload)
 		await engine.outbox.discard(...replaced)
 	})
@@ -141,7 +131,7 @@ async function queueSave(
 
 /** Moves the draft to the outbox, with each untouched student of the roster as present. */
 export async function saveLog(
-	engine: SyncEngine,
+	engine: LogEngine,
 	lesson: Lesson,
 	roster: readonly RosterMember[],
 ): Promise<void> {
@@ -150,14 +140,14 @@ export async function saveLog(
 }
 
 /** Saves one value that a conflict lost, and nothing else of the draft. */
-export function putBack(engine: SyncEngine, lesson: Lesson, lost: FieldValue): Promise<void> {
+export function putBack(engine: LogEngine, lesson: Lesson, lost: FieldValue): Promise<void> {
 	const values =
 		lost.studentId === undefined ? [lost] : fieldsOfMark(lost.studentId, { [lost.field]: lost.value })
 	return queueSave(engine, lesson, stamp(engine, lesson.id, values), [])
 }
 
 /** Turns the refused saves of one lesson into a draft of another. */
-export async function moveSaves(engine: SyncEngine, fromLessonId: string, to: Lesson): Promise<void> {
+export async function moveSaves(engine: LogEngine, fromLessonId: string, to: Lesson): Promise<void> {
 	const items = queuedFor(engine, fromLessonId)
 	const edits = latestEdits(items.flatMap((item) => item.payload.edits))
 	if (!(await editFields(engine, to, edits))) throw new Failure("storage_refused")

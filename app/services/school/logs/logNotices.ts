@@ -8,7 +8,7 @@ import {
 } from "@school-diary/core"
 import { z } from "zod"
 import { valuesOf } from "../../sync/persistedMap"
-import type { SyncEngine } from "../../sync/syncEngine"
+import { heldLessons, type LogEngine } from "./logEngine"
 
 /** What the teacher should be told of a log, until they have read it. */
 export const logNoticeSchema = z.object({
@@ -56,14 +56,14 @@ function combine(
 
 /** Rejects if the storage refuses it, so that its cause is met again. */
 export function addLogNotice(
-	{ notices }: SyncEngine,
+	{ notices }: LogEngine,
 	news: Pick<LogNotice, "lesson"> & Partial<LogNotice>,
 ): Promise<void> {
 	return notices.setOrThrow(news.lesson.id, combine(notices.get(news.lesson.id), news))
 }
 
 /** The conflicts in a log that this device had a part in, and has not shown to their end. */
-export function unreadConflicts({ connection, localState }: SyncEngine, log: Log | undefined): Conflict[] {
+export function unreadConflicts({ connection, localState }: LogEngine, log: Log | undefined): Conflict[] {
 	return (log?.conflicts ?? []).filter(
 		({ id, deviceIds }) =>
 			(deviceIds?.includes(connection.deviceId ?? "") ?? true) &&
@@ -72,9 +72,9 @@ export function unreadConflicts({ connection, localState }: SyncEngine, log: Log
 }
 
 /** The stored notices, with the conflicts that the logs themselves hold. */
-export function logNotices(engine: SyncEngine): LogNotice[] {
+export function logNotices(engine: LogEngine): LogNotice[] {
 	const all = new Map(valuesOf(engine.notices.store.getState()).map((notice) => [notice.lesson.id, notice]))
-	for (const lesson of engine.cache.lessons()) {
+	for (const lesson of heldLessons(engine.cache)) {
 		const conflicts = unreadConflicts(engine, engine.cache.get("log", lesson.id))
 		if (conflicts.length > 0) all.set(lesson.id, combine(all.get(lesson.id), { lesson, conflicts }))
 	}
@@ -82,7 +82,7 @@ export function logNotices(engine: SyncEngine): LogNotice[] {
 }
 
 export async function dismissLogNotice(
-	{ notices, localState }: SyncEngine,
+	{ notices, localState }: LogEngine,
 	{ lesson, conflicts }: LogNotice,
 ): Promise<void> {
 	const read = union(

@@ -10,14 +10,13 @@ import {
 	type ViewData,
 	type ViewKind,
 } from "@school-diary/core"
-import type { SyncEngine } from "../../sync/syncEngine"
-import { namesIn } from "./logBook"
+import { heldLessons, LOG_WRITE_KIND, namesIn, type LogEngine, type LogWork } from "./logEngine"
 import { addLogNotice, unreadConflicts } from "./logNotices"
 
 // After a restore, this phone may hold the last copy of a log. It queues what the server lost before it replaces any.
 
 async function giveBack(
-	engine: SyncEngine,
+	engine: LogEngine,
 	lesson: Lesson,
 	own: Log,
 	restored: Log | undefined,
@@ -32,7 +31,7 @@ async function giveBack(
 	if (wasResent) {
 		const edits = [...lost.edits]
 		await engine.outbox.add({
-			kind: "lessonLog",
+			kind: LOG_WRITE_KIND,
 			payload: {
 				lesson,
 				edits,
@@ -41,7 +40,7 @@ async function giveBack(
 				savedAt: toInstant(momentOf(lesson.date, lesson.start)),
 				seenVersion: own.version,
 				shown: null,
-			},
+			} satisfies LogWork,
 		})
 	}
 	if (wasResent || conflicts.length > 0) await addLogNotice(engine, { lesson, conflicts, wasResent })
@@ -52,7 +51,7 @@ async function giveBack(
  * written, so the logs are looked over again after each one.
  */
 async function replaceLogs(
-	engine: SyncEngine,
+	engine: LogEngine,
 	lessons: Lesson[],
 	epoch: string,
 	restoredLog: (lesson: Lesson) => Log | undefined,
@@ -70,7 +69,7 @@ async function replaceLogs(
 }
 
 /** Keeps the log that a save was answered with. */
-export async function keepLog(engine: SyncEngine, lesson: Lesson, log: Log): Promise<void> {
+export async function keepLog(engine: LogEngine, lesson: Lesson, log: Log): Promise<void> {
 	const { cache } = engine
 	await replaceLogs(
 		engine,
@@ -83,14 +82,14 @@ export async function keepLog(engine: SyncEngine, lesson: Lesson, log: Log): Pro
 }
 
 /** Takes a restored server's whole data in place of the phone's. */
-export async function applyRestored(engine: SyncEngine, whole: SyncPage): Promise<void> {
+export async function applyRestored(engine: LogEngine, whole: SyncPage): Promise<void> {
 	const { cache, userId } = engine
 	const restored = <Kind extends ViewKind>(kind: Kind, id: string): ViewData<Kind> | undefined =>
 		whole.views[viewKey(kind, id)] as ViewData<Kind> | undefined
 	const firstDay = Object.keys(whole.views).find((key) => key.startsWith(viewKey("day"))) ?? ""
-	const own = cache
-		.lessons()
-		.filter(({ teacherId, date }) => teacherId === userId && viewKey("day", date) >= firstDay)
+	const own = heldLessons(cache).filter(
+		({ teacherId, date }) => teacherId === userId && viewKey("day", date) >= firstDay,
+	)
 
 	for (const lesson of own.filter(
 		({ id, addedInFreePeriod, cancelled }) => addedInFreePeriod && !cancelled && !cache.get("log", id),

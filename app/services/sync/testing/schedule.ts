@@ -101,7 +101,7 @@ export async function play(world, { skews, mayChangeClocks, mayRestore, holdsDra
 			const onScreen = edits.filter(
 				(edit) => edit.phone === phone && edit.lesson === lesson && !edit.mayBeGone,
 			)
-			const stop = engine.outbox.shelf.store.subscribe((items) =>
+			const stop = engine.outbox.store.subscribe((items) =>
 				Object.keys(items).forEach((id) => pendingIds.add(id)),
 			)
 			void saveLog(engine, lesson, roster)

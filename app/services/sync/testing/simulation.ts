@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto"
 import { setImmediate } from "node:timers/promises"
 import { openSession } from "../../../../server/accounts/sessions"
 import type { SampleSchool } from "../../../../server/testing/sampleSchool"
-import { SyncEngine } from "../syncEngine"
+import { SchoolEngine } from "../../schoolEngine"
 
 export const FATES = ["arrives", "lost", "answerLost", "repeated", "serverError", "loginPage"] as const
 
@@ -75,7 +75,7 @@ class SimulatedPhone {
 	deviceId = randomUUID()
 	token = null
 	errors = []
-	engine: SyncEngine
+	engine: SchoolEngine
 	life = { isOver: false }
 
 	constructor(
@@ -124,7 +124,7 @@ class SimulatedPhone {
 				return () => simulation.timers.delete(timer)
 			},
 		}
-		this.engine = new SyncEngine(this.userId, ports, () => undefined)
+		this.engine = new SchoolEngine(this.userId, ports, () => undefined)
 		Object.assign(this.engine.connection, { token: this.token, deviceId: this.deviceId })
 		void this.engine.sync()
 	}

@@ -13,8 +13,9 @@ import {
 	type SavedLog,
 } from "@school-diary/core"
 import { Failure } from "../../sync/failure"
-import type { SyncEngine } from "../../sync/syncEngine"
-import type { ItemOf, LogWork } from "../../sync/work"
+import type { OutboxItem, QueuedWrite } from "../../sync/queuedWrite"
+import { upgradeLogWork } from "./format1"
+import { LOG_WRITE_KIND, logWorkSchema, type LogEngine, type LogWork } from "./logEngine"
 import { addLogNotice, type LogNotice } from "./logNotices"
 import { keepLog } from "./restore"
 
@@ -37,10 +38,7 @@ function newsOf({ edits, names, shown, seenVersion }: LogWork, saved: SavedLog):
 	return elsewhere || leftOut.length > 0 ? { elsewhere, leftOut } : null
 }
 
-export async function deliverLog(
-	engine: SyncEngine,
-	{ id: clientId, payload }: ItemOf<"lessonLog">,
-): Promise<void> {
+async function deliverLog(engine: LogEngine, { id: clientId, payload }: OutboxItem<LogWork>): Promise<void> {
 	const { cache, connection } = engine
 	const { lesson, edits, roster, savedAt, shown } = payload
 	let baseVersion = cache.get("log", lesson.id)?.version ?? 0
@@ -81,4 +79,15 @@ export async function deliverLog(
 		return
 	}
 	throw new Failure("stale_log")
+}
+
+export const logWrite: QueuedWrite<LogWork, "log", LogEngine> = {
+	kind: LOG_WRITE_KIND,
+	schema: logWorkSchema,
+	upgrade: upgradeLogWork,
+	lane: ({ lesson }) => lesson.id,
+	view: ({ lesson }) => ["log", lesson.id],
+	overlay: (log, { payload }) => mergeLog(log, payload),
+	summary: ({ lesson }) => ({ lesson }),
+	deliver: deliverLog,
 }

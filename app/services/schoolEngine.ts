@@ -1,0 +1,47 @@
+import type { SyncPage } from "@school-diary/core"
+import { z } from "zod"
+import { announcementWrite } from "./school/announcements"
+import { upgradeDraft } from "./school/logs/format1"
+import { dropSavedEdits } from "./school/logs/logBook"
+import { draftSchema, type Draft, type LogEngine } from "./school/logs/logEngine"
+import { logNoticeSchema, type LogNotice } from "./school/logs/logNotices"
+import { logViewRules } from "./school/logs/logView"
+import { logWrite } from "./school/logs/logWrite"
+import { applyRestored } from "./school/logs/restore"
+import { messageWrite } from "./school/messages"
+import type { SessionEnd } from "./sync/connection"
+import { checkedBy, type PersistedMap } from "./sync/persistedMap"
+import type { Ports } from "./sync/ports"
+import { SyncEngine, UNSENT_WORK, type EngineSetup } from "./sync/syncEngine"
+
+const SETUP: EngineSetup = {
+	writes: [logWrite, messageWrite, announcementWrite],
+	rules: { log: logViewRules },
+	evictFirst: ["log", "day"],
+}
+
+/** The sync engine, wired to the school's subjects. */
+export class SchoolEngine extends SyncEngine implements LogEngine {
+	readonly drafts: PersistedMap<Draft> = this.addMap(
+		"draft",
+		checkedBy(z.preprocess(upgradeDraft, draftSchema)),
+		UNSENT_WORK,
+	)
+	readonly notices: PersistedMap<LogNotice> = this.addMap("notice", checkedBy(logNoticeSchema), {
+		hasPriority: true,
+		isDispensable: true,
+	})
+
+	constructor(userId: string, ports: Ports, onSessionEnd: (reason: SessionEnd) => void) {
+		super(userId, ports, onSessionEnd, SETUP)
+	}
+
+	/** The app may have been killed between storing a save and clearing its draft. */
+	protected async afterLoad(): Promise<void> {
+		for (const item of this.outbox.itemsOf(logWrite)) await dropSavedEdits(this, item.payload)
+	}
+
+	protected applyRestored(whole: SyncPage): Promise<void> {
+		return applyRestored(this, whole)
+	}
+}
