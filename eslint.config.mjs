@@ -8,6 +8,53 @@ const INTERFACE = ["app/screens/**", "app/components/**", "app/navigation/**"]
 const NO_SERVER = { regex: "(^|/)server/", message: "The app and the server share only core." }
 const NO_APP = { regex: "(^|/)app/", message: "The app and the server share only core." }
 
+/** The app's folders, lowest first. Each imports only itself and those before it. */
+const APP_ORDER = [
+	"assets",
+	"types",
+	"locales",
+	"services/sync",
+	"services/phone",
+	"services/school",
+	"services/schoolEngine.ts",
+	"helpers",
+	"stores",
+	"hooks/ui",
+	"hooks/engine",
+	"hooks/school",
+	"components/ui",
+	"components/account",
+	"components/shell",
+	"components/diary",
+	"components/grades",
+	"components/log",
+	"components/teacher",
+	"components/classes",
+	"components/messages",
+	"components/tuition",
+	"screens/shared",
+	"screens/account",
+	"screens/student",
+	"screens/teacher",
+	"navigation",
+	"startup",
+]
+const APP_ZONES = APP_ORDER.map((folder, index) => ({
+	target: `app/${folder}`,
+	from: "app",
+	except: ["node_modules", ...APP_ORDER.slice(0, index + 1)],
+	message: "A folder imports only those before it in APP_ORDER.",
+}))
+const NO_ENGINE = [
+	{ regex: "^(axios|swr|zustand)(/|$)|async-storage|^expo-(sqlite|secure-store)" },
+	{ regex: "/hooks/engine/|/services/(?!phone/(biometrics|errorLog|sharing)$)" },
+	{ regex: "/stores/session$", importNames: ["engineOf"] },
+	{
+		regex: "^@school-diary/core$",
+		importNames: ["VIEWS", "viewKey", "splitViewKey", "ViewKind", "ViewData"],
+	},
+].map((pattern) => ({ ...pattern, message: "A screen reads and writes through hooks/school." }))
+
 function forbid(files, ...patterns) {
 	return { files, ignores: TESTS, rules: { "no-restricted-imports": ["error", { patterns }] } }
 }
@@ -35,15 +82,21 @@ export default defineConfig(
 	forbid(["core/**"], NO_APP, NO_SERVER, { regex: "^node:", message: "Core does no I/O." }),
 	forbid(["server/**"], NO_APP),
 	forbid(["app/**"], NO_SERVER),
-	forbid(INTERFACE, NO_SERVER, {
-		regex: "^axios$|async-storage",
-		message: "A screen reads and writes through hooks.",
-	}),
+	forbid(INTERFACE, NO_SERVER, ...NO_ENGINE),
+	{
+		files: ["app/**"],
+		ignores: TESTS,
+		rules: {
+			"import/no-restricted-paths": ["error", { basePath: import.meta.dirname, zones: APP_ZONES }],
+			"import/no-cycle": ["error", { ignoreExternal: true }],
+		},
+	},
 	{
 		files: INTERFACE,
 		ignores: TESTS,
 		plugins: { i18next },
 		rules: {
+			"no-restricted-globals": ["error", "fetch", "WebSocket", "localStorage", "sessionStorage"],
 			"i18next/no-literal-string": [
 				"error",
 				{

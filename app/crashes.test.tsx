@@ -55,10 +55,10 @@ test("unsent work can be reached when the screen that leads to it crashes", asyn
 	expect(shows("Queued message")).toBe(true)
 })
 
-test.each(["Gate", "Presentation"])(
+test.each(["navigation/Gate", "components/shell/Presentation"])(
 	"after a crash outside any screen, in %s, unsent work still goes out",
 	async (name) => {
-		const mend = breakComponent(`./components/shell/${name}`)
+		const mend = breakComponent(`./${name}`)
 		await launch()
 		const sent = acceptMessages()
 		await act(async () => phone.moveTo("active"))

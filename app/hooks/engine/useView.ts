@@ -6,9 +6,8 @@ import type { Failure } from "../../services/sync/failure"
 import type { PagedKind } from "../../services/sync/pages"
 import type { Shown } from "../../services/sync/queuedWrite"
 import { keptViewsIn } from "../../services/sync/viewCache"
-import { useCanWrite } from "../school/account"
 import type { Query } from "../ui/query"
-import { useEngine, useIsOffline } from "./useEngine"
+import { useCanWrite, useEngine, useIsOffline } from "./useEngine"
 
 /** Saved data at once. A view that sync does not keep is fetched, and saved too. A null id asks for nothing. */
 export function useSavedView<Kind extends ViewKind>(
