@@ -1,20 +1,24 @@
 import { sha256 } from "@noble/hashes/sha2.js"
 import { bytesToHex, utf8ToBytes } from "@noble/hashes/utils.js"
+import { z } from "zod"
 import { create } from "zustand"
 import { newId } from "../services/phone/ports"
 import { readSecret, writeSecret } from "../services/phone/vault"
 import { KEY_ROOT } from "../services/sync/ports"
+import { parseStored } from "./parseStored"
 
 export const PASSCODE_DIGITS = { least: 4, most: 6 }
 export const PASSCODE_TRIES = 5
 
-interface Passcode {
-	salt: string
-	hash: string
-	digits: number
-	wrongTries: number
-	biometricEnabled: boolean
-}
+const passcodeSchema = z.object({
+	salt: z.string(),
+	hash: z.string(),
+	digits: z.int(),
+	wrongTries: z.int(),
+	biometricEnabled: z.boolean(),
+})
+
+type Passcode = z.infer<typeof passcodeSchema>
 
 interface Lock {
 	passcode: Passcode | null
@@ -36,7 +40,7 @@ export async function storePasscode(passcode: Passcode | null): Promise<void> {
 
 export async function loadLock(): Promise<void> {
 	useLock.setState({
-		passcode: JSON.parse((await readSecret(KEY)) ?? "null") as Passcode | null,
+		passcode: parseStored(KEY, await readSecret(KEY), passcodeSchema),
 		isLocked: true,
 	})
 }

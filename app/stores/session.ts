@@ -1,4 +1,5 @@
-import type { User } from "@school-diary/core"
+import { userSchema } from "@school-diary/core"
+import { z } from "zod"
 import { create } from "zustand"
 import { logError } from "../services/phone/errorLog"
 import { newId, phonePorts } from "../services/phone/ports"
@@ -9,20 +10,25 @@ import { SchoolEngine } from "../services/schoolEngine"
 import { coalesce } from "../services/sync/coalesce"
 import type { SessionEnd } from "../services/sync/connection"
 import { KEY_ROOT } from "../services/sync/ports"
+import { parseStored } from "./parseStored"
 
-export interface Account {
+const accountSchema = z.object({
 	/** As at sign-in. Sync keeps a fresher copy. */
-	user: User
-	deviceId: string
-	status: "active" | SessionEnd
-}
+	user: userSchema,
+	deviceId: z.string(),
+	status: z.enum(["active", "expired", "revoked"]),
+})
 
 /** The accounts on this phone: a teacher's, or those of a family's children. */
-interface Session {
-	installationId: string
-	accounts: Account[]
-	currentId: string | null
-}
+const sessionSchema = z.object({
+	installationId: z.string(),
+	accounts: z.array(accountSchema),
+	currentId: z.string().nullable(),
+})
+const tokensSchema = z.record(z.string(), z.string().nullable())
+
+export type Account = z.infer<typeof accountSchema>
+type Session = z.infer<typeof sessionSchema>
 
 const SESSION_KEY = `${KEY_ROOT}/session`
 const TOKENS_KEY = `${KEY_ROOT}.tokens`
@@ -61,12 +67,11 @@ export function engineOf(userId: string): SchoolEngine {
 }
 
 export async function loadSession(): Promise<void> {
-	const stored = await readStored(SESSION_KEY)
+	const session = parseStored(SESSION_KEY, await readStored(SESSION_KEY), sessionSchema)
 	// A keychain outlives an uninstall, so a new installation clears what it finds there.
-	if (stored === null) return changeSession({})
+	if (session === null) return changeSession({})
 
-	const session = JSON.parse(stored) as Session
-	const tokens = JSON.parse((await readSecret(TOKENS_KEY)) ?? "{}") as Partial<Record<string, string | null>>
+	const tokens = parseStored(TOKENS_KEY, await readSecret(TOKENS_KEY), tokensSchema) ?? {}
 	for (const account of session.accounts) {
 		const engine = engineOf(account.user.id)
 		await engine.load()

@@ -1,27 +1,35 @@
-import type { Locale } from "@school-diary/core"
+import { localeSchema } from "@school-diary/core"
+import { z } from "zod"
 import { create } from "zustand"
 import { logError } from "../services/phone/errorLog"
 import { readStored } from "../services/phone/readStored"
 import { storage } from "../services/phone/storage"
 import { KEY_ROOT } from "../services/sync/ports"
+import { parseStored } from "./parseStored"
 
 export const THEME_CHOICES = ["system", "light", "dark"] as const
 export const TEXT_PERCENT = { least: 90, most: 130, step: 10 }
 
 /** Kept for the phone, whoever is signed in. */
-export interface Settings {
+const settingsSchema = z.object({
 	/** Null until one is chosen. */
-	language: Locale | null
-	theme: (typeof THEME_CHOICES)[number]
-	textScale: number
-}
+	language: localeSchema.nullable().catch(null),
+	theme: z.enum(THEME_CHOICES).catch("system"),
+	textScale: z
+		.number()
+		.min(TEXT_PERCENT.least / 100)
+		.max(TEXT_PERCENT.most / 100)
+		.catch(1),
+})
+
+type Settings = z.infer<typeof settingsSchema>
 
 const KEY = `${KEY_ROOT}/settings`
 
-export const useSettings = create<Settings>(() => ({ language: null, theme: "system", textScale: 1 }))
+export const useSettings = create<Settings>(() => settingsSchema.parse({}))
 
 export async function loadSettings(): Promise<void> {
-	useSettings.setState(JSON.parse((await readStored(KEY)) ?? "{}") as Partial<Settings>)
+	useSettings.setState(parseStored(KEY, await readStored(KEY), settingsSchema) ?? {})
 }
 
 export function changeSettings(change: Partial<Settings>): void {
