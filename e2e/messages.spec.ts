@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto"
 import { sendOfficeMessage } from "../server/office/mail"
 import { logLesson } from "../server/testing/actions"
 import { expect, test } from "./support/fixtures"
@@ -134,4 +135,49 @@ test("My Class takes attendance from the logs, and shows the timetable and ranki
 	await expect(teacher.text("2. English · eng2")).toHaveCount(3)
 	await teacher.choice("Ranking").click()
 	await expect(teacher.chip(/^Average/)).toHaveText(["5.00", "—", "—"])
+})
+
+test("posts under Show earlier follow edits and deletes, and none repeats or is skipped as new ones come", async ({
+	world,
+	newPhone,
+}) => {
+	const author = await world.as("t.math")
+	const classGroupId = (await author.get("/me")).body.homeroomOfId
+	let posts = []
+	async function publish(count, word) {
+		for (let index = 0; index < count; index++) {
+			const post = { clientId: randomUUID(), classGroupId, title: `Post ${word} ${index}`, body: "Text" }
+			await author.post("/announcements", post)
+			posts = [post, ...posts]
+		}
+	}
+	await publish(65, "old")
+	const [teacher, student] = [await newPhone("t.math"), await newPhone("s0701")]
+	async function expectShown(count) {
+		for (const phone of [teacher, student])
+			await expect(phone.text(/^Post /)).toHaveText(posts.slice(0, count).map(({ title }) => title))
+	}
+	for (const phone of [teacher, student]) {
+		await phone.tab("More")
+		await phone.tap("Announcements", "Show earlier")
+	}
+	await expectShown(60)
+
+	posts[40].title = "Post edited"
+	await teacher.goOffline()
+	await teacher.button("Edit").nth(40).click()
+	await teacher.field("Title").fill("Post edited")
+	await teacher.tap("Save")
+	await expect(teacher.text(/^Post /).nth(40)).toHaveText("Post edited")
+	await teacher.goOnline()
+	await expectShown(60)
+
+	await author.delete(`/announcements/${posts.splice(50, 1)[0].clientId}`)
+	await expectShown(60)
+	await publish(3, "new")
+	await expectShown(63)
+
+	for (const phone of [teacher, student]) await phone.tap("Show earlier")
+	await expectShown(67)
+	await expect(student.button("Show earlier")).toBeHidden()
 })
