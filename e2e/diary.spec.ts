@@ -22,6 +22,8 @@ for (const language of ["ru", "uz", "en"]) {
 		const { t } = phone
 
 		await phone.goOffline()
+		// Chromium may let a request through as an offline page reloads, and a sync would undo the three days.
+		world.server.server.close().closeAllConnections()
 		await phone.page.clock.install({ time: Date.now() + 3 * DAY })
 		await phone.relaunch()
 		const banner = phone.text(
