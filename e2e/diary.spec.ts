@@ -1,6 +1,6 @@
 import { DAY } from "@school-diary/core"
 import { FORMATS } from "../app/helpers/format"
-import { sendOfficeMessage } from "../server/office/mail"
+import { sendOfficeMessage } from "../server/school/office/mail"
 import { loadFiles, logLesson } from "../server/testing/actions"
 import { expect, test } from "./support/fixtures"
 

@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto"
-import { sendOfficeMessage } from "../server/office/mail"
+import { sendOfficeMessage } from "../server/school/office/mail"
 import { logLesson } from "../server/testing/actions"
 import { expect, test } from "./support/fixtures"
 

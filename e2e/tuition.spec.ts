@@ -1,4 +1,4 @@
-import { callAsProviderB } from "../server/demo/providerCalls"
+import { callAsProviderB } from "../server/wiring/demo/providerCalls"
 import { expect, test } from "./support/fixtures"
 
 for (const provider of ["Provider A", "Provider B"]) {

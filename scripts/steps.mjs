@@ -85,7 +85,7 @@ export function buildServer() {
 		const { dependencies } = JSON.parse(readFileSync(join(ROOT, "package.json"), "utf8"))
 		await build({
 			absWorkingDir: ROOT,
-			entryPoints: ["server/cli/main.ts"],
+			entryPoints: ["server/wiring/cli/main.ts"],
 			outfile: "dist/cli.js",
 			bundle: true,
 			platform: "node",
@@ -94,7 +94,9 @@ export function buildServer() {
 			external: Object.keys(dependencies),
 		})
 		rmSync(join(ROOT, "dist/migrations"), { recursive: true, force: true })
-		cpSync(join(ROOT, "server/database/migrations"), join(ROOT, "dist/migrations"), { recursive: true })
+		cpSync(join(ROOT, "server/plumbing/database/migrations"), join(ROOT, "dist/migrations"), {
+			recursive: true,
+		})
 	})
 }
 

@@ -1,5 +1,5 @@
 import { test as base, expect } from "@playwright/test"
-import { startCheckoutPages } from "../../server/demo/checkoutPages"
+import { startCheckoutPages } from "../../server/wiring/demo/checkoutPages"
 import { startSampleSchool } from "../../server/testing/sampleSchool"
 import { Phone, WEB_ROOT } from "./phone"
 

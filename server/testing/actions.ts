@@ -5,7 +5,7 @@ import { tmpdir } from "node:os"
 import { join } from "node:path"
 import { toInstant, UNTOUCHED_MARK } from "@school-diary/core"
 import WebSocket from "ws"
-import { importPaths } from "../office/import"
+import { importPaths } from "../school/office/import"
 import type { SampleSchool } from "./sampleSchool"
 
 /** Loads files as the office would: `{ "students.csv": "username,name…" }`. */

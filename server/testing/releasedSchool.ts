@@ -1,6 +1,6 @@
 import { readFileSync, writeFileSync } from "node:fs"
 import { gunzipSync } from "node:zlib"
-import { databaseIn } from "../folder/dataFolder"
+import { databaseIn } from "../plumbing/folder/dataFolder"
 import { sampleSchool, scratchFolder } from "./eachTest"
 
 const read = (name: string) => readFileSync(new URL(`./fixtures/release-0.1.0/${name}`, import.meta.url))

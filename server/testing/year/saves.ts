@@ -10,7 +10,7 @@ import {
 	UNTOUCHED_MARK,
 } from "@school-diary/core"
 import { expect } from "vitest"
-import { listQuarters } from "../../school/calendar"
+import { listQuarters } from "../../school/classes/calendar"
 import { NoOccasion, type Year } from "./year"
 
 function anyMark(year: Year) {

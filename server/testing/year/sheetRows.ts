@@ -1,7 +1,7 @@
 import { overlaps } from "@school-diary/core"
-import { timetableOn, timetablesOf } from "../../office/load/timetables"
-import { staysOf } from "../../school/enrolments"
-import { findSubject } from "../../school/lookups"
+import { timetableOn, timetablesOf } from "../../school/office/load/timetables"
+import { staysOf } from "../../school/classes/enrolments"
+import { findSubject } from "../../school/classes/lookups"
 import { FIRST_DAY } from "./smallSchool"
 import type { Year } from "./year"
 

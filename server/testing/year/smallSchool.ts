@@ -1,4 +1,4 @@
-import { importTables } from "../../office/import"
+import { importTables } from "../../school/office/import"
 
 export const FIRST_DAY = "2026-09-07"
 export const LAST_DAY = "2026-10-19"

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto"
 import { setImmediate } from "node:timers/promises"
-import { openSession } from "../../../../server/accounts/sessions"
+import { openSession } from "../../../../server/school/accounts/sessions"
 import type { SampleSchool } from "../../../../server/testing/sampleSchool"
 import { SchoolEngine } from "../../schoolEngine"
 

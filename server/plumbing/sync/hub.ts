@@ -1,0 +1,85 @@
+import { SOCKET_UNAUTHORIZED, type SocketEvent } from "@school-diary/core"
+import type { WebSocket } from "ws"
+import { authenticate } from "../../school/accounts/sessions"
+import type { School } from "../context"
+import { Refusal } from "../http/refusal"
+import { changesSince, EVERYTHING, latestSeq } from "./changes"
+import { scopesOf } from "../../wiring/api/scopes"
+import { readingOf } from "./source"
+
+interface Listener {
+	socket: WebSocket
+	token: string
+	scopes: string[]
+}
+
+function eventFor(key: string): SocketEvent["type"] {
+	if (key.startsWith("grades:")) return "grade.new"
+	return key.startsWith("thread:") ? "message.new" : "changed"
+}
+
+/** A change to these views may put the account in other classes. */
+function movesAudience(key: string): boolean {
+	return key === EVERYTHING || key.startsWith("classes:") || key.startsWith("enrolments:")
+}
+
+function send(socket: WebSocket, type: SocketEvent["type"]): void {
+	socket.send(JSON.stringify({ type } satisfies SocketEvent))
+}
+
+/** Tells open sockets of the rows in `changes` that concern them, whichever process wrote them. */
+export class Hub {
+	private readonly byScope = new Map<string, Set<Listener>>()
+	private seq: number
+
+	constructor(private readonly school: School) {
+		this.seq = latestSeq(school.db)
+	}
+
+	join(socket: WebSocket, token: string): void {
+		const listener: Listener = { socket, token, scopes: [] }
+		socket.once("close", () => this.subscribe(listener, []))
+		if (this.admit(listener, true)) send(socket, "ready")
+	}
+
+	announceChanges(): void {
+		const news = new Map<Listener, string[]>()
+		for (const { scope, key, seq } of changesSince(this.school.db, this.seq)) {
+			this.seq = seq
+			for (const listener of this.byScope.get(scope) ?? []) {
+				const keys = news.get(listener) ?? []
+				keys.push(key)
+				news.set(listener, keys)
+			}
+		}
+		for (const [listener, keys] of news) {
+			if (!this.admit(listener, keys.some(movesAudience))) continue
+			const types = new Set(keys.map(eventFor))
+			// Any event makes the phone sync, so the plain one is not sent beside a named one.
+			if (types.size > 1) types.delete("changed")
+			for (const type of types) send(listener.socket, type)
+		}
+	}
+
+	/** Checks the token before each delivery, and closes the socket of one that no longer holds. */
+	private admit(listener: Listener, refreshScopes: boolean): boolean {
+		try {
+			const viewer = authenticate(this.school, listener.token)
+			if (refreshScopes) this.subscribe(listener, scopesOf(readingOf(this.school, viewer)))
+			return true
+		} catch (error) {
+			if (!(error instanceof Refusal)) throw error
+			if (error.code === "revoked") send(listener.socket, "device.revoked")
+			this.subscribe(listener, [])
+			listener.socket.close(SOCKET_UNAUTHORIZED, error.code)
+			return false
+		}
+	}
+
+	private subscribe(listener: Listener, scopes: string[]): void {
+		for (const scope of listener.scopes) this.byScope.get(scope)?.delete(listener)
+		for (const scope of scopes)
+			this.byScope.set(scope, (this.byScope.get(scope) ?? new Set<Listener>()).add(listener))
+		listener.scopes = scopes
+	}
+}

@@ -1,0 +1,103 @@
+import {
+	deviceLimitSchema,
+	devicesSchema,
+	idParamsSchema,
+	okSchema,
+	pushTokenSchema,
+	SECOND,
+	signedInSchema,
+	signInSchema,
+	userSchema,
+} from "@school-diary/core"
+import type { School } from "../../plumbing/context"
+import { OK, type Api } from "../../plumbing/http/api"
+import { found, Refusal } from "../../plumbing/http/refusal"
+import { repeatWhileOpen } from "../../plumbing/http/repeat"
+import { readingOf } from "../../plumbing/sync/source"
+import { activeDevices, revokeDevices, storePushToken, toDevice } from "./devices"
+import { readProfile } from "./profile"
+import { storeSightings } from "./sessions"
+import { signIn } from "./signIn"
+import { PasswordThrottle } from "./throttle"
+
+export function accountRoutes(api: Api, school: School): void {
+	const throttle = new PasswordThrottle(school.clock)
+	repeatWhileOpen(api, 5 * SECOND, () => storeSightings(school))
+
+	api.post(
+		"/auth/login",
+		{
+			config: { access: "public" },
+			schema: {
+				summary: "Sign in and register this device",
+				body: signInSchema,
+				response: { 200: signedInSchema, 409: deviceLimitSchema },
+			},
+		},
+		({ body }) => signIn(school, throttle, body),
+	)
+
+	api.post(
+		"/auth/logout-all",
+		{
+			config: { access: "account" },
+			schema: { summary: "Sign out every device, this one too", response: { 200: okSchema } },
+		},
+		async ({ viewer }) => {
+			await school.write(() => revokeDevices(school.db, viewer.id))
+			return OK
+		},
+	)
+
+	api.get(
+		"/me",
+		{
+			config: { access: "account" },
+			schema: { summary: "The signed-in user", response: { 200: userSchema } },
+		},
+		({ viewer }) => readProfile(readingOf(school, viewer)),
+	)
+
+	api.get(
+		"/devices",
+		{
+			config: { access: "account" },
+			schema: { summary: "Where the account is signed in", response: { 200: devicesSchema } },
+		},
+		async ({ viewer }) => {
+			await storeSightings(school)
+			return { devices: activeDevices(school, viewer.id).map(toDevice) }
+		},
+	)
+
+	api.delete(
+		"/devices/:id",
+		{
+			config: { access: "account" },
+			schema: { summary: "Sign out one device", params: idParamsSchema, response: { 200: okSchema } },
+		},
+		async ({ viewer, params }) => {
+			await school.write(() => found(revokeDevices(school.db, viewer.id, params.id)[0], "device"))
+			return OK
+		},
+	)
+
+	api.put(
+		"/devices/:id/push",
+		{
+			config: { access: "account" },
+			schema: {
+				summary: "Record this device's push channel",
+				params: idParamsSchema,
+				body: pushTokenSchema,
+				response: { 200: okSchema },
+			},
+		},
+		async ({ viewer, params, body }) => {
+			if (params.id !== viewer.deviceId)
+				throw new Refusal(403, "forbidden", "A device may register only itself.")
+			await school.write(() => storePushToken(school.db, params.id, body.pushToken))
+			return OK
+		},
+	)
+}

@@ -1,0 +1,99 @@
+import { hash, randomBytes, randomUUID } from "node:crypto"
+import { DAY, MINUTE, schoolDate, type Role } from "@school-diary/core"
+import { eq, sql } from "drizzle-orm"
+import type { School } from "../../plumbing/context"
+import { placeholders, prepared } from "../../plumbing/database/prepared"
+import { Refusal } from "../../plumbing/http/refusal"
+import { devices, users } from "./tables"
+
+/** The signed-in account behind a request. */
+export interface Viewer {
+	no: number
+	id: string
+	role: Role
+	deviceId: string
+}
+
+export type DeviceRow = typeof devices.$inferSelect
+type NewDevice = Pick<typeof devices.$inferInsert, "userId" | "installationId" | "name" | "platform">
+
+export const TOKEN_LIFE = 120 * DAY
+/** "Last seen" is this coarse so that reads do not each cost a write. */
+const SEEN_STEP = 10 * MINUTE
+
+const byToken = prepared((db) =>
+	db
+		.select({
+			no: users.no,
+			id: users.id,
+			role: users.role,
+			activeUntil: users.activeUntil,
+			deviceId: devices.id,
+			lastSeenAt: devices.lastSeenAt,
+			revoked: devices.revoked,
+		})
+		.from(devices)
+		.innerJoin(users, eq(users.id, devices.userId))
+		.where(eq(devices.tokenHash, sql.placeholder("tokenHash")))
+		.prepare(),
+)
+const markSeen = prepared((db) =>
+	db
+		.update(devices)
+		.set(placeholders("lastSeenAt"))
+		.where(eq(devices.id, sql.placeholder("id")))
+		.prepare(),
+)
+
+/** By device, until `storeSightings`. */
+const sightings = prepared(() => new Map<string, number>())
+
+function hashToken(token: string): string {
+	return hash("sha256", token, "base64url")
+}
+
+/** Registers a device and returns its token, which is stored only as a hash. Call it inside `school.write`. */
+export function openSession(
+	{ db, clock }: School,
+	described: NewDevice,
+	id: string = randomUUID(),
+): { token: string; device: DeviceRow } {
+	const token = randomBytes(32).toString("base64url")
+	const values = { ...described, id, tokenHash: hashToken(token), lastSeenAt: clock() }
+	const device = db
+		.insert(devices)
+		.values(values)
+		.onConflictDoUpdate({ target: devices.id, set: values })
+		.returning()
+		.get()
+	return { token, device }
+}
+
+export function hasLeft({ activeUntil }: { activeUntil: string | null }, now: number): boolean {
+	return activeUntil !== null && activeUntil < schoolDate(now)
+}
+
+/** The account that a token stands for, or a 401 that says why it no longer does. */
+export function authenticate(school: School, token: string): Viewer {
+	const now = school.clock()
+	const found = byToken(school.db).get({ tokenHash: hashToken(token) })
+	// A restore forgets the tokens issued since the backup; their phones keep their data and sign in again.
+	if (!found) throw new Refusal(401, "expired", "Sign in to continue.")
+	if (found.revoked || hasLeft(found, now)) {
+		throw new Refusal(401, "revoked", "This device was signed out.")
+	}
+	const unusedFor = now - Math.max(found.lastSeenAt, sightings(school.db).get(found.deviceId) ?? 0)
+	if (unusedFor > TOKEN_LIFE) throw new Refusal(401, "expired", "Sign in again to continue.")
+	if (unusedFor > SEEN_STEP) sightings(school.db).set(found.deviceId, now)
+	return found
+}
+
+/** Stores when devices were last seen, many in one write, so that no read waits for the disk. */
+export async function storeSightings({ db, write }: School): Promise<void> {
+	const unstored = sightings(db)
+	if (unstored.size === 0) return
+	await write(() => {
+		for (const [id, lastSeenAt] of unstored) markSeen(db).run({ id, lastSeenAt })
+		unstored.clear()
+	})
+}

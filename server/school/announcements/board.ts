@@ -1,0 +1,63 @@
+import { toInstant, type Announcement, type Announcements } from "@school-diary/core"
+import { and, desc, eq, getTableColumns, lt, sql, type SQL } from "drizzle-orm"
+import { users } from "../accounts/tables"
+import type { Db } from "../../plumbing/database/open"
+import { NEWEST, PAGE_PROBE, pageOf } from "../../plumbing/database/paging"
+import { prepared } from "../../plumbing/database/prepared"
+import { found } from "../../plumbing/http/refusal"
+import { endOfStay, staysOf } from "../classes/enrolments"
+import { homeroomClassIds } from "../classes/teaching"
+import type { Reading } from "../../plumbing/sync/source"
+import { announcements } from "./tables"
+
+type BoardQuery = (
+	reading: Reading,
+	values: Record<string, unknown>,
+) => (Announcement & { no: number; deleted: boolean })[]
+
+const CLASSES_READ = sql`json_each(${sql.placeholder("classesRead")})`
+const IS_VISIBLE = sql`(
+	${announcements.classGroupId} is null
+	or ${announcements.classGroupId} in (select key from ${CLASSES_READ})
+	and ${announcements.publishedAt} < (select value from ${CLASSES_READ} where key = ${announcements.classGroupId})
+)`
+
+/** Until when the viewer reads each class's posts: a student until they left it, and its homeroom teacher always. */
+function classesRead(reading: Reading): Record<string, number> {
+	return Object.fromEntries([
+		...staysOf(reading.db, reading.viewer.id).map((stay) => [stay.classGroupId, endOfStay(stay)] as const),
+		...homeroomClassIds(reading).map((id) => [id, NEWEST] as const),
+	])
+}
+
+function boardQuery(db: Db, ...conditions: SQL[]): BoardQuery {
+	const query = db
+		.select({ ...getTableColumns(announcements), authorName: users.displayName })
+		.from(announcements)
+		.leftJoin(users, eq(users.id, announcements.authorId))
+		.where(and(IS_VISIBLE, ...conditions))
+		.orderBy(desc(announcements.no))
+		.limit(PAGE_PROBE)
+		.prepare()
+	return (reading, values) =>
+		query
+			.all({ ...values, classesRead: JSON.stringify(classesRead(reading)) })
+			.map((row) => ({ ...row, publishedAt: toInstant(row.publishedAt) }))
+}
+
+const publishedBefore = prepared((db) =>
+	boardQuery(db, eq(announcements.deleted, false), lt(announcements.no, sql.placeholder("before"))),
+)
+const withId = prepared((db) => boardQuery(db, eq(announcements.id, sql.placeholder("id"))))
+
+export function listAnnouncements(reading: Reading, before: number = NEWEST): Announcements {
+	const { rows, next } = pageOf(publishedBefore(reading.db)(reading, { before }), (row) => row.no)
+	return { announcements: rows, next }
+}
+
+export function findAnnouncement(reading: Reading, id: string, { evenDeleted = false } = {}): Announcement {
+	return found(
+		withId(reading.db)(reading, { id }).find((row) => evenDeleted || !row.deleted),
+		"announcement",
+	)
+}

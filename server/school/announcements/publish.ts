@@ -1,0 +1,77 @@
+import type { AnnouncementEdit } from "@school-diary/core"
+import { eq } from "drizzle-orm"
+import type { School } from "../../plumbing/context"
+import type { Db } from "../../plumbing/database/open"
+import { found, Refusal } from "../../plumbing/http/refusal"
+import { notify, reviseNotifications } from "../notifications/notify"
+import { homeroomClassIds } from "../classes/teaching"
+import { touch, type Scope } from "../../plumbing/sync/changes"
+import type { Reading } from "../../plumbing/sync/source"
+import { announcements } from "./tables"
+
+type AnnouncementRow = typeof announcements.$inferSelect
+type Published = Pick<AnnouncementRow, "id" | "authorId" | "classGroupId" | "title" | "body">
+
+/** Tells the announcement's readers of a change, and returns the audience of its notification. */
+function touchReaders(db: Db, { id, classGroupId }: Published): Scope {
+	const scopes: [Scope, ...Scope[]] =
+		classGroupId === null ? ["school"] : [`class:${classGroupId}`, `staff:${classGroupId}`]
+	for (const scope of scopes) {
+		touch(db, scope, "announcements")
+		touch(db, scope, "announcement", id)
+	}
+	return scopes[0]
+}
+
+export function requireHomeroom(reading: Reading, classGroupId: string | null): void {
+	if (classGroupId === null || !homeroomClassIds(reading).includes(classGroupId)) {
+		throw new Refusal(403, "forbidden", "Only the class's homeroom teacher may do this.")
+	}
+}
+
+function findEditable(reading: Reading, id: string): AnnouncementRow {
+	const row = found(
+		reading.db.select().from(announcements).where(eq(announcements.id, id)).get(),
+		"announcement",
+	)
+	if (row.authorId === null) throw new Refusal(403, "forbidden", "This announcement is the school office's.")
+	requireHomeroom(reading, row.classGroupId)
+	return row
+}
+
+/** Does nothing if the id is already taken. */
+export function publishAnnouncement(school: School, published: Published): void {
+	const { changes } = school.db
+		.insert(announcements)
+		.values({ ...published, publishedAt: school.clock(), appliedEdits: [] })
+		.onConflictDoNothing()
+		.run()
+	if (changes === 0) return
+	notify(school, { scope: touchReaders(school.db, published) }, published.id, {
+		type: "announcement",
+		title: published.title,
+	})
+}
+
+export function editAnnouncement(
+	reading: Reading,
+	id: string,
+	{ clientId, title, body }: AnnouncementEdit,
+): void {
+	const { db } = reading
+	const row = findEditable(reading, id)
+	if (row.appliedEdits.includes(clientId)) return
+	if (row.deleted) throw new Refusal(404, "not_found", "This announcement was deleted.")
+	db.update(announcements)
+		.set({ title, body, appliedEdits: [...row.appliedEdits, clientId] })
+		.where(eq(announcements.id, id))
+		.run()
+	reviseNotifications(db, touchReaders(db, row), "announcement", id, { type: "announcement", title })
+}
+
+export function deleteAnnouncement(reading: Reading, id: string): void {
+	const { db } = reading
+	const row = findEditable(reading, id)
+	db.update(announcements).set({ deleted: true }).where(eq(announcements.id, id)).run()
+	reviseNotifications(db, touchReaders(db, row), "announcement", id, null)
+}

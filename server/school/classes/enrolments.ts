@@ -1,0 +1,61 @@
+import { addDays, momentOf, type Enrolment } from "@school-diary/core"
+import { eq, getTableColumns, sql } from "drizzle-orm"
+import { users } from "../accounts/tables"
+import { flatRows } from "../../plumbing/database/flatRows"
+import type { Db } from "../../plumbing/database/open"
+import { prepared } from "../../plumbing/database/prepared"
+import { classGroups, enrolments } from "./tables"
+
+export type Stay = typeof enrolments.$inferSelect & { className: string; year: number }
+export type ClassMember = Enrolment & { studentNo: number }
+
+const byStudent = prepared((db) =>
+	db
+		.select({ ...getTableColumns(enrolments), className: classGroups.name, year: classGroups.year })
+		.from(enrolments)
+		.innerJoin(classGroups, eq(classGroups.id, enrolments.classGroupId))
+		.where(eq(enrolments.studentId, sql.placeholder("studentId")))
+		.orderBy(enrolments.from)
+		.prepare(),
+)
+const MEMBER = {
+	studentId: users.id,
+	studentNo: users.no,
+	displayName: users.displayName,
+	groups: enrolments.groups,
+	from: enrolments.from,
+	until: enrolments.until,
+}
+const byClass = prepared((db) =>
+	flatRows(
+		MEMBER,
+		db
+			.select(MEMBER)
+			.from(enrolments)
+			.innerJoin(users, eq(users.id, enrolments.studentId))
+			.where(eq(enrolments.classGroupId, sql.placeholder("classGroupId")))
+			.orderBy(users.displayName)
+			.prepare(),
+	),
+)
+
+/** A student's stays in classes, earliest first. */
+export function staysOf(db: Db, studentId: string): Stay[] {
+	return byStudent(db).all({ studentId })
+}
+
+/** The last stay begun by `date` or, for a student yet to join, the first to come. */
+export function stayOn(db: Db, studentId: string, date: string): Stay | undefined {
+	const stays = staysOf(db, studentId)
+	return stays.findLast((stay) => stay.from <= date) ?? stays[0]
+}
+
+/** Every stay in a class, past and coming. `rosterOf` narrows them to a date. */
+export function membersOf(db: Db, classGroupId: string): ClassMember[] {
+	return byClass(db)({ classGroupId })
+}
+
+/** The moment at which a stay's last day ends. */
+export function endOfStay({ until }: Stay): number {
+	return until === null ? Number.MAX_SAFE_INTEGER : momentOf(addDays(until, 1))
+}

@@ -1,0 +1,84 @@
+import { schoolYearOn, type TimetableSlot } from "@school-diary/core"
+import { and, eq, sql, type SQL } from "drizzle-orm"
+import { users } from "../accounts/tables"
+import type { Db } from "../../plumbing/database/open"
+import { prepared } from "../../plumbing/database/prepared"
+import type { Reading } from "../../plumbing/sync/source"
+import { stayOn } from "./enrolments"
+import { bells, classGroups, subjects, timetableSlots } from "./tables"
+
+/** The `from` of the slot's class's timetable on the `date` placeholder: the last begun, or else its first. */
+export const startOfTimetableInForce = sql<string>`(
+	select coalesce(max(other."from") filter (where other."from" <= ${sql.placeholder("date")}), min(other."from"))
+	from ${timetableSlots} other where other.class_group_id = ${timetableSlots.classGroupId}
+)`
+
+const teachersWithSlots = prepared((db) =>
+	db
+		.selectDistinct({ id: timetableSlots.teacherId })
+		.from(timetableSlots)
+		.where(
+			and(
+				eq(timetableSlots.classGroupId, sql.placeholder("classGroupId")),
+				eq(timetableSlots.subjectId, sql.placeholder("subjectId")),
+			),
+		)
+		.prepare(),
+)
+
+/** Whoever has the subject with the class in any of its timetables. */
+export function teachersOfSubject(db: Db, classGroupId: string, subjectId: string): string[] {
+	return teachersWithSlots(db)
+		.all({ classGroupId, subjectId })
+		.map((row) => row.id)
+}
+
+function slotsInForce(db: Db, whose: SQL | undefined): (values: Record<string, unknown>) => TimetableSlot[] {
+	const query = db
+		.select({
+			weekday: timetableSlots.weekday,
+			period: timetableSlots.period,
+			start: bells.start,
+			end: bells.end,
+			className: classGroups.name,
+			group: timetableSlots.group,
+			subjectName: subjects.name,
+			teacherName: users.displayName,
+			room: timetableSlots.room,
+		})
+		.from(timetableSlots)
+		.innerJoin(classGroups, eq(classGroups.id, timetableSlots.classGroupId))
+		.innerJoin(bells, and(eq(bells.shift, classGroups.shift), eq(bells.period, timetableSlots.period)))
+		.innerJoin(subjects, eq(subjects.id, timetableSlots.subjectId))
+		.innerJoin(users, eq(users.id, timetableSlots.teacherId))
+		.where(and(whose, eq(timetableSlots.from, startOfTimetableInForce)))
+		.orderBy(timetableSlots.weekday, bells.start, timetableSlots.group)
+		.prepare()
+	return (values) => query.all(values)
+}
+
+const slotsOfClass = prepared((db) =>
+	slotsInForce(db, eq(timetableSlots.classGroupId, sql.placeholder("id"))),
+)
+const slotsOfTeacher = prepared((db) =>
+	slotsInForce(
+		db,
+		and(eq(timetableSlots.teacherId, sql.placeholder("id")), eq(classGroups.year, sql.placeholder("year"))),
+	),
+)
+
+export function classTimetable({ db, today }: Reading, classGroupId: string): TimetableSlot[] {
+	return slotsOfClass(db)({ id: classGroupId, date: today })
+}
+
+/** The weekly timetable of a teacher, or of a student's class and groups. */
+export function ownTimetable(reading: Reading): TimetableSlot[] {
+	const { db, viewer, quarters, today } = reading
+	if (viewer.role === "teacher")
+		return slotsOfTeacher(db)({ id: viewer.id, year: schoolYearOn(quarters, today) ?? 0, date: today })
+	const stay = stayOn(db, viewer.id, today)
+	if (!stay) return []
+	return classTimetable(reading, stay.classGroupId).filter(
+		(slot) => slot.group === null || stay.groups.includes(slot.group),
+	)
+}

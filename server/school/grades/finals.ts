@@ -1,0 +1,49 @@
+import { schoolYearOn, TERMS, type FinalGrade, type Finals, type Ranking } from "@school-diary/core"
+import { and, eq, sql } from "drizzle-orm"
+import type { Db } from "../../plumbing/database/open"
+import { prepared } from "../../plumbing/database/prepared"
+import { staysOf } from "../classes/enrolments"
+import { subjects } from "../classes/tables"
+import type { Reading } from "../../plumbing/sync/source"
+import { classStandings } from "./standings"
+import { finals } from "./tables"
+
+const ofStudent = prepared((db) =>
+	db
+		.select({
+			id: finals.id,
+			studentId: finals.studentId,
+			subjectId: finals.subjectId,
+			subjectName: subjects.name,
+			term: finals.term,
+			grade: finals.grade,
+		})
+		.from(finals)
+		.innerJoin(subjects, eq(subjects.id, finals.subjectId))
+		.where(and(eq(finals.studentId, sql.placeholder("studentId")), eq(finals.year, sql.placeholder("year"))))
+		.prepare(),
+)
+
+export function finalGradesOf(db: Db, studentId: string, year: number): FinalGrade[] {
+	return ofStudent(db).all({ studentId, year })
+}
+
+/** A student's finals and own ranks in the current school year. */
+export function readFinals({ db, viewer, quarters, today }: Reading): Finals {
+	const year = schoolYearOn(quarters, today) ?? 0
+	const classIds = new Set(
+		staysOf(db, viewer.id)
+			.filter((stay) => stay.year === year)
+			.map((stay) => stay.classGroupId),
+	)
+	const rankings = [...classIds].flatMap((classGroupId) =>
+		classStandings(db, classGroupId, today).flatMap(({ term, students }): Ranking[] => {
+			const standing = students.find(({ member }) => member.studentId === viewer.id)?.standing
+			return standing
+				? [{ classGroupId, studentId: viewer.id, term, classSize: students.length, ...standing }]
+				: []
+		}),
+	)
+	rankings.sort((one, other) => TERMS.indexOf(one.term) - TERMS.indexOf(other.term))
+	return { finals: finalGradesOf(db, viewer.id, year), rankings }
+}

@@ -1,0 +1,82 @@
+import { averageOf, groupBy, totalOf, type Grades, type QuarterSpan } from "@school-diary/core"
+import { and, eq, lte, sql } from "drizzle-orm"
+import type { Viewer } from "../accounts/sessions"
+import { flatRows } from "../../plumbing/database/flatRows"
+import type { Db } from "../../plumbing/database/open"
+import { prepared } from "../../plumbing/database/prepared"
+import { GRADES_OF_STUDENT, gradesOf } from "../lessons/gradeIndex"
+import { entries, lessons } from "../lessons/tables"
+import { staysOf } from "../classes/enrolments"
+import { listSubjects } from "../classes/lookups"
+import { timetableSlots } from "../classes/tables"
+
+const GRADE = {
+	subjectNo: entries.subjectNo,
+	lessonId: lessons.id,
+	date: entries.date,
+	grade: sql<number>`${entries.grade}`,
+	topic: lessons.topic,
+	comment: entries.comment,
+}
+const gradesInSpan = prepared((db) =>
+	flatRows(
+		GRADE,
+		db
+			.select(GRADE)
+			.from(entries)
+			.innerJoin(lessons, eq(lessons.no, entries.lessonNo))
+			.where(GRADES_OF_STUDENT)
+			.orderBy(entries.week, entries.date, entries.lessonNo)
+			.prepare(),
+	),
+)
+const subjectsOfClass = prepared((db) =>
+	db
+		.selectDistinct({
+			from: timetableSlots.from,
+			group: timetableSlots.group,
+			subjectId: timetableSlots.subjectId,
+		})
+		.from(timetableSlots)
+		.where(
+			and(
+				eq(timetableSlots.classGroupId, sql.placeholder("classGroupId")),
+				lte(timetableSlots.from, sql.placeholder("end")),
+			),
+		)
+		.orderBy(timetableSlots.from)
+		.prepare(),
+)
+
+/** The subjects on the student's timetable at any time in the quarter. */
+export function studiedSubjectIds(
+	db: Db,
+	studentId: string,
+	{ year, start, end }: Omit<QuarterSpan, "term">,
+): Set<string> {
+	const stays = staysOf(db, studentId).filter(
+		(stay) => stay.year === year && stay.from <= end && (stay.until ?? end) >= start,
+	)
+	return new Set(
+		stays.flatMap(({ classGroupId, groups }) => {
+			const slots = subjectsOfClass(db).all({ classGroupId, end })
+			const firstInForce = slots.findLast((slot) => slot.from <= start)?.from ?? start
+			return slots
+				.filter((slot) => slot.from >= firstInForce && (slot.group === null || groups.includes(slot.group)))
+				.map((slot) => slot.subjectId)
+		}),
+	)
+}
+
+export function readGrades(db: Db, student: Viewer, quarter: QuarterSpan | undefined): Grades {
+	if (!quarter) return { year: null, term: null, subjects: [] }
+	const bySubject = groupBy(gradesInSpan(db)(gradesOf(student.no, quarter)), (row) => row.subjectNo)
+	const studied = studiedSubjectIds(db, student.id, quarter)
+	const subjects = listSubjects(db)
+		.filter((subject) => studied.has(subject.id) || bySubject.has(subject.no))
+		.map(({ no, id, name }) => {
+			const grades = bySubject.get(no) ?? []
+			return { subjectId: id, name, grades, average: averageOf(totalOf(grades.map((given) => given.grade))) }
+		})
+	return { year: quarter.year, term: quarter.term, subjects }
+}

@@ -1,0 +1,141 @@
+import { asFamiliesSee, attends, type Lesson } from "@school-diary/core"
+import { and, eq, sql, type SQL } from "drizzle-orm"
+import { alias } from "drizzle-orm/sqlite-core"
+import type { Viewer } from "../accounts/sessions"
+import { users } from "../accounts/tables"
+import { flatRows } from "../../plumbing/database/flatRows"
+import type { Db } from "../../plumbing/database/open"
+import { prepared } from "../../plumbing/database/prepared"
+import { stayOn } from "../classes/enrolments"
+import { bells, classGroups, subjects } from "../classes/tables"
+import { entries, lessons } from "./tables"
+
+type LessonQuery = (values: Record<string, unknown> & { studentNo: number | null }) => Lesson[]
+
+const plannedSubjects = alias(subjects, "planned_subjects")
+const plannedTeachers = alias(users, "planned_teachers")
+
+const LESSON = {
+	id: lessons.id,
+	classGroupId: lessons.classGroupId,
+	className: classGroups.name,
+	group: lessons.group,
+	subjectId: lessons.subjectId,
+	subjectName: subjects.name,
+	teacherId: lessons.teacherId,
+	teacherName: users.displayName,
+	date: lessons.date,
+	period: lessons.period,
+	start: bells.start,
+	end: bells.end,
+	room: lessons.room,
+	topic: lessons.topic,
+	homework: lessons.homework,
+	cancelledAt: lessons.cancelledAt,
+	addedInFreePeriod: lessons.addedInFreePeriod,
+	logStatus: lessons.logStatus,
+	logVersion: lessons.version,
+	plannedSubject: plannedSubjects.name,
+	plannedTeacher: plannedTeachers.displayName,
+	plannedRoom: lessons.plannedRoom,
+	attendance: entries.attendance,
+	grade: entries.grade,
+	comment: entries.comment,
+}
+
+function lessonQuery(db: Db, which: SQL | undefined): LessonQuery {
+	const query = db
+		.select(LESSON)
+		.from(lessons)
+		.innerJoin(classGroups, eq(classGroups.id, lessons.classGroupId))
+		.innerJoin(bells, and(eq(bells.shift, classGroups.shift), eq(bells.period, lessons.period)))
+		.innerJoin(subjects, eq(subjects.id, lessons.subjectId))
+		.innerJoin(users, eq(users.id, lessons.teacherId))
+		.leftJoin(plannedSubjects, eq(plannedSubjects.id, lessons.plannedSubjectId))
+		.leftJoin(plannedTeachers, eq(plannedTeachers.id, lessons.plannedTeacherId))
+		.leftJoin(
+			entries,
+			and(eq(entries.lessonNo, lessons.no), eq(entries.studentNo, sql.placeholder("studentNo"))),
+		)
+		.where(which)
+		.orderBy(bells.start, lessons.no)
+		.prepare()
+	const rows = flatRows(LESSON, query)
+	return (values) =>
+		rows(values).map((row) => {
+			const {
+				plannedSubject: subjectName,
+				plannedTeacher: teacherName,
+				plannedRoom: room,
+				attendance,
+				grade,
+				comment,
+			} = row
+			const isSubstitution = subjectName !== null && teacherName !== null && room !== null
+			return {
+				id: row.id,
+				classGroupId: row.classGroupId,
+				className: row.className,
+				group: row.group,
+				subjectId: row.subjectId,
+				subjectName: row.subjectName,
+				teacherId: row.teacherId,
+				teacherName: row.teacherName,
+				date: row.date,
+				period: row.period,
+				start: row.start,
+				end: row.end,
+				room: row.room,
+				topic: row.topic,
+				homework: row.homework,
+				addedInFreePeriod: row.addedInFreePeriod,
+				logStatus: row.logStatus,
+				logVersion: row.logVersion,
+				cancelled: row.cancelledAt !== null,
+				isSubstitution,
+				planned: isSubstitution ? { subjectName, teacherName, room } : null,
+				entry: attendance === null ? null : { attendance, grade, comment },
+			}
+		})
+}
+
+const onDate = and(eq(lessons.date, sql.placeholder("date")), eq(lessons.retired, false))
+const ofClass = prepared((db) =>
+	lessonQuery(db, and(eq(lessons.classGroupId, sql.placeholder("id")), onDate)),
+)
+const ofTeacher = prepared((db) => lessonQuery(db, and(eq(lessons.teacherId, sql.placeholder("id")), onDate)))
+const withId = prepared((db) => lessonQuery(db, eq(lessons.id, sql.placeholder("id"))))
+
+const offRoster = prepared((db) =>
+	lessonQuery(
+		db,
+		sql`${lessons.no} in (
+			select lesson_no from ${entries} kept
+			where kept.is_off_roster and kept.student_no = ${sql.placeholder("studentNo")} and kept.date = ${sql.placeholder("date")}
+		)`,
+	),
+)
+
+export function readLesson(db: Db, id: string): Lesson | undefined {
+	return withId(db)({ id, studentNo: null })[0]
+}
+
+/** The lessons of every group of a class on a date. */
+export function readClassDay(db: Db, classGroupId: string, date: string): Lesson[] {
+	return ofClass(db)({ id: classGroupId, date, studentNo: null })
+}
+
+export function readTeacherDay(db: Db, teacherId: string, date: string): Lesson[] {
+	return ofTeacher(db)({ id: teacherId, date, studentNo: null })
+}
+
+/** The viewer's own lessons on a date, in order of time. */
+export function readDay(db: Db, viewer: Viewer, date: string): Lesson[] {
+	if (viewer.role === "teacher") return readTeacherDay(db, viewer.id, date)
+	const stay = stayOn(db, viewer.id, date)
+	const asked = { id: stay?.classGroupId, date, studentNo: viewer.no }
+	const enrolled = stay ? ofClass(db)(asked).filter((lesson) => attends(stay, lesson)) : []
+	return [...enrolled, ...offRoster(db)(asked)]
+		.map(asFamiliesSee)
+		.sort((one, other) => Number(one.start > other.start) - Number(one.start < other.start))
+}

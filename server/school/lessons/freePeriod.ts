@@ -1,0 +1,84 @@
+import {
+	closedReason,
+	logLocksAt,
+	overlaps,
+	takesNewLessons,
+	type Lesson,
+	type NewLesson,
+	type Slot,
+} from "@school-diary/core"
+import { found, Refusal } from "../../plumbing/http/refusal"
+import { readCalendar } from "../classes/calendar"
+import { findClass } from "../classes/lookups"
+import { classesTaught } from "../classes/teaching"
+import { readEpoch } from "../../plumbing/database/epoch"
+import type { Reading } from "../../plumbing/sync/source"
+import { readClassDay, readDay, readLesson } from "./diary"
+import { lessons } from "./tables"
+import { touchLesson } from "./touches"
+
+export function readSlots({ db, viewer, now }: Reading, classGroupId: string, date: string): Slot[] {
+	const calendar = readCalendar(db)
+	const { shift, year } = findClass(db, classGroupId)
+	const quarters = calendar.quarters.filter((quarter) => quarter.year === year)
+	if (closedReason({ ...calendar, quarters }, date, classGroupId) !== null) {
+		throw new Refusal(422, "not_a_school_day", "The class has no school on this date.")
+	}
+	if (!takesNewLessons(logLocksAt(quarters, date), readEpoch(db), now))
+		throw new Refusal(422, "log_locked", "The quarter of this date has ended.")
+
+	const taken = [...readClassDay(db, classGroupId, date), ...readDay(db, viewer, date)].filter(
+		(lesson) => !lesson.cancelled,
+	)
+	return calendar.bells
+		.filter((bell) => bell.shift === shift)
+		.map(({ period, start, end }) => ({
+			period,
+			start,
+			end,
+			free: !taken.some((lesson) => overlaps(lesson, { start, end })),
+		}))
+}
+
+/** The group that the teacher has this subject with; null for the whole class. */
+function groupTaught(reading: Reading, { classGroupId, subjectId, group }: NewLesson): string | null {
+	const own = classesTaught(reading).find((taught) => taught.id === classGroupId)?.subjects ?? []
+	const groups = own
+		.filter((subject) => subject.id === subjectId && (!group || subject.group === group))
+		.map((subject) => subject.group)
+	const [only] = groups
+	if (only === undefined)
+		throw new Refusal(403, "not_your_subject", "You do not teach this subject to this class.")
+	if (groups.includes(null)) return null
+	if (groups.length > 1) throw new Refusal(400, "invalid_request", `Name the group: ${groups.join(" or ")}.`)
+	return only
+}
+
+/** Adds a lesson in a free period. It takes `clientId` as its id, so a repeat finds it. Call it inside `school.write`. */
+export function addLesson(reading: Reading, request: NewLesson): Lesson {
+	const { db, viewer } = reading
+	const { clientId: id, classGroupId, subjectId, date, period, room } = request
+	const existing = readLesson(db, id)
+	if (existing?.addedInFreePeriod && existing.teacherId === viewer.id) return existing
+	if (existing) throw new Refusal(400, "invalid_request", "This clientId is already in use.")
+
+	const group = groupTaught(reading, request)
+	const slot = readSlots(reading, classGroupId, date).find((candidate) => candidate.period === period)
+	if (!slot) throw new Refusal(422, "invalid_request", `The class has no period ${period}.`)
+	if (!slot.free) throw new Refusal(422, "slot_busy", "You or the class already have a lesson at this time.")
+
+	const lesson = {
+		id,
+		classGroupId,
+		group,
+		date,
+		period,
+		subjectId,
+		teacherId: viewer.id,
+		room,
+		addedInFreePeriod: true,
+	}
+	db.insert(lessons).values(lesson).run()
+	touchLesson(db, lesson)
+	return found(readLesson(db, id), "lesson")
+}

@@ -1,0 +1,86 @@
+import { and, eq, gte, isNotNull, isNull, lt, ne, or, sql, type SQL } from "drizzle-orm"
+import { alias } from "drizzle-orm/sqlite-core"
+import type { Db } from "../../plumbing/database/open"
+import { prepared } from "../../plumbing/database/prepared"
+import { bells, classGroups } from "../classes/tables"
+import type { LessonRow } from "./log"
+import { entries, lessons } from "./tables"
+
+export type Booked = Pick<LessonRow, "id" | "classGroupId" | "date" | "period" | "group">
+
+/** Two lessons that share a minute, neither of them cancelled. */
+export interface Pair {
+	one: Booked
+	other: Booked
+	wasEitherTaught: boolean
+}
+
+const others = alias(lessons, "others")
+const otherClasses = alias(classGroups, "other_classes")
+const otherBells = alias(bells, "other_bells")
+
+const OFF_TIMETABLE = or(isNotNull(lessons.plannedTeacherId), eq(lessons.addedInFreePeriod, true))
+
+function booked<Table extends typeof lessons | typeof others>(table: Table): Pick<Table, keyof Booked> {
+	const { id, classGroupId, date, period, group } = table
+	return { id, classGroupId, date, period, group }
+}
+
+function pairQuery(db: Db, ...which: (SQL | undefined)[]): (values: Record<string, unknown>) => Pair[] {
+	const wasEitherTaught = sql`exists (select 1 from ${entries} where ${entries.lessonNo} in (${lessons.no}, ${others.no}))`
+	const query = db
+		.select({
+			one: booked(lessons),
+			other: booked(others),
+			wasEitherTaught: wasEitherTaught.mapWith(Boolean),
+		})
+		.from(lessons)
+		// SQLite keeps cross joins in this order, so the few lessons that `which` leaves are found first.
+		.crossJoin(others)
+		.crossJoin(classGroups)
+		.crossJoin(bells)
+		.crossJoin(otherClasses)
+		.crossJoin(otherBells)
+		.where(
+			and(
+				...which,
+				and(eq(others.date, lessons.date), ne(others.no, lessons.no)),
+				and(isNull(lessons.cancelledAt), isNull(others.cancelledAt)),
+				and(eq(classGroups.id, lessons.classGroupId), eq(otherClasses.id, others.classGroupId)),
+				and(eq(bells.shift, classGroups.shift), eq(bells.period, lessons.period)),
+				and(eq(otherBells.shift, otherClasses.shift), eq(otherBells.period, others.period)),
+				and(lt(bells.start, otherBells.end), lt(otherBells.start, bells.end)),
+			),
+		)
+		.orderBy(lessons.date)
+		.prepare()
+	return (values) => query.all(values)
+}
+
+const ofTeachers = prepared((db) =>
+	pairQuery(
+		db,
+		gte(lessons.date, sql.placeholder("from")),
+		OFF_TIMETABLE,
+		eq(others.teacherId, lessons.teacherId),
+	),
+)
+const ofClass = prepared((db) =>
+	pairQuery(
+		db,
+		eq(lessons.classGroupId, sql.placeholder("classGroupId")),
+		or(OFF_TIMETABLE, isNotNull(lessons.group)),
+		eq(others.classGroupId, lessons.classGroupId),
+		eq(others.period, lessons.period),
+	),
+)
+
+/** Pairs with one teacher, where `one` is a substitution or was added. Weekly timetables are checked as such. */
+export function pairsOfTeachers(db: Db, from: string): Pair[] {
+	return ofTeachers(db)({ from })
+}
+
+/** A class's pairs, most of which are two of its groups. */
+export function pairsOfClass(db: Db, classGroupId: string): Pair[] {
+	return ofClass(db)({ classGroupId })
+}

@@ -1,0 +1,123 @@
+import {
+	asFamiliesSee,
+	classDayId,
+	gradebookId,
+	quarterId,
+	quarterOn,
+	type Log,
+	type QuarterSpan,
+} from "@school-diary/core"
+import type { School } from "../../plumbing/context"
+import type { Db } from "../../plumbing/database/open"
+import { touchStandings } from "../grades/standings"
+import { notify, previewOf, reviseNotifications } from "../notifications/notify"
+import { listQuarters } from "../classes/calendar"
+import { staysOf } from "../classes/enrolments"
+import { findClass, findSubject } from "../classes/lookups"
+import { teachersOfSubject } from "../classes/timetable"
+import { touch } from "../../plumbing/sync/changes"
+import type { LessonRow, Seat } from "./log"
+import type { EntryChange } from "./storeLog"
+
+interface AppliedSave {
+	log: Log
+	changes: EntryChange[]
+	roster: Seat[]
+}
+
+/** Tells everyone whose day shows this lesson. */
+export function touchLesson(
+	db: Db,
+	{ classGroupId, teacherId, date }: Pick<LessonRow, "classGroupId" | "teacherId" | "date">,
+): void {
+	touch(db, `class:${classGroupId}`, "day", date)
+	touch(db, `user:${teacherId}`, "day", date)
+	const { homeroomId } = findClass(db, classGroupId)
+	if (homeroomId) touch(db, `user:${homeroomId}`, "attendance", classDayId(classGroupId, date))
+}
+
+export function touchLog(db: Db, { id, teacherId }: Pick<LessonRow, "id" | "teacherId">): void {
+	touch(db, `user:${teacherId}`, "log", id)
+}
+
+export function touchDisplacedPlans(db: Db, classGroupId: string): void {
+	touch(db, `staff:${classGroupId}`, "displacedPlans", classGroupId)
+}
+
+/** Grades follow a student who has moved, into the new class's ranking and gradebook. */
+function classesReached(db: Db, lesson: LessonRow, seats: Seat[], before: string): Set<string> {
+	const moved = seats.filter(({ until }) => until !== null && until < before)
+	const stays = moved.flatMap((seat) => staysOf(db, seat.studentId))
+	return new Set([lesson.classGroupId, ...stays.map((stay) => stay.classGroupId)])
+}
+
+/** Tells the teachers whose gradebooks show a taught lesson that is not among their own logs. */
+export function touchGradebooks(db: Db, lesson: LessonRow, quarter: QuarterSpan, roster: Seat[]): void {
+	for (const classGroupId of classesReached(db, lesson, roster, quarter.end)) {
+		for (const teacherId of teachersOfSubject(db, classGroupId, lesson.subjectId)) {
+			if (teacherId !== lesson.teacherId || classGroupId !== lesson.classGroupId)
+				touch(db, `user:${teacherId}`, "gradebook", gradebookId(classGroupId, quarterId(quarter)))
+		}
+	}
+}
+
+function touchGrades(db: Db, lesson: LessonRow, { log, changes, roster }: AppliedSave): void {
+	const quarters = listQuarters(db)
+	const quarter = quarterOn(quarters, lesson.date)
+	if (!quarter || log.entries.length === 0) return
+	const regraded = changes.filter(({ before, after }) => (before?.grade ?? null) !== after.grade)
+
+	// A student's list of grades also shows each one's comment and topic.
+	const reworded =
+		lesson.topic === log.topic
+			? changes.filter(({ before, after }) => before?.comment !== after.comment).map(({ after }) => after)
+			: log.entries
+	const affected = [
+		...regraded.map(({ after }) => after),
+		...reworded.filter((entry) => entry.grade !== null),
+	]
+	for (const studentId of new Set(affected.map((entry) => entry.studentId))) {
+		touch(db, `user:${studentId}`, "grades", quarterId(quarter))
+	}
+
+	touchGradebooks(db, lesson, quarter, roster)
+	if (regraded.length === 0) return
+	const yearEnd = quarters.findLast(({ year }) => year === quarter.year)?.end ?? quarter.end
+	for (const classGroupId of classesReached(
+		db,
+		lesson,
+		regraded.map(({ seat }) => seat),
+		yearEnd,
+	))
+		touchStandings(db, classGroupId)
+}
+
+/** Keeps the class's feed to the one homework that the lesson now shows, if any. */
+export function followHomework(school: School, before: LessonRow, after: LessonRow): void {
+	const [then, now] = [before, after].map(
+		(lesson) => asFamiliesSee({ ...lesson, cancelled: lesson.cancelledAt !== null }).homework,
+	)
+	if (then === now && before.subjectId === after.subjectId) return
+	const scope = `class:${after.classGroupId}` as const
+	if (then) reviseNotifications(school.db, scope, "homework", after.id, null)
+	if (!now) return
+	notify(school, { scope, group: after.group }, after.id, {
+		type: "homework",
+		date: after.date,
+		subjectName: findSubject(school.db, after.subjectId).name,
+		homework: previewOf(now),
+	})
+}
+
+/** Tells phones of what a save changed. */
+export function touchSave(school: School, before: LessonRow, after: LessonRow, applied: AppliedSave): void {
+	const { db } = school
+	touchLesson(db, after)
+	touchLog(db, after)
+	touchGrades(db, before, applied)
+	// A former student whose last mark is cleared stops hearing of the class.
+	for (const { seat } of applied.changes)
+		if ((seat.until ?? after.date) < after.date) touch(db, `user:${seat.studentId}`, "day", after.date)
+	if (before.cancelledAt !== null) touchDisplacedPlans(db, after.classGroupId)
+	followHomework(school, before, after)
+}

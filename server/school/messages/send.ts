@@ -1,0 +1,101 @@
+import { randomUUID } from "node:crypto"
+import {
+	studentsTaught,
+	type Message,
+	type NewMessage,
+	type NewThread,
+	type Thread,
+} from "@school-diary/core"
+import { and, eq, lt } from "drizzle-orm"
+import type { Viewer } from "../accounts/sessions"
+import { findUser } from "../users/users"
+import type { School } from "../../plumbing/context"
+import type { Db } from "../../plumbing/database/open"
+import { Refusal } from "../../plumbing/http/refusal"
+import { notify, previewOf } from "../notifications/notify"
+import { staysOf } from "../classes/enrolments"
+import { classesTaught } from "../classes/teaching"
+import { touch } from "../../plumbing/sync/changes"
+import { readingOf } from "../../plumbing/sync/source"
+import { messages, threadMembers, threads } from "./tables"
+import { findThread, toMessage, touchThread } from "./threads"
+
+/** Adds a message, once for each `clientId`. A null author is the school office. */
+export function postMessage(
+	school: School,
+	threadId: string,
+	authorId: string | null,
+	{ clientId, body }: NewMessage,
+): Message {
+	const { db } = school
+	const repeated = db
+		.select()
+		.from(messages)
+		.where(and(eq(messages.threadId, threadId), eq(messages.clientId, clientId)))
+		.get()
+	if (repeated) return toMessage(repeated)
+
+	const row = db
+		.insert(messages)
+		.values({ id: randomUUID(), threadId, authorId, body, clientId, sentAt: school.clock() })
+		.returning()
+		.get()
+	const authorName = authorId === null ? null : findUser(db, authorId).displayName
+	for (const { userId } of db
+		.select()
+		.from(threadMembers)
+		.where(eq(threadMembers.threadId, threadId))
+		.all()) {
+		const scope = `user:${userId}` as const
+		touchThread(db, userId, threadId)
+		if (userId !== authorId)
+			notify(school, { scope }, threadId, { type: "message", authorName, preview: previewOf(body) })
+	}
+	return toMessage(row)
+}
+
+export function createThread(db: Db, id: string, subject: string, userIds: string[]): void {
+	db.insert(threads).values({ id, subject }).run()
+	db.insert(threadMembers)
+		.values(userIds.map((userId) => ({ threadId: id, userId })))
+		.run()
+}
+
+/** Starts a teacher's thread with a student of theirs. It takes `clientId` as its id, so a repeat finds it. */
+export function startThread(school: School, teacher: Viewer, request: NewThread): Thread {
+	const { db } = school
+	const { clientId: id, studentId, subject } = request
+	const reading = readingOf(school, teacher)
+	const stays = staysOf(db, studentId)
+	const isOwn = classesTaught(reading).some(
+		(taught) =>
+			studentsTaught(
+				taught,
+				stays.filter((stay) => stay.classGroupId === taught.id),
+				reading.today,
+			).length > 0,
+	)
+	if (!isOwn) throw new Refusal(403, "not_your_student", "You do not teach this student.")
+
+	if (!db.select().from(threads).where(eq(threads.id, id)).get()) {
+		createThread(db, id, subject, [teacher.id, studentId])
+		postMessage(school, id, teacher.id, request)
+	}
+	return findThread(db, teacher.id, id)
+}
+
+export function markThreadRead(db: Db, userId: string, threadId: string, seq: number): void {
+	const readUpTo = Math.min(seq, findThread(db, userId, threadId).seq)
+	const { changes } = db
+		.update(threadMembers)
+		.set({ readUpTo })
+		.where(
+			and(
+				eq(threadMembers.threadId, threadId),
+				eq(threadMembers.userId, userId),
+				lt(threadMembers.readUpTo, readUpTo),
+			),
+		)
+		.run()
+	if (changes > 0) touch(db, `user:${userId}`, "threads")
+}

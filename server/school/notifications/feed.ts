@@ -1,0 +1,104 @@
+import { momentOf, NOTIFICATION_TYPES, toInstant, type Feed, type FeedQuery } from "@school-diary/core"
+import { and, desc, eq, gte, lt, max, sql, type SQL } from "drizzle-orm"
+import type { Db } from "../../plumbing/database/open"
+import { NEWEST, PAGE_PROBE, pageOf } from "../../plumbing/database/paging"
+import { prepared } from "../../plumbing/database/prepared"
+import { endOfStay, staysOf } from "../classes/enrolments"
+import type { Scope } from "../../plumbing/sync/changes"
+import { touchFeed } from "./notify"
+import { feedMarks, notifications } from "./tables"
+
+/** An audience, for as long as the user belonged to it. */
+interface Membership {
+	scope: Scope
+	groups: string[]
+	since: number
+	till: number
+}
+
+type FeedRows = (values: Record<string, unknown>) => (typeof notifications.$inferSelect)[]
+
+function feedRows(db: Db, ofType: SQL | undefined): FeedRows {
+	const query = db
+		.select()
+		.from(notifications)
+		.where(
+			and(
+				eq(notifications.scope, sql.placeholder("scope")),
+				ofType,
+				lt(notifications.no, sql.placeholder("before")),
+				gte(notifications.createdAt, sql.placeholder("since")),
+				lt(notifications.createdAt, sql.placeholder("till")),
+				sql`(${notifications.group} is null or ${notifications.group} in (select value from json_each(${sql.placeholder("groups")})))`,
+			),
+		)
+		.orderBy(desc(notifications.no))
+		.limit(PAGE_PROBE)
+		.prepare()
+	return (values) => query.all(values)
+}
+
+const ofAnyType = prepared((db) => feedRows(db, undefined))
+const ofOneType = prepared((db) => feedRows(db, eq(notifications.type, sql.placeholder("type"))))
+const markOf = prepared((db) =>
+	db
+		.select()
+		.from(feedMarks)
+		.where(eq(feedMarks.userId, sql.placeholder("userId")))
+		.prepare(),
+)
+
+function membershipsOf(db: Db, userId: string): Membership[] {
+	const always = { groups: [], since: 0, till: NEWEST }
+	return [
+		{ scope: "school", ...always },
+		{ scope: `user:${userId}`, ...always },
+		...staysOf(db, userId).map((stay): Membership => ({
+			scope: `class:${stay.classGroupId}`,
+			groups: stay.groups,
+			since: momentOf(stay.from),
+			till: endOfStay(stay),
+		})),
+	]
+}
+
+function readUpToOf(db: Db, userId: string): number {
+	return markOf(db).get({ userId })?.readUpTo ?? 0
+}
+
+export function readFeed(db: Db, userId: string, { type, before = NEWEST }: FeedQuery): Feed {
+	const query = type ? ofOneType(db) : ofAnyType(db)
+	const probed = membershipsOf(db, userId)
+		.flatMap((membership) =>
+			query({ ...membership, groups: JSON.stringify(membership.groups), type, before }),
+		)
+		.sort((one, other) => other.no - one.no)
+	const { rows, next } = pageOf(probed, (row) => row.no)
+	const readUpTo = readUpToOf(db, userId)
+	return {
+		notifications: rows.map((row) => ({
+			...row,
+			seq: row.no,
+			userId,
+			createdAt: toInstant(row.createdAt),
+			read: row.no <= readUpTo,
+		})),
+		next,
+	}
+}
+
+export function markFeedRead(db: Db, userId: string, seq: number): void {
+	const readUpTo = Math.min(
+		seq,
+		db
+			.select({ no: max(notifications.no) })
+			.from(notifications)
+			.get()?.no ?? 0,
+	)
+	if (readUpTo <= readUpToOf(db, userId)) return
+	db.insert(feedMarks)
+		.values({ userId, readUpTo })
+		.onConflictDoUpdate({ target: feedMarks.userId, set: { readUpTo } })
+		.run()
+	touchFeed(db, `user:${userId}`, NOTIFICATION_TYPES)
+}

@@ -1,0 +1,75 @@
+import { randomUUID } from "node:crypto"
+import type { News, NotificationType } from "@school-diary/core"
+import { and, eq, sql } from "drizzle-orm"
+import type { School } from "../../plumbing/context"
+import type { Db } from "../../plumbing/database/open"
+import { placeholders, prepared } from "../../plumbing/database/prepared"
+import { touch, type Scope } from "../../plumbing/sync/changes"
+import { notifications } from "./tables"
+
+interface Audience {
+	scope: Scope
+	group?: string | null
+}
+
+const PREVIEW_LENGTH = 120
+
+const insert = prepared((db) =>
+	db
+		.insert(notifications)
+		.values(placeholders("id", "scope", "group", "type", "targetId", "news", "createdAt"))
+		.prepare(),
+)
+
+const ABOUT_TARGET = and(
+	eq(notifications.targetId, sql.placeholder("targetId")),
+	eq(notifications.scope, sql.placeholder("scope")),
+	eq(notifications.type, sql.placeholder("type")),
+)
+const reword = prepared((db) =>
+	db.update(notifications).set(placeholders("news")).where(ABOUT_TARGET).prepare(),
+)
+const remove = prepared((db) => db.delete(notifications).where(ABOUT_TARGET).prepare())
+
+/** The start of a long text, cut between characters. */
+export function previewOf(text: string): string {
+	const characters = [...text]
+	return characters.length > PREVIEW_LENGTH ? `${characters.slice(0, PREVIEW_LENGTH).join("")}…` : text
+}
+
+export function touchFeed(db: Db, scope: Scope, types: readonly NotificationType[]): void {
+	for (const id of ["", ...types]) touch(db, scope, "feed", id)
+}
+
+/** Adds an item to the feed of everyone in the audience. Call it inside `school.write`. */
+export function notify(
+	{ db, clock }: School,
+	{ scope, group = null }: Audience,
+	targetId: string,
+	news: News,
+): void {
+	insert(db).run({
+		id: randomUUID(),
+		scope,
+		group,
+		type: news.type,
+		targetId,
+		news: JSON.stringify(news),
+		createdAt: clock(),
+	})
+	touchFeed(db, scope, [news.type])
+}
+
+/** Rewords the items about a target without announcing them again or, given no news, removes them. */
+export function reviseNotifications(
+	db: Db,
+	scope: Scope,
+	type: NotificationType,
+	targetId: string,
+	news: News | null,
+): void {
+	const about = { scope, type, targetId }
+	if (news) reword(db).run({ ...about, news: JSON.stringify(news) })
+	else remove(db).run(about)
+	touchFeed(db, scope, [type])
+}

@@ -1,0 +1,33 @@
+import { schoolDate } from "@school-diary/core"
+import { eq } from "drizzle-orm"
+import { revokeDevices } from "../accounts/devices"
+import { generatePassword, hashPassword } from "../accounts/passwords"
+import { users } from "../accounts/tables"
+import { userNamed, type UserRow } from "../users/users"
+import type { School } from "../../plumbing/context"
+import type { Db } from "../../plumbing/database/open"
+import { stayOn } from "../classes/enrolments"
+import type { Credentials } from "./newAccounts"
+
+export function accountNamed(db: Db, username: string): UserRow {
+	const user = userNamed(db, username)
+	if (!user) throw new Error(`There is no account with the username "${username}".`)
+	return user
+}
+
+/** Gives an account a new password, and signs out all of its devices. */
+export async function resetPassword({ db, clock, write }: School, username: string): Promise<Credentials> {
+	const user = accountNamed(db, username)
+	const password = generatePassword()
+	const passwordHash = await hashPassword(password)
+	await write(() => {
+		db.update(users).set({ passwordHash }).where(eq(users.no, user.no)).run()
+		revokeDevices(db, user.id)
+	})
+	return {
+		username: user.username,
+		name: user.displayName,
+		className: stayOn(db, user.id, schoolDate(clock()))?.className ?? null,
+		password,
+	}
+}

@@ -1,0 +1,175 @@
+import { averageOf, quarterOn, rosterOf, schoolDate, schoolTime, type Term } from "@school-diary/core"
+import { eq, isNotNull } from "drizzle-orm"
+import { alias } from "drizzle-orm/sqlite-core"
+import { devices, users } from "../accounts/tables"
+import { findUser } from "../users/users"
+import type { School } from "../../plumbing/context"
+import type { Db } from "../../plumbing/database/open"
+import { finalGradesOf } from "../grades/finals"
+import { studiedSubjectIds } from "../grades/quarterGrades"
+import { subjectTotals } from "../grades/standings"
+import { entryHistory, lessons, saves } from "../lessons/tables"
+import { listQuarters } from "../classes/calendar"
+import { membersOf } from "../classes/enrolments"
+import { listSubjects } from "../classes/lookups"
+import { classGroups, subjects } from "../classes/tables"
+import { paymentAt } from "../tuition/ledger"
+import { invoices, payments } from "../tuition/tables"
+import { classNamed } from "./classNamed"
+import { earliest } from "./load/loading"
+import type { Grid } from "./spreadsheet"
+
+export interface FinalsChoice {
+	year?: number
+	term?: Term
+	class?: string
+}
+
+export function schoolMoment(time: number | null): string | null {
+	return time === null ? null : `${schoolDate(time)} ${schoolTime(time)}`
+}
+
+/** Each student's averages, as a finals sheet whose `grade` column the office fills in. */
+export function finalsGrid(school: School, choice: FinalsChoice): Grid {
+	const { db } = school
+	const today = schoolDate(school.clock())
+	const current = quarterOn(listQuarters(db), today)
+	const term = choice.term ?? current?.term ?? "q1"
+	const spanned = listQuarters(db).filter(
+		(quarter) =>
+			quarter.year === (choice.year ?? current?.year) && (term === "year" || quarter.term === term),
+	)
+	const [first] = spanned
+	if (!first) throw new Error("The calendar has no such term. Name one with --year and --term.")
+	const span = { ...first, end: spanned.at(-1)?.end ?? first.end }
+	const { year } = span
+
+	const classes = choice.class
+		? [classNamed(school, choice.class, year)]
+		: db.select().from(classGroups).where(eq(classGroups.year, year)).orderBy(classGroups.name).all()
+	const allSubjects = listSubjects(db)
+	const rows = classes.flatMap((classGroup) =>
+		rosterOf(membersOf(db, classGroup.id), { date: earliest(span.end, today), group: null }).flatMap(
+			({ studentId, studentNo, displayName }) => {
+				const { username } = findUser(db, studentId)
+				const totals = subjectTotals(db, studentNo, span)
+				const studied = studiedSubjectIds(db, studentId, span)
+				const given = finalGradesOf(db, studentId, year).filter((final) => final.term === term)
+				return allSubjects
+					.filter(({ id, no }) => studied.has(id) || totals.has(no))
+					.map(({ id, no, name }) => {
+						const average = averageOf(totals.get(no) ?? { sum: 0, count: 0 })
+						return [
+							year,
+							term,
+							classGroup.name,
+							username,
+							displayName,
+							name,
+							average,
+							given.find((final) => final.subjectId === id)?.grade ?? null,
+						]
+					})
+			},
+		),
+	)
+	return [["year", "term", "class", "username", "name", "subject", "average", "grade"], ...rows]
+}
+
+/** Every change of a grade or attendance in a class's lessons, in the order that they arrived. */
+export function historyGrid(db: Db, classGroupId: string): Grid {
+	const teachers = alias(users, "teachers")
+	const rows = db
+		.select({
+			date: lessons.date,
+			period: lessons.period,
+			subject: subjects.name,
+			username: users.username,
+			name: users.displayName,
+			attendance: entryHistory.attendance,
+			grade: entryHistory.grade,
+			teacher: teachers.displayName,
+			device: devices.name,
+			editedAt: entryHistory.editedAt,
+			arrivedAt: saves.arrivedAt,
+		})
+		.from(lessons)
+		.innerJoin(saves, eq(saves.lessonNo, lessons.no))
+		.innerJoin(entryHistory, eq(entryHistory.saveNo, saves.no))
+		.innerJoin(users, eq(users.no, entryHistory.studentNo))
+		.innerJoin(subjects, eq(subjects.id, lessons.subjectId))
+		.innerJoin(devices, eq(devices.id, saves.deviceId))
+		.innerJoin(teachers, eq(teachers.id, devices.userId))
+		.where(eq(lessons.classGroupId, classGroupId))
+		.orderBy(saves.no, users.displayName)
+		.all()
+	return [
+		[
+			"date",
+			"period",
+			"subject",
+			"username",
+			"name",
+			"attendance",
+			"grade",
+			"teacher",
+			"device",
+			"edited",
+			"arrived",
+		],
+		...rows.map(({ editedAt, arrivedAt, ...row }) => [
+			...Object.values(row),
+			schoolMoment(editedAt),
+			schoolMoment(arrivedAt),
+		]),
+	]
+}
+
+/** Every payment that a provider began. */
+export function paymentsGrid({ db, clock }: School): Grid {
+	const rows = db
+		.select({
+			payment: payments,
+			number: invoices.number,
+			title: invoices.title,
+			username: users.username,
+			name: users.displayName,
+		})
+		.from(payments)
+		.innerJoin(invoices, eq(invoices.id, payments.invoiceId))
+		.innerJoin(users, eq(users.id, invoices.studentId))
+		.where(isNotNull(payments.providerTxnId))
+		.orderBy(payments.no)
+		.all()
+	return [
+		[
+			"invoice",
+			"title",
+			"username",
+			"name",
+			"provider",
+			"transaction",
+			"amount",
+			"status",
+			"begun",
+			"paid",
+			"refund due",
+		],
+		...rows.map(({ payment, ...invoice }) => {
+			const { provider, providerTxnId, amountTiyin, status, reservedAt, paidAt, refundDue } = paymentAt(
+				payment,
+				clock(),
+			)
+			return [
+				...Object.values(invoice),
+				provider,
+				providerTxnId,
+				amountTiyin / 100,
+				status,
+				schoolMoment(reservedAt),
+				schoolMoment(paidAt),
+				refundDue ? "yes" : null,
+			]
+		}),
+	]
+}

@@ -1,0 +1,148 @@
+import { groupBy, overlaps } from "@school-diary/core"
+import { and, eq, sql } from "drizzle-orm"
+import { lessons } from "../../lessons/tables"
+import { listQuarters, readCalendar } from "../../classes/calendar"
+import { bells, classGroups, daysOff, quarters } from "../../classes/tables"
+import { touch, touchEverything } from "../../../plumbing/sync/changes"
+import { BadValue, type Place } from "../problems"
+import type { Row } from "../sheets/rows"
+import { retime, type Suspect } from "./clashes"
+import { Directory } from "./directory"
+import { hasEntries } from "./lessonChanges"
+import { earliest, type Loading, type Replan } from "./loading"
+
+function replanYear(loading: Loading, year: number, replan: Replan): void {
+	for (const { id } of loading.db.select().from(classGroups).where(eq(classGroups.year, year)).all())
+		loading.replan(id, replan)
+}
+
+/** A date within these bounds that has marks but lies in no quarter: its grades would count nowhere. */
+function strandedDate({ db }: Loading, { start, end }: { start: string; end: string }): string | undefined {
+	const inNoQuarter = sql`not exists (select 1 from ${quarters} where ${lessons.date} between ${quarters.start} and ${quarters.end})`
+	return db
+		.select({ date: lessons.date })
+		.from(lessons)
+		.where(and(sql`${lessons.date} between ${start} and ${end}`, inNoQuarter, hasEntries))
+		.get()?.date
+}
+
+export function loadTerms(loading: Loading, rows: Row<"terms">[]): void {
+	const { db, problems } = loading
+	const before = listQuarters(db)
+	const moved: Row<"terms">[] = []
+	problems.each(rows, ({ place, ...quarter }) => {
+		const { year, term, start, end } = quarter
+		if (end < start) throw new BadValue("The quarter ends before it starts.", "end")
+		if (start < `${year}` || end >= `${year + 2}`)
+			throw new BadValue(`These dates are not in the school year that starts in ${year}.`, "year")
+		const held = before.find((known) => known.year === year && known.term === term)
+		if (!loading.differs("quarters", held, quarter)) return
+		db.insert(quarters)
+			.values(quarter)
+			.onConflictDoUpdate({ target: [quarters.year, quarters.term], set: quarter })
+			.run()
+		if (held) moved.push({ place, ...held })
+		replanYear(loading, year, { from: earliest(start, held?.start), placeOf: () => place })
+		touchEverything(db, "school")
+	})
+
+	const all = listQuarters(db)
+	problems.each(rows, ({ year, term, start }) => {
+		const unfinished = all.find(
+			(other) => `${other.year}${other.term}` < `${year}${term}` && other.end >= start,
+		)
+		if (unfinished)
+			throw new BadValue(
+				`The quarter starts before ${unfinished.term} of ${unfinished.year} ends, on ${unfinished.end}.`,
+				"start",
+			)
+	})
+	problems.each(rows, ({ year, term, end }) => {
+		const isListed = (other: { year: number; term: string }): boolean =>
+			rows.some((row) => row.year === other.year && row.term === other.term)
+		const begun = all.find(
+			(other) => `${other.year}${other.term}` > `${year}${term}` && other.start <= end && !isListed(other),
+		)
+		if (begun)
+			throw new BadValue(
+				`The quarter ends after ${begun.term} of ${begun.year} starts, on ${begun.start}.`,
+				"end",
+			)
+	})
+	problems.each(moved, (former) => {
+		const date = strandedDate(loading, former)
+		if (date)
+			throw new BadValue(
+				`Lessons on ${date} are already logged, and these dates would leave them in no quarter.`,
+			)
+	})
+	loading.directory = new Directory(db)
+}
+
+/** Returns the classes whose times changed, whose teachers may now clash. */
+export function loadBells(loading: Loading, rows: Row<"bells">[]): Suspect[] {
+	const { db, problems } = loading
+	const before = readCalendar(db).bells
+	const changed: Row<"bells">[] = []
+	problems.each(rows, ({ place, shift, period, start, end }) => {
+		if (end <= start) throw new BadValue("The period ends before it starts.", "end")
+		const bell = { shift, period, start, end }
+		if (
+			!loading.differs(
+				"bell times",
+				before.find((known) => known.shift === shift && known.period === period),
+				bell,
+			)
+		)
+			return
+		db.insert(bells)
+			.values(bell)
+			.onConflictDoUpdate({ target: [bells.shift, bells.period], set: bell })
+			.run()
+		changed.push({ place, ...bell })
+		touchEverything(db, "school")
+	})
+
+	const all = readCalendar(db).bells
+	problems.each(rows, (row) => {
+		const other = all.find(
+			(bell) => bell.shift === row.shift && bell.period !== row.period && overlaps(bell, row),
+		)
+		if (other) throw new BadValue(`The period overlaps period ${other.period} of the same shift.`, "start")
+	})
+
+	return [...groupBy(changed, (bell) => bell.shift)].flatMap(([shift, ofShift]) =>
+		db
+			.select()
+			.from(classGroups)
+			.where(eq(classGroups.shift, shift))
+			.all()
+			.flatMap((classGroup) =>
+				retime(
+					loading,
+					classGroup,
+					"start",
+					({ period }) => (ofShift.find((bell) => bell.period === period) ?? ofShift[0]).place,
+				),
+			),
+	)
+}
+
+export function loadDaysOff(loading: Loading, rows: Row<"days-off">[]): void {
+	const { db, directory } = loading
+	loading.problems.each(rows, ({ place, date, cancelled, class: className }) => {
+		const year = directory.yearFrom(date)
+		const classGroupId = className ? directory.classNamed(className, year).id : null
+		const same = and(eq(daysOff.date, date), sql`${daysOff.classGroupId} is ${classGroupId}`)
+		const isHeld = db.select().from(daysOff).where(same).get() !== undefined
+		if (isHeld === !cancelled) return
+
+		if (cancelled) db.delete(daysOff).where(same).run()
+		else db.insert(daysOff).values({ date, classGroupId }).run()
+		loading.count("days off", cancelled ? "cancelled" : "added")
+		touch(db, "school", "calendar")
+		const replan = { from: date, placeOf: (): Place => place }
+		if (classGroupId) loading.replan(classGroupId, replan)
+		else replanYear(loading, year, replan)
+	})
+}

@@ -1,0 +1,67 @@
+import { isDeepStrictEqual } from "node:util"
+import { addDays, schoolDate } from "@school-diary/core"
+import type { School } from "../../../plumbing/context"
+import type { Db } from "../../../plumbing/database/open"
+import type { Place, Problems } from "../problems"
+import { Bookings } from "./bookings"
+import { Directory } from "./directory"
+
+export type Change = "added" | "changed" | "cancelled"
+export type Tally = Map<string, Partial<Record<Change, number>>>
+
+/** A row that asks for a class's lessons to be brought in line with its timetable, from a date. */
+export interface Replan {
+	from: string
+	placeOf: (slot: { weekday: number; period: number; group: string | null }) => Place
+}
+
+/** What the steps of one import share. */
+export class Loading {
+	readonly db: Db
+	readonly now: number
+	readonly today: string
+	readonly tomorrow: string
+	readonly tally: Tally = new Map()
+	readonly notes: string[] = []
+	/** By class, the last asked first. */
+	readonly replans = new Map<string, [Replan, ...Replan[]]>()
+	readonly bookings: Bookings
+	directory: Directory
+
+	constructor(
+		readonly school: School,
+		readonly problems: Problems,
+	) {
+		this.db = school.db
+		this.now = school.clock()
+		this.today = schoolDate(this.now)
+		this.tomorrow = addDays(this.today, 1)
+		this.bookings = new Bookings(school.db)
+		this.directory = new Directory(school.db)
+	}
+
+	count(what: string, change: Change): void {
+		const counts = this.tally.get(what) ?? {}
+		counts[change] = (counts[change] ?? 0) + 1
+		this.tally.set(what, counts)
+	}
+
+	/** Whether `wanted` is new or differs from what is held. If so, it is counted. */
+	differs<Held extends object>(what: string, held: Held | undefined, wanted: Partial<Held>): boolean {
+		if (held && isDeepStrictEqual({ ...held }, { ...held, ...wanted })) return false
+		this.count(what, held ? "changed" : "added")
+		return true
+	}
+
+	replan(classGroupId: string, replan: Replan): void {
+		this.replans.set(classGroupId, [replan, ...(this.replans.get(classGroupId) ?? [])])
+	}
+}
+
+export function earliest(first: string, ...others: (string | null | undefined)[]): string {
+	return others.reduce<string>((least, date) => (date && date < least ? date : least), first)
+}
+
+export function latest(first: string, second: string): string {
+	return first > second ? first : second
+}

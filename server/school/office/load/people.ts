@@ -1,0 +1,70 @@
+import type { Role } from "@school-diary/core"
+import { eq } from "drizzle-orm"
+import { users } from "../../accounts/tables"
+import { userNamed, type UserRow } from "../../users/users"
+import { placeholders, prepared } from "../../../plumbing/database/prepared"
+import { touch, touchEverything } from "../../../plumbing/sync/changes"
+import { BadValue } from "../problems"
+import type { Row } from "../sheets/rows"
+import { stableId } from "./ids"
+import type { Loading } from "./loading"
+
+/** Gives the password hash of a new account. Hashing is slow, so it is done before the transaction. */
+export type HashOf = (username: string) => string
+
+const insertUser = prepared((db) =>
+	db
+		.insert(users)
+		.values(placeholders("id", "username", "role", "displayName", "locale", "passwordHash"))
+		.returning()
+		.prepare(),
+)
+
+/** Creates or updates an account. An existing account's password is never touched. */
+export function loadPerson(
+	loading: Loading,
+	role: Role,
+	{ username, name, locale }: Row<"teachers">,
+	hashOf: HashOf,
+): { user: UserRow; wasRenamed: boolean } {
+	const { db } = loading
+	const held = userNamed(db, username)
+	if (held && held.role !== role)
+		throw new BadValue(`The username "${username}" belongs to a ${held.role}.`, "username")
+	const wanted = { displayName: name, locale: locale ?? held?.locale ?? "uz" }
+	const differs = loading.differs(`${role}s`, held, wanted)
+	if (!held)
+		return {
+			user: insertUser(db).get({
+				id: stableId("user", username),
+				username,
+				role,
+				passwordHash: hashOf(username),
+				...wanted,
+			}),
+			wasRenamed: false,
+		}
+	if (differs) {
+		db.update(users).set(wanted).where(eq(users.no, held.no)).run()
+		touch(db, `user:${held.id}`, "me")
+	}
+	return { user: held, wasRenamed: held.displayName !== name }
+}
+
+/** Sets the last day on which the account can sign in, and says whether that is a change. */
+export function setLastDay({ db }: Loading, user: UserRow, activeUntil: string | null): boolean {
+	if (user.activeUntil === activeUntil) return false
+	db.update(users).set({ activeUntil }).where(eq(users.no, user.no)).run()
+	touch(db, `user:${user.id}`, "me")
+	return true
+}
+
+export function loadTeachers(loading: Loading, rows: Row<"teachers">[], hashOf: HashOf): void {
+	loading.problems.each(rows, (row) => {
+		const { user, wasRenamed } = loadPerson(loading, "teacher", row, hashOf)
+		// A teacher's name stands in lessons, threads and announcements all over the school.
+		if (wasRenamed) touchEverything(loading.db, "school")
+		if (row.until !== undefined && setLastDay(loading, user, row.until))
+			loading.count("teachers' last days", "changed")
+	})
+}

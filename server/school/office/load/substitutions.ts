@@ -1,0 +1,101 @@
+import type { News } from "@school-diary/core"
+import { alterLesson } from "../../lessons/alterLesson"
+import type { LessonRow } from "../../lessons/log"
+import { pairsOfTeachers } from "../../lessons/simultaneous"
+import { touchLesson } from "../../lessons/touches"
+import { notify } from "../../notifications/notify"
+import { findSubject } from "../../classes/lookups"
+import { BadValue } from "../problems"
+import type { Row } from "../sheets/rows"
+import { lessonsOfClass, noteTaught, type HeldLesson } from "./lessonChanges"
+import type { Loading } from "./loading"
+
+function lessonsNamed({ db, directory }: Loading, row: Row<"substitutions">): HeldLesson[] {
+	const { id, name } = directory.classNamed(row.class, directory.yearFrom(row.date))
+	const named = lessonsOfClass(db, id, row.date, row.date).filter(
+		({ period, group }) => period === row.period && (!row.group || group === row.group),
+	)
+	if (named.length === 0)
+		throw new BadValue(
+			`${[name, row.group].join(" ").trim()} has no lesson in period ${row.period} on ${row.date}.`,
+			"period",
+		)
+
+	// A row whose lesson has since left the timetable does nothing, not even to a lesson that a teacher put in its place.
+	const timetabled = named.filter((lesson) => !lesson.addedInFreePeriod)
+	const current = (timetabled.length > 0 ? timetabled : named).filter((lesson) => !lesson.retired)
+	if (current.length > 1 && !row.cancelled) {
+		throw new BadValue(
+			`The class is split in this period. Name the group: ${current.map((lesson) => lesson.group).join(" or ")}.`,
+			"group",
+		)
+	}
+	// It does cancel one whose teacher is now needed elsewhere, which nothing else could clear.
+	const isInTheWay = ({ id, addedInFreePeriod }: HeldLesson): boolean =>
+		addedInFreePeriod &&
+		pairsOfTeachers(db, row.date).some((pair) => pair.one.id === id && !pair.wasEitherTaught)
+	return named.filter((lesson) => current.includes(lesson) || (row.cancelled && isInTheWay(lesson)))
+}
+
+function substituted(loading: Loading, lesson: HeldLesson, row: Row<"substitutions">): Partial<LessonRow> {
+	const { directory, now } = loading
+	const planned = {
+		plannedSubjectId: lesson.plannedSubjectId ?? lesson.subjectId,
+		plannedTeacherId: lesson.plannedTeacherId ?? lesson.teacherId,
+		plannedRoom: lesson.plannedRoom ?? lesson.room,
+	}
+	const wantedSubjectId = row.subject ? directory.subjectOrNew(row.subject).id : planned.plannedSubjectId
+	const subjectId = lesson.wasTaught ? lesson.subjectId : wantedSubjectId
+	if (subjectId !== wantedSubjectId) noteTaught(loading, lesson)
+	const teacherId = row.teacher
+		? directory.person(row.teacher, "teacher", "teacher").id
+		: planned.plannedTeacherId
+	const room = row.room ?? planned.plannedRoom
+	const isAsPlanned =
+		subjectId === planned.plannedSubjectId &&
+		teacherId === planned.plannedTeacherId &&
+		room === planned.plannedRoom
+	return {
+		subjectId,
+		teacherId,
+		room,
+		...(isAsPlanned ? { plannedSubjectId: null, plannedTeacherId: null, plannedRoom: null } : planned),
+		cancelledAt: row.cancelled ? (lesson.cancelledAt ?? now) : null,
+	}
+}
+
+function announce({ school, db, today }: Loading, before: LessonRow, after: LessonRow): void {
+	const { id, classGroupId, group, date, period } = after
+	const news: News = {
+		type: "substitution",
+		date,
+		period,
+		subjectName: findSubject(db, after.subjectId).name,
+		cancelled: after.cancelledAt !== null,
+	}
+	if (date >= today) notify(school, { scope: `class:${classGroupId}`, group }, id, news)
+	for (const teacherId of new Set([before.teacherId, after.teacherId])) {
+		touchLesson(db, { ...after, teacherId })
+		if (date >= today) notify(school, { scope: `user:${teacherId}` }, id, news)
+	}
+}
+
+export function loadSubstitutions(loading: Loading, rows: Row<"substitutions">[]): void {
+	loading.problems.each(rows, (row) => {
+		for (const lesson of lessonsNamed(loading, row)) {
+			if (row.cancelled && lesson.wasTaught) {
+				noteTaught(loading, lesson)
+				continue
+			}
+			const change = substituted(loading, lesson, row)
+			if (!loading.differs("substituted lessons", lesson, change)) continue
+			const after = alterLesson(loading.school, lesson, change)
+			announce(loading, lesson, after)
+			const isSubstitute = after.teacherId !== lesson.teacherId && Boolean(row.teacher)
+			loading.bookings.addLesson(after, {
+				place: row.place,
+				...(isSubstitute && { column: "teacher", isSubstitute }),
+			})
+		}
+	})
+}

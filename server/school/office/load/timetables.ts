@@ -1,0 +1,140 @@
+import { addDays, groupBy } from "@school-diary/core"
+import { and, eq, inArray } from "drizzle-orm"
+import type { Db } from "../../../plumbing/database/open"
+import { placeholders, prepared } from "../../../plumbing/database/prepared"
+import { readCalendar } from "../../classes/calendar"
+import type { ClassRow } from "../../classes/lookups"
+import { timetableSlots } from "../../classes/tables"
+import { touchEverything } from "../../../plumbing/sync/changes"
+import { BadValue, type Place } from "../problems"
+import type { Row } from "../sheets/rows"
+import type { Suspect } from "./clashes"
+import { earliest, latest, type Loading } from "./loading"
+
+export type SlotRow = typeof timetableSlots.$inferSelect
+type Slot = Omit<SlotRow, "classGroupId" | "from">
+type SheetSlot = Slot & { place: Place; classGroup: ClassRow; from: string | null }
+
+const insertSlot = prepared((db) =>
+	db
+		.insert(timetableSlots)
+		.values(
+			placeholders("classGroupId", "from", "weekday", "period", "group", "subjectId", "teacherId", "room"),
+		)
+		.prepare(),
+)
+
+/** A class's weekly timetables by their `from`, earliest first. */
+export function timetablesOf(db: Db, classGroupId: string): Map<string, SlotRow[]> {
+	const slots = db
+		.select()
+		.from(timetableSlots)
+		.where(eq(timetableSlots.classGroupId, classGroupId))
+		.orderBy(timetableSlots.from, timetableSlots.period, timetableSlots.group)
+	return groupBy(slots.all(), (slot) => slot.from)
+}
+
+export function timetableOn(timetables: Map<string, SlotRow[]>, date: string): SlotRow[] {
+	return [...timetables].findLast(([from]) => from <= date)?.[1] ?? []
+}
+
+function fingerprint(slots: Slot[]): string {
+	return slots
+		.map((slot) =>
+			JSON.stringify([slot.weekday, slot.period, slot.group, slot.subjectId, slot.teacherId, slot.room]),
+		)
+		.sort()
+		.join()
+}
+
+/** Stores one timetable, and returns its `from`; null if the class already has it. `dated` are the sheet's own dates for this class. */
+function storeTimetable(
+	loading: Loading,
+	slots: [SheetSlot, ...SheetSlot[]],
+	dated: string[],
+): string | null {
+	const { db } = loading
+	const [{ classGroup, from: given }] = slots
+	const held = timetablesOf(db, classGroup.id)
+	const yearStart = loading.directory.startOf(classGroup.year)
+	const from = given ?? (held.size === 0 ? yearStart : latest(loading.tomorrow, yearStart))
+
+	// Undated rows beside dated ones are the timetable that came before those.
+	const spokenOf = given ?? earliest(from, dated[0] && addDays(dated[0], -1))
+	if (fingerprint(timetableOn(held, spokenOf)) === fingerprint(slots)) return null
+	if (spokenOf !== from)
+		throw new BadValue(
+			`${classGroup.name} also has rows from ${dated[0]}, so say from when these apply.`,
+			"from",
+		)
+
+	const overtaken = [...held.keys()].filter((date) => date > from && !dated.includes(date))
+	for (const date of overtaken)
+		loading.notes.push(
+			`The timetable of ${classGroup.name} from ${date} is replaced by the one from ${from}.`,
+		)
+	db.delete(timetableSlots)
+		.where(
+			and(eq(timetableSlots.classGroupId, classGroup.id), inArray(timetableSlots.from, [from, ...overtaken])),
+		)
+		.run()
+	for (const slot of slots) insertSlot(db).run({ ...slot, classGroupId: classGroup.id, from })
+
+	loading.count("timetables", held.size === 0 ? "added" : "changed")
+	touchEverything(db, `class:${classGroup.id}`)
+	touchEverything(db, `staff:${classGroup.id}`)
+	for (const teacherId of new Set([...slots, ...[...held.values()].flat()].map((slot) => slot.teacherId)))
+		touchEverything(db, `user:${teacherId}`)
+	return from
+}
+
+/** Returns the timetables that changed, to be checked for clashes. */
+export function loadTimetables(loading: Loading, rows: Row<"timetable">[]): Suspect[] {
+	const { directory, problems } = loading
+	const { bells } = readCalendar(loading.db)
+	const slots: SheetSlot[] = []
+	problems.each(rows, ({ place, weekday, period, ...row }) => {
+		const classGroup = directory.classNamed(row.class, directory.yearFrom(row.from))
+		const subjectId = directory.subjectOrNew(row.subject).id
+		if (!bells.some((bell) => bell.shift === classGroup.shift && bell.period === period)) {
+			throw new BadValue(`The bells sheet has no period ${period} for shift ${classGroup.shift}.`, "period")
+		}
+		const teacherId = directory.person(row.teacher, "teacher", "teacher").id
+		slots.push({
+			place,
+			classGroup,
+			weekday,
+			period,
+			subjectId,
+			teacherId,
+			group: row.group ?? null,
+			room: row.room ?? "",
+			from: row.from ?? null,
+		})
+	})
+
+	const suspects: Suspect[] = []
+	for (const ofClass of groupBy(slots, (slot) => slot.classGroup.id).values()) {
+		ofClass.sort((one, other) => (one.from ?? "").localeCompare(other.from ?? ""))
+		const dated = ofClass.flatMap((slot) => slot.from ?? [])
+		for (const timetable of groupBy(ofClass, (slot) => slot.from).values()) {
+			const [{ place, classGroup }] = timetable
+			const placeOf: Suspect["placeOf"] = ({ weekday, period, group }) =>
+				timetable.find((slot) => slot.weekday === weekday && slot.period === period && slot.group === group)
+					?.place ?? place
+			problems.attempt(place, () => {
+				const from = storeTimetable(loading, timetable, dated)
+				if (!from) return
+				loading.replan(classGroup.id, { from, placeOf })
+				suspects.push({
+					classGroupId: classGroup.id,
+					year: classGroup.year,
+					from,
+					column: "teacher",
+					placeOf,
+				})
+			})
+		}
+	}
+	return suspects
+}

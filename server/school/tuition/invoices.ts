@@ -1,0 +1,90 @@
+import {
+	PROVIDERS,
+	toInstant,
+	type Invoice,
+	type Invoices,
+	type Payment,
+	type PaymentHistory,
+} from "@school-diary/core"
+import { and, desc, eq, lt, sql } from "drizzle-orm"
+import { NEWEST, PAGE_PROBE, pageOf } from "../../plumbing/database/paging"
+import { prepared } from "../../plumbing/database/prepared"
+import { found } from "../../plumbing/http/refusal"
+import type { Reading } from "../../plumbing/sync/source"
+import { paymentAt, paymentsOf, type InvoiceRow, type PaymentRow } from "./ledger"
+import { invoices, payments } from "./tables"
+
+const ofStudent = eq(invoices.studentId, sql.placeholder("studentId"))
+const invoicesOfStudent = prepared((db) =>
+	db.select().from(invoices).where(ofStudent).orderBy(invoices.dueDate, invoices.number).prepare(),
+)
+const paymentsOfStudent = prepared((db) =>
+	db
+		.select({ payment: payments, title: invoices.title })
+		.from(invoices)
+		.innerJoin(payments, eq(payments.invoiceId, invoices.id))
+		.where(and(ofStudent, lt(payments.no, sql.placeholder("before"))))
+		.orderBy(desc(payments.no))
+		.limit(PAGE_PROBE)
+		.prepare(),
+)
+
+function toPayment(row: PaymentRow): Payment {
+	return {
+		...row,
+		createdAt: toInstant(row.createdAt),
+		paidAt: row.paidAt === null ? null : toInstant(row.paidAt),
+	}
+}
+
+function toInvoice({ db, now, today }: Reading, row: InvoiceRow): Invoice {
+	const attempts = paymentsOf(db, row.id, now)
+	const live =
+		attempts.find(({ status }) => status === "paid" || status === "pending") ??
+		attempts.find(({ status }) => status === "created")
+	const shown = live ?? attempts[0]
+	const unpaid = row.dueDate < today ? "overdue" : "open"
+	return {
+		...row,
+		status: live ? (live.status === "paid" ? "paid" : "pending") : unpaid,
+		payment: shown ? toPayment(shown) : null,
+	}
+}
+
+/** The viewer's invoices, withdrawn ones too. */
+export function ownInvoices({ db, viewer }: Reading): InvoiceRow[] {
+	return invoicesOfStudent(db).all({ studentId: viewer.id })
+}
+
+export function readInvoice(reading: Reading, id: string): Invoice {
+	return toInvoice(
+		reading,
+		found(
+			ownInvoices(reading).find((row) => row.id === id && !row.withdrawn),
+			"invoice",
+		),
+	)
+}
+
+export function listInvoices(reading: Reading): Invoices {
+	return {
+		invoices: ownInvoices(reading)
+			.filter((row) => !row.withdrawn)
+			.map((row) => toInvoice(reading, row)),
+		providers: PROVIDERS.flatMap((id) => {
+			const settings = reading.payments[id]
+			return settings ? [{ id, label: settings.label }] : []
+		}),
+	}
+}
+
+export function readPaymentHistory({ db, viewer, now }: Reading, before: number = NEWEST): PaymentHistory {
+	const { rows, next } = pageOf(
+		paymentsOfStudent(db).all({ studentId: viewer.id, before }),
+		(row) => row.payment.no,
+	)
+	return {
+		payments: rows.map(({ payment, title }) => ({ ...toPayment(paymentAt(payment, now)), title })),
+		next,
+	}
+}

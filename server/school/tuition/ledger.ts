@@ -1,0 +1,158 @@
+import { randomUUID } from "node:crypto"
+import { HOUR, MINUTE, type Provider } from "@school-diary/core"
+import { and, desc, eq, inArray, sql } from "drizzle-orm"
+import type { School } from "../../plumbing/context"
+import type { Db } from "../../plumbing/database/open"
+import { prepared } from "../../plumbing/database/prepared"
+import { found } from "../../plumbing/http/refusal"
+import { touch } from "../../plumbing/sync/changes"
+import { invoices, payments } from "./tables"
+
+export type InvoiceRow = typeof invoices.$inferSelect
+export type PaymentRow = typeof payments.$inferSelect
+export type InvoiceHold = "paid" | "reserved" | "withdrawn"
+export type OrderProblem = InvoiceHold | "unknown" | "amount"
+
+const UNBEGUN_LIFE = 30 * MINUTE
+const RESERVATION_LIFE: Record<Provider, number> = { providerA: 12 * HOUR, providerB: 30 * MINUTE }
+/** Provider A's code for a payment that ran out of time. */
+const REASON_TIMEOUT = 4
+
+const ofInvoice = prepared((db) =>
+	db
+		.select()
+		.from(payments)
+		.where(eq(payments.invoiceId, sql.placeholder("invoiceId")))
+		.orderBy(desc(payments.no))
+		.prepare(),
+)
+const unfinished = prepared((db) =>
+	db
+		.select()
+		.from(payments)
+		.where(inArray(payments.status, ["created", "pending"]))
+		.prepare(),
+)
+
+export function reservationLapsesAt(provider: Provider, begunAt: number): number {
+	return begunAt + RESERVATION_LIFE[provider]
+}
+
+/** The payment as it stands at `now`: one that has run out of time is cancelled, whatever its row says. */
+export function paymentAt(payment: PaymentRow, now: number): PaymentRow {
+	if (payment.status !== "created" && payment.status !== "pending") return payment
+	const { provider, providerTime, reservedAt, createdAt } = payment
+	const lapsesAt =
+		reservedAt === null
+			? createdAt + UNBEGUN_LIFE
+			: reservationLapsesAt(provider, Math.min(reservedAt, providerTime ?? reservedAt))
+	return now < lapsesAt
+		? payment
+		: { ...payment, status: "cancelled", cancelledAt: lapsesAt, cancelReason: REASON_TIMEOUT }
+}
+
+/** An invoice's payments, latest first. */
+export function paymentsOf(db: Db, invoiceId: string, now: number): PaymentRow[] {
+	return ofInvoice(db)
+		.all({ invoiceId })
+		.map((payment) => paymentAt(payment, now))
+}
+
+/** What stops an invoice from being paid, or null when it can be. */
+export function holdOn({ db, clock }: School, invoice: InvoiceRow): InvoiceHold | null {
+	const statuses = paymentsOf(db, invoice.id, clock()).map((payment) => payment.status)
+	if (statuses.includes("paid")) return "paid"
+	if (statuses.includes("pending")) return "reserved"
+	return invoice.withdrawn ? "withdrawn" : null
+}
+
+export function touchTuition(db: Db, studentId: string): void {
+	touch(db, `user:${studentId}`, "invoices")
+	touch(db, `user:${studentId}`, "payments")
+}
+
+function findInvoice(db: Db, id: string): InvoiceRow {
+	return found(db.select().from(invoices).where(eq(invoices.id, id)).get(), "invoice")
+}
+
+export function updatePayment(db: Db, payment: PaymentRow, change: Partial<PaymentRow>): PaymentRow {
+	touchTuition(db, findInvoice(db, payment.invoiceId).studentId)
+	return db.update(payments).set(change).where(eq(payments.no, payment.no)).returning().get()
+}
+
+export function createPayment(
+	{ db, clock }: School,
+	invoice: InvoiceRow,
+	provider: Provider,
+	orderId?: string,
+): PaymentRow {
+	const id = randomUUID()
+	touchTuition(db, invoice.studentId)
+	return db
+		.insert(payments)
+		.values({
+			id,
+			orderId: orderId ?? id,
+			invoiceId: invoice.id,
+			provider,
+			amountTiyin: invoice.amountTiyin,
+			status: "created",
+			createdAt: clock(),
+		})
+		.returning()
+		.get()
+}
+
+/** The recheck: stores the cancellation of each payment that has run out of time, and tells its phones. */
+export function closeLapsedPayments({ db, clock }: School): void {
+	for (const payment of unfinished(db).all()) {
+		const current = paymentAt(payment, clock())
+		if (current !== payment) updatePayment(db, payment, current)
+	}
+}
+
+export function paymentByTxn(db: Db, provider: Provider, providerTxnId: string): PaymentRow | undefined {
+	return db
+		.select()
+		.from(payments)
+		.where(and(eq(payments.provider, provider), eq(payments.providerTxnId, providerTxnId)))
+		.get()
+}
+
+/** The order of a checkout link, if the provider may begin it for this amount. */
+export function checkOrder(
+	school: School,
+	provider: Provider,
+	orderId: string,
+	amountTiyin: number | null,
+): PaymentRow | OrderProblem {
+	const order = school.db
+		.select()
+		.from(payments)
+		.where(and(eq(payments.id, orderId), eq(payments.provider, provider)))
+		.get()
+	if (!order) return "unknown"
+	const invoice = findInvoice(school.db, order.invoiceId)
+	return holdOn(school, invoice) ?? (invoice.amountTiyin === amountTiyin ? order : "amount")
+}
+
+/** Reserves the invoice of an order that `checkOrder` passed. */
+export function reserve(
+	school: School,
+	order: PaymentRow,
+	providerTxnId: string,
+	providerTime: number | null,
+): PaymentRow {
+	const invoice = findInvoice(school.db, order.invoiceId)
+	const payment =
+		order.providerTxnId === null ? order : createPayment(school, invoice, order.provider, order.id)
+	return updatePayment(school.db, payment, {
+		status: "pending",
+		providerTxnId,
+		providerTime,
+		amountTiyin: invoice.amountTiyin,
+		reservedAt: school.clock(),
+		cancelledAt: null,
+		cancelReason: null,
+	})
+}
