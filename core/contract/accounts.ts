@@ -1,5 +1,6 @@
 import { z } from "zod"
-import { errorSchema, idSchema, instantSchema, localeSchema, type ViewDefinitions } from "./common"
+import { errorSchema, idSchema, instantSchema, localeSchema } from "./common"
+import { defineView } from "./view"
 
 export const ROLES = ["student", "teacher"] as const
 export const DEVICE_LIMIT = 3
@@ -46,5 +47,5 @@ export type SignedIn = z.infer<typeof signedInSchema>
 export type AccountErrorCode = "wrong_credentials" | "account_closed" | "too_many_attempts" | "device_limit"
 
 export const accountViews = {
-	me: { schema: userSchema, path: (): string => "/me" },
-} satisfies ViewDefinitions
+	me: defineView("/me", userSchema),
+}

@@ -1,6 +1,7 @@
 import { z } from "zod"
-import { idSchema, instantSchema, pageSchema, type ViewDefinitions } from "./common"
+import { idSchema, instantSchema, pageQuerySchema, pageSchema } from "./common"
 import { bodySchema, titleSchema } from "./messages"
+import { defineView } from "./view"
 
 export const announcementSchema = z.object({
 	id: idSchema,
@@ -25,6 +26,6 @@ export type AnnouncementText = z.infer<typeof announcementTextSchema>
 export type AnnouncementEdit = z.infer<typeof announcementEditSchema>
 
 export const announcementViews = {
-	announcements: { schema: announcementsSchema, path: (): string => "/announcements" },
-	announcement: { schema: announcementSchema, path: (id: string): string => `/announcements/${id}` },
-} satisfies ViewDefinitions
+	announcements: defineView("/announcements", announcementsSchema, { query: pageQuerySchema }),
+	announcement: defineView("/announcements/:id", announcementSchema),
+}

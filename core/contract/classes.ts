@@ -1,7 +1,8 @@
 import { z } from "zod"
-import { gradeSchema, idSchema, termSchema, type ViewDefinitions } from "./common"
+import { dateQuerySchema, gradeSchema, idSchema, termSchema } from "./common"
 import { ATTENDANCE } from "./lessons"
 import { subjectSchema } from "./school"
+import { defineView } from "./view"
 
 const standingRowSchema = z.object({
 	studentId: idSchema,
@@ -53,18 +54,10 @@ export function classDayId(classGroupId: string, date: string): string {
 	return `${classGroupId}/${date}`
 }
 
-export function splitClassDayId(id: string): { classGroupId: string; date: string } {
-	const [classGroupId = "", date = ""] = id.split("/")
-	return { classGroupId, date }
-}
-
 export const classViews = {
-	classFinals: { schema: classFinalsSchema, path: (id: string): string => `/classes/${id}/finals` },
-	attendance: {
-		schema: classAttendanceSchema,
-		path: (id: string): string => {
-			const { classGroupId, date } = splitClassDayId(id)
-			return `/classes/${classGroupId}/attendance?date=${date}`
-		},
-	},
-} satisfies ViewDefinitions
+	classFinals: defineView("/classes/:id/finals", classFinalsSchema),
+	attendance: defineView("/classes/:id/attendance", classAttendanceSchema, {
+		query: dateQuerySchema,
+		keyedBy: "date",
+	}),
+}

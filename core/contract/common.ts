@@ -39,10 +39,3 @@ export type CommonErrorCode =
 	| "too_large"
 	| "rate_limited"
 	| "internal"
-
-/** One kind of reply that a phone keeps offline: its shape, and the read that gives it by itself. */
-export interface ViewDefinition {
-	schema: z.ZodType
-	path: (id: string) => string
-}
-export type ViewDefinitions = Record<string, ViewDefinition>

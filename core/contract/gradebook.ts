@@ -1,6 +1,8 @@
 import { z } from "zod"
-import { idSchema, type ViewDefinitions } from "./common"
+import { idSchema } from "./common"
+import { gradesQuerySchema } from "./grades"
 import { lessonSchema, markSchema } from "./lessons"
+import { defineView } from "./view"
 
 export const gradebookLessonSchema = lessonSchema
 	.pick({
@@ -30,17 +32,9 @@ export function gradebookId(classGroupId: string, quarter: string): string {
 	return `${classGroupId}/${quarter}`
 }
 
-export function splitGradebookId(id: string): { classGroupId: string; quarter: string } {
-	const [classGroupId = "", quarter = ""] = id.split("/")
-	return { classGroupId, quarter }
-}
-
 export const gradebookViews = {
-	gradebook: {
-		schema: gradebookSchema,
-		path: (id: string): string => {
-			const { classGroupId, quarter } = splitGradebookId(id)
-			return `/classes/${classGroupId}/gradebook?quarter=${quarter}`
-		},
-	},
-} satisfies ViewDefinitions
+	gradebook: defineView("/classes/:id/gradebook", gradebookSchema, {
+		query: gradesQuerySchema,
+		keyedBy: "quarter",
+	}),
+}

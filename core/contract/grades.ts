@@ -1,5 +1,6 @@
 import { z } from "zod"
-import { dateSchema, gradeSchema, idSchema, quarterSchema, termSchema, type ViewDefinitions } from "./common"
+import { dateSchema, gradeSchema, idSchema, quarterSchema, termSchema } from "./common"
+import { defineView } from "./view"
 
 export const gradesQuerySchema = z.object({
 	/** `2026-q1`. The current quarter by default. */
@@ -56,6 +57,6 @@ export type Ranking = z.infer<typeof rankingSchema>
 export type Finals = z.infer<typeof finalsSchema>
 
 export const gradeViews = {
-	grades: { schema: gradesSchema, path: (quarter: string): string => `/grades?quarter=${quarter}` },
-	finals: { schema: finalsSchema, path: (): string => "/finals" },
-} satisfies ViewDefinitions
+	grades: defineView("/grades", gradesSchema, { query: gradesQuerySchema, keyedBy: "quarter" }),
+	finals: defineView("/finals", finalsSchema),
+}

@@ -1,5 +1,6 @@
 import { z } from "zod"
-import { clockTimeSchema, dateSchema, gradeSchema, idSchema, type ViewDefinitions } from "./common"
+import { clockTimeSchema, dateQuerySchema, dateSchema, gradeSchema, idSchema } from "./common"
+import { defineView } from "./view"
 
 export const ATTENDANCE = ["present", "absent", "late"] as const
 export const TOPIC_LIMIT = 300
@@ -80,5 +81,5 @@ export type LessonErrorCode =
 	| "not_a_school_day"
 
 export const lessonViews = {
-	day: { schema: diarySchema, path: (date: string): string => `/diary?date=${date}` },
-} satisfies ViewDefinitions
+	day: defineView("/diary", diarySchema, { query: dateQuerySchema, keyedBy: "date" }),
+}

@@ -1,6 +1,7 @@
 import { z } from "zod"
-import { dateSchema, errorSchema, idSchema, instantSchema, type ViewDefinitions } from "./common"
+import { dateSchema, errorSchema, idSchema, instantSchema } from "./common"
 import { HOMEWORK_LIMIT, markSchema, TOPIC_LIMIT } from "./lessons"
+import { defineView } from "./view"
 
 export const LOG_TEXTS = ["topic", "homework"] as const
 export const MARK_FIELDS = ["attendance", "grade", "comment"] as const
@@ -140,9 +141,6 @@ export type LogSave = z.infer<typeof logSaveSchema>
 export type DisplacedPlan = z.infer<typeof displacedPlanSchema>
 
 export const logViews = {
-	displacedPlans: {
-		schema: displacedPlansSchema,
-		path: (classGroupId: string): string => `/classes/${classGroupId}/displaced-plans`,
-	},
-	log: { schema: logSchema, path: (lessonId: string): string => `/lessons/${lessonId}/log` },
-} satisfies ViewDefinitions
+	displacedPlans: defineView("/classes/:id/displaced-plans", displacedPlansSchema),
+	log: defineView("/lessons/:id/log", logSchema),
+}

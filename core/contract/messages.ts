@@ -1,5 +1,6 @@
 import { z } from "zod"
-import { idSchema, instantSchema, pageSchema, type ViewDefinitions } from "./common"
+import { idSchema, instantSchema, pageQuerySchema, pageSchema } from "./common"
+import { defineView } from "./view"
 
 export const MESSAGE_LIMIT = 2000
 export const TITLE_LIMIT = 120
@@ -51,6 +52,6 @@ export type NewThread = z.infer<typeof newThreadSchema>
 export type MessageErrorCode = "not_your_student"
 
 export const messageViews = {
-	threads: { schema: threadsSchema, path: (): string => "/threads" },
-	thread: { schema: threadPageSchema, path: (id: string): string => `/threads/${id}/messages` },
-} satisfies ViewDefinitions
+	threads: defineView("/threads", threadsSchema, { query: pageQuerySchema }),
+	thread: defineView("/threads/:id/messages", threadPageSchema, { query: pageQuerySchema }),
+}

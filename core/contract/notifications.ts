@@ -1,12 +1,6 @@
 import { z } from "zod"
-import {
-	dateSchema,
-	idSchema,
-	instantSchema,
-	pageQuerySchema,
-	pageSchema,
-	type ViewDefinitions,
-} from "./common"
+import { dateSchema, idSchema, instantSchema, pageQuerySchema, pageSchema } from "./common"
+import { defineView } from "./view"
 
 export const NOTIFICATION_TYPES = ["homework", "substitution", "announcement", "invoice", "message"] as const
 
@@ -49,8 +43,5 @@ export type Feed = z.infer<typeof feedSchema>
 
 export const notificationViews = {
 	/** The id is a type, or empty for the whole feed. */
-	feed: {
-		schema: feedSchema,
-		path: (type: string): string => (type ? `/notifications?type=${type}` : "/notifications"),
-	},
-} satisfies ViewDefinitions
+	feed: defineView("/notifications", feedSchema, { query: feedQuerySchema, keyedBy: "type" }),
+}

@@ -1,5 +1,6 @@
 import { z } from "zod"
-import { clockTimeSchema, dateSchema, idSchema, quarterSchema, type ViewDefinitions } from "./common"
+import { clockTimeSchema, dateSchema, idSchema, quarterSchema } from "./common"
+import { defineView } from "./view"
 
 export const quarterSpanSchema = z.object({
 	year: z.int(),
@@ -64,14 +65,8 @@ export type Enrolment = z.infer<typeof enrolmentSchema>
 export type TimetableSlot = z.infer<typeof timetableSlotSchema>
 
 export const schoolViews = {
-	calendar: { schema: calendarSchema, path: (): string => "/calendar" },
-	classes: { schema: taughtClassesSchema, path: (): string => "/classes" },
-	enrolments: {
-		schema: enrolmentsSchema,
-		path: (classGroupId: string): string => `/classes/${classGroupId}/enrolments`,
-	},
-	classTimetable: {
-		schema: timetableSchema,
-		path: (classGroupId: string): string => `/classes/${classGroupId}/timetable`,
-	},
-} satisfies ViewDefinitions
+	calendar: defineView("/calendar", calendarSchema),
+	classes: defineView("/classes", taughtClassesSchema),
+	enrolments: defineView("/classes/:id/enrolments", enrolmentsSchema),
+	classTimetable: defineView("/classes/:id/timetable", timetableSchema),
+}

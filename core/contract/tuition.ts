@@ -1,5 +1,6 @@
 import { z } from "zod"
-import { dateSchema, idSchema, instantSchema, localeSchema, pageSchema, type ViewDefinitions } from "./common"
+import { dateSchema, idSchema, instantSchema, localeSchema, pageQuerySchema, pageSchema } from "./common"
+import { defineView } from "./view"
 
 export const PROVIDERS = ["providerA", "providerB"] as const
 export const PAYMENT_STATUSES = ["created", "pending", "paid", "failed", "cancelled"] as const
@@ -52,6 +53,6 @@ export type Checkout = z.infer<typeof checkoutSchema>
 export type TuitionErrorCode = "invoice_not_payable" | "provider_unavailable"
 
 export const tuitionViews = {
-	invoices: { schema: invoicesSchema, path: (): string => "/invoices" },
-	payments: { schema: paymentHistorySchema, path: (): string => "/payments" },
-} satisfies ViewDefinitions
+	invoices: defineView("/invoices", invoicesSchema),
+	payments: defineView("/payments", paymentHistorySchema, { query: pageQuerySchema }),
+}

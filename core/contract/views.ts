@@ -33,6 +33,7 @@ export const VIEWS_SHAPE = `${VIEW_FORMAT}.${Object.keys(VIEWS).length}`
 
 export type ViewKind = keyof typeof VIEWS
 export type ViewData<Kind extends ViewKind> = z.infer<(typeof VIEWS)[Kind]["schema"]>
+export type ViewRequest<Kind extends ViewKind> = { id: string } & z.infer<(typeof VIEWS)[Kind]["query"]>
 
 /** Names one view: `day:2027-01-11`, or `calendar:` for a kind that an account has one of. */
 export function viewKey(kind: ViewKind, id: string = ""): string {

@@ -1,5 +1,5 @@
 import { EventEmitter } from "node:events"
-import type { Clock } from "@school-diary/core"
+import type { Clock, Role } from "@school-diary/core"
 import { openDatabase, type Db } from "./database/open"
 import { createWriter, type Write } from "./database/writer"
 import type { PaymentSettings } from "./paymentSettings"
@@ -20,6 +20,14 @@ export interface School {
 	payments: PaymentSettings
 	/** Tells of this process's own work. */
 	events: EventEmitter<SchoolEvents>
+}
+
+/** The signed-in account behind a request. */
+export interface Viewer {
+	no: number
+	id: string
+	role: Role
+	deviceId: string
 }
 
 export type SchoolOptions = Partial<Pick<School, "clock" | "payments">>

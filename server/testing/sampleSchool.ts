@@ -2,12 +2,12 @@ import { writeFileSync } from "node:fs"
 import { fileURLToPath } from "node:url"
 import Sqlite from "better-sqlite3"
 import { eq } from "drizzle-orm"
-import { openSession } from "../school/accounts/sessions"
-import { users } from "../school/accounts/tables"
 import { closeSchool, openSchool, type SchoolOptions } from "../plumbing/context"
-import { buildServer, type ServerOptions } from "../wiring/api/server"
-import { importPaths } from "../school/office/import"
 import { markAsBackup } from "../plumbing/database/epoch"
+import { openSession } from "../school/accounts/sessions"
+import { importPaths } from "../school/office/import"
+import { users } from "../school/users/tables"
+import { buildServer, type ServerOptions } from "../wiring/api/server"
 
 export const SAMPLE_SHEETS = fileURLToPath(new URL("./fixtures/sample-school/clean", import.meta.url))
 /** Monday 18 January 2027, 08:40 at the school: t.math is teaching 7-A. */

@@ -10,8 +10,8 @@ import {
 } from "node:fs"
 import { dirname } from "node:path"
 import Sqlite from "better-sqlite3"
-import { markAsBackup } from "./epoch"
 import { checkInFull } from "./checks"
+import { markAsBackup } from "./epoch"
 import { DISK_FULL, hasRoom, NOT_A_SCHOOL } from "./faults"
 import { migratedTo, refuseIfNewer } from "./migrate"
 

@@ -3,8 +3,7 @@ import type Sqlite from "better-sqlite3"
 import { sql } from "drizzle-orm"
 import type { Db } from "./open"
 import { prepared } from "./prepared"
-import { saves } from "../../school/lessons/tables"
-import { syncEpoch } from "../sync/tables"
+import { syncEpoch } from "./tables"
 
 export type Epoch = typeof syncEpoch.$inferSelect
 
@@ -24,7 +23,6 @@ export function markAsBackup(copy: Sqlite.Database): void {
 /** Draws an epoch for a database that has none: a backup, or with no `restoredAt` a new school. */
 export function ensureEpoch(db: Db, restoredAt: number | null): void {
 	if (epochRow(db).get()) return
-	const restoredTo =
-		restoredAt === null ? null : sql`(select coalesce(max(${saves.arrivedAt}), 0) from ${saves})`
+	const restoredTo = restoredAt === null ? null : sql`(select coalesce(max(arrived_at), 0) from saves)`
 	db.insert(syncEpoch).values({ epoch: randomUUID(), restoredAt, restoredTo }).run()
 }

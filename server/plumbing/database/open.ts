@@ -1,8 +1,8 @@
 import type { Clock } from "@school-diary/core"
 import Sqlite from "better-sqlite3"
 import { drizzle, type BetterSQLite3Database } from "drizzle-orm/better-sqlite3"
-import { ensureEpoch } from "./epoch"
 import { connect } from "./connect"
+import { ensureEpoch } from "./epoch"
 import { migrate, migratedTo, migrationsAfter, refuseIfNewer } from "./migrate"
 import { upgrade } from "./upgrade"
 

@@ -1,8 +1,8 @@
 import Sqlite from "better-sqlite3"
 import { describe, expect, test } from "vitest"
-import { databaseIn } from "../folder/dataFolder"
 import { logLesson, syncAll } from "../../testing/actions"
 import { RELEASED, releasedFolder, releasedSchool } from "../../testing/releasedSchool"
+import { databaseIn } from "../folder/dataFolder"
 
 /** The release left these in states that a migration may mend. Their grades stay all the same. */
 const MENDABLE = ["substituted", "inTwoSubjects", "plannedThenCancelled", "plannedThenSubstituted"].map(

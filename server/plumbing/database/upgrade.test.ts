@@ -2,11 +2,11 @@ import { cpSync, readdirSync, readFileSync, symlinkSync, writeFileSync } from "n
 import { join } from "node:path"
 import Sqlite from "better-sqlite3"
 import { expect, test } from "vitest"
-import { databaseIn } from "../folder/dataFolder"
 import { BUILT, runProgram } from "../../testing/commandLine"
 import { DAMAGE, valuesIn } from "../../testing/damage"
 import { scratchFolder } from "../../testing/eachTest"
 import { RELEASED, releasedFolder } from "../../testing/releasedSchool"
+import { databaseIn } from "../folder/dataFolder"
 import { backupsIn } from "./upgrade"
 
 /** In the form that drizzle-kit gives a change that SQLite cannot make in place. */

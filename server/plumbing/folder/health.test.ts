@@ -1,16 +1,16 @@
 import { readdirSync, rmSync, statfsSync, writeFileSync } from "node:fs"
 import { join } from "node:path"
 import { expect, onTestFinished, test, vi } from "vitest"
-import { closeSchool } from "../context"
-import { backupsIn } from "../database/upgrade"
-import { backUp } from "./backup"
-import { lastGoodBackup } from "./dailyBackups"
-import { databaseIn, openFolder } from "./dataFolder"
 import { sendOfficeAnnouncement } from "../../school/office/mail"
 import { startCommand } from "../../testing/commandLine"
 import { DAMAGE } from "../../testing/damage"
 import { sampleSchool, scratchFolder } from "../../testing/eachTest"
 import { releasedFolder } from "../../testing/releasedSchool"
+import { closeSchool } from "../context"
+import { backupsIn } from "../database/upgrade"
+import { backUp } from "./backup"
+import { lastGoodBackup } from "./dailyBackups"
+import { databaseIn, openFolder } from "./dataFolder"
 
 vi.mock("node:fs", async (original) => {
 	const fs = await original()

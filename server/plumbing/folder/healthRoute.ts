@@ -1,9 +1,9 @@
 import { errorSchema, MINUTE, okSchema } from "@school-diary/core"
 import { z } from "zod"
 import type { School } from "../context"
-import { Health, TROUBLE_CODES } from "./health"
 import { OK, type Api } from "../http/api"
 import { repeatWhileOpen } from "../http/repeat"
+import { Health, TROUBLE_CODES } from "./health"
 
 const troubleSchema = errorSchema.extend({ code: z.enum(TROUBLE_CODES) })
 

@@ -1,11 +1,9 @@
 import { SOCKET_UNAUTHORIZED, type SocketEvent } from "@school-diary/core"
 import type { WebSocket } from "ws"
-import { authenticate } from "../../school/accounts/sessions"
 import type { School } from "../context"
 import { Refusal } from "../http/refusal"
 import { changesSince, EVERYTHING, latestSeq } from "./changes"
-import { scopesOf } from "../../wiring/api/scopes"
-import { readingOf } from "./source"
+import type { SyncWiring } from "./source"
 
 interface Listener {
 	socket: WebSocket
@@ -32,7 +30,10 @@ export class Hub {
 	private readonly byScope = new Map<string, Set<Listener>>()
 	private seq: number
 
-	constructor(private readonly school: School) {
+	constructor(
+		private readonly school: School,
+		private readonly wiring: SyncWiring,
+	) {
 		this.seq = latestSeq(school.db)
 	}
 
@@ -42,7 +43,7 @@ export class Hub {
 		if (this.admit(listener, true)) send(socket, "ready")
 	}
 
-	announceChanges(): void {
+	broadcastChanges(): void {
 		const news = new Map<Listener, string[]>()
 		for (const { scope, key, seq } of changesSince(this.school.db, this.seq)) {
 			this.seq = seq
@@ -63,9 +64,10 @@ export class Hub {
 
 	/** Checks the token before each delivery, and closes the socket of one that no longer holds. */
 	private admit(listener: Listener, refreshScopes: boolean): boolean {
+		const { authenticate, contextOf, scopesOf } = this.wiring
 		try {
 			const viewer = authenticate(this.school, listener.token)
-			if (refreshScopes) this.subscribe(listener, scopesOf(readingOf(this.school, viewer)))
+			if (refreshScopes) this.subscribe(listener, scopesOf(contextOf(this.school, viewer)))
 			return true
 		} catch (error) {
 			if (!(error instanceof Refusal)) throw error

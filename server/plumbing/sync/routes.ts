@@ -1,9 +1,50 @@
-import { syncPageSchema, syncQuerySchema } from "@school-diary/core"
+import {
+	idParamsSchema,
+	syncPageSchema,
+	syncQuerySchema,
+	VIEWS,
+	type ViewDefinition,
+	type ViewKind,
+	type ViewRequest,
+} from "@school-diary/core"
 import type { School } from "../context"
 import type { Api } from "../http/api"
+import { Refusal } from "../http/refusal"
 import { syncPage } from "./page"
+import type { SyncWiring } from "./source"
 
-export function syncRoutes(api: Api, school: School): void {
+export function requireClass(allowed: string[], classGroupId: string): void {
+	if (!allowed.includes(classGroupId)) throw new Refusal(403, "forbidden", "This is not one of your classes.")
+}
+
+function viewRoute<Kind extends ViewKind>(api: Api, school: School, wiring: SyncWiring, kind: Kind): void {
+	const { summary, access, classes, read, fuller } = wiring.sources[kind]
+	const { route, query: querystring, schema }: ViewDefinition = VIEWS[kind]
+	api.get(
+		route,
+		{
+			config: { access },
+			schema: {
+				summary,
+				querystring,
+				...(route.includes(":id") && { params: idParamsSchema }),
+				response: { 200: fuller?.schema ?? schema },
+			},
+		},
+		({ viewer, params, query }) => {
+			const context = wiring.contextOf(school, viewer)
+			const request = Object.assign({ id: "" }, query, params) as ViewRequest<Kind>
+			if (classes) requireClass(classes(context), request.id)
+			const view = read(context, request)
+			return fuller?.read(context, request, view) ?? view
+		},
+	)
+}
+
+/** `/sync`, and each view's own route. */
+export function syncRoutes(api: Api, school: School, wiring: SyncWiring): void {
+	for (const kind of Object.keys(wiring.sources) as ViewKind[]) viewRoute(api, school, wiring, kind)
+
 	// One snapshot for the whole page, even while an import commits.
 	const readPage = school.db.$client.transaction(syncPage)
 	api.get(
@@ -16,6 +57,6 @@ export function syncRoutes(api: Api, school: School): void {
 				response: { 200: syncPageSchema },
 			},
 		},
-		(request) => readPage(school, request.viewer, request.query.since),
+		(request) => readPage(school, wiring, request.viewer, request.query.since),
 	)
 }

@@ -4,6 +4,7 @@ import type { School } from "../context"
 import type { Api } from "../http/api"
 import { repeatWhileOpen, runLogged } from "../http/repeat"
 import { Hub } from "./hub"
+import type { SyncWiring } from "./source"
 
 const HELLO_WAIT = 10 * SECOND
 /** How soon a change made by a command, in another process, is noticed. */
@@ -30,10 +31,10 @@ function keepAlive(socket: WebSocket): void {
 	socket.once("close", () => clearInterval(timer))
 }
 
-export function realtimeRoutes(api: Api, school: School): void {
-	const hub = new Hub(school)
-	school.events.on("commit", () => void runLogged(api, () => hub.announceChanges()))
-	repeatWhileOpen(api, POLL_EVERY, () => hub.announceChanges())
+export function socketRoute(api: Api, school: School, wiring: SyncWiring): void {
+	const hub = new Hub(school, wiring)
+	school.events.on("commit", () => void runLogged(api, () => hub.broadcastChanges()))
+	repeatWhileOpen(api, POLL_EVERY, () => hub.broadcastChanges())
 
 	// Public because a browser cannot set a header on a socket: the first message signs it in.
 	api.get("/ws", { websocket: true, config: { access: "public" }, schema: { hide: true } }, (socket) => {

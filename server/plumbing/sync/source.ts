@@ -1,17 +1,10 @@
-import {
-	keptRange,
-	schoolDate,
-	type DateRange,
-	type QuarterSpan,
-	type ViewData,
-	type ViewKind,
-} from "@school-diary/core"
-import type { Viewer } from "../../school/accounts/sessions"
-import type { School } from "../context"
-import { listQuarters } from "../../school/classes/calendar"
+import type { DateRange, QuarterSpan, Role, ViewData, ViewKind, ViewRequest } from "@school-diary/core"
+import type { z } from "zod"
+import type { School, Viewer } from "../context"
+import type { Scope } from "./changes"
 
 /** Who reads, and when. */
-export interface Reading extends Pick<School, "db" | "payments"> {
+export interface ReadContext extends Pick<School, "db" | "payments"> {
 	viewer: Viewer
 	now: number
 	today: string
@@ -20,24 +13,34 @@ export interface Reading extends Pick<School, "db" | "payments"> {
 	range: DateRange
 }
 
-/** How sync lists and reads one kind of view. */
+/** Who may read one kind of view, and how it is read. Both its route and sync are made from this. */
 export interface ViewSource<Kind extends ViewKind> {
-	/** The views of this kind that the viewer keeps offline. Sync reads no other, so this is its access rule. */
-	ids: (reading: Reading) => string[]
-	read: (reading: Reading, id: string) => ViewData<Kind>
+	summary: string
+	access: "account" | Role
+	/** For a view of a class, the classes that the viewer may ask about. A phone keeps it for each. */
+	classes?: (context: ReadContext) => string[]
+	/** Which ones a phone keeps, where there are several: dates, quarters or ids. */
+	kept?: (context: ReadContext) => string[]
+	/** Refuses what is not the viewer's, where `access` and `classes` cannot tell. */
+	read: (context: ReadContext, request: ViewRequest<Kind>) => ViewData<Kind>
 	/** Set on a view that changes with the date alone: it is sent again on each new day. */
 	daily?: true
+	/** For a route that says more than a phone needs to keep. */
+	fuller?: {
+		schema: z.ZodType
+		read: (context: ReadContext, request: ViewRequest<Kind>, view: ViewData<Kind>) => unknown
+	}
 }
 
-export type ViewSources<Definitions> = { [Kind in keyof Definitions & ViewKind]: ViewSource<Kind> }
+export type ViewSources<Kinds extends ViewKind = ViewKind> = { [Kind in Kinds]: ViewSource<Kind> }
 
-/** The `ids` of a kind that an account has one of, or none. */
-export function oneIf(isKept: boolean): string[] {
-	return isKept ? [""] : []
-}
-
-export function readingOf({ db, payments, clock }: School, viewer: Viewer, now: number = clock()): Reading {
-	const today = schoolDate(now)
-	const quarters = listQuarters(db)
-	return { db, payments, viewer, now, today, quarters, range: keptRange(quarters, today) }
+/** What sync must be told of the school. */
+export interface SyncWiring {
+	/** In the order that sync sends them. */
+	sources: ViewSources
+	contextOf: (school: School, viewer: Viewer, now?: number) => ReadContext
+	/** Every audience that the viewer belongs to. */
+	scopesOf: (context: ReadContext) => Scope[]
+	/** Throws a `Refusal` for a token that does not hold. */
+	authenticate: (school: School, token: string) => Viewer
 }

@@ -1,15 +1,6 @@
 import { not, sql } from "drizzle-orm"
 import { index, integer, primaryKey, sqliteTable, text } from "drizzle-orm/sqlite-core"
 
-/** One row, which a backup lacks. A restore draws a new one, which voids every cursor handed out before. */
-export const syncEpoch = sqliteTable("sync_epoch", {
-	epoch: text().primaryKey(),
-	/** When the backup was opened as the school. Null in a school that was never restored. */
-	restoredAt: integer(),
-	/** When the last save of a log in that backup had arrived, or 0 if it holds none. */
-	restoredTo: integer(),
-})
-
 /**
  * One save can change thirty students' grades, and indexing those rows would cost thirty pages on disk.
  * A student has only a few, so the primary key finds them.

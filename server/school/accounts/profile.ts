@@ -1,11 +1,11 @@
 import type { User } from "@school-diary/core"
+import type { ReadContext } from "../../plumbing/sync/source"
 import { stayOn } from "../classes/enrolments"
 import { homeroomClassIds } from "../classes/teaching"
-import type { Reading } from "../../plumbing/sync/source"
 import { findUser } from "../users/users"
 
-export function readProfile(reading: Reading): User {
-	const { db, viewer, today } = reading
+export function readProfile(context: ReadContext): User {
+	const { db, viewer, today } = context
 	const { id, username, role, displayName, locale } = findUser(db, viewer.id)
 	const stay = stayOn(db, id, today)
 	return {
@@ -16,6 +16,6 @@ export function readProfile(reading: Reading): User {
 		locale,
 		classGroupId: stay?.classGroupId ?? null,
 		className: stay?.className ?? null,
-		homeroomOfId: homeroomClassIds(reading)[0] ?? null,
+		homeroomOfId: homeroomClassIds(context)[0] ?? null,
 	}
 }

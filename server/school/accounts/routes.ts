@@ -7,22 +7,19 @@ import {
 	SECOND,
 	signedInSchema,
 	signInSchema,
-	userSchema,
 } from "@school-diary/core"
 import type { School } from "../../plumbing/context"
 import { OK, type Api } from "../../plumbing/http/api"
 import { found, Refusal } from "../../plumbing/http/refusal"
 import { repeatWhileOpen } from "../../plumbing/http/repeat"
-import { readingOf } from "../../plumbing/sync/source"
 import { activeDevices, revokeDevices, storePushToken, toDevice } from "./devices"
-import { readProfile } from "./profile"
-import { storeSightings } from "./sessions"
+import { storeLastSeenTimes } from "./sessions"
 import { signIn } from "./signIn"
 import { PasswordThrottle } from "./throttle"
 
 export function accountRoutes(api: Api, school: School): void {
 	const throttle = new PasswordThrottle(school.clock)
-	repeatWhileOpen(api, 5 * SECOND, () => storeSightings(school))
+	repeatWhileOpen(api, 5 * SECOND, () => storeLastSeenTimes(school))
 
 	api.post(
 		"/auth/login",
@@ -50,22 +47,13 @@ export function accountRoutes(api: Api, school: School): void {
 	)
 
 	api.get(
-		"/me",
-		{
-			config: { access: "account" },
-			schema: { summary: "The signed-in user", response: { 200: userSchema } },
-		},
-		({ viewer }) => readProfile(readingOf(school, viewer)),
-	)
-
-	api.get(
 		"/devices",
 		{
 			config: { access: "account" },
 			schema: { summary: "Where the account is signed in", response: { 200: devicesSchema } },
 		},
 		async ({ viewer }) => {
-			await storeSightings(school)
+			await storeLastSeenTimes(school)
 			return { devices: activeDevices(school, viewer.id).map(toDevice) }
 		},
 	)

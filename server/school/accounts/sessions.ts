@@ -1,18 +1,11 @@
 import { hash, randomBytes, randomUUID } from "node:crypto"
-import { DAY, MINUTE, schoolDate, type Role } from "@school-diary/core"
+import { DAY, MINUTE, schoolDate } from "@school-diary/core"
 import { eq, sql } from "drizzle-orm"
-import type { School } from "../../plumbing/context"
+import type { School, Viewer } from "../../plumbing/context"
 import { placeholders, prepared } from "../../plumbing/database/prepared"
 import { Refusal } from "../../plumbing/http/refusal"
-import { devices, users } from "./tables"
-
-/** The signed-in account behind a request. */
-export interface Viewer {
-	no: number
-	id: string
-	role: Role
-	deviceId: string
-}
+import { users } from "../users/tables"
+import { devices } from "./tables"
 
 export type DeviceRow = typeof devices.$inferSelect
 type NewDevice = Pick<typeof devices.$inferInsert, "userId" | "installationId" | "name" | "platform">
@@ -45,8 +38,8 @@ const markSeen = prepared((db) =>
 		.prepare(),
 )
 
-/** By device, until `storeSightings`. */
-const sightings = prepared(() => new Map<string, number>())
+/** By device, until `storeLastSeenTimes`. */
+const lastSeenTimes = prepared(() => new Map<string, number>())
 
 function hashToken(token: string): string {
 	return hash("sha256", token, "base64url")
@@ -82,15 +75,15 @@ export function authenticate(school: School, token: string): Viewer {
 	if (found.revoked || hasLeft(found, now)) {
 		throw new Refusal(401, "revoked", "This device was signed out.")
 	}
-	const unusedFor = now - Math.max(found.lastSeenAt, sightings(school.db).get(found.deviceId) ?? 0)
+	const unusedFor = now - Math.max(found.lastSeenAt, lastSeenTimes(school.db).get(found.deviceId) ?? 0)
 	if (unusedFor > TOKEN_LIFE) throw new Refusal(401, "expired", "Sign in again to continue.")
-	if (unusedFor > SEEN_STEP) sightings(school.db).set(found.deviceId, now)
+	if (unusedFor > SEEN_STEP) lastSeenTimes(school.db).set(found.deviceId, now)
 	return found
 }
 
 /** Stores when devices were last seen, many in one write, so that no read waits for the disk. */
-export async function storeSightings({ db, write }: School): Promise<void> {
-	const unstored = sightings(db)
+export async function storeLastSeenTimes({ db, write }: School): Promise<void> {
+	const unstored = lastSeenTimes(db)
 	if (unstored.size === 0) return
 	await write(() => {
 		for (const [id, lastSeenAt] of unstored) markSeen(db).run({ id, lastSeenAt })

@@ -1,8 +1,8 @@
 import { DAY, SECOND } from "@school-diary/core"
 import { expect, test } from "vitest"
-import { resetPassword } from "../office/accounts"
 import { openSocket } from "../../testing/actions"
 import { sampleSchool } from "../../testing/eachTest"
+import { resetPassword } from "../office/accounts"
 
 function signIn(world, username, rest = {}) {
 	const password = rest.password ?? world.passwordOf(username.trim().toLowerCase())

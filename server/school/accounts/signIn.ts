@@ -1,13 +1,13 @@
 import { DEVICE_LIMIT, type SignedIn, type SignIn } from "@school-diary/core"
 import type { School } from "../../plumbing/context"
 import { Refusal } from "../../plumbing/http/refusal"
-import { readingOf } from "../../plumbing/sync/source"
+import { readContextOf } from "../classes/readContext"
+import { findUser, normalizeUsername, userNamed, type UserRow } from "../users/users"
 import { activeDevices, revokeDevices, toDevice } from "./devices"
 import { hashPassword, passwordMatches } from "./passwords"
 import { readProfile } from "./profile"
 import { hasLeft, openSession } from "./sessions"
 import type { PasswordThrottle } from "./throttle"
-import { findUser, normalizeUsername, userNamed, type UserRow } from "../users/users"
 
 function wrongCredentials(): Refusal {
 	return new Refusal(401, "wrong_credentials", "The username or the password is wrong.")
@@ -33,7 +33,7 @@ function takeSlot(school: School, user: UserRow, request: SignIn): SignedIn {
 	)
 	return {
 		token,
-		user: readProfile(readingOf(school, { ...user, deviceId: device.id })),
+		user: readProfile(readContextOf(school, { ...user, deviceId: device.id })),
 		device: toDevice(device),
 	}
 }

@@ -1,17 +1,17 @@
 import { toInstant, type Announcement, type Announcements } from "@school-diary/core"
 import { and, desc, eq, getTableColumns, lt, sql, type SQL } from "drizzle-orm"
-import { users } from "../accounts/tables"
 import type { Db } from "../../plumbing/database/open"
 import { NEWEST, PAGE_PROBE, pageOf } from "../../plumbing/database/paging"
 import { prepared } from "../../plumbing/database/prepared"
 import { found } from "../../plumbing/http/refusal"
+import type { ReadContext } from "../../plumbing/sync/source"
 import { endOfStay, staysOf } from "../classes/enrolments"
 import { homeroomClassIds } from "../classes/teaching"
-import type { Reading } from "../../plumbing/sync/source"
+import { users } from "../users/tables"
 import { announcements } from "./tables"
 
 type BoardQuery = (
-	reading: Reading,
+	context: ReadContext,
 	values: Record<string, unknown>,
 ) => (Announcement & { no: number; deleted: boolean })[]
 
@@ -23,10 +23,10 @@ const IS_VISIBLE = sql`(
 )`
 
 /** Until when the viewer reads each class's posts: a student until they left it, and its homeroom teacher always. */
-function classesRead(reading: Reading): Record<string, number> {
+function classesRead(context: ReadContext): Record<string, number> {
 	return Object.fromEntries([
-		...staysOf(reading.db, reading.viewer.id).map((stay) => [stay.classGroupId, endOfStay(stay)] as const),
-		...homeroomClassIds(reading).map((id) => [id, NEWEST] as const),
+		...staysOf(context.db, context.viewer.id).map((stay) => [stay.classGroupId, endOfStay(stay)] as const),
+		...homeroomClassIds(context).map((id) => [id, NEWEST] as const),
 	])
 }
 
@@ -39,9 +39,9 @@ function boardQuery(db: Db, ...conditions: SQL[]): BoardQuery {
 		.orderBy(desc(announcements.no))
 		.limit(PAGE_PROBE)
 		.prepare()
-	return (reading, values) =>
+	return (context, values) =>
 		query
-			.all({ ...values, classesRead: JSON.stringify(classesRead(reading)) })
+			.all({ ...values, classesRead: JSON.stringify(classesRead(context)) })
 			.map((row) => ({ ...row, publishedAt: toInstant(row.publishedAt) }))
 }
 
@@ -50,14 +50,18 @@ const publishedBefore = prepared((db) =>
 )
 const withId = prepared((db) => boardQuery(db, eq(announcements.id, sql.placeholder("id"))))
 
-export function listAnnouncements(reading: Reading, before: number = NEWEST): Announcements {
-	const { rows, next } = pageOf(publishedBefore(reading.db)(reading, { before }), (row) => row.no)
+export function listAnnouncements(context: ReadContext, before: number = NEWEST): Announcements {
+	const { rows, next } = pageOf(publishedBefore(context.db)(context, { before }), (row) => row.no)
 	return { announcements: rows, next }
 }
 
-export function findAnnouncement(reading: Reading, id: string, { evenDeleted = false } = {}): Announcement {
+export function findAnnouncement(
+	context: ReadContext,
+	id: string,
+	{ evenDeleted = false } = {},
+): Announcement {
 	return found(
-		withId(reading.db)(reading, { id }).find((row) => evenDeleted || !row.deleted),
+		withId(context.db)(context, { id }).find((row) => evenDeleted || !row.deleted),
 		"announcement",
 	)
 }

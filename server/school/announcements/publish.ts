@@ -3,10 +3,10 @@ import { eq } from "drizzle-orm"
 import type { School } from "../../plumbing/context"
 import type { Db } from "../../plumbing/database/open"
 import { found, Refusal } from "../../plumbing/http/refusal"
-import { notify, reviseNotifications } from "../notifications/notify"
-import { homeroomClassIds } from "../classes/teaching"
 import { touch, type Scope } from "../../plumbing/sync/changes"
-import type { Reading } from "../../plumbing/sync/source"
+import type { ReadContext } from "../../plumbing/sync/source"
+import { homeroomClassIds } from "../classes/teaching"
+import { notify, reviseNotifications } from "../notifications/notify"
 import { announcements } from "./tables"
 
 type AnnouncementRow = typeof announcements.$inferSelect
@@ -23,19 +23,19 @@ function touchReaders(db: Db, { id, classGroupId }: Published): Scope {
 	return scopes[0]
 }
 
-export function requireHomeroom(reading: Reading, classGroupId: string | null): void {
-	if (classGroupId === null || !homeroomClassIds(reading).includes(classGroupId)) {
+export function requireHomeroom(context: ReadContext, classGroupId: string | null): void {
+	if (classGroupId === null || !homeroomClassIds(context).includes(classGroupId)) {
 		throw new Refusal(403, "forbidden", "Only the class's homeroom teacher may do this.")
 	}
 }
 
-function findEditable(reading: Reading, id: string): AnnouncementRow {
+function findEditable(context: ReadContext, id: string): AnnouncementRow {
 	const row = found(
-		reading.db.select().from(announcements).where(eq(announcements.id, id)).get(),
+		context.db.select().from(announcements).where(eq(announcements.id, id)).get(),
 		"announcement",
 	)
 	if (row.authorId === null) throw new Refusal(403, "forbidden", "This announcement is the school office's.")
-	requireHomeroom(reading, row.classGroupId)
+	requireHomeroom(context, row.classGroupId)
 	return row
 }
 
@@ -54,12 +54,12 @@ export function publishAnnouncement(school: School, published: Published): void 
 }
 
 export function editAnnouncement(
-	reading: Reading,
+	context: ReadContext,
 	id: string,
 	{ clientId, title, body }: AnnouncementEdit,
 ): void {
-	const { db } = reading
-	const row = findEditable(reading, id)
+	const { db } = context
+	const row = findEditable(context, id)
 	if (row.appliedEdits.includes(clientId)) return
 	if (row.deleted) throw new Refusal(404, "not_found", "This announcement was deleted.")
 	db.update(announcements)
@@ -69,9 +69,9 @@ export function editAnnouncement(
 	reviseNotifications(db, touchReaders(db, row), "announcement", id, { type: "announcement", title })
 }
 
-export function deleteAnnouncement(reading: Reading, id: string): void {
-	const { db } = reading
-	const row = findEditable(reading, id)
+export function deleteAnnouncement(context: ReadContext, id: string): void {
+	const { db } = context
+	const row = findEditable(context, id)
 	db.update(announcements).set({ deleted: true }).where(eq(announcements.id, id)).run()
 	reviseNotifications(db, touchReaders(db, row), "announcement", id, null)
 }

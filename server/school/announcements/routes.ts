@@ -1,41 +1,17 @@
 import {
 	announcementEditSchema,
 	announcementSchema,
-	announcementsSchema,
 	idParamsSchema,
 	newAnnouncementSchema,
 	okSchema,
-	pageQuerySchema,
 } from "@school-diary/core"
 import type { School } from "../../plumbing/context"
 import { OK, type Api } from "../../plumbing/http/api"
-import { readingOf } from "../../plumbing/sync/source"
-import { findAnnouncement, listAnnouncements } from "./board"
+import { readContextOf } from "../classes/readContext"
+import { findAnnouncement } from "./board"
 import { deleteAnnouncement, editAnnouncement, publishAnnouncement, requireHomeroom } from "./publish"
 
 export function announcementRoutes(api: Api, school: School): void {
-	api.get(
-		"/announcements",
-		{
-			config: { access: "account" },
-			schema: {
-				summary: "The announcements of the school and of the account's class",
-				querystring: pageQuerySchema,
-				response: { 200: announcementsSchema },
-			},
-		},
-		({ viewer, query }) => listAnnouncements(readingOf(school, viewer), query.before),
-	)
-
-	api.get(
-		"/announcements/:id",
-		{
-			config: { access: "account" },
-			schema: { summary: "One announcement", params: idParamsSchema, response: { 200: announcementSchema } },
-		},
-		({ viewer, params }) => findAnnouncement(readingOf(school, viewer), params.id),
-	)
-
 	api.post(
 		"/announcements",
 		{
@@ -48,10 +24,10 @@ export function announcementRoutes(api: Api, school: School): void {
 		},
 		({ viewer, body: { clientId: id, ...content } }) =>
 			school.write(() => {
-				const reading = readingOf(school, viewer)
-				requireHomeroom(reading, content.classGroupId)
+				const context = readContextOf(school, viewer)
+				requireHomeroom(context, content.classGroupId)
 				publishAnnouncement(school, { id, authorId: viewer.id, ...content })
-				return findAnnouncement(reading, id, { evenDeleted: true })
+				return findAnnouncement(context, id, { evenDeleted: true })
 			}),
 	)
 
@@ -68,9 +44,9 @@ export function announcementRoutes(api: Api, school: School): void {
 		},
 		({ viewer, params, body }) =>
 			school.write(() => {
-				const reading = readingOf(school, viewer)
-				editAnnouncement(reading, params.id, body)
-				return findAnnouncement(reading, params.id, { evenDeleted: true })
+				const context = readContextOf(school, viewer)
+				editAnnouncement(context, params.id, body)
+				return findAnnouncement(context, params.id, { evenDeleted: true })
 			}),
 	)
 
@@ -81,7 +57,7 @@ export function announcementRoutes(api: Api, school: School): void {
 			schema: { summary: "Delete an announcement", params: idParamsSchema, response: { 200: okSchema } },
 		},
 		async ({ viewer, params }) => {
-			await school.write(() => deleteAnnouncement(readingOf(school, viewer), params.id))
+			await school.write(() => deleteAnnouncement(readContextOf(school, viewer), params.id))
 			return OK
 		},
 	)

@@ -1,6 +1,6 @@
 import { index, integer, sqliteTable, text } from "drizzle-orm/sqlite-core"
-import { users } from "../accounts/tables"
 import { classGroups } from "../classes/tables"
+import { users } from "../users/tables"
 
 export const announcements = sqliteTable(
 	"announcements",

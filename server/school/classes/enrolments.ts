@@ -1,9 +1,9 @@
 import { addDays, momentOf, type Enrolment } from "@school-diary/core"
 import { eq, getTableColumns, sql } from "drizzle-orm"
-import { users } from "../accounts/tables"
 import { flatRows } from "../../plumbing/database/flatRows"
 import type { Db } from "../../plumbing/database/open"
 import { prepared } from "../../plumbing/database/prepared"
+import { users } from "../users/tables"
 import { classGroups, enrolments } from "./tables"
 
 export type Stay = typeof enrolments.$inferSelect & { className: string; year: number }

@@ -1,6 +1,6 @@
 import { QUARTERS } from "@school-diary/core"
 import { index, integer, primaryKey, sqliteTable, text, unique } from "drizzle-orm/sqlite-core"
-import { users } from "../accounts/tables"
+import { users } from "../users/tables"
 
 export const quarters = sqliteTable(
 	"quarters",

@@ -1,11 +1,7 @@
 import { schoolYearOn, type TaughtClass } from "@school-diary/core"
-import { and, between, eq, gte, sql } from "drizzle-orm"
-import type { Viewer } from "../accounts/sessions"
-import type { School } from "../../plumbing/context"
+import { and, eq, gte, sql } from "drizzle-orm"
 import { prepared } from "../../plumbing/database/prepared"
-import { Refusal } from "../../plumbing/http/refusal"
-import { lessons } from "../lessons/tables"
-import { readingOf, type Reading } from "../../plumbing/sync/source"
+import type { ReadContext } from "../../plumbing/sync/source"
 import { classGroups, subjects, timetableSlots } from "./tables"
 import { startOfTimetableInForce } from "./timetable"
 
@@ -41,21 +37,8 @@ const homerooms = prepared((db) =>
 		)
 		.prepare(),
 )
-const classesWithLessons = prepared((db) =>
-	db
-		.selectDistinct({ id: lessons.classGroupId })
-		.from(lessons)
-		.where(
-			and(
-				eq(lessons.teacherId, sql.placeholder("teacherId")),
-				between(lessons.date, sql.placeholder("from"), sql.placeholder("until")),
-			),
-		)
-		.prepare(),
-)
-
 /** This year's classes that the viewer leads, or has in a timetable that is in force or coming. */
-export function classesTaught({ db, viewer, quarters, today }: Reading): TaughtClass[] {
+export function classesTaught({ db, viewer, quarters, today }: ReadContext): TaughtClass[] {
 	if (viewer.role !== "teacher") return []
 	const asked = { teacherId: viewer.id, year: schoolYearOn(quarters, today) ?? 0, date: today }
 	const taught = assignments(db).all(asked)
@@ -69,30 +52,12 @@ export function classesTaught({ db, viewer, quarters, today }: Reading): TaughtC
 	}))
 }
 
-export function taughtClassIds(reading: Reading): string[] {
-	return classesTaught(reading).map((taught) => taught.id)
+export function taughtClassIds(context: ReadContext): string[] {
+	return classesTaught(context).map((taught) => taught.id)
 }
 
-export function homeroomClassIds(reading: Reading): string[] {
-	return classesTaught(reading)
+export function homeroomClassIds(context: ReadContext): string[] {
+	return classesTaught(context)
 		.filter((taught) => taught.isHomeroom)
 		.map((taught) => taught.id)
-}
-
-/** The classes whose students the viewer may list: those taught, and those met only as a substitute. */
-export function metClassIds(reading: Reading): string[] {
-	const met = classesWithLessons(reading.db).all({ teacherId: reading.viewer.id, ...reading.range })
-	return [...new Set([...taughtClassIds(reading), ...met.map((row) => row.id)])]
-}
-
-/** The reading of a request about one class, refused unless the class is among `allowed`. */
-export function readingOfClass(
-	school: School,
-	{ viewer, params }: { viewer: Viewer; params: { id: string } },
-	allowed: (reading: Reading) => string[],
-): Reading {
-	const reading = readingOf(school, viewer)
-	if (!allowed(reading).includes(params.id))
-		throw new Refusal(403, "forbidden", "This is not one of your classes.")
-	return reading
 }

@@ -1,9 +1,9 @@
 import { schoolYearOn, type TimetableSlot } from "@school-diary/core"
 import { and, eq, sql, type SQL } from "drizzle-orm"
-import { users } from "../accounts/tables"
 import type { Db } from "../../plumbing/database/open"
 import { prepared } from "../../plumbing/database/prepared"
-import type { Reading } from "../../plumbing/sync/source"
+import type { ReadContext } from "../../plumbing/sync/source"
+import { users } from "../users/tables"
 import { stayOn } from "./enrolments"
 import { bells, classGroups, subjects, timetableSlots } from "./tables"
 
@@ -67,18 +67,18 @@ const slotsOfTeacher = prepared((db) =>
 	),
 )
 
-export function classTimetable({ db, today }: Reading, classGroupId: string): TimetableSlot[] {
+export function classTimetable({ db, today }: ReadContext, classGroupId: string): TimetableSlot[] {
 	return slotsOfClass(db)({ id: classGroupId, date: today })
 }
 
 /** The weekly timetable of a teacher, or of a student's class and groups. */
-export function ownTimetable(reading: Reading): TimetableSlot[] {
-	const { db, viewer, quarters, today } = reading
+export function ownTimetable(context: ReadContext): TimetableSlot[] {
+	const { db, viewer, quarters, today } = context
 	if (viewer.role === "teacher")
 		return slotsOfTeacher(db)({ id: viewer.id, year: schoolYearOn(quarters, today) ?? 0, date: today })
 	const stay = stayOn(db, viewer.id, today)
 	if (!stay) return []
-	return classTimetable(reading, stay.classGroupId).filter(
+	return classTimetable(context, stay.classGroupId).filter(
 		(slot) => slot.group === null || stay.groups.includes(slot.group),
 	)
 }

@@ -1,15 +1,15 @@
 import { keptQuarters, quarterId, type ClassFinals, type ClassTotals } from "@school-diary/core"
-import { finalGradesOf } from "./finals"
-import { classStandings, subjectTotals } from "./standings"
+import type { ReadContext } from "../../plumbing/sync/source"
 import { membersOf } from "../classes/enrolments"
 import { findClass, listSubjects } from "../classes/lookups"
 import { classesTaught } from "../classes/teaching"
-import type { Reading } from "../../plumbing/sync/source"
+import { finalGradesOf } from "./finals"
+import { classStandings, subjectTotals } from "./standings"
 
-export function readClassFinals(reading: Reading, classGroupId: string): ClassFinals {
-	const { db, today } = reading
+export function readClassFinals(context: ReadContext, classGroupId: string): ClassFinals {
+	const { db, today } = context
 	const { year } = findClass(db, classGroupId)
-	const taught = classesTaught(reading).find((candidate) => candidate.id === classGroupId)
+	const taught = classesTaught(context).find((candidate) => candidate.id === classGroupId)
 	const finals = new Map(
 		membersOf(db, classGroupId).map(({ studentId }) => [studentId, finalGradesOf(db, studentId, year)]),
 	)
@@ -37,10 +37,10 @@ export function readClassFinals(reading: Reading, classGroupId: string): ClassFi
 	}
 }
 
-export function readClassTotals(reading: Reading, classGroupId: string): ClassTotals {
-	const { db, quarters, today } = reading
+export function readClassTotals(context: ReadContext, classGroupId: string): ClassTotals {
+	const { db, quarters, today } = context
 	const { year } = findClass(db, classGroupId)
-	const taught = classesTaught(reading).find((candidate) => candidate.id === classGroupId)
+	const taught = classesTaught(context).find((candidate) => candidate.id === classGroupId)
 	const own = listSubjects(db).filter(({ id }) => taught?.subjects.some((subject) => subject.id === id))
 	const members = membersOf(db, classGroupId)
 	const kept = keptQuarters(quarters, today).filter((quarter) => quarter.year === year)

@@ -2,9 +2,9 @@ import { schoolYearOn, TERMS, type FinalGrade, type Finals, type Ranking } from 
 import { and, eq, sql } from "drizzle-orm"
 import type { Db } from "../../plumbing/database/open"
 import { prepared } from "../../plumbing/database/prepared"
+import type { ReadContext } from "../../plumbing/sync/source"
 import { staysOf } from "../classes/enrolments"
 import { subjects } from "../classes/tables"
-import type { Reading } from "../../plumbing/sync/source"
 import { classStandings } from "./standings"
 import { finals } from "./tables"
 
@@ -29,7 +29,7 @@ export function finalGradesOf(db: Db, studentId: string, year: number): FinalGra
 }
 
 /** A student's finals and own ranks in the current school year. */
-export function readFinals({ db, viewer, quarters, today }: Reading): Finals {
+export function readFinals({ db, viewer, quarters, today }: ReadContext): Finals {
 	const year = schoolYearOn(quarters, today) ?? 0
 	const classIds = new Set(
 		staysOf(db, viewer.id)

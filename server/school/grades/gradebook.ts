@@ -3,22 +3,19 @@ import {
 	groupBy,
 	isOnRecord,
 	keptQuarters,
-	quarterId,
-	quarterOn,
 	type GradebookLesson,
 	type QuarterSpan,
 } from "@school-diary/core"
 import { and, between, eq, gt, ne, sql } from "drizzle-orm"
-import { users } from "../accounts/tables"
 import type { Db } from "../../plumbing/database/open"
 import { prepared } from "../../plumbing/database/prepared"
-import { found } from "../../plumbing/http/refusal"
-import { offRosterLessonsOf } from "../lessons/offRoster"
-import { entries, lessons } from "../lessons/tables"
+import type { ReadContext } from "../../plumbing/sync/source"
 import { membersOf, staysOf, type ClassMember } from "../classes/enrolments"
 import { classGroups } from "../classes/tables"
 import { classesTaught } from "../classes/teaching"
-import type { Reading } from "../../plumbing/sync/source"
+import { offRosterLessonsOf } from "../lessons/offRoster"
+import { entries, lessons } from "../lessons/tables"
+import { users } from "../users/tables"
 
 const loggedInSubject = prepared((db) =>
 	db
@@ -75,16 +72,13 @@ function classesAttended(db: Db, members: ClassMember[], { start, end }: Quarter
 }
 
 export function readGradebook(
-	reading: Reading,
-	{ classGroupId, quarter: asked }: { classGroupId: string; quarter?: string },
+	context: ReadContext,
+	classGroupId: string,
+	quarter: QuarterSpan,
 ): { lessons: GradebookLesson[] } {
-	const { db, viewer, quarters, today } = reading
-	const quarter = found(
-		asked ? quarters.find((one) => quarterId(one) === asked) : quarterOn(quarters, today),
-		"quarter",
-	)
+	const { db, viewer, quarters, today } = context
 	const isKept = keptQuarters(quarters, today).includes(quarter)
-	const taught = classesTaught(reading).find(({ id, year }) => id === classGroupId && year === quarter.year)
+	const taught = classesTaught(context).find(({ id, year }) => id === classGroupId && year === quarter.year)
 	const enrolments = membersOf(db, classGroupId)
 
 	const all = [...groupBy(taught?.subjects ?? [], (course) => course.id)].flatMap(([subjectId, courses]) => {

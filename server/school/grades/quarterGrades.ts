@@ -1,14 +1,14 @@
 import { averageOf, groupBy, totalOf, type Grades, type QuarterSpan } from "@school-diary/core"
 import { and, eq, lte, sql } from "drizzle-orm"
-import type { Viewer } from "../accounts/sessions"
+import type { Viewer } from "../../plumbing/context"
 import { flatRows } from "../../plumbing/database/flatRows"
 import type { Db } from "../../plumbing/database/open"
 import { prepared } from "../../plumbing/database/prepared"
-import { GRADES_OF_STUDENT, gradesOf } from "../lessons/gradeIndex"
-import { entries, lessons } from "../lessons/tables"
 import { staysOf } from "../classes/enrolments"
 import { listSubjects } from "../classes/lookups"
 import { timetableSlots } from "../classes/tables"
+import { GRADES_OF_STUDENT, gradesOf } from "../lessons/gradeIndex"
+import { entries, lessons } from "../lessons/tables"
 
 const GRADE = {
 	subjectNo: entries.subjectNo,

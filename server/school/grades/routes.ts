@@ -1,39 +1,26 @@
-import { finalsSchema, gradesQuerySchema, gradesSchema, quarterOn } from "@school-diary/core"
+import { classTotalsSchema, idParamsSchema } from "@school-diary/core"
 import type { School } from "../../plumbing/context"
 import type { Api } from "../../plumbing/http/api"
-import { readingOf } from "../../plumbing/sync/source"
-import { readFinals } from "./finals"
-import { readGrades } from "./quarterGrades"
-import { gradeSources } from "./sources"
+import { requireClass } from "../../plumbing/sync/routes"
+import { readContextOf } from "../classes/readContext"
+import { taughtClassIds } from "../classes/teaching"
+import { readClassTotals } from "./classResults"
 
 export function gradeRoutes(api: Api, school: School): void {
 	api.get(
-		"/grades",
+		"/classes/:id/totals",
 		{
-			config: { access: "student" },
+			config: { access: "teacher" },
 			schema: {
-				summary: "A quarter's grades and averages by subject",
-				querystring: gradesQuerySchema,
-				response: { 200: gradesSchema },
+				summary: "The sum and count of each student's grades in the teacher's subjects",
+				params: idParamsSchema,
+				response: { 200: classTotalsSchema },
 			},
 		},
-		({ viewer, query }) => {
-			const reading = readingOf(school, viewer)
-			return query.quarter
-				? gradeSources.grades.read(reading, query.quarter)
-				: readGrades(school.db, viewer, quarterOn(reading.quarters, reading.today))
+		({ viewer, params }) => {
+			const context = readContextOf(school, viewer)
+			requireClass(taughtClassIds(context), params.id)
+			return readClassTotals(context, params.id)
 		},
-	)
-
-	api.get(
-		"/finals",
-		{
-			config: { access: "student" },
-			schema: {
-				summary: "This year's final grades and the student's own ranks",
-				response: { 200: finalsSchema },
-			},
-		},
-		({ viewer }) => readFinals(readingOf(school, viewer)),
 	)
 }

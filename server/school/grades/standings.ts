@@ -9,13 +9,12 @@ import {
 import { count, sql } from "drizzle-orm"
 import type { Db } from "../../plumbing/database/open"
 import { prepared } from "../../plumbing/database/prepared"
-import { GRADES_OF_STUDENT, gradesOf, type Span } from "../lessons/gradeIndex"
-import { entries } from "../lessons/tables"
+import { ChangeMemo } from "../../plumbing/sync/memo"
 import { listQuarters } from "../classes/calendar"
 import { membersOf, type ClassMember } from "../classes/enrolments"
 import { findClass } from "../classes/lookups"
-import { touch } from "../../plumbing/sync/changes"
-import { ChangeMemo } from "../../plumbing/sync/memo"
+import { GRADES_OF_STUDENT, gradesOf, type Span } from "../lessons/gradeIndex"
+import { entries } from "../lessons/tables"
 
 /** A student's grades as sums, by the subject's `no`. */
 export type SubjectTotals = Map<number, GradeTotal>
@@ -89,10 +88,4 @@ export function classStandings(db: Db, classGroupId: string, today: string): Ter
 	return memo(db).get(`${classGroupId} ${today}`, ["school", `staff:${classGroupId}`], () =>
 		computeStandings(db, classGroupId, today),
 	)
-}
-
-/** Tells a class and its teachers that its grades or members changed. */
-export function touchStandings(db: Db, classGroupId: string): void {
-	touch(db, `class:${classGroupId}`, "finals")
-	touch(db, `staff:${classGroupId}`, "classFinals", classGroupId)
 }

@@ -1,7 +1,7 @@
 import { TERMS } from "@school-diary/core"
 import { integer, primaryKey, sqliteTable, text } from "drizzle-orm/sqlite-core"
-import { users } from "../accounts/tables"
 import { subjects } from "../classes/tables"
+import { users } from "../users/tables"
 
 /** Set by the office, never computed. */
 export const finals = sqliteTable(

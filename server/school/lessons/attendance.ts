@@ -1,8 +1,8 @@
 import { attends, rosterOf, type ClassAttendance } from "@school-diary/core"
 import type { Db } from "../../plumbing/database/open"
+import { membersOf } from "../classes/enrolments"
 import { readClassDay } from "./diary"
 import { findLesson, readLog } from "./log"
-import { membersOf } from "../classes/enrolments"
 
 /** A class's attendance on a date, as its lesson logs have it. */
 export function readAttendance(

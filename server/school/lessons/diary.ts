@@ -1,13 +1,13 @@
 import { asFamiliesSee, attends, type Lesson } from "@school-diary/core"
 import { and, eq, sql, type SQL } from "drizzle-orm"
 import { alias } from "drizzle-orm/sqlite-core"
-import type { Viewer } from "../accounts/sessions"
-import { users } from "../accounts/tables"
+import type { Viewer } from "../../plumbing/context"
 import { flatRows } from "../../plumbing/database/flatRows"
 import type { Db } from "../../plumbing/database/open"
 import { prepared } from "../../plumbing/database/prepared"
 import { stayOn } from "../classes/enrolments"
 import { bells, classGroups, subjects } from "../classes/tables"
+import { users } from "../users/tables"
 import { entries, lessons } from "./tables"
 
 type LessonQuery = (values: Record<string, unknown> & { studentNo: number | null }) => Lesson[]

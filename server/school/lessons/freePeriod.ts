@@ -7,17 +7,17 @@ import {
 	type NewLesson,
 	type Slot,
 } from "@school-diary/core"
+import { readEpoch } from "../../plumbing/database/epoch"
 import { found, Refusal } from "../../plumbing/http/refusal"
+import type { ReadContext } from "../../plumbing/sync/source"
 import { readCalendar } from "../classes/calendar"
 import { findClass } from "../classes/lookups"
 import { classesTaught } from "../classes/teaching"
-import { readEpoch } from "../../plumbing/database/epoch"
-import type { Reading } from "../../plumbing/sync/source"
 import { readClassDay, readDay, readLesson } from "./diary"
 import { lessons } from "./tables"
 import { touchLesson } from "./touches"
 
-export function readSlots({ db, viewer, now }: Reading, classGroupId: string, date: string): Slot[] {
+export function readSlots({ db, viewer, now }: ReadContext, classGroupId: string, date: string): Slot[] {
 	const calendar = readCalendar(db)
 	const { shift, year } = findClass(db, classGroupId)
 	const quarters = calendar.quarters.filter((quarter) => quarter.year === year)
@@ -41,8 +41,8 @@ export function readSlots({ db, viewer, now }: Reading, classGroupId: string, da
 }
 
 /** The group that the teacher has this subject with; null for the whole class. */
-function groupTaught(reading: Reading, { classGroupId, subjectId, group }: NewLesson): string | null {
-	const own = classesTaught(reading).find((taught) => taught.id === classGroupId)?.subjects ?? []
+function groupTaught(context: ReadContext, { classGroupId, subjectId, group }: NewLesson): string | null {
+	const own = classesTaught(context).find((taught) => taught.id === classGroupId)?.subjects ?? []
 	const groups = own
 		.filter((subject) => subject.id === subjectId && (!group || subject.group === group))
 		.map((subject) => subject.group)
@@ -55,15 +55,15 @@ function groupTaught(reading: Reading, { classGroupId, subjectId, group }: NewLe
 }
 
 /** Adds a lesson in a free period. It takes `clientId` as its id, so a repeat finds it. Call it inside `school.write`. */
-export function addLesson(reading: Reading, request: NewLesson): Lesson {
-	const { db, viewer } = reading
+export function addLesson(context: ReadContext, request: NewLesson): Lesson {
+	const { db, viewer } = context
 	const { clientId: id, classGroupId, subjectId, date, period, room } = request
 	const existing = readLesson(db, id)
 	if (existing?.addedInFreePeriod && existing.teacherId === viewer.id) return existing
 	if (existing) throw new Refusal(400, "invalid_request", "This clientId is already in use.")
 
-	const group = groupTaught(reading, request)
-	const slot = readSlots(reading, classGroupId, date).find((candidate) => candidate.period === period)
+	const group = groupTaught(context, request)
+	const slot = readSlots(context, classGroupId, date).find((candidate) => candidate.period === period)
 	if (!slot) throw new Refusal(422, "invalid_request", `The class has no period ${period}.`)
 	if (!slot.free) throw new Refusal(422, "slot_busy", "You or the class already have a lesson at this time.")
 

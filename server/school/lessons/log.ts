@@ -10,14 +10,14 @@ import {
 	type RosterMember,
 } from "@school-diary/core"
 import { eq, sql } from "drizzle-orm"
-import { users } from "../accounts/tables"
-import { findUser } from "../users/users"
+import { readEpoch } from "../../plumbing/database/epoch"
 import { flatRows } from "../../plumbing/database/flatRows"
 import type { Db } from "../../plumbing/database/open"
 import { prepared } from "../../plumbing/database/prepared"
 import { found } from "../../plumbing/http/refusal"
 import { membersOf } from "../classes/enrolments"
-import { readEpoch } from "../../plumbing/database/epoch"
+import { users } from "../users/tables"
+import { findUser } from "../users/users"
 import { entries, lessons } from "./tables"
 
 export type LessonRow = typeof lessons.$inferSelect

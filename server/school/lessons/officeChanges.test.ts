@@ -1,9 +1,9 @@
 import { DAY, MINUTE } from "@school-diary/core"
 import { describe, expect, test } from "vitest"
-import { historyGrid } from "../office/exports"
 import { lessonsOn, loadFiles, saveOf } from "../../testing/actions"
 import { ART, inClass, TIMETABLE_OF_7A } from "../../testing/inClass"
 import { releasedSchool } from "../../testing/releasedSchool"
+import { historyGrid } from "../office/exports"
 
 const move = (world, from, to = "7-B") =>
 	loadFiles(world, { "students.csv": `username,name,class,from\ns0701,Aliyev Jasur,${to},${from}` })

@@ -2,8 +2,8 @@ import { EMPTY_LOG, mergeLog, type DisplacedPlan, type LogUpdate } from "@school
 import { and, between, eq, isNotNull, or, sql } from "drizzle-orm"
 import type { Db } from "../../plumbing/database/open"
 import { prepared } from "../../plumbing/database/prepared"
+import type { ReadContext } from "../../plumbing/sync/source"
 import { findSubject } from "../classes/lookups"
-import type { Reading } from "../../plumbing/sync/source"
 import { toLogTexts, toStoredTexts, type LessonRow, type StoredTexts } from "./log"
 import { lessons, setAsidePlans } from "./tables"
 import { touchDisplacedPlans } from "./touches"
@@ -34,7 +34,10 @@ const displacedInClass = prepared((db) => {
 		.prepare()
 })
 
-export function readDisplacedPlans({ db, range }: Reading, classGroupId: string): { plans: DisplacedPlan[] } {
+export function readDisplacedPlans(
+	{ db, range }: ReadContext,
+	classGroupId: string,
+): { plans: DisplacedPlan[] } {
 	return { plans: displacedInClass(db).all({ classGroupId, ...range }) }
 }
 

@@ -1,10 +1,10 @@
 import { randomUUID } from "node:crypto"
 import { MINUTE } from "@school-diary/core"
 import { describe, expect, test } from "vitest"
-import { historyGrid } from "../office/exports"
 import { lessonsOn, logLesson, saveOf, syncAll } from "../../testing/actions"
 import { sampleSchool } from "../../testing/eachTest"
 import { inClass } from "../../testing/inClass"
+import { historyGrid } from "../office/exports"
 
 test("a log is complete once it has a topic and the whole roster", async () => {
 	const { save, seen } = await inClass()

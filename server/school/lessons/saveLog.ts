@@ -11,8 +11,7 @@ import {
 	type LogUpdate,
 	type SavedLog,
 } from "@school-diary/core"
-import type { Viewer } from "../accounts/sessions"
-import type { School } from "../../plumbing/context"
+import type { School, Viewer } from "../../plumbing/context"
 import { Refusal } from "../../plumbing/http/refusal"
 import { withConflicts } from "./conflicts"
 import { lowerFutureStamps } from "./futureStamps"

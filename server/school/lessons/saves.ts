@@ -1,7 +1,7 @@
 import { eq, getTableColumns, sql } from "drizzle-orm"
-import { devices } from "../accounts/tables"
 import type { Db } from "../../plumbing/database/open"
 import { placeholders, prepared } from "../../plumbing/database/prepared"
+import { devices } from "../accounts/tables"
 import { saves } from "./tables"
 
 export type SaveRow = typeof saves.$inferSelect

@@ -1,8 +1,9 @@
 import { ATTENDANCE, type Conflict, type SavedLog } from "@school-diary/core"
 import { sql } from "drizzle-orm"
 import { index, integer, primaryKey, sqliteTable, text } from "drizzle-orm/sqlite-core"
-import { devices, users } from "../accounts/tables"
+import { devices } from "../accounts/tables"
 import { classGroups, subjects } from "../classes/tables"
+import { users } from "../users/tables"
 
 /** Dated lessons. They are cancelled, never deleted, since a phone may hold a log for one. */
 export const lessons = sqliteTable(

@@ -9,13 +9,12 @@ import {
 } from "@school-diary/core"
 import type { School } from "../../plumbing/context"
 import type { Db } from "../../plumbing/database/open"
-import { touchStandings } from "../grades/standings"
-import { notify, previewOf, reviseNotifications } from "../notifications/notify"
+import { touch } from "../../plumbing/sync/changes"
 import { listQuarters } from "../classes/calendar"
 import { staysOf } from "../classes/enrolments"
 import { findClass, findSubject } from "../classes/lookups"
 import { teachersOfSubject } from "../classes/timetable"
-import { touch } from "../../plumbing/sync/changes"
+import { notify, previewOf, reviseNotifications } from "../notifications/notify"
 import type { LessonRow, Seat } from "./log"
 import type { EntryChange } from "./storeLog"
 
@@ -42,6 +41,12 @@ export function touchLog(db: Db, { id, teacherId }: Pick<LessonRow, "id" | "teac
 
 export function touchDisplacedPlans(db: Db, classGroupId: string): void {
 	touch(db, `staff:${classGroupId}`, "displacedPlans", classGroupId)
+}
+
+/** Tells a class and its teachers that its grades or members changed. */
+export function touchStandings(db: Db, classGroupId: string): void {
+	touch(db, `class:${classGroupId}`, "finals")
+	touch(db, `staff:${classGroupId}`, "classFinals", classGroupId)
 }
 
 /** Grades follow a student who has moved, into the new class's ranking and gradebook. */

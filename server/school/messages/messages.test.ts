@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto"
 import { expect, test } from "vitest"
-import { repliesToOffice, sendOfficeAnnouncement, sendOfficeMessage } from "../office/mail"
 import { sampleSchool } from "../../testing/eachTest"
+import { repliesToOffice, sendOfficeAnnouncement, sendOfficeMessage } from "../office/mail"
 
 async function inConversation() {
 	const world = await sampleSchool()

@@ -4,32 +4,16 @@ import {
 	newMessageSchema,
 	newThreadSchema,
 	okSchema,
-	pageQuerySchema,
 	readUpToSchema,
-	threadPageSchema,
 	threadSchema,
-	threadsSchema,
 } from "@school-diary/core"
 import type { School } from "../../plumbing/context"
 import { OK, type Api } from "../../plumbing/http/api"
 import { markThreadRead, postMessage, startThread } from "./send"
-import { findThread, listThreads, readThread } from "./threads"
+import { findThread } from "./threads"
 
 export function messageRoutes(api: Api, school: School): void {
 	const { db } = school
-
-	api.get(
-		"/threads",
-		{
-			config: { access: "account" },
-			schema: {
-				summary: "The account's threads, with unread counts",
-				querystring: pageQuerySchema,
-				response: { 200: threadsSchema },
-			},
-		},
-		({ viewer, query }) => listThreads(db, viewer.id, query.before),
-	)
 
 	api.post(
 		"/threads",
@@ -42,20 +26,6 @@ export function messageRoutes(api: Api, school: School): void {
 			},
 		},
 		({ viewer, body }) => school.write(() => startThread(school, viewer, body)),
-	)
-
-	api.get(
-		"/threads/:id/messages",
-		{
-			config: { access: "account" },
-			schema: {
-				summary: "A thread's messages",
-				params: idParamsSchema,
-				querystring: pageQuerySchema,
-				response: { 200: threadPageSchema },
-			},
-		},
-		({ viewer, params, query }) => readThread(db, viewer.id, params.id, query.before),
 	)
 
 	api.post(

@@ -7,16 +7,15 @@ import {
 	type Thread,
 } from "@school-diary/core"
 import { and, eq, lt } from "drizzle-orm"
-import type { Viewer } from "../accounts/sessions"
-import { findUser } from "../users/users"
-import type { School } from "../../plumbing/context"
+import type { School, Viewer } from "../../plumbing/context"
 import type { Db } from "../../plumbing/database/open"
 import { Refusal } from "../../plumbing/http/refusal"
-import { notify, previewOf } from "../notifications/notify"
-import { staysOf } from "../classes/enrolments"
-import { classesTaught } from "../classes/teaching"
 import { touch } from "../../plumbing/sync/changes"
-import { readingOf } from "../../plumbing/sync/source"
+import { staysOf } from "../classes/enrolments"
+import { readContextOf } from "../classes/readContext"
+import { classesTaught } from "../classes/teaching"
+import { notify, previewOf } from "../notifications/notify"
+import { findUser } from "../users/users"
 import { messages, threadMembers, threads } from "./tables"
 import { findThread, toMessage, touchThread } from "./threads"
 
@@ -65,14 +64,14 @@ export function createThread(db: Db, id: string, subject: string, userIds: strin
 export function startThread(school: School, teacher: Viewer, request: NewThread): Thread {
 	const { db } = school
 	const { clientId: id, studentId, subject } = request
-	const reading = readingOf(school, teacher)
+	const context = readContextOf(school, teacher)
 	const stays = staysOf(db, studentId)
-	const isOwn = classesTaught(reading).some(
+	const isOwn = classesTaught(context).some(
 		(taught) =>
 			studentsTaught(
 				taught,
 				stays.filter((stay) => stay.classGroupId === taught.id),
-				reading.today,
+				context.today,
 			).length > 0,
 	)
 	if (!isOwn) throw new Refusal(403, "not_your_student", "You do not teach this student.")

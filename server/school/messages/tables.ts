@@ -1,5 +1,5 @@
 import { index, integer, primaryKey, sqliteTable, text, unique } from "drizzle-orm/sqlite-core"
-import { users } from "../accounts/tables"
+import { users } from "../users/tables"
 
 export const threads = sqliteTable("threads", { id: text().primaryKey(), subject: text().notNull() })
 

@@ -1,13 +1,13 @@
 import { toInstant, type Message, type Thread, type ThreadPage, type Threads } from "@school-diary/core"
 import { and, desc, eq, lt, ne, sql, type SQL } from "drizzle-orm"
 import { alias } from "drizzle-orm/sqlite-core"
-import { users } from "../accounts/tables"
 import type { Db } from "../../plumbing/database/open"
 import { NEWEST, PAGE_PROBE, pageOf } from "../../plumbing/database/paging"
 import { prepared } from "../../plumbing/database/prepared"
 import { found } from "../../plumbing/http/refusal"
-import { previewOf } from "../notifications/notify"
 import { touch } from "../../plumbing/sync/changes"
+import { previewOf } from "../notifications/notify"
+import { users } from "../users/tables"
 import { messages, threadMembers, threads } from "./tables"
 
 type ThreadQuery = (values: Record<string, unknown> & { userId: string }) => (Thread & { seq: number })[]

@@ -3,10 +3,10 @@ import { and, desc, eq, gte, lt, max, sql, type SQL } from "drizzle-orm"
 import type { Db } from "../../plumbing/database/open"
 import { NEWEST, PAGE_PROBE, pageOf } from "../../plumbing/database/paging"
 import { prepared } from "../../plumbing/database/prepared"
-import { endOfStay, staysOf } from "../classes/enrolments"
 import type { Scope } from "../../plumbing/sync/changes"
+import { endOfStay, staysOf } from "../classes/enrolments"
 import { touchFeed } from "./notify"
-import { feedMarks, notifications } from "./tables"
+import { feedReadPositions, notifications } from "./tables"
 
 /** An audience, for as long as the user belonged to it. */
 interface Membership {
@@ -40,11 +40,11 @@ function feedRows(db: Db, ofType: SQL | undefined): FeedRows {
 
 const ofAnyType = prepared((db) => feedRows(db, undefined))
 const ofOneType = prepared((db) => feedRows(db, eq(notifications.type, sql.placeholder("type"))))
-const markOf = prepared((db) =>
+const readPositionOf = prepared((db) =>
 	db
 		.select()
-		.from(feedMarks)
-		.where(eq(feedMarks.userId, sql.placeholder("userId")))
+		.from(feedReadPositions)
+		.where(eq(feedReadPositions.userId, sql.placeholder("userId")))
 		.prepare(),
 )
 
@@ -63,7 +63,7 @@ function membershipsOf(db: Db, userId: string): Membership[] {
 }
 
 function readUpToOf(db: Db, userId: string): number {
-	return markOf(db).get({ userId })?.readUpTo ?? 0
+	return readPositionOf(db).get({ userId })?.readUpTo ?? 0
 }
 
 export function readFeed(db: Db, userId: string, { type, before = NEWEST }: FeedQuery): Feed {
@@ -96,9 +96,9 @@ export function markFeedRead(db: Db, userId: string, seq: number): void {
 			.get()?.no ?? 0,
 	)
 	if (readUpTo <= readUpToOf(db, userId)) return
-	db.insert(feedMarks)
+	db.insert(feedReadPositions)
 		.values({ userId, readUpTo })
-		.onConflictDoUpdate({ target: feedMarks.userId, set: { readUpTo } })
+		.onConflictDoUpdate({ target: feedReadPositions.userId, set: { readUpTo } })
 		.run()
 	touchFeed(db, `user:${userId}`, NOTIFICATION_TYPES)
 }

@@ -1,18 +1,9 @@
-import { feedQuerySchema, feedSchema, okSchema, readUpToSchema } from "@school-diary/core"
+import { okSchema, readUpToSchema } from "@school-diary/core"
 import type { School } from "../../plumbing/context"
 import { OK, type Api } from "../../plumbing/http/api"
-import { markFeedRead, readFeed } from "./feed"
+import { markFeedRead } from "./feed"
 
 export function notificationRoutes(api: Api, school: School): void {
-	api.get(
-		"/notifications",
-		{
-			config: { access: "account" },
-			schema: { summary: "The account's feed", querystring: feedQuerySchema, response: { 200: feedSchema } },
-		},
-		({ viewer, query }) => readFeed(school.db, viewer.id, query),
-	)
-
 	api.post(
 		"/notifications/read",
 		{

@@ -1,6 +1,6 @@
 import { NOTIFICATION_TYPES, type News } from "@school-diary/core"
 import { index, integer, sqliteTable, text } from "drizzle-orm/sqlite-core"
-import { users } from "../accounts/tables"
+import { users } from "../users/tables"
 
 /** One row for a whole audience, so that homework for thirty costs one insert. */
 export const notifications = sqliteTable(
@@ -24,7 +24,7 @@ export const notifications = sqliteTable(
 )
 
 /** How far each account has read its feed. */
-export const feedMarks = sqliteTable("feed_marks", {
+export const feedReadPositions = sqliteTable("feed_marks", {
 	userId: text()
 		.primaryKey()
 		.references(() => users.id),

@@ -1,12 +1,12 @@
 import { schoolDate } from "@school-diary/core"
 import { eq } from "drizzle-orm"
-import { revokeDevices } from "../accounts/devices"
-import { generatePassword, hashPassword } from "../accounts/passwords"
-import { users } from "../accounts/tables"
-import { userNamed, type UserRow } from "../users/users"
 import type { School } from "../../plumbing/context"
 import type { Db } from "../../plumbing/database/open"
+import { revokeDevices } from "../accounts/devices"
+import { generatePassword, hashPassword } from "../accounts/passwords"
 import { stayOn } from "../classes/enrolments"
+import { users } from "../users/tables"
+import { userNamed, type UserRow } from "../users/users"
 import type { Credentials } from "./newAccounts"
 
 export function accountNamed(db: Db, username: string): UserRow {

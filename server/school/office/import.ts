@@ -2,10 +2,10 @@ import type { School } from "../../plumbing/context"
 import { loadBells, loadDaysOff, loadTerms } from "./load/calendar"
 import { checkClashes } from "./load/clashes"
 import { loadClasses } from "./load/classes"
+import { ImportContext, type Tally } from "./load/context"
 import { loadFinals } from "./load/finals"
 import { noteUngrouped } from "./load/groups"
 import { loadInvoices } from "./load/invoices"
-import { Loading, type Tally } from "./load/loading"
 import { loadTeachers, type HashOf } from "./load/people"
 import { planLessons } from "./load/planLessons"
 import { loadStudents } from "./load/students"
@@ -31,40 +31,40 @@ export interface ImportReport {
 }
 
 /** Thrown to roll a trial load back. */
-class Rehearsed extends Error {
-	constructor(readonly loading: Loading) {
+class DryRunRollback extends Error {
+	constructor(readonly context: ImportContext) {
 		super("Rolled back")
 	}
 }
 
-function load(school: School, sheets: Sheets, readingProblems: Problems, hashOf: HashOf): Loading {
-	const loading = new Loading(school, new Problems(readingProblems))
-	loadTerms(loading, sheets.terms)
-	const rerung = loadBells(loading, sheets.bells)
-	loadTeachers(loading, sheets.teachers, hashOf)
-	const reshifted = loadClasses(loading, sheets.classes)
-	loadDaysOff(loading, sheets["days-off"])
-	const regrouped = loadStudents(loading, sheets.students, hashOf)
-	const retimed = loadTimetables(loading, sheets.timetable)
-	checkClashes(loading, [...rerung, ...reshifted, ...retimed])
-	noteUngrouped(loading, [...regrouped, ...retimed.map((suspect) => suspect.classGroupId)])
-	planLessons(loading)
-	loadSubstitutions(loading, sheets.substitutions)
-	loading.bookings.check(loading.problems)
-	loadFinals(loading, sheets.finals)
-	loadInvoices(loading, sheets.invoices)
-	loading.problems.throwIfAny()
-	return loading
+function load(school: School, sheets: Sheets, readingProblems: Problems, hashOf: HashOf): ImportContext {
+	const context = new ImportContext(school, new Problems(readingProblems))
+	loadTerms(context, sheets.terms)
+	const rerung = loadBells(context, sheets.bells)
+	loadTeachers(context, sheets.teachers, hashOf)
+	const reshifted = loadClasses(context, sheets.classes)
+	loadDaysOff(context, sheets["days-off"])
+	const regrouped = loadStudents(context, sheets.students, hashOf)
+	const retimed = loadTimetables(context, sheets.timetable)
+	checkClashes(context, [...rerung, ...reshifted, ...retimed])
+	noteUngrouped(context, [...regrouped, ...retimed.map((possibleClash) => possibleClash.classGroupId)])
+	planLessons(context)
+	loadSubstitutions(context, sheets.substitutions)
+	context.bookings.check(context.problems)
+	loadFinals(context, sheets.finals)
+	loadInvoices(context, sheets.invoices)
+	context.problems.throwIfAny()
+	return context
 }
 
-async function rehearse(school: School, sheets: Sheets, problems: Problems): Promise<ImportReport> {
+async function dryRunOf(school: School, sheets: Sheets, problems: Problems): Promise<ImportReport> {
 	try {
 		return await school.write(() => {
-			throw new Rehearsed(load(school, sheets, problems, () => ""))
+			throw new DryRunRollback(load(school, sheets, problems, () => ""))
 		})
 	} catch (error) {
-		if (!(error instanceof Rehearsed)) throw error
-		return { tally: error.loading.tally, notes: error.loading.notes, passwords: [] }
+		if (!(error instanceof DryRunRollback)) throw error
+		return { tally: error.context.tally, notes: error.context.notes, passwords: [] }
 	}
 }
 
@@ -77,11 +77,11 @@ export async function importTables(
 ): Promise<ImportReport> {
 	const { dryRun, keepPasswords, onProgress = (): void => undefined } = options
 	const sheets = readSheets(tables, problems)
-	if (dryRun) return rehearse(school, sheets, problems)
+	if (dryRun) return dryRunOf(school, sheets, problems)
 
 	const accounts = newAccountsIn(school.db, sheets)
 	// Hashing takes far longer than loading, so problems are looked for first.
-	if (accounts.length > 0) await rehearse(school, sheets, problems)
+	if (accounts.length > 0) await dryRunOf(school, sheets, problems)
 	const hashes = await hashPasswords(accounts, onProgress)
 	const passwords = accounts.filter((account) => account.isGenerated)
 

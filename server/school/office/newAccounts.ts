@@ -1,6 +1,6 @@
+import type { Db } from "../../plumbing/database/open"
 import { generatePassword, hashPassword } from "../accounts/passwords"
 import { userNamed } from "../users/users"
-import type { Db } from "../../plumbing/database/open"
 import type { Sheets } from "./sheets/rows"
 
 export interface Credentials {

@@ -1,9 +1,8 @@
 import type { Checkout, PayRequest } from "@school-diary/core"
-import type { Viewer } from "../accounts/sessions"
-import { findUser } from "../users/users"
-import type { School } from "../../plumbing/context"
+import type { School, Viewer } from "../../plumbing/context"
 import { found, Refusal } from "../../plumbing/http/refusal"
-import { readingOf } from "../../plumbing/sync/source"
+import { readContextOf } from "../classes/readContext"
+import { findUser } from "../users/users"
 import { ownInvoices } from "./invoices"
 import { createPayment, holdOn, paymentsOf, updatePayment, type PaymentRow } from "./ledger"
 import { providerAPayUrl } from "./providerA"
@@ -38,7 +37,7 @@ export function beginCheckout(
 	request: PayRequest,
 ): Checkout {
 	const invoice = found(
-		ownInvoices(readingOf(school, viewer)).find((row) => row.id === invoiceId),
+		ownInvoices(readContextOf(school, viewer)).find((row) => row.id === invoiceId),
 		"invoice",
 	)
 	const hold = holdOn(school, invoice)

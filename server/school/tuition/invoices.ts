@@ -10,7 +10,7 @@ import { and, desc, eq, lt, sql } from "drizzle-orm"
 import { NEWEST, PAGE_PROBE, pageOf } from "../../plumbing/database/paging"
 import { prepared } from "../../plumbing/database/prepared"
 import { found } from "../../plumbing/http/refusal"
-import type { Reading } from "../../plumbing/sync/source"
+import type { ReadContext } from "../../plumbing/sync/source"
 import { paymentAt, paymentsOf, type InvoiceRow, type PaymentRow } from "./ledger"
 import { invoices, payments } from "./tables"
 
@@ -37,7 +37,7 @@ function toPayment(row: PaymentRow): Payment {
 	}
 }
 
-function toInvoice({ db, now, today }: Reading, row: InvoiceRow): Invoice {
+function toInvoice({ db, now, today }: ReadContext, row: InvoiceRow): Invoice {
 	const attempts = paymentsOf(db, row.id, now)
 	const live =
 		attempts.find(({ status }) => status === "paid" || status === "pending") ??
@@ -52,33 +52,36 @@ function toInvoice({ db, now, today }: Reading, row: InvoiceRow): Invoice {
 }
 
 /** The viewer's invoices, withdrawn ones too. */
-export function ownInvoices({ db, viewer }: Reading): InvoiceRow[] {
+export function ownInvoices({ db, viewer }: ReadContext): InvoiceRow[] {
 	return invoicesOfStudent(db).all({ studentId: viewer.id })
 }
 
-export function readInvoice(reading: Reading, id: string): Invoice {
+export function readInvoice(context: ReadContext, id: string): Invoice {
 	return toInvoice(
-		reading,
+		context,
 		found(
-			ownInvoices(reading).find((row) => row.id === id && !row.withdrawn),
+			ownInvoices(context).find((row) => row.id === id && !row.withdrawn),
 			"invoice",
 		),
 	)
 }
 
-export function listInvoices(reading: Reading): Invoices {
+export function listInvoices(context: ReadContext): Invoices {
 	return {
-		invoices: ownInvoices(reading)
+		invoices: ownInvoices(context)
 			.filter((row) => !row.withdrawn)
-			.map((row) => toInvoice(reading, row)),
+			.map((row) => toInvoice(context, row)),
 		providers: PROVIDERS.flatMap((id) => {
-			const settings = reading.payments[id]
+			const settings = context.payments[id]
 			return settings ? [{ id, label: settings.label }] : []
 		}),
 	}
 }
 
-export function readPaymentHistory({ db, viewer, now }: Reading, before: number = NEWEST): PaymentHistory {
+export function readPaymentHistory(
+	{ db, viewer, now }: ReadContext,
+	before: number = NEWEST,
+): PaymentHistory {
 	const { rows, next } = pageOf(
 		paymentsOfStudent(db).all({ studentId: viewer.id, before }),
 		(row) => row.payment.no,

@@ -2,11 +2,11 @@ import { createHash } from "node:crypto"
 import { HOUR, MINUTE } from "@school-diary/core"
 import fc from "fast-check"
 import { describe, expect, test } from "vitest"
-import { callAsProviderA, callAsProviderB } from "../../wiring/demo/providerCalls"
-import { paymentsGrid } from "../office/exports"
 import { loadFiles } from "../../testing/actions"
 import { sampleSchool } from "../../testing/eachTest"
 import { TEST_PROVIDERS } from "../../testing/sampleSchool"
+import { callAsProviderA, callAsProviderB } from "../../wiring/demo/providerCalls"
+import { paymentsGrid } from "../office/exports"
 
 /** Past 2^31 tiyin. */
 const SOM = "45000000.50"

@@ -2,6 +2,7 @@ import type { Locale } from "@school-diary/core"
 import { and, between, eq } from "drizzle-orm"
 import { z } from "zod"
 import type { School } from "../../plumbing/context"
+import type { ProviderASettings } from "../../plumbing/paymentSettings"
 import {
 	checkOrder,
 	closeLapsedPayments,
@@ -13,7 +14,6 @@ import {
 } from "./ledger"
 import { RpcFault } from "./providerAFaults"
 import { sameSecret } from "./secrets"
-import type { ProviderASettings } from "../../plumbing/paymentSettings"
 import { payments } from "./tables"
 
 type Method = (school: School, settings: ProviderASettings, params: unknown) => object

@@ -2,6 +2,7 @@ import { hash } from "node:crypto"
 import { fromSom, toSom } from "@school-diary/core"
 import { z } from "zod"
 import type { School } from "../../plumbing/context"
+import type { ProviderBSettings } from "../../plumbing/paymentSettings"
 import {
 	checkOrder,
 	closeLapsedPayments,
@@ -11,7 +12,6 @@ import {
 	type PaymentRow,
 } from "./ledger"
 import { sameSecret } from "./secrets"
-import type { ProviderBSettings } from "../../plumbing/paymentSettings"
 
 const PREPARE = "0"
 const COMPLETE = "1"

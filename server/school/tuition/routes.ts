@@ -2,38 +2,23 @@ import {
 	checkoutSchema,
 	idParamsSchema,
 	invoiceSchema,
-	invoicesSchema,
 	MINUTE,
-	pageQuerySchema,
 	payerReturnSchema,
-	paymentHistorySchema,
 	payRequestSchema,
 } from "@school-diary/core"
 import type { School } from "../../plumbing/context"
 import type { Api } from "../../plumbing/http/api"
 import { repeatWhileOpen } from "../../plumbing/http/repeat"
 import { touch } from "../../plumbing/sync/changes"
-import { readingOf } from "../../plumbing/sync/source"
+import { readContextOf } from "../classes/readContext"
 import { beginCheckout, cancelUnbegun } from "./checkout"
-import { listInvoices, readInvoice, readPaymentHistory } from "./invoices"
+import { readInvoice } from "./invoices"
 import { closeLapsedPayments } from "./ledger"
 
 export function tuitionRoutes(api: Api, school: School): void {
 	// The list of providers is read at start, so phones ask for it again after each one.
 	api.addHook("onReady", () => school.write(() => touch(school.db, "school", "invoices")))
 	repeatWhileOpen(api, MINUTE, () => school.write(() => closeLapsedPayments(school)))
-
-	api.get(
-		"/invoices",
-		{
-			config: { access: "student" },
-			schema: {
-				summary: "The student's invoices, and the providers on offer",
-				response: { 200: invoicesSchema },
-			},
-		},
-		({ viewer }) => listInvoices(readingOf(school, viewer)),
-	)
 
 	api.get(
 		"/invoices/:id",
@@ -45,7 +30,7 @@ export function tuitionRoutes(api: Api, school: School): void {
 				response: { 200: invoiceSchema },
 			},
 		},
-		({ viewer, params }) => readInvoice(readingOf(school, viewer), params.id),
+		({ viewer, params }) => readInvoice(readContextOf(school, viewer), params.id),
 	)
 
 	api.post(
@@ -75,22 +60,9 @@ export function tuitionRoutes(api: Api, school: School): void {
 		},
 		({ viewer, params, body }) =>
 			school.write(() => {
-				const reading = readingOf(school, viewer)
-				cancelUnbegun(school, readInvoice(reading, params.id).id, body.paymentId)
-				return readInvoice(reading, params.id)
+				const context = readContextOf(school, viewer)
+				cancelUnbegun(school, readInvoice(context, params.id).id, body.paymentId)
+				return readInvoice(context, params.id)
 			}),
-	)
-
-	api.get(
-		"/payments",
-		{
-			config: { access: "student" },
-			schema: {
-				summary: "The student's payment history",
-				querystring: pageQuerySchema,
-				response: { 200: paymentHistorySchema },
-			},
-		},
-		({ viewer, query }) => readPaymentHistory(readingOf(school, viewer), query.before),
 	)
 }

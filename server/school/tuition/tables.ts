@@ -1,7 +1,7 @@
 import { PAYMENT_STATUSES, PROVIDERS } from "@school-diary/core"
 import { sql } from "drizzle-orm"
 import { index, integer, sqliteTable, text, unique, uniqueIndex } from "drizzle-orm/sqlite-core"
-import { users } from "../accounts/tables"
+import { users } from "../users/tables"
 
 /** An invoice stores no status: that follows from its payments and the date. */
 export const invoices = sqliteTable(

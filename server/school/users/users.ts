@@ -2,7 +2,7 @@ import { eq, sql } from "drizzle-orm"
 import type { Db } from "../../plumbing/database/open"
 import { prepared } from "../../plumbing/database/prepared"
 import { found } from "../../plumbing/http/refusal"
-import { users } from "../accounts/tables"
+import { users } from "./tables"
 
 export type UserRow = typeof users.$inferSelect
 

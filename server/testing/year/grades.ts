@@ -10,9 +10,9 @@ import {
 	totalOf,
 } from "@school-diary/core"
 import { expect } from "vitest"
-import { finalsGrid, historyGrid } from "../../school/office/exports"
 import { listQuarters } from "../../school/classes/calendar"
 import { staysOf } from "../../school/classes/enrolments"
+import { finalsGrid, historyGrid } from "../../school/office/exports"
 import type { Year } from "./year"
 
 const GRADES = `

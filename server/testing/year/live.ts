@@ -1,6 +1,6 @@
 import { attends, groupBy, MINUTE, overlaps } from "@school-diary/core"
-import { membersOf } from "../../school/classes/enrolments"
 import { syncPage } from "../../plumbing/sync/page"
+import { membersOf } from "../../school/classes/enrolments"
 import { textsOf } from "../phone"
 import { checkExports, checkUnaltered, checkViews, checkWholeYear, storedGrades } from "./grades"
 import { gradeRecentLessons, typeSave } from "./saves"

@@ -48,7 +48,7 @@ function inShortForm({ roster, texts, marks, editedAt }) {
 }
 
 /** A lesson's teacher fills in its log from what their phone shows. */
-export function typeSave(year: Year, withMarks: boolean, suits = () => true, markOf = anyMark) {
+export function typeSave(year: Year, withMarks: boolean, suits = () => true, readPositionOf = anyMark) {
 	const { dice, now } = year
 	const quarters = listQuarters(year.db)
 	const lesson = year.pickLesson((candidate) => {
@@ -60,7 +60,9 @@ export function typeSave(year: Year, withMarks: boolean, suits = () => true, mar
 	const log = views[`log:${lesson.id}`] ?? EMPTY_LOG
 	const { enrolments } = views[`enrolments:${lesson.classGroupId}`]
 	const roster = rosterOfLog(enrolments, lesson, log.formerStudents).map(({ studentId }) => studentId)
-	const marks = new Map(roster.filter(() => withMarks && dice.chance(80)).map((id) => [id, markOf(year)]))
+	const marks = new Map(
+		roster.filter(() => withMarks && dice.chance(80)).map((id) => [id, readPositionOf(year)]),
+	)
 	const written =
 		withMarks && dice.chance(50) ? [] : year.pick([["topic"], ["homework"], ["topic", "homework"]])
 	const texts = Object.fromEntries(written.map((text) => [text, dice.chance(90) ? year.fresh(text) : null]))

@@ -1,7 +1,7 @@
 import { overlaps } from "@school-diary/core"
-import { timetableOn, timetablesOf } from "../../school/office/load/timetables"
 import { staysOf } from "../../school/classes/enrolments"
 import { findSubject } from "../../school/classes/lookups"
+import { timetableOn, timetablesOf } from "../../school/office/load/timetables"
 import { FIRST_DAY } from "./smallSchool"
 import type { Year } from "./year"
 

@@ -1,7 +1,7 @@
 import { addDays, schoolDate } from "@school-diary/core"
 import { hasLeft } from "../../school/accounts/sessions"
-import { Dice } from "../../wiring/demo/random"
 import { ImportFailure } from "../../school/office/problems"
+import { Dice } from "../../wiring/demo/random"
 import { Phone } from "../phone"
 import type { SampleSchool } from "../sampleSchool"
 import { loadRows } from "./smallSchool"

@@ -1,15 +1,15 @@
-import { offRosterLessonsOf } from "../../school/lessons/offRoster"
-import { staysOf } from "../../school/classes/enrolments"
-import { metClassIds } from "../../school/classes/teaching"
 import type { Scope } from "../../plumbing/sync/changes"
-import type { Reading } from "../../plumbing/sync/source"
+import type { ReadContext } from "../../plumbing/sync/source"
+import { staysOf } from "../../school/classes/enrolments"
+import { offRosterLessonsOf } from "../../school/lessons/offRoster"
+import { rosterReadableClassIds } from "../../school/lessons/views"
 
 /** Every audience that the viewer belongs to. A student's feed and board keep items of every former class. */
-export function scopesOf(reading: Reading): Scope[] {
-	const { db, viewer } = reading
+export function scopesOf(context: ReadContext): Scope[] {
+	const { db, viewer } = context
 	const ofClasses =
 		viewer.role === "teacher"
-			? metClassIds(reading).map((id): Scope => `staff:${id}`)
+			? rosterReadableClassIds(context).map((id): Scope => `staff:${id}`)
 			: [...staysOf(db, viewer.id), ...offRosterLessonsOf(db, viewer.no)].map(
 					({ classGroupId }): Scope => `class:${classGroupId}`,
 				)

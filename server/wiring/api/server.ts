@@ -3,28 +3,28 @@ import swagger from "@fastify/swagger"
 import websocket from "@fastify/websocket"
 import Fastify, { type FastifyServerOptions } from "fastify"
 import type { ZodTypeProvider } from "fastify-type-provider-zod"
-import { guardRoutes } from "../../school/accounts/guard"
-import { accountRoutes } from "../../school/accounts/routes"
-import { announcementRoutes } from "../../school/announcements/routes"
-import { classRoutes } from "../../school/grades/classRoutes"
 import type { School } from "../../plumbing/context"
-import { gradeRoutes } from "../../school/grades/routes"
-import { lessonRoutes } from "../../school/lessons/routes"
-import { messageRoutes } from "../../school/messages/routes"
-import { notificationRoutes } from "../../school/notifications/routes"
-import { realtimeRoutes } from "../../plumbing/sync/socket"
-import { schoolRoutes } from "../../school/classes/routes"
-import { syncRoutes } from "../../plumbing/sync/routes"
-import { callbackRoutes } from "../../school/tuition/callbackRoutes"
-import { tuitionRoutes } from "../../school/tuition/routes"
+import { healthRoutes } from "../../plumbing/folder/healthRoute"
 import type { Api } from "../../plumbing/http/api"
 import { sendError } from "../../plumbing/http/errors"
-import { healthRoutes } from "../../plumbing/folder/healthRoute"
 import { BODY_LIMIT, limitRate, REQUEST_TIME_LIMIT, SOCKET_MESSAGE_LIMIT } from "../../plumbing/http/limits"
 import { OPENAPI_OPTIONS } from "../../plumbing/http/openapi"
 import { Refusal } from "../../plumbing/http/refusal"
 import { compileSerializer, compileValidator } from "../../plumbing/http/schemas"
 import { serveWebApp } from "../../plumbing/http/webApp"
+import { syncRoutes } from "../../plumbing/sync/routes"
+import { socketRoute } from "../../plumbing/sync/socket"
+import { guardRoutes } from "../../school/accounts/guard"
+import { accountRoutes } from "../../school/accounts/routes"
+import { announcementRoutes } from "../../school/announcements/routes"
+import { classRoutes } from "../../school/classes/routes"
+import { gradeRoutes } from "../../school/grades/routes"
+import { lessonRoutes } from "../../school/lessons/routes"
+import { messageRoutes } from "../../school/messages/routes"
+import { notificationRoutes } from "../../school/notifications/routes"
+import { callbackRoutes } from "../../school/tuition/callbackRoutes"
+import { tuitionRoutes } from "../../school/tuition/routes"
+import { SYNC_WIRING } from "./views"
 
 export interface ServerOptions {
 	/** The folder of the web build. Without it only the API is served. */
@@ -46,20 +46,19 @@ async function registerApi(api: Api, school: School, options: ServerOptions): Pr
 	for (const routes of [
 		healthRoutes,
 		accountRoutes,
-		schoolRoutes,
+		classRoutes,
 		lessonRoutes,
 		gradeRoutes,
-		classRoutes,
 		messageRoutes,
 		announcementRoutes,
 		notificationRoutes,
 		tuitionRoutes,
 		callbackRoutes,
-		syncRoutes,
-		realtimeRoutes,
 	]) {
 		routes(api, school)
 	}
+	syncRoutes(api, school, SYNC_WIRING)
+	socketRoute(api, school, SYNC_WIRING)
 }
 
 /** The school's API, socket and web app. Its routes load when it is first asked to listen or answer. */

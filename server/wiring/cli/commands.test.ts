@@ -4,14 +4,14 @@ import { join } from "node:path"
 import { setTimeout as sleep } from "node:timers/promises"
 import { addDays, mondayOf, schoolDate } from "@school-diary/core"
 import { expect, onTestFinished, test, vi } from "vitest"
-import { Dice } from "../demo/random"
-import { madeUpSheets } from "../demo/sheets"
 import { lastGoodBackup } from "../../plumbing/folder/dailyBackups"
 import { toCsv } from "../../school/office/spreadsheet"
 import { openSocket } from "../../testing/actions"
 import { runCommand, startCommand } from "../../testing/commandLine"
 import { scratchFolder } from "../../testing/eachTest"
 import { SAMPLE_SHEETS } from "../../testing/sampleSchool"
+import { Dice } from "../demo/random"
+import { madeUpSheets } from "../demo/sheets"
 
 async function serve(data) {
 	const running = await startCommand(["serve", "--data", data, "--rate-limit", "1000000"])

@@ -4,10 +4,10 @@ import { hasSchool, openFolder } from "../../plumbing/folder/dataFolder"
 import { classNamed } from "../../school/office/classNamed"
 import { finalsGrid, historyGrid, paymentsGrid, type FinalsChoice } from "../../school/office/exports"
 import { importPaths } from "../../school/office/import"
-import * as cell from "../../school/office/sheets/cells"
 import { writePasswordFiles } from "../../school/office/slips"
 import { writeSpreadsheet, writeTemplate, type Grid } from "../../school/office/spreadsheet"
 import { dataOption, printable, readAs, using, withSchool, type WithData } from "./options"
+import * as cell from "../../school/office/sheets/cells"
 
 async function runImport(paths: string[], { data, dryRun }: WithData & { dryRun?: boolean }): Promise<void> {
 	let passwordFiles: string[] = []

@@ -1,6 +1,6 @@
 import { expect, test } from "vitest"
-import { accountNamed } from "../../school/office/accounts"
 import { syncPage } from "../../plumbing/sync/page"
+import { accountNamed } from "../../school/office/accounts"
 import { DEMO_SIGN_INS, openDemoSchool } from "./demoSchool"
 
 test.each(["2027-01-03", "2027-07-14", "2028-04-10"])(

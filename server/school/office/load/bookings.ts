@@ -1,10 +1,10 @@
 import { attends, type Lesson } from "@school-diary/core"
-import { findUser } from "../../users/users"
 import type { Db } from "../../../plumbing/database/open"
 import { found } from "../../../plumbing/http/refusal"
+import { membersOf, type Stay } from "../../classes/enrolments"
 import { readLesson } from "../../lessons/diary"
 import { pairsOfClass, pairsOfTeachers, type Booked, type Pair } from "../../lessons/simultaneous"
-import { membersOf, type Stay } from "../../classes/enrolments"
+import { findUser } from "../../users/users"
 import type { Place, Problems } from "../problems"
 
 /** The row that gave a lesson its time or its teacher. */

@@ -1,23 +1,26 @@
 import { groupBy, overlaps } from "@school-diary/core"
 import { and, eq, sql } from "drizzle-orm"
-import { lessons } from "../../lessons/tables"
+import { touch, touchEverything } from "../../../plumbing/sync/changes"
 import { listQuarters, readCalendar } from "../../classes/calendar"
 import { bells, classGroups, daysOff, quarters } from "../../classes/tables"
-import { touch, touchEverything } from "../../../plumbing/sync/changes"
+import { lessons } from "../../lessons/tables"
 import { BadValue, type Place } from "../problems"
 import type { Row } from "../sheets/rows"
-import { retime, type Suspect } from "./clashes"
+import { retime, type PossibleClash } from "./clashes"
+import { earliest, type ImportContext, type Replan } from "./context"
 import { Directory } from "./directory"
 import { hasEntries } from "./lessonChanges"
-import { earliest, type Loading, type Replan } from "./loading"
 
-function replanYear(loading: Loading, year: number, replan: Replan): void {
-	for (const { id } of loading.db.select().from(classGroups).where(eq(classGroups.year, year)).all())
-		loading.replan(id, replan)
+function replanYear(context: ImportContext, year: number, replan: Replan): void {
+	for (const { id } of context.db.select().from(classGroups).where(eq(classGroups.year, year)).all())
+		context.replan(id, replan)
 }
 
 /** A date within these bounds that has marks but lies in no quarter: its grades would count nowhere. */
-function strandedDate({ db }: Loading, { start, end }: { start: string; end: string }): string | undefined {
+function strandedDate(
+	{ db }: ImportContext,
+	{ start, end }: { start: string; end: string },
+): string | undefined {
 	const inNoQuarter = sql`not exists (select 1 from ${quarters} where ${lessons.date} between ${quarters.start} and ${quarters.end})`
 	return db
 		.select({ date: lessons.date })
@@ -26,8 +29,8 @@ function strandedDate({ db }: Loading, { start, end }: { start: string; end: str
 		.get()?.date
 }
 
-export function loadTerms(loading: Loading, rows: Row<"terms">[]): void {
-	const { db, problems } = loading
+export function loadTerms(context: ImportContext, rows: Row<"terms">[]): void {
+	const { db, problems } = context
 	const before = listQuarters(db)
 	const moved: Row<"terms">[] = []
 	problems.each(rows, ({ place, ...quarter }) => {
@@ -36,13 +39,13 @@ export function loadTerms(loading: Loading, rows: Row<"terms">[]): void {
 		if (start < `${year}` || end >= `${year + 2}`)
 			throw new BadValue(`These dates are not in the school year that starts in ${year}.`, "year")
 		const held = before.find((known) => known.year === year && known.term === term)
-		if (!loading.differs("quarters", held, quarter)) return
+		if (!context.differs("quarters", held, quarter)) return
 		db.insert(quarters)
 			.values(quarter)
 			.onConflictDoUpdate({ target: [quarters.year, quarters.term], set: quarter })
 			.run()
 		if (held) moved.push({ place, ...held })
-		replanYear(loading, year, { from: earliest(start, held?.start), placeOf: () => place })
+		replanYear(context, year, { from: earliest(start, held?.start), placeOf: () => place })
 		touchEverything(db, "school")
 	})
 
@@ -70,25 +73,25 @@ export function loadTerms(loading: Loading, rows: Row<"terms">[]): void {
 			)
 	})
 	problems.each(moved, (former) => {
-		const date = strandedDate(loading, former)
+		const date = strandedDate(context, former)
 		if (date)
 			throw new BadValue(
 				`Lessons on ${date} are already logged, and these dates would leave them in no quarter.`,
 			)
 	})
-	loading.directory = new Directory(db)
+	context.directory = new Directory(db)
 }
 
 /** Returns the classes whose times changed, whose teachers may now clash. */
-export function loadBells(loading: Loading, rows: Row<"bells">[]): Suspect[] {
-	const { db, problems } = loading
+export function loadBells(context: ImportContext, rows: Row<"bells">[]): PossibleClash[] {
+	const { db, problems } = context
 	const before = readCalendar(db).bells
 	const changed: Row<"bells">[] = []
 	problems.each(rows, ({ place, shift, period, start, end }) => {
 		if (end <= start) throw new BadValue("The period ends before it starts.", "end")
 		const bell = { shift, period, start, end }
 		if (
-			!loading.differs(
+			!context.differs(
 				"bell times",
 				before.find((known) => known.shift === shift && known.period === period),
 				bell,
@@ -119,7 +122,7 @@ export function loadBells(loading: Loading, rows: Row<"bells">[]): Suspect[] {
 			.all()
 			.flatMap((classGroup) =>
 				retime(
-					loading,
+					context,
 					classGroup,
 					"start",
 					({ period }) => (ofShift.find((bell) => bell.period === period) ?? ofShift[0]).place,
@@ -128,9 +131,9 @@ export function loadBells(loading: Loading, rows: Row<"bells">[]): Suspect[] {
 	)
 }
 
-export function loadDaysOff(loading: Loading, rows: Row<"days-off">[]): void {
-	const { db, directory } = loading
-	loading.problems.each(rows, ({ place, date, cancelled, class: className }) => {
+export function loadDaysOff(context: ImportContext, rows: Row<"days-off">[]): void {
+	const { db, directory } = context
+	context.problems.each(rows, ({ place, date, cancelled, class: className }) => {
 		const year = directory.yearFrom(date)
 		const classGroupId = className ? directory.classNamed(className, year).id : null
 		const same = and(eq(daysOff.date, date), sql`${daysOff.classGroupId} is ${classGroupId}`)
@@ -139,10 +142,10 @@ export function loadDaysOff(loading: Loading, rows: Row<"days-off">[]): void {
 
 		if (cancelled) db.delete(daysOff).where(same).run()
 		else db.insert(daysOff).values({ date, classGroupId }).run()
-		loading.count("days off", cancelled ? "cancelled" : "added")
+		context.count("days off", cancelled ? "cancelled" : "added")
 		touch(db, "school", "calendar")
 		const replan = { from: date, placeOf: (): Place => place }
-		if (classGroupId) loading.replan(classGroupId, replan)
-		else replanYear(loading, year, replan)
+		if (classGroupId) context.replan(classGroupId, replan)
+		else replanYear(context, year, replan)
 	})
 }

@@ -1,14 +1,14 @@
 import { groupBy, overlaps, weekdayOf, type Bell } from "@school-diary/core"
 import { eq } from "drizzle-orm"
-import { findUser } from "../../users/users"
 import { readCalendar } from "../../classes/calendar"
 import { classGroups } from "../../classes/tables"
+import { findUser } from "../../users/users"
+import type { ImportContext, Replan } from "./context"
 import { lessonsOfClass } from "./lessonChanges"
-import type { Loading, Replan } from "./loading"
 import { timetableOn, timetablesOf, type SlotRow } from "./timetables"
 
 /** A change that may have put a teacher or a class in two places at once. */
-export interface Suspect extends Replan {
+export interface PossibleClash extends Replan {
 	classGroupId: string
 	year: number
 	column: string
@@ -23,24 +23,28 @@ export function shareStudents(one: { group: string | null }, other: { group: str
 
 /** Has a class's coming lessons checked, since their times of day have changed. */
 export function retime(
-	{ db, today, bookings }: Loading,
+	{ db, today, bookings }: ImportContext,
 	{ id: classGroupId, year }: { id: string; year: number },
 	column: string,
-	placeOf: Suspect["placeOf"],
-): Suspect[] {
+	placeOf: PossibleClash["placeOf"],
+): PossibleClash[] {
 	const coming = lessonsOfClass(db, classGroupId, today)
 	for (const lesson of coming)
 		bookings.addLesson(lesson, { place: placeOf({ ...lesson, weekday: weekdayOf(lesson.date) }), column })
 	return coming.length > 0 ? [{ classGroupId, year, from: today, column, placeOf }] : []
 }
 
-function checkWeek({ db, problems }: Loading, slots: TimedSlot[], suspects: Suspect[]): void {
+function checkWeek(
+	{ db, problems }: ImportContext,
+	slots: TimedSlot[],
+	possibleClashes: PossibleClash[],
+): void {
 	const ofTeacher = groupBy(slots, (slot) => slot.teacherId)
 	const ofClass = groupBy(slots, (slot) => slot.classGroupId)
-	const newest = new Map(suspects.map((suspect) => [suspect.classGroupId, suspect]))
+	const newest = new Map(possibleClashes.map((possibleClash) => [possibleClash.classGroupId, possibleClash]))
 	for (const slot of slots) {
-		const suspect = newest.get(slot.classGroupId)
-		if (!suspect) continue
+		const possibleClash = newest.get(slot.classGroupId)
+		if (!possibleClash) continue
 		const atOnce = (other: TimedSlot): boolean =>
 			other !== slot && other.weekday === slot.weekday && overlaps(other, slot)
 		const elsewhere = ofTeacher.get(slot.teacherId)?.find(atOnce)
@@ -49,13 +53,13 @@ function checkWeek({ db, problems }: Loading, slots: TimedSlot[], suspects: Susp
 				.map(({ className, start, room }) => `${className} at ${start} in room ${room}`)
 				.join(", and ")
 			problems.add(
-				suspect.placeOf(slot),
+				possibleClash.placeOf(slot),
 				`${findUser(db, slot.teacherId).username} would have two lessons at once: ${where}.`,
-				suspect.column,
+				possibleClash.column,
 			)
 		} else if (ofClass.get(slot.classGroupId)?.some((other) => atOnce(other) && shareStudents(other, slot))) {
 			problems.add(
-				suspect.placeOf(slot),
+				possibleClash.placeOf(slot),
 				`In this period ${slot.className} has a lesson for the whole class and one for a group.`,
 				"group",
 			)
@@ -64,10 +68,10 @@ function checkWeek({ db, problems }: Loading, slots: TimedSlot[], suspects: Susp
 }
 
 /** Checks the school's timetables as they stand on each date on which one of them begins. */
-export function checkClashes(loading: Loading, suspects: Suspect[]): void {
-	const { db } = loading
+export function checkClashes(context: ImportContext, possibleClashes: PossibleClash[]): void {
+	const { db } = context
 	const { bells } = readCalendar(db)
-	for (const [year, ofYear] of groupBy(suspects, (suspect) => suspect.year)) {
+	for (const [year, ofYear] of groupBy(possibleClashes, (possibleClash) => possibleClash.year)) {
 		const classes = db
 			.select()
 			.from(classGroups)
@@ -75,10 +79,10 @@ export function checkClashes(loading: Loading, suspects: Suspect[]): void {
 			.all()
 			.map((row) => ({ ...row, timetables: timetablesOf(db, row.id) }))
 		for (const date of new Set([
-			...ofYear.map((suspect) => suspect.from),
+			...ofYear.map((possibleClash) => possibleClash.from),
 			...classes.flatMap(({ timetables }) => [...timetables.keys()]),
 		])) {
-			const begun = ofYear.filter((suspect) => suspect.from <= date)
+			const begun = ofYear.filter((possibleClash) => possibleClash.from <= date)
 			if (begun.length === 0) continue
 			const slots = classes.flatMap(({ name, shift, timetables }) =>
 				timetableOn(timetables, date).flatMap((slot) =>
@@ -87,7 +91,7 @@ export function checkClashes(loading: Loading, suspects: Suspect[]): void {
 						.map((bell) => ({ ...slot, ...bell, className: name })),
 				),
 			)
-			checkWeek(loading, slots, begun)
+			checkWeek(context, slots, begun)
 		}
 	}
 }

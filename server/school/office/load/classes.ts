@@ -1,20 +1,20 @@
 import { and, eq, notInArray } from "drizzle-orm"
-import { lessons } from "../../lessons/tables"
+import { touchEverything } from "../../../plumbing/sync/changes"
 import { readCalendar } from "../../classes/calendar"
 import { classGroups } from "../../classes/tables"
-import { touchEverything } from "../../../plumbing/sync/changes"
+import { lessons } from "../../lessons/tables"
 import { BadValue } from "../problems"
 import type { Row } from "../sheets/rows"
-import { retime, type Suspect } from "./clashes"
+import { retime, type PossibleClash } from "./clashes"
+import type { ImportContext } from "./context"
 import { stableId } from "./ids"
-import type { Loading } from "./loading"
 
 /** Returns the classes that moved to another shift, whose teachers may now clash. */
-export function loadClasses(loading: Loading, rows: Row<"classes">[]): Suspect[] {
-	const { db, directory } = loading
+export function loadClasses(context: ImportContext, rows: Row<"classes">[]): PossibleClash[] {
+	const { db, directory } = context
 	const { bells } = readCalendar(db)
-	const suspects: Suspect[] = []
-	loading.problems.each(rows, ({ place, class: name, shift, homeroom, ...row }) => {
+	const possibleClashes: PossibleClash[] = []
+	context.problems.each(rows, ({ place, class: name, shift, homeroom, ...row }) => {
 		const year = row.year ?? directory.latestYear()
 		directory.startOf(year)
 		directory.refuseLookalike(name, year)
@@ -24,16 +24,16 @@ export function loadClasses(loading: Loading, rows: Row<"classes">[]): Suspect[]
 		// The class is loaded despite these two problems, so that its students' rows do not fail with it.
 		const periods = bells.filter((bell) => bell.shift === shift).map((bell) => bell.period)
 		if (periods.length === 0)
-			loading.problems.add(place, `The bells sheet has no times for shift ${shift}.`, "shift")
+			context.problems.add(place, `The bells sheet has no times for shift ${shift}.`, "shift")
 		let homeroomId = homeroom === undefined ? (held?.homeroomId ?? null) : null
 		if (homeroom)
-			loading.problems.attempt(
+			context.problems.attempt(
 				place,
 				() => (homeroomId = directory.person(homeroom, "teacher", "homeroom").id),
 			)
 
 		const wanted = { id, year, name, shift, homeroomId }
-		if (!loading.differs("classes", held, wanted)) return
+		if (!context.differs("classes", held, wanted)) return
 		db.insert(classGroups)
 			.values(wanted)
 			.onConflictDoUpdate({ target: classGroups.id, set: { shift, homeroomId } })
@@ -54,7 +54,7 @@ export function loadClasses(loading: Loading, rows: Row<"classes">[]): Suspect[]
 			)
 		touchEverything(db, `class:${id}`)
 		touchEverything(db, `staff:${id}`)
-		suspects.push(...retime(loading, wanted, "shift", () => place))
+		possibleClashes.push(...retime(context, wanted, "shift", () => place))
 	})
-	return suspects
+	return possibleClashes
 }

@@ -1,13 +1,13 @@
 import { groupBy } from "@school-diary/core"
 import { placeholders, prepared } from "../../../plumbing/database/prepared"
+import { touch } from "../../../plumbing/sync/changes"
+import { staysOf } from "../../classes/enrolments"
 import { finalGradesOf } from "../../grades/finals"
 import { finals } from "../../grades/tables"
-import { staysOf } from "../../classes/enrolments"
-import { touch } from "../../../plumbing/sync/changes"
 import { BadValue } from "../problems"
 import type { Row } from "../sheets/rows"
+import type { ImportContext } from "./context"
 import { stableId } from "./ids"
-import type { Loading } from "./loading"
 
 const upsertFinal = prepared((db) =>
 	db
@@ -21,8 +21,8 @@ const upsertFinal = prepared((db) =>
 )
 
 /** A row with no grade is skipped, so an exported sheet can be loaded half filled. */
-export function loadFinals(loading: Loading, rows: Row<"finals">[]): void {
-	const { db, directory, problems } = loading
+export function loadFinals(context: ImportContext, rows: Row<"finals">[]): void {
+	const { db, directory, problems } = context
 	for (const own of groupBy(rows, (row) => `${row.year} ${row.username}`).values()) {
 		const [first] = own
 		problems.attempt(first.place, () => {
@@ -38,7 +38,7 @@ export function loadFinals(loading: Loading, rows: Row<"finals">[]): void {
 				const subjectId = directory.subject(subject).id
 				if (
 					!grade ||
-					!loading.differs(
+					!context.differs(
 						"final grades",
 						held.find((final) => final.term === term && final.subjectId === subjectId),
 						{ grade },

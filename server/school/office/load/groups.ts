@@ -1,12 +1,12 @@
 import { rosterOf } from "@school-diary/core"
 import { membersOf } from "../../classes/enrolments"
 import { findClass } from "../../classes/lookups"
-import { latest, type Loading } from "./loading"
+import { latest, type ImportContext } from "./context"
 import { timetableOn, timetablesOf } from "./timetables"
 
 /** Points out students who are in none of a split class's groups, as after a group's name is mistyped. */
 export function noteUngrouped(
-	{ db, directory, notes, tomorrow }: Loading,
+	{ db, directory, notes, tomorrow }: ImportContext,
 	classGroupIds: Iterable<string>,
 ): void {
 	for (const id of new Set(classGroupIds)) {

@@ -6,8 +6,8 @@ import { holdOn, touchTuition } from "../../tuition/ledger"
 import { invoices } from "../../tuition/tables"
 import { BadValue } from "../problems"
 import type { Row } from "../sheets/rows"
+import type { ImportContext } from "./context"
 import { stableId } from "./ids"
-import type { Loading } from "./loading"
 
 const invoiceById = prepared((db) =>
 	db
@@ -27,10 +27,10 @@ const upsertInvoice = prepared((db) =>
 		.prepare(),
 )
 
-export function loadInvoices(loading: Loading, rows: Row<"invoices">[]): void {
-	const { db, school } = loading
-	loading.problems.each(rows, ({ number, title, amount: amountTiyin, due: dueDate, ...row }) => {
-		const studentId = loading.directory.person(row.username, "student", "username").id
+export function loadInvoices(context: ImportContext, rows: Row<"invoices">[]): void {
+	const { db, school } = context
+	context.problems.each(rows, ({ number, title, amount: amountTiyin, due: dueDate, ...row }) => {
+		const studentId = context.directory.person(row.username, "student", "username").id
 		// A spreadsheet turns 0001 into 1, which must not bill a family twice.
 		const id = stableId("invoice", number.toLowerCase().replace(/^0+/, ""))
 		const held = invoiceById(db).get({ id })
@@ -41,7 +41,7 @@ export function loadInvoices(loading: Loading, rows: Row<"invoices">[]): void {
 			)
 
 		const withdrawn = (row.withdrawn === undefined ? held?.withdrawn : row.withdrawn) ?? false
-		if (!loading.differs("invoices", held, { title, amountTiyin, dueDate, withdrawn })) return
+		if (!context.differs("invoices", held, { title, amountTiyin, dueDate, withdrawn })) return
 		const hold = held && holdOn(school, held)
 		if (hold === "paid" || hold === "reserved") {
 			throw new BadValue(

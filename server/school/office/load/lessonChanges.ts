@@ -1,10 +1,10 @@
 import { and, between, eq, getTableColumns, sql } from "drizzle-orm"
 import type { Db } from "../../../plumbing/database/open"
 import { prepared } from "../../../plumbing/database/prepared"
+import { findClass, findSubject } from "../../classes/lookups"
 import type { LessonRow } from "../../lessons/log"
 import { entries, lessons } from "../../lessons/tables"
-import { findClass, findSubject } from "../../classes/lookups"
-import type { Loading } from "./loading"
+import type { ImportContext } from "./context"
 
 /** `wasTaught`: the log has marks, so the lesson took place whatever a sheet says. */
 export type HeldLesson = LessonRow & { wasTaught: boolean }
@@ -35,7 +35,7 @@ export function lessonsOfClass(
 
 /** Names a taught lesson that the sheets would have cancelled, or given another subject. */
 export function noteTaught(
-	{ db, notes }: Loading,
+	{ db, notes }: ImportContext,
 	{ classGroupId, subjectId, date, period }: LessonRow,
 ): void {
 	notes.push(

@@ -1,13 +1,13 @@
 import type { Role } from "@school-diary/core"
 import { eq } from "drizzle-orm"
-import { users } from "../../accounts/tables"
-import { userNamed, type UserRow } from "../../users/users"
 import { placeholders, prepared } from "../../../plumbing/database/prepared"
 import { touch, touchEverything } from "../../../plumbing/sync/changes"
+import { users } from "../../users/tables"
+import { userNamed, type UserRow } from "../../users/users"
 import { BadValue } from "../problems"
 import type { Row } from "../sheets/rows"
+import type { ImportContext } from "./context"
 import { stableId } from "./ids"
-import type { Loading } from "./loading"
 
 /** Gives the password hash of a new account. Hashing is slow, so it is done before the transaction. */
 export type HashOf = (username: string) => string
@@ -22,17 +22,17 @@ const insertUser = prepared((db) =>
 
 /** Creates or updates an account. An existing account's password is never touched. */
 export function loadPerson(
-	loading: Loading,
+	context: ImportContext,
 	role: Role,
 	{ username, name, locale }: Row<"teachers">,
 	hashOf: HashOf,
 ): { user: UserRow; wasRenamed: boolean } {
-	const { db } = loading
+	const { db } = context
 	const held = userNamed(db, username)
 	if (held && held.role !== role)
 		throw new BadValue(`The username "${username}" belongs to a ${held.role}.`, "username")
 	const wanted = { displayName: name, locale: locale ?? held?.locale ?? "uz" }
-	const differs = loading.differs(`${role}s`, held, wanted)
+	const differs = context.differs(`${role}s`, held, wanted)
 	if (!held)
 		return {
 			user: insertUser(db).get({
@@ -52,19 +52,19 @@ export function loadPerson(
 }
 
 /** Sets the last day on which the account can sign in, and says whether that is a change. */
-export function setLastDay({ db }: Loading, user: UserRow, activeUntil: string | null): boolean {
+export function setLastDay({ db }: ImportContext, user: UserRow, activeUntil: string | null): boolean {
 	if (user.activeUntil === activeUntil) return false
 	db.update(users).set({ activeUntil }).where(eq(users.no, user.no)).run()
 	touch(db, `user:${user.id}`, "me")
 	return true
 }
 
-export function loadTeachers(loading: Loading, rows: Row<"teachers">[], hashOf: HashOf): void {
-	loading.problems.each(rows, (row) => {
-		const { user, wasRenamed } = loadPerson(loading, "teacher", row, hashOf)
+export function loadTeachers(context: ImportContext, rows: Row<"teachers">[], hashOf: HashOf): void {
+	context.problems.each(rows, (row) => {
+		const { user, wasRenamed } = loadPerson(context, "teacher", row, hashOf)
 		// A teacher's name stands in lessons, threads and announcements all over the school.
-		if (wasRenamed) touchEverything(loading.db, "school")
-		if (row.until !== undefined && setLastDay(loading, user, row.until))
-			loading.count("teachers' last days", "changed")
+		if (wasRenamed) touchEverything(context.db, "school")
+		if (row.until !== undefined && setLastDay(context, user, row.until))
+			context.count("teachers' last days", "changed")
 	})
 }

@@ -1,16 +1,16 @@
 import { closedReason, datesBetween, groupBy, weekdayOf, type Calendar } from "@school-diary/core"
 import { placeholders, prepared } from "../../../plumbing/database/prepared"
+import { touchEverything } from "../../../plumbing/sync/changes"
+import { readCalendar } from "../../classes/calendar"
+import { findClass } from "../../classes/lookups"
 import { alterLesson } from "../../lessons/alterLesson"
 import type { LessonRow } from "../../lessons/log"
 import { lessons } from "../../lessons/tables"
 import { touchLesson } from "../../lessons/touches"
-import { readCalendar } from "../../classes/calendar"
-import { findClass } from "../../classes/lookups"
-import { touchEverything } from "../../../plumbing/sync/changes"
 import { shareStudents } from "./clashes"
+import type { ImportContext } from "./context"
 import { lessonId, stableId } from "./ids"
 import { lessonsOfClass, noteTaught, type HeldLesson } from "./lessonChanges"
-import type { Loading } from "./loading"
 import { timetableOn, timetablesOf } from "./timetables"
 
 type Planned = Pick<
@@ -46,21 +46,21 @@ function departureFrom(planned: Planned, held: HeldLesson): Partial<LessonRow> |
 }
 
 /** Brings one day of a class in line with its plan, null on a day with no school. Returns what it changed, before and after. */
-function planDay(loading: Loading, plan: Planned[] | null, held: HeldLesson[]): Planned[] {
+function planDay(context: ImportContext, plan: Planned[] | null, held: HeldLesson[]): Planned[] {
 	const changed: Planned[] = []
 	const staying: HeldLesson[] = []
 	for (const lesson of held.filter(
 		({ id, retired }) => !retired && !plan?.some((planned) => planned.id === id),
 	)) {
-		if (lesson.wasTaught && !(plan && lesson.addedInFreePeriod)) noteTaught(loading, lesson)
+		if (lesson.wasTaught && !(plan && lesson.addedInFreePeriod)) noteTaught(context, lesson)
 		if (lesson.wasTaught || (plan && lesson.addedInFreePeriod)) {
 			staying.push(lesson)
 			continue
 		}
 		changed.push(
-			alterLesson(loading.school, lesson, { retired: true, cancelledAt: lesson.cancelledAt ?? loading.now }),
+			alterLesson(context.school, lesson, { retired: true, cancelledAt: lesson.cancelledAt ?? context.now }),
 		)
-		loading.count("lessons", "cancelled")
+		context.count("lessons", "cancelled")
 	}
 
 	for (const planned of plan ?? []) {
@@ -72,19 +72,24 @@ function planDay(loading: Loading, plan: Planned[] | null, held: HeldLesson[]): 
 		if (isPeriodTaken && (!lesson || lesson.retired)) continue
 		const change = lesson && departureFrom(planned, lesson)
 		if (lesson && change) {
-			changed.push(lesson, alterLesson(loading.school, lesson, change))
-			loading.count("lessons", "changed")
+			changed.push(lesson, alterLesson(context.school, lesson, change))
+			context.count("lessons", "changed")
 		} else if (!lesson) {
-			insertLesson(loading.db).run(planned)
+			insertLesson(context.db).run(planned)
 			changed.push(planned)
-			loading.count("lessons", "added")
+			context.count("lessons", "added")
 		}
 	}
 	return changed
 }
 
-function planClass(loading: Loading, calendar: Calendar, classGroupId: string, from: string): Planned[] {
-	const { db } = loading
+function planClass(
+	context: ImportContext,
+	calendar: Calendar,
+	classGroupId: string,
+	from: string,
+): Planned[] {
+	const { db } = context
 	const { year } = findClass(db, classGroupId)
 	const ofYear = { ...calendar, quarters: calendar.quarters.filter((quarter) => quarter.year === year) }
 	const timetables = timetablesOf(db, classGroupId)
@@ -113,22 +118,22 @@ function planClass(loading: Loading, calendar: Calendar, classGroupId: string, f
 						room,
 					}
 				})
-			return planDay(loading, closedReason(ofYear, date, classGroupId) ? null : plan, held.get(date) ?? [])
+			return planDay(context, closedReason(ofYear, date, classGroupId) ? null : plan, held.get(date) ?? [])
 		},
 	)
 }
 
 /** Generates dated lessons from the timetables and the calendar, wherever either changed. */
-export function planLessons(loading: Loading): void {
-	const { db } = loading
+export function planLessons(context: ImportContext): void {
+	const { db } = context
 	const calendar = readCalendar(db)
-	for (const [classGroupId, replans] of loading.replans) {
+	for (const [classGroupId, replans] of context.replans) {
 		const first = replans.reduce((one, other) => (other.from < one.from ? other : one))
-		const changed = planClass(loading, calendar, classGroupId, first.from)
+		const changed = planClass(context, calendar, classGroupId, first.from)
 		for (const lesson of changed) {
 			const { date, period, group } = lesson
 			const { placeOf } = replans.find(({ from }) => from <= date) ?? first
-			loading.bookings.addLesson(lesson, { place: placeOf({ weekday: weekdayOf(date), period, group }) })
+			context.bookings.addLesson(lesson, { place: placeOf({ weekday: weekdayOf(date), period, group }) })
 		}
 		if (changed.length <= FEW_LESSONS) {
 			for (const lesson of changed) touchLesson(db, lesson)

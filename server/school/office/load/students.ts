@@ -1,21 +1,20 @@
 import { isDeepStrictEqual } from "node:util"
 import { addDays, groupBy } from "@school-diary/core"
 import { and, between, eq, sql } from "drizzle-orm"
-import type { UserRow } from "../../users/users"
 import type { Db } from "../../../plumbing/database/open"
 import { placeholders, prepared } from "../../../plumbing/database/prepared"
-import { touchStandings } from "../../grades/standings"
-import { keepOnRosters, offRosterLessonsOf } from "../../lessons/offRoster"
-import { entries, lessons } from "../../lessons/tables"
-import { touchLog } from "../../lessons/touches"
-import { touchThreadsWith } from "../../messages/threads"
+import { touch, touchEverything, touchKind } from "../../../plumbing/sync/changes"
 import { staysOf, type Stay } from "../../classes/enrolments"
 import { findClass } from "../../classes/lookups"
 import { enrolments } from "../../classes/tables"
-import { touch, touchEverything, touchKind } from "../../../plumbing/sync/changes"
+import { keepOnRosters, offRosterLessonsOf } from "../../lessons/offRoster"
+import { entries, lessons } from "../../lessons/tables"
+import { touchLog, touchStandings } from "../../lessons/touches"
+import { touchThreadsWith } from "../../messages/threads"
+import type { UserRow } from "../../users/users"
 import { BadValue } from "../problems"
 import type { Row } from "../sheets/rows"
-import { earliest, latest, type Loading } from "./loading"
+import { earliest, latest, type ImportContext } from "./context"
 import { loadPerson, setLastDay, type HashOf } from "./people"
 
 const deleteStays = prepared((db) =>
@@ -31,7 +30,7 @@ const insertStay = prepared((db) =>
 		.prepare(),
 )
 
-function wasMarkedBefore({ db }: Loading, student: UserRow, stay: Stay, date: string): boolean {
+function wasMarkedBefore({ db }: ImportContext, student: UserRow, stay: Stay, date: string): boolean {
 	const marked = db
 		.select({ no: lessons.no })
 		.from(lessons)
@@ -44,13 +43,13 @@ function wasMarkedBefore({ db }: Loading, student: UserRow, stay: Stay, date: st
 
 /** The student's stays once a row is applied. `nextFrom` is where the student's next row begins. */
 function placeStudent(
-	loading: Loading,
+	context: ImportContext,
 	student: UserRow,
 	stays: Stay[],
 	row: Row<"students">,
 	nextFrom?: string | null,
 ): Stay[] {
-	const { directory, tomorrow } = loading
+	const { directory, tomorrow } = context
 	const year = row.until && !row.from ? directory.yearUntil(row.until) : directory.yearFrom(row.from)
 	const { id: classGroupId, name: className } = directory.classNamed(row.class, year)
 	const ofYear = stays.filter((stay) => stay.year === year)
@@ -73,7 +72,7 @@ function placeStudent(
 		row.from &&
 		repeated &&
 		repeated === ofYear[0] &&
-		!wasMarkedBefore(loading, student, repeated, row.from)
+		!wasMarkedBefore(context, student, repeated, row.from)
 	)
 		from = row.from
 	const until = row.until === undefined ? (repeated?.until ?? null) : row.until
@@ -98,14 +97,14 @@ function touchMentions(db: Db, student: UserRow): void {
 }
 
 /** Returns the classes whose members changed. */
-export function loadStudents(loading: Loading, rows: Row<"students">[], hashOf: HashOf): Set<string> {
-	const { db, problems } = loading
+export function loadStudents(context: ImportContext, rows: Row<"students">[], hashOf: HashOf): Set<string> {
+	const { db, problems } = context
 	const changedClassIds = new Set<string>()
 
 	for (const own of groupBy(rows, (row) => row.username).values()) {
 		const [first] = own.sort((one, other) => (one.from ?? "").localeCompare(other.from ?? ""))
 		problems.attempt(first.place, () => {
-			const { user, wasRenamed } = loadPerson(loading, "student", first, hashOf)
+			const { user, wasRenamed } = loadPerson(context, "student", first, hashOf)
 			const held = staysOf(db, user.id)
 			let stays = held
 			problems.each(own, (row) => {
@@ -114,7 +113,7 @@ export function loadStudents(loading: Loading, rows: Row<"students">[], hashOf: 
 						`Row ${first.place.row} gives the username "${row.username}" to ${first.name}.`,
 						"name",
 					)
-				stays = placeStudent(loading, user, stays, row, own[own.indexOf(row) + 1]?.from)
+				stays = placeStudent(context, user, stays, row, own[own.indexOf(row) + 1]?.from)
 			})
 
 			const hasMoved = !isDeepStrictEqual(held, stays)
@@ -122,12 +121,12 @@ export function loadStudents(loading: Loading, rows: Row<"students">[], hashOf: 
 				for (const stay of [...held, ...stays]) changedClassIds.add(stay.classGroupId)
 			if (wasRenamed) touchMentions(db, user)
 			if (!hasMoved) return
-			loading.count("enrolments", held.length === 0 ? "added" : "changed")
+			context.count("enrolments", held.length === 0 ? "added" : "changed")
 			deleteStays(db).run({ studentId: user.id })
 			for (const stay of stays) insertStay(db).run({ ...stay, groups: JSON.stringify(stay.groups) })
-			loading.bookings.addMove(user.id, first.place, held, stays)
+			context.bookings.addMove(user.id, first.place, held, stays)
 			keepOnRosters(db, user.no, held, stays)
-			setLastDay(loading, user, stays.at(-1)?.until ?? null)
+			setLastDay(context, user, stays.at(-1)?.until ?? null)
 			touchEverything(db, `user:${user.id}`)
 		})
 	}

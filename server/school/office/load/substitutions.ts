@@ -1,16 +1,16 @@
 import type { News } from "@school-diary/core"
+import { findSubject } from "../../classes/lookups"
 import { alterLesson } from "../../lessons/alterLesson"
 import type { LessonRow } from "../../lessons/log"
 import { pairsOfTeachers } from "../../lessons/simultaneous"
 import { touchLesson } from "../../lessons/touches"
 import { notify } from "../../notifications/notify"
-import { findSubject } from "../../classes/lookups"
 import { BadValue } from "../problems"
 import type { Row } from "../sheets/rows"
+import type { ImportContext } from "./context"
 import { lessonsOfClass, noteTaught, type HeldLesson } from "./lessonChanges"
-import type { Loading } from "./loading"
 
-function lessonsNamed({ db, directory }: Loading, row: Row<"substitutions">): HeldLesson[] {
+function lessonsNamed({ db, directory }: ImportContext, row: Row<"substitutions">): HeldLesson[] {
 	const { id, name } = directory.classNamed(row.class, directory.yearFrom(row.date))
 	const named = lessonsOfClass(db, id, row.date, row.date).filter(
 		({ period, group }) => period === row.period && (!row.group || group === row.group),
@@ -37,8 +37,12 @@ function lessonsNamed({ db, directory }: Loading, row: Row<"substitutions">): He
 	return named.filter((lesson) => current.includes(lesson) || (row.cancelled && isInTheWay(lesson)))
 }
 
-function substituted(loading: Loading, lesson: HeldLesson, row: Row<"substitutions">): Partial<LessonRow> {
-	const { directory, now } = loading
+function substituted(
+	context: ImportContext,
+	lesson: HeldLesson,
+	row: Row<"substitutions">,
+): Partial<LessonRow> {
+	const { directory, now } = context
 	const planned = {
 		plannedSubjectId: lesson.plannedSubjectId ?? lesson.subjectId,
 		plannedTeacherId: lesson.plannedTeacherId ?? lesson.teacherId,
@@ -46,7 +50,7 @@ function substituted(loading: Loading, lesson: HeldLesson, row: Row<"substitutio
 	}
 	const wantedSubjectId = row.subject ? directory.subjectOrNew(row.subject).id : planned.plannedSubjectId
 	const subjectId = lesson.wasTaught ? lesson.subjectId : wantedSubjectId
-	if (subjectId !== wantedSubjectId) noteTaught(loading, lesson)
+	if (subjectId !== wantedSubjectId) noteTaught(context, lesson)
 	const teacherId = row.teacher
 		? directory.person(row.teacher, "teacher", "teacher").id
 		: planned.plannedTeacherId
@@ -64,7 +68,7 @@ function substituted(loading: Loading, lesson: HeldLesson, row: Row<"substitutio
 	}
 }
 
-function announce({ school, db, today }: Loading, before: LessonRow, after: LessonRow): void {
+function announce({ school, db, today }: ImportContext, before: LessonRow, after: LessonRow): void {
 	const { id, classGroupId, group, date, period } = after
 	const news: News = {
 		type: "substitution",
@@ -80,19 +84,19 @@ function announce({ school, db, today }: Loading, before: LessonRow, after: Less
 	}
 }
 
-export function loadSubstitutions(loading: Loading, rows: Row<"substitutions">[]): void {
-	loading.problems.each(rows, (row) => {
-		for (const lesson of lessonsNamed(loading, row)) {
+export function loadSubstitutions(context: ImportContext, rows: Row<"substitutions">[]): void {
+	context.problems.each(rows, (row) => {
+		for (const lesson of lessonsNamed(context, row)) {
 			if (row.cancelled && lesson.wasTaught) {
-				noteTaught(loading, lesson)
+				noteTaught(context, lesson)
 				continue
 			}
-			const change = substituted(loading, lesson, row)
-			if (!loading.differs("substituted lessons", lesson, change)) continue
-			const after = alterLesson(loading.school, lesson, change)
-			announce(loading, lesson, after)
+			const change = substituted(context, lesson, row)
+			if (!context.differs("substituted lessons", lesson, change)) continue
+			const after = alterLesson(context.school, lesson, change)
+			announce(context, lesson, after)
 			const isSubstitute = after.teacherId !== lesson.teacherId && Boolean(row.teacher)
-			loading.bookings.addLesson(after, {
+			context.bookings.addLesson(after, {
 				place: row.place,
 				...(isSubstitute && { column: "teacher", isSubstitute }),
 			})

@@ -2,14 +2,14 @@ import { addDays, groupBy } from "@school-diary/core"
 import { and, eq, inArray } from "drizzle-orm"
 import type { Db } from "../../../plumbing/database/open"
 import { placeholders, prepared } from "../../../plumbing/database/prepared"
+import { touchEverything } from "../../../plumbing/sync/changes"
 import { readCalendar } from "../../classes/calendar"
 import type { ClassRow } from "../../classes/lookups"
 import { timetableSlots } from "../../classes/tables"
-import { touchEverything } from "../../../plumbing/sync/changes"
 import { BadValue, type Place } from "../problems"
 import type { Row } from "../sheets/rows"
-import type { Suspect } from "./clashes"
-import { earliest, latest, type Loading } from "./loading"
+import type { PossibleClash } from "./clashes"
+import { earliest, latest, type ImportContext } from "./context"
 
 export type SlotRow = typeof timetableSlots.$inferSelect
 type Slot = Omit<SlotRow, "classGroupId" | "from">
@@ -49,15 +49,15 @@ function fingerprint(slots: Slot[]): string {
 
 /** Stores one timetable, and returns its `from`; null if the class already has it. `dated` are the sheet's own dates for this class. */
 function storeTimetable(
-	loading: Loading,
+	context: ImportContext,
 	slots: [SheetSlot, ...SheetSlot[]],
 	dated: string[],
 ): string | null {
-	const { db } = loading
+	const { db } = context
 	const [{ classGroup, from: given }] = slots
 	const held = timetablesOf(db, classGroup.id)
-	const yearStart = loading.directory.startOf(classGroup.year)
-	const from = given ?? (held.size === 0 ? yearStart : latest(loading.tomorrow, yearStart))
+	const yearStart = context.directory.startOf(classGroup.year)
+	const from = given ?? (held.size === 0 ? yearStart : latest(context.tomorrow, yearStart))
 
 	// Undated rows beside dated ones are the timetable that came before those.
 	const spokenOf = given ?? earliest(from, dated[0] && addDays(dated[0], -1))
@@ -70,7 +70,7 @@ function storeTimetable(
 
 	const overtaken = [...held.keys()].filter((date) => date > from && !dated.includes(date))
 	for (const date of overtaken)
-		loading.notes.push(
+		context.notes.push(
 			`The timetable of ${classGroup.name} from ${date} is replaced by the one from ${from}.`,
 		)
 	db.delete(timetableSlots)
@@ -80,7 +80,7 @@ function storeTimetable(
 		.run()
 	for (const slot of slots) insertSlot(db).run({ ...slot, classGroupId: classGroup.id, from })
 
-	loading.count("timetables", held.size === 0 ? "added" : "changed")
+	context.count("timetables", held.size === 0 ? "added" : "changed")
 	touchEverything(db, `class:${classGroup.id}`)
 	touchEverything(db, `staff:${classGroup.id}`)
 	for (const teacherId of new Set([...slots, ...[...held.values()].flat()].map((slot) => slot.teacherId)))
@@ -89,9 +89,9 @@ function storeTimetable(
 }
 
 /** Returns the timetables that changed, to be checked for clashes. */
-export function loadTimetables(loading: Loading, rows: Row<"timetable">[]): Suspect[] {
-	const { directory, problems } = loading
-	const { bells } = readCalendar(loading.db)
+export function loadTimetables(context: ImportContext, rows: Row<"timetable">[]): PossibleClash[] {
+	const { directory, problems } = context
+	const { bells } = readCalendar(context.db)
 	const slots: SheetSlot[] = []
 	problems.each(rows, ({ place, weekday, period, ...row }) => {
 		const classGroup = directory.classNamed(row.class, directory.yearFrom(row.from))
@@ -113,20 +113,20 @@ export function loadTimetables(loading: Loading, rows: Row<"timetable">[]): Susp
 		})
 	})
 
-	const suspects: Suspect[] = []
+	const possibleClashes: PossibleClash[] = []
 	for (const ofClass of groupBy(slots, (slot) => slot.classGroup.id).values()) {
 		ofClass.sort((one, other) => (one.from ?? "").localeCompare(other.from ?? ""))
 		const dated = ofClass.flatMap((slot) => slot.from ?? [])
 		for (const timetable of groupBy(ofClass, (slot) => slot.from).values()) {
 			const [{ place, classGroup }] = timetable
-			const placeOf: Suspect["placeOf"] = ({ weekday, period, group }) =>
+			const placeOf: PossibleClash["placeOf"] = ({ weekday, period, group }) =>
 				timetable.find((slot) => slot.weekday === weekday && slot.period === period && slot.group === group)
 					?.place ?? place
 			problems.attempt(place, () => {
-				const from = storeTimetable(loading, timetable, dated)
+				const from = storeTimetable(context, timetable, dated)
 				if (!from) return
-				loading.replan(classGroup.id, { from, placeOf })
-				suspects.push({
+				context.replan(classGroup.id, { from, placeOf })
+				possibleClashes.push({
 					classGroupId: classGroup.id,
 					year: classGroup.year,
 					from,
@@ -136,5 +136,5 @@ export function loadTimetables(loading: Loading, rows: Row<"timetable">[]): Susp
 			})
 		}
 	}
-	return suspects
+	return possibleClashes
 }

@@ -7,9 +7,9 @@ import writeWorkbook from "write-excel-file/node"
 import { openSchool } from "../../../plumbing/context"
 import { loadFiles } from "../../../testing/actions"
 import { SAMPLE_SHEETS, SCHOOL_MORNING } from "../../../testing/sampleSchool"
-import * as cell from "./cells"
 import { parseDate } from "./dates"
 import { sheetCalled } from "./header"
+import * as cell from "./cells"
 
 const filesIn = (folder) =>
 	Object.fromEntries(readdirSync(folder).map((name) => [name, readFileSync(join(folder, name))]))

@@ -16,7 +16,7 @@ export interface Replan {
 }
 
 /** What the steps of one import share. */
-export class Loading {
+export class ImportContext {
 	readonly db: Db
 	readonly now: number
 	readonly today: string

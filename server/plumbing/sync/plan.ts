@@ -1,0 +1,73 @@
+import { crc32 } from "node:zlib"
+import { DAY, momentOf, splitViewKey, viewKey, type SyncPage, type ViewKind } from "@school-diary/core"
+import type { School } from "../context"
+import { EVERYTHING, keysChangedSince } from "./changes"
+import type { SyncPoint } from "./cursor"
+import type { ReadContext, SyncWiring, ViewSources } from "./source"
+
+export interface ViewName {
+	kind: ViewKind
+	id: string
+	key: string
+}
+
+export interface SyncPlan extends Pick<SyncPage, "gone" | "keep"> {
+	send: ViewName[]
+}
+
+/** Each view is sent again once in this many days, changed or not, so a missed `touch` mends itself. */
+const REFRESH_DAYS = 7
+
+function keptViews(sources: ViewSources, context: ReadContext, kinds?: ReadonlySet<unknown>): ViewName[] {
+	return (Object.keys(sources) as ViewKind[]).flatMap((kind) => {
+		const { access, classes, kept } = sources[kind]
+		if (kinds?.has(kind) === false || (access !== "account" && access !== context.viewer.role)) return []
+		const keys = kept?.(context) ?? [""]
+		const ids = classes?.(context).flatMap((id) => keys.map((key) => (key ? `${id}/${key}` : id))) ?? keys
+		return ids.toSorted().map((id) => ({ kind, id, key: viewKey(kind, id) }))
+	})
+}
+
+function hadItsTurn(key: string, since: string, today: string): boolean {
+	const round = (date: string): number => Math.floor((Date.parse(date) / DAY + crc32(key)) / REFRESH_DAYS)
+	return round(since) !== round(today)
+}
+
+/** What to send and drop for a phone whose last whole sync ended at `base`. */
+export function planSync(
+	school: School,
+	wiring: SyncWiring,
+	context: ReadContext,
+	base: SyncPoint | null,
+): SyncPlan {
+	const { sources } = wiring
+	const changed = base
+		? keysChangedSince(school.db, wiring.scopesOf(context), base.seq)
+		: new Set([EVERYTHING])
+	const hasChanged = ({ kind, key }: ViewName): boolean =>
+		changed.has(key) || changed.has(viewKey(kind, EVERYTHING))
+	const pruning = (isSent: (view: ViewName) => boolean): SyncPlan => {
+		const kept = keptViews(sources, context)
+		return { send: kept.filter(isSent), gone: [], keep: kept.map((view) => view.key) }
+	}
+
+	if (!base || changed.has(EVERYTHING)) return pruning(() => true)
+	if (base.date !== context.today) {
+		const then = wiring.contextOf(school, context.viewer, momentOf(base.date))
+		const keptThen = new Set(keptViews(sources, then).map((view) => view.key))
+		return pruning(
+			(view) =>
+				sources[view.kind].daily ||
+				hasChanged(view) ||
+				!keptThen.has(view.key) ||
+				hadItsTurn(view.key, base.date, context.today),
+		)
+	}
+	const send = keptViews(
+		sources,
+		context,
+		new Set([...changed].map((key) => splitViewKey(key)?.kind)),
+	).filter(hasChanged)
+	const sent = new Set(send.map((view) => view.key))
+	return { send, gone: [...changed].filter((key) => !sent.has(key) && !key.endsWith(EVERYTHING)), keep: null }
+}

@@ -1,0 +1,52 @@
+import { keptQuarters, quarterId, quarterOn, schoolYearOn, type QuarterSpan } from "@school-diary/core"
+import { found } from "../../plumbing/http/refusal"
+import type { ReadContext, ViewSources } from "../../plumbing/sync/source"
+import { taughtClassIds } from "../classes/teaching"
+import { readClassFinals } from "./classResults"
+import { readFinals } from "./finals"
+import { readGradebook } from "./gradebook"
+import { readGrades } from "./quarterGrades"
+
+/** The current quarter by default, which a school that has not begun does not have. */
+function quarterAsked({ quarters, today }: ReadContext, id: string | undefined): QuarterSpan | undefined {
+	return id
+		? found(
+				quarters.find((quarter) => quarterId(quarter) === id),
+				"quarter",
+			)
+		: quarterOn(quarters, today)
+}
+
+export const gradeSources: ViewSources<"grades" | "finals" | "classFinals" | "gradebook"> = {
+	grades: {
+		summary: "A quarter's grades and averages by subject",
+		access: "student",
+		kept: ({ quarters, today }) => keptQuarters(quarters, today).map(quarterId),
+		read: (context, { quarter }) => readGrades(context.db, context.viewer, quarterAsked(context, quarter)),
+	},
+	finals: {
+		summary: "This year's final grades and the student's own ranks",
+		access: "student",
+		read: readFinals,
+		daily: true,
+	},
+	classFinals: {
+		summary: "A class's finals and ranking, by term",
+		access: "teacher",
+		classes: taughtClassIds,
+		read: (context, { id }) => readClassFinals(context, id),
+		daily: true,
+	},
+	gradebook: {
+		summary: "A quarter's marks in the teacher's subjects, less the logs that sync keeps",
+		access: "teacher",
+		classes: taughtClassIds,
+		kept: ({ quarters, today }) =>
+			keptQuarters(quarters, today)
+				.filter(({ year }) => year === schoolYearOn(quarters, today))
+				.map(quarterId),
+		read: (context, { id, quarter }) =>
+			readGradebook(context, id, found(quarterAsked(context, quarter), "quarter")),
+		daily: true,
+	},
+}

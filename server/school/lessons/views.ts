@@ -1,0 +1,80 @@
+import { datesBetween, logReplySchema, mondayOf } from "@school-diary/core"
+import { and, between, eq, gt, sql } from "drizzle-orm"
+import { prepared } from "../../plumbing/database/prepared"
+import type { ReadContext, ViewSources } from "../../plumbing/sync/source"
+import { membersOf } from "../classes/enrolments"
+import { homeroomClassIds, taughtClassIds } from "../classes/teaching"
+import { readAttendance } from "./attendance"
+import { readDay } from "./diary"
+import { findLesson, readLog, readRoster, withRoster } from "./log"
+import { readDisplacedPlans } from "./plans"
+import { refuseSave } from "./saveRules"
+import { lessons } from "./tables"
+
+const OF_TEACHER = and(
+	eq(lessons.teacherId, sql.placeholder("teacherId")),
+	between(lessons.date, sql.placeholder("from"), sql.placeholder("until")),
+)
+const classesWithLessons = prepared((db) =>
+	db.selectDistinct({ id: lessons.classGroupId }).from(lessons).where(OF_TEACHER).prepare(),
+)
+const loggedByTeacher = prepared((db) =>
+	db
+		.select({ id: lessons.id })
+		.from(lessons)
+		.where(and(OF_TEACHER, gt(lessons.version, 0)))
+		.prepare(),
+)
+
+/** The classes whose students the viewer may list: those taught, and those met only as a substitute. */
+export function rosterReadableClassIds(context: ReadContext): string[] {
+	const met = classesWithLessons(context.db).all({ teacherId: context.viewer.id, ...context.range })
+	return [...new Set([...taughtClassIds(context), ...met.map((row) => row.id)])]
+}
+
+export const lessonSources: ViewSources<"enrolments" | "attendance" | "displacedPlans" | "day" | "log"> = {
+	enrolments: {
+		summary: "Who is or was in a class, with dates and groups",
+		access: "teacher",
+		classes: rosterReadableClassIds,
+		read: ({ db }, { id }) => ({ enrolments: membersOf(db, id) }),
+	},
+	attendance: {
+		summary: "A class's attendance on a date, for its homeroom teacher",
+		access: "teacher",
+		classes: homeroomClassIds,
+		kept: ({ today }) => datesBetween(mondayOf(today), today),
+		read: ({ db, today }, { id, date = today }) => readAttendance(db, { classGroupId: id, date }),
+	},
+	displacedPlans: {
+		summary: "Topics and homework of a class's lessons that were cancelled or became another subject",
+		access: "teacher",
+		classes: rosterReadableClassIds,
+		read: (context, { id }) => readDisplacedPlans(context, id),
+		daily: true,
+	},
+	day: {
+		summary: "The account's own lessons on a date",
+		access: "account",
+		kept: ({ range }) => datesBetween(range.from, range.until),
+		read: ({ db, viewer, today }, { date = today }) => ({ lessons: readDay(db, viewer, date) }),
+	},
+	log: {
+		summary: "A lesson's log and roster",
+		access: "teacher",
+		// A lesson that was never saved has no view: the phone starts it from an empty log.
+		kept: ({ db, viewer, range }) =>
+			loggedByTeacher(db)
+				.all({ teacherId: viewer.id, ...range })
+				.map((row) => row.id),
+		read({ db, viewer }, { id }) {
+			const lesson = findLesson(db, id)
+			if (lesson.teacherId !== viewer.id) throw refuseSave("not_your_lesson")
+			return readLog(db, lesson)
+		},
+		fuller: {
+			schema: logReplySchema,
+			read: ({ db }, { id }, log) => withRoster(log, readRoster(db, findLesson(db, id), log)),
+		},
+	},
+}
