@@ -20,16 +20,12 @@ export function flatRows<Row>(
 		index,
 		decoder: is(field, Column) ? field : null,
 	}))
-	// V8 gives a parsed object a fixed layout, which is far quicker to copy than one built key by key.
-	const blank = JSON.parse(
-		JSON.stringify(Object.fromEntries(columns.map(({ name }) => [name, null]))),
-	) as Values
 	return (values) =>
 		query.values(values).map((cells) => {
-			const row = { ...blank }
+			const row: Values = {}
 			for (const { name, index, decoder } of columns) {
 				const cell = cells[index]
-				if (cell !== null) row[name] = decoder ? decoder.mapFromDriverValue(cell) : cell
+				row[name] = decoder && cell !== null ? decoder.mapFromDriverValue(cell) : cell
 			}
 			return row as Row
 		})
