@@ -140,3 +140,18 @@ test("after every kind of change, each account's phone holds just what a fresh s
 		"grades:2026-q4",
 	])
 })
+
+test("a change that nothing touched reaches the phone within a week", async () => {
+	const world = await sampleSchool()
+	const student = await world.as("s0701")
+	let { cursor, views } = await syncAll(student)
+	world.school.db.$client.exec("update lessons set room = 'Hall'")
+	for (let day = 0; day < 7; day++) {
+		world.advance(DAY)
+		const page = await syncAll(student, cursor)
+		expect(Object.keys(page.views).length).toBeLessThan(page.keep.length / 3)
+		cursor = page.cursor
+		views = { ...views, ...page.views }
+	}
+	expect(views).toMatchObject((await syncAll(student)).views)
+})

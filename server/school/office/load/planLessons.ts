@@ -28,16 +28,11 @@ const insertLesson = prepared((db) =>
 		.prepare(),
 )
 
-/** What must change for a lesson to follow its slot, or null. What a substitution changed stays changed. */
-function departureFrom(planned: Planned, held: HeldLesson): Partial<LessonRow> | null {
-	const revived = held.retired ? { retired: false, cancelledAt: null } : null
-	const { teacherId, room } = planned
-	const isSame =
-		(held.plannedTeacherId ?? held.teacherId) === teacherId && (held.plannedRoom ?? held.room) === room
-	if (isSame || held.wasTaught) return revived
-	if (held.plannedTeacherId === null) return { ...revived, teacherId, room }
+/** The slot's teacher and room, as far as a substitution has not replaced them. */
+function withSlotOf({ teacherId, room }: Planned, held: HeldLesson): Partial<LessonRow> {
+	const isSubstituted = held.plannedTeacherId !== null
+	if (!isSubstituted) return { teacherId, room }
 	return {
-		...revived,
 		plannedTeacherId: teacherId,
 		plannedRoom: room,
 		teacherId: held.teacherId === held.plannedTeacherId ? teacherId : held.teacherId,
@@ -45,42 +40,58 @@ function departureFrom(planned: Planned, held: HeldLesson): Partial<LessonRow> |
 	}
 }
 
-/** Brings one day of a class in line with its plan, null on a day with no school. Returns what it changed, before and after. */
-function planDay(context: ImportContext, plan: Planned[] | null, held: HeldLesson[]): Planned[] {
-	const changed: Planned[] = []
-	const staying: HeldLesson[] = []
-	for (const lesson of held.filter(
-		({ id, retired }) => !retired && !plan?.some((planned) => planned.id === id),
-	)) {
-		if (lesson.wasTaught && !(plan && lesson.addedInFreePeriod)) noteTaught(context, lesson)
-		if (lesson.wasTaught || (plan && lesson.addedInFreePeriod)) {
-			staying.push(lesson)
-			continue
-		}
-		changed.push(
-			alterLesson(context.school, lesson, { retired: true, cancelledAt: lesson.cancelledAt ?? context.now }),
-		)
-		context.count("lessons", "cancelled")
+/** A lesson whose slot is there, or is back. A taught one keeps its teacher and room. */
+function followSlot(context: ImportContext, planned: Planned, held: HeldLesson): Planned[] {
+	const isSameSlot =
+		(held.plannedTeacherId ?? held.teacherId) === planned.teacherId &&
+		(held.plannedRoom ?? held.room) === planned.room
+	const change = {
+		...(held.retired && { retired: false, cancelledAt: null }),
+		...(!isSameSlot && !held.wasTaught && withSlotOf(planned, held)),
 	}
+	if (Object.keys(change).length === 0) return []
+	context.count("lessons", "changed")
+	return [held, alterLesson(context.school, held, change)]
+}
 
-	for (const planned of plan ?? []) {
-		const lesson = held.find(({ id }) => id === planned.id)
-		const isPeriodTaken = staying.some(
+/** A slot that has no lesson yet. */
+function addForSlot(context: ImportContext, planned: Planned): Planned {
+	insertLesson(context.db).run(planned)
+	context.count("lessons", "added")
+	return planned
+}
+
+/** A lesson whose slot, or whole day, has gone. */
+function retire(context: ImportContext, lesson: HeldLesson): Planned {
+	context.count("lessons", "cancelled")
+	return alterLesson(context.school, lesson, {
+		retired: true,
+		cancelledAt: lesson.cancelledAt ?? context.now,
+	})
+}
+
+/** Brings one day of a class in line with its slots, null on a day with no school. Returns what it changed, before and after. */
+function planDay(context: ImportContext, slots: Planned[] | null, held: HeldLesson[]): Planned[] {
+	const slotless = held.filter(({ id, retired }) => !retired && !slots?.some((planned) => planned.id === id))
+	const needsNoSlot = (lesson: HeldLesson): boolean => slots !== null && lesson.addedInFreePeriod
+	const staying = slotless.filter((lesson) => lesson.wasTaught || needsNoSlot(lesson))
+	for (const lesson of staying) if (!needsNoSlot(lesson)) noteTaught(context, lesson)
+	const retired = slotless
+		.filter((lesson) => !staying.includes(lesson))
+		.map((lesson) => retire(context, lesson))
+
+	const isPeriodTaken = (planned: Planned): boolean =>
+		staying.some(
 			(other) =>
 				other.cancelledAt === null && other.period === planned.period && shareStudents(other, planned),
 		)
-		if (isPeriodTaken && (!lesson || lesson.retired)) continue
-		const change = lesson && departureFrom(planned, lesson)
-		if (lesson && change) {
-			changed.push(lesson, alterLesson(context.school, lesson, change))
-			context.count("lessons", "changed")
-		} else if (!lesson) {
-			insertLesson(context.db).run(planned)
-			changed.push(planned)
-			context.count("lessons", "added")
-		}
-	}
-	return changed
+	const followed = (slots ?? []).flatMap((planned) => {
+		const lesson = held.find(({ id }) => id === planned.id)
+		const isInDiary = lesson && !lesson.retired
+		if (!isInDiary && isPeriodTaken(planned)) return []
+		return lesson ? followSlot(context, planned, lesson) : addForSlot(context, planned)
+	})
+	return [...retired, ...followed]
 }
 
 function planClass(

@@ -1,21 +1,21 @@
 import { isDeepStrictEqual } from "node:util"
-import { addDays, groupBy } from "@school-diary/core"
-import { and, between, eq, sql } from "drizzle-orm"
+import { groupBy } from "@school-diary/core"
+import { eq, sql } from "drizzle-orm"
 import type { Db } from "../../../plumbing/database/open"
 import { placeholders, prepared } from "../../../plumbing/database/prepared"
 import { touch, touchEverything, touchKind } from "../../../plumbing/sync/changes"
-import { staysOf, type Stay } from "../../classes/enrolments"
+import { staysOf } from "../../classes/enrolments"
 import { findClass } from "../../classes/lookups"
 import { enrolments } from "../../classes/tables"
 import { keepOnRosters, offRosterLessonsOf } from "../../lessons/offRoster"
-import { entries, lessons } from "../../lessons/tables"
 import { touchLog, touchStandings } from "../../lessons/touches"
 import { touchThreadsWith } from "../../messages/threads"
 import type { UserRow } from "../../users/users"
 import { BadValue } from "../problems"
 import type { Row } from "../sheets/rows"
-import { earliest, latest, type ImportContext } from "./context"
+import type { ImportContext } from "./context"
 import { loadPerson, setLastDay, type HashOf } from "./people"
+import { placeStudent } from "./placeStudent"
 
 const deleteStays = prepared((db) =>
 	db
@@ -29,66 +29,6 @@ const insertStay = prepared((db) =>
 		.values(placeholders("studentId", "classGroupId", "groups", "from", "until"))
 		.prepare(),
 )
-
-function wasMarkedBefore({ db }: ImportContext, student: UserRow, stay: Stay, date: string): boolean {
-	const marked = db
-		.select({ no: lessons.no })
-		.from(lessons)
-		.innerJoin(entries, and(eq(entries.lessonNo, lessons.no), eq(entries.studentNo, student.no)))
-		.where(
-			and(eq(lessons.classGroupId, stay.classGroupId), between(lessons.date, stay.from, addDays(date, -1))),
-		)
-	return marked.get() !== undefined
-}
-
-/** The student's stays once a row is applied. `nextFrom` is where the student's next row begins. */
-function placeStudent(
-	context: ImportContext,
-	student: UserRow,
-	stays: Stay[],
-	row: Row<"students">,
-	nextFrom?: string | null,
-): Stay[] {
-	const { directory, tomorrow } = context
-	const year = row.until && !row.from ? directory.yearUntil(row.until) : directory.yearFrom(row.from)
-	const { id: classGroupId, name: className } = directory.classNamed(row.class, year)
-	const ofYear = stays.filter((stay) => stay.year === year)
-
-	// A row that only repeats a stay, as the same sheet does when loaded again, starts no new one.
-	const spokenOf = row.from ?? earliest(tomorrow, row.until, nextFrom && addDays(nextFrom, -1))
-	const then = ofYear.findLast((stay) => stay.from <= spokenOf) ?? ofYear[0]
-	const groups = row.groups === undefined ? (then?.groups ?? []) : (row.groups ?? [])
-	const candidates = row.from
-		? [then].filter((stay) => (stay?.until ?? spokenOf) >= spokenOf)
-		: [then, ofYear.at(-1)]
-	const repeated = candidates.find(
-		(stay) => stay?.classGroupId === classGroupId && isDeepStrictEqual(stay.groups, groups),
-	)
-
-	let from =
-		repeated?.from ?? row.from ?? (then ? latest(tomorrow, directory.startOf(year)) : directory.startOf(year))
-	// A day of joining can be corrected, as long as no mark is left before it.
-	if (
-		row.from &&
-		repeated &&
-		repeated === ofYear[0] &&
-		!wasMarkedBefore(context, student, repeated, row.from)
-	)
-		from = row.from
-	const until = row.until === undefined ? (repeated?.until ?? null) : row.until
-	if (until !== null && until < from)
-		throw new BadValue(`The student would leave ${className} before joining it, on ${from}.`, "until")
-
-	return [
-		...stays.filter((stay) => stay !== repeated && stay.from !== from),
-		{ studentId: student.id, classGroupId, className, year, groups, from, until },
-	]
-		.sort((one, other) => one.from.localeCompare(other.from))
-		.map((stay, index, all) => {
-			const next = all[index + 1]
-			return next ? { ...stay, until: earliest(addDays(next.from, -1), stay.until) } : stay
-		})
-}
 
 /** The views outside the student's classes that show their name. */
 function touchMentions(db: Db, student: UserRow): void {
