@@ -1,5 +1,6 @@
 import { attends, groupBy, MINUTE, overlaps } from "@school-diary/core"
 import { syncPage } from "../../plumbing/sync/page"
+import { SYNC_WIRING } from "../../wiring/api/views"
 import { membersOf } from "../../school/classes/enrolments"
 import { textsOf } from "../phone"
 import { checkExports, checkUnaltered, checkViews, checkWholeYear, storedGrades } from "./grades"
@@ -14,7 +15,7 @@ const DRAWS = Object.entries(STEPS).flatMap(([kind, { weight }]) => Array(weight
 async function checkSync(year: Year) {
 	for (const person of year.present()) {
 		// The route's own function, which is far cheaper. So small a school fits in one page.
-		person.views = syncPage(year.world.school, person, undefined).views
+		person.views = syncPage(year.world.school, SYNC_WIRING, person, undefined).views
 		const fresh = textsOf(person.views)
 		for (const phone of year.dice.chance(15) ? ["phone", "idlePhone"] : ["phone"]) {
 			await person[phone].sync()

@@ -1,5 +1,6 @@
 import { expect, test } from "vitest"
 import { syncPage } from "../../plumbing/sync/page"
+import { SYNC_WIRING } from "../api/views"
 import { accountNamed } from "../../school/office/accounts"
 import { DEMO_SIGN_INS, openDemoSchool } from "./demoSchool"
 
