@@ -1,5 +1,6 @@
 import expo from "eslint-config-expo/flat.js"
 import i18next from "eslint-plugin-i18next"
+import imports from "eslint-plugin-import"
 import { defineConfig, globalIgnores } from "eslint/config"
 import typescript from "typescript-eslint"
 
@@ -39,12 +40,24 @@ const APP_ORDER = [
 	"navigation",
 	"startup",
 ]
-const APP_ZONES = APP_ORDER.map((folder, index) => ({
-	target: `app/${folder}`,
-	from: "app",
-	except: ["node_modules", ...APP_ORDER.slice(0, index + 1)],
-	message: "A folder imports only those before it in APP_ORDER.",
-}))
+const SERVER_ORDER = [
+	...["paymentSettings.ts", "database", "context.ts", "http", "sync", "folder"].map(
+		(name) => `plumbing/${name}`,
+	),
+	...[
+		"users",
+		"classes",
+		"accounts",
+		"notifications",
+		"lessons",
+		"grades",
+		"messages",
+		"announcements",
+		"tuition",
+		"office",
+	].map((name) => `school/${name}`),
+	...["api", "demo", "cli"].map((name) => `wiring/${name}`),
+]
 const NO_ENGINE = [
 	{ regex: "^(axios|swr|zustand)(/|$)|async-storage|^expo-(sqlite|secure-store)" },
 	{ regex: "/hooks/engine/|/services/(?!phone/(biometrics|errorLog|sharing)$)" },
@@ -57,6 +70,25 @@ const NO_ENGINE = [
 
 function forbid(files, ...patterns) {
 	return { files, ignores: TESTS, rules: { "no-restricted-imports": ["error", { patterns }] } }
+}
+
+function importsDownwards(root, order) {
+	const zones = order.map((folder, index) => ({
+		target: `${root}/${folder}`,
+		from: root,
+		except: ["node_modules", ...order.slice(0, index + 1)],
+		message: "A folder imports only those before it in eslint.config.mjs.",
+	}))
+	return {
+		files: [`${root}/**`],
+		ignores: TESTS,
+		plugins: { import: imports },
+		settings: imports.flatConfigs.typescript.settings,
+		rules: {
+			"import/no-restricted-paths": ["error", { basePath: import.meta.dirname, zones }],
+			"import/no-cycle": ["error", { ignoreExternal: true }],
+		},
+	}
 }
 
 export default defineConfig(
@@ -83,14 +115,9 @@ export default defineConfig(
 	forbid(["server/**"], NO_APP),
 	forbid(["app/**"], NO_SERVER),
 	forbid(INTERFACE, NO_SERVER, ...NO_ENGINE),
-	{
-		files: ["app/**"],
-		ignores: TESTS,
-		rules: {
-			"import/no-restricted-paths": ["error", { basePath: import.meta.dirname, zones: APP_ZONES }],
-			"import/no-cycle": ["error", { ignoreExternal: true }],
-		},
-	},
+	importsDownwards("core", ["contract", "rules"]),
+	importsDownwards("server", SERVER_ORDER),
+	importsDownwards("app", APP_ORDER),
 	{
 		files: INTERFACE,
 		ignores: TESTS,
