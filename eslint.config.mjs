@@ -82,8 +82,6 @@ function importsDownwards(root, order) {
 	return {
 		files: [`${root}/**`],
 		ignores: TESTS,
-		plugins: { import: imports },
-		settings: imports.flatConfigs.typescript.settings,
 		rules: {
 			"import/no-restricted-paths": ["error", { basePath: import.meta.dirname, zones }],
 			"import/no-cycle": ["error", { ignoreExternal: true }],
@@ -94,7 +92,7 @@ function importsDownwards(root, order) {
 export default defineConfig(
 	globalIgnores(["**/dist", "**/.expo", "app/android", "app/ios", "test-results", "playwright-report"]),
 	{ files: ["app/**"], extends: [expo] },
-	{ ignores: ["app/**"], extends: [typescript.configs.base] },
+	{ ignores: ["app/**"], extends: [typescript.configs.base, imports.flatConfigs.typescript] },
 	{
 		files: ["**/*.{ts,tsx}", "*.mjs", "scripts/*.mjs"],
 		rules: Object.assign({}, ...typescript.configs.strict.map((config) => config.rules)),

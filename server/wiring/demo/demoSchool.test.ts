@@ -13,6 +13,7 @@ test.each(["2027-01-03", "2027-07-14", "2028-04-10"])(
 		})
 		const { views } = syncPage(
 			school,
+			SYNC_WIRING,
 			{ ...accountNamed(school.db, DEMO_SIGN_INS[0].username), deviceId: "" },
 			undefined,
 		)
