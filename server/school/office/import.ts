@@ -12,6 +12,7 @@ import { loadStudents } from "./load/students"
 import { loadSubstitutions } from "./load/substitutions"
 import { loadTimetables } from "./load/timetables"
 import { hashPasswords, newAccountsIn, type Credentials } from "./newAccounts"
+import { word } from "./phrases"
 import { Problems } from "./problems"
 import { readTables, type Table } from "./sheets/files"
 import { readSheets, type Sheets } from "./sheets/rows"
@@ -64,7 +65,11 @@ async function dryRunOf(school: School, sheets: Sheets, problems: Problems): Pro
 		})
 	} catch (error) {
 		if (!(error instanceof DryRunRollback)) throw error
-		return { tally: error.context.tally, notes: error.context.notes, passwords: [] }
+		return {
+			tally: error.context.tally,
+			notes: error.context.notes.map((note) => word(note, "en")),
+			passwords: [],
+		}
 	}
 }
 
@@ -88,7 +93,7 @@ export async function importTables(
 	return school.write(() => {
 		const { tally, notes } = load(school, sheets, problems, (username) => hashes.get(username) ?? "")
 		if (passwords.length > 0) keepPasswords?.(passwords)
-		return { tally, notes, passwords }
+		return { tally, notes: notes.map((note) => word(note, "en")), passwords }
 	})
 }
 

@@ -1,3 +1,5 @@
+import { word, type Phrase } from "./phrases"
+
 /** Where a value stands in the office's files. */
 export interface Place {
 	source: string
@@ -9,10 +11,10 @@ export interface Place {
 /** Thrown with a cause that the office can act on. Whoever catches it adds the file and row. */
 export class BadValue extends Error {
 	constructor(
-		cause: string,
+		readonly phrase: Phrase | string,
 		readonly column?: string,
 	) {
-		super(cause)
+		super(word(phrase, "en"))
 	}
 }
 
@@ -35,9 +37,9 @@ export class Problems {
 		this.found = new Set(earlier?.found)
 	}
 
-	add({ source, row, headings }: Place, cause: string, column?: string): void {
+	add({ source, row, headings }: Place, cause: Phrase | string, column?: string): void {
 		const where = [source, row && `row ${row}`, column && `column "${headings?.[column] ?? column}"`]
-		this.found.add(`${where.filter(Boolean).join(", ")}: ${cause}`)
+		this.found.add(`${where.filter(Boolean).join(", ")}: ${word(cause, "en")}`)
 	}
 
 	/** Runs `work`, and files a `BadValue` that it throws under this place. */
@@ -47,7 +49,7 @@ export class Problems {
 			return true
 		} catch (error) {
 			if (!(error instanceof BadValue)) throw error
-			this.add(place, error.message, error.column ?? column)
+			this.add(place, error.phrase, error.column ?? column)
 			return false
 		}
 	}

@@ -15,6 +15,14 @@ export interface Replan {
 	placeOf: (slot: { weekday: number; period: number; group: string | null }) => Place
 }
 
+/** One thing that an import changes, by name, with each column's old and new value. */
+export interface Detail {
+	what: string
+	change: Change
+	name: Wordable
+	columns?: Record<string, [old: Wordable, now: Wordable]>
+}
+
 /** What the steps of one import share. */
 export class ImportContext {
 	readonly db: Db
@@ -22,7 +30,8 @@ export class ImportContext {
 	readonly today: string
 	readonly tomorrow: string
 	readonly tally: Tally = new Map()
-	readonly notes: string[] = []
+	readonly notes: (Phrase | string)[] = []
+	readonly details: Detail[] = []
 	/** By class, the last asked first. */
 	readonly replans = new Map<string, [Replan, ...Replan[]]>()
 	readonly bookings: Bookings
@@ -31,6 +40,7 @@ export class ImportContext {
 	constructor(
 		readonly school: School,
 		readonly problems: Problems,
+		readonly isConfirmed: boolean = false,
 	) {
 		this.db = school.db
 		this.now = school.clock()
@@ -44,6 +54,17 @@ export class ImportContext {
 		const counts = this.tally.get(what) ?? {}
 		counts[change] = (counts[change] ?? 0) + 1
 		this.tally.set(what, counts)
+	}
+
+	/** Counts a change, and lists it in the report. */
+	record(detail: Detail): void {
+		this.count(detail.what, detail.change)
+		this.details.push(detail)
+	}
+
+	/** Refuses the import unless the office has confirmed it. The caller goes on, so that the preview is whole. */
+	needsConfirming(place: Place, phrase: Phrase, column?: string): void {
+		if (!this.isConfirmed) this.problems.add(place, phrase, column)
 	}
 
 	/** Whether `wanted` is new or differs from what is held. If so, it is counted. */
