@@ -19,6 +19,8 @@ import { readSheets, type Sheets } from "./sheets/rows"
 
 export interface ImportOptions {
 	dryRun?: boolean
+	/** Accepts the changes that look like mistakes. */
+	confirm?: boolean
 	onProgress?: (step: string) => void
 	/** Called just before the commit, so that no account exists whose generated password was not kept. */
 	keepPasswords?: (passwords: Credentials[]) => void
@@ -39,7 +41,7 @@ class DryRunRollback extends Error {
 }
 
 function load(school: School, sheets: Sheets, readingProblems: Problems, hashOf: HashOf): ImportContext {
-	const context = new ImportContext(school, new Problems(readingProblems))
+	const context = new ImportContext(school, new Problems(readingProblems.isConfirmed, readingProblems))
 	loadTerms(context, sheets.terms)
 	const rerung = loadBells(context, sheets.bells)
 	loadTeachers(context, sheets.teachers, hashOf)
@@ -78,7 +80,7 @@ export async function importTables(
 	school: School,
 	tables: Table[],
 	options: ImportOptions = {},
-	problems: Problems = new Problems(),
+	problems: Problems = new Problems(options.confirm),
 ): Promise<ImportReport> {
 	const { dryRun, keepPasswords, onProgress = (): void => undefined } = options
 	const sheets = readSheets(tables, problems)
@@ -102,6 +104,6 @@ export async function importPaths(
 	paths: readonly string[],
 	options: ImportOptions = {},
 ): Promise<ImportReport> {
-	const problems = new Problems()
+	const problems = new Problems(options.confirm)
 	return importTables(school, await readTables(paths, problems), options, problems)
 }

@@ -32,9 +32,24 @@ export class ImportFailure extends Error {
 /** Gathers every problem of a run, so that the office hears of them all at once. */
 export class Problems {
 	private readonly found: Set<string>
+	readonly notes: (Phrase | string)[]
 
-	constructor(earlier?: Problems) {
+	constructor(
+		readonly isConfirmed: boolean = false,
+		earlier?: Problems,
+	) {
 		this.found = new Set(earlier?.found)
+		this.notes = [...(earlier?.notes ?? [])]
+	}
+
+	/** Tells the office something that does not stop the import. */
+	note(phrase: Phrase): void {
+		this.notes.push(phrase)
+	}
+
+	/** Refuses the import unless the office has confirmed it. The caller goes on, so that the preview is whole. */
+	needsConfirming(place: Place, phrase: Phrase, column?: string): void {
+		if (!this.isConfirmed) this.add(place, phrase, column)
 	}
 
 	add({ source, row, headings }: Place, cause: Phrase | string, column?: string): void {

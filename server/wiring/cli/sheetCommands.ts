@@ -9,13 +9,17 @@ import { writeSpreadsheet, writeTemplate, type Grid } from "../../school/office/
 import { dataOption, printable, readAs, using, withSchool, type WithData } from "./options"
 import * as cell from "../../school/office/sheets/cells"
 
-async function runImport(paths: string[], { data, dryRun }: WithData & { dryRun?: boolean }): Promise<void> {
+async function runImport(
+	paths: string[],
+	{ data, dryRun, confirm }: WithData & { dryRun?: boolean; confirm?: boolean },
+): Promise<void> {
 	let passwordFiles: string[] = []
 	const report = await using(
 		dryRun && !hasSchool(data) ? openSchool(":memory:") : openFolder(data),
 		(school) =>
 			importPaths(school, paths, {
 				dryRun,
+				confirm,
 				onProgress: (step) => console.error(step),
 				keepPasswords: (issued) => (passwordFiles = writePasswordFiles(data, school.clock(), issued)),
 			}),
@@ -57,6 +61,7 @@ export function addSheetCommands(program: Command): void {
 		.description("load CSV or XLSX files, or folders of them, all or nothing")
 		.addOption(dataOption())
 		.option("--dry-run", "say what would change, and store nothing")
+		.option("--confirm", "accept the changes that need confirming")
 		.action(runImport)
 
 	program

@@ -31,7 +31,7 @@ export class ImportContext {
 	readonly today: string
 	readonly tomorrow: string
 	readonly tally: Tally = new Map()
-	readonly notes: (Phrase | string)[] = []
+	readonly notes: (Phrase | string)[]
 	readonly details: Detail[] = []
 	/** By class, the last asked first. */
 	readonly replans = new Map<string, [Replan, ...Replan[]]>()
@@ -41,9 +41,9 @@ export class ImportContext {
 	constructor(
 		readonly school: School,
 		readonly problems: Problems,
-		readonly isConfirmed: boolean = false,
 	) {
 		this.db = school.db
+		this.notes = problems.notes
 		this.now = school.clock()
 		this.today = schoolDate(this.now)
 		this.tomorrow = addDays(this.today, 1)
@@ -65,7 +65,7 @@ export class ImportContext {
 
 	/** Refuses the import unless the office has confirmed it. The caller goes on, so that the preview is whole. */
 	needsConfirming(place: Place, phrase: Phrase, column?: string): void {
-		if (!this.isConfirmed) this.problems.add(place, phrase, column)
+		this.problems.needsConfirming(place, phrase, column)
 	}
 
 	/** Whether `wanted` is new or differs from what is held. If so, it is counted. */
