@@ -46,6 +46,19 @@ export function username(text: string): string {
 		: plainText(100)(normalizeUsername(text))
 }
 
+/** A username, which has no spaces, or else a name as it was written. */
+export function person(text: string): string {
+	return /\s/.test(text) ? name(120)(text) : username(text)
+}
+
+const SHORTEST_PASSWORD = 8
+
+export function password(text: string): string {
+	if (text.length < SHORTEST_PASSWORD)
+		throw new BadValue(`A password needs at least ${SHORTEST_PASSWORD} characters.`)
+	return plainText(200)(text)
+}
+
 /** A number, bare or with a word: `3`, `3-й урок`, `3-dars`. */
 export function wholeNumber(least: number, most: number): CellReader<number> {
 	return (text) => {
@@ -135,6 +148,12 @@ export const locale = oneOf<Locale>("ru, uz or en", [
 	["ru", "ru|rus|russian|ру|рус|русский|ruscha|rus tili"],
 	["uz", "uz|uzb|uzbek|уз|узб|узбекский|o‘zbek|o‘zbekcha|o‘zbek tili"],
 	["en", "en|eng|english|англ|английский|ingliz|inglizcha|ingliz tili"],
+])
+
+export const renamedKind = oneOf<"subject" | "class" | "username">('"subject", "class" or "username"', [
+	["subject", "subject|предмет|fan"],
+	["class", "class|класс|sinf"],
+	["username", "username|login|логин|foydalanuvchi nomi"],
 ])
 
 export const yesOrNo = oneOf('"yes" or "no"', [

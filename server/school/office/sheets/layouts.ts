@@ -8,6 +8,8 @@ export interface Column<Value> {
 	read: cell.CellReader<Value>
 	/** A `rare` column is optional, and most sheets are expected to lack it. */
 	need: "required" | "optional" | "rare"
+	/** A row that says yes in this other column may leave the cell empty, which then reads as "". */
+	unless?: string
 }
 
 export interface Layout {
@@ -37,6 +39,7 @@ const SUBJECT = "предмет|fan"
 const TEACHER = "учитель|преподаватель|o‘qituvchi|ustoz"
 const START = "начало|boshlanishi|boshlanish|boshi"
 const END = "конец|окончание|tugashi|tugash|oxiri"
+const FROM = "с|от|действует с|дата зачисления|dan|boshlab"
 const UNTIL = "to|по|до|дата выбытия|gacha"
 const CANCELLED = "canceled|отменён|отмена|bekor|bekor qilingan|bekor qilindi"
 
@@ -44,13 +47,14 @@ const username = required("login|логин|foydalanuvchi|foydalanuvchi nomi", c
 const date = required("дата|sana", parseDate)
 const period = required("lesson|урок|номер урока|№ урока|dars|soat", cell.wholeNumber(0, 20))
 const shift = required("смена|smena|navbat", cell.wholeNumber(1, 9))
-const from = optional("с|от|действует с|дата зачисления|dan|boshlab", parseDate)
+const from = optional(FROM, parseDate)
+const removed = optional("удалить|удалена|удалено|o‘chirilsin|o‘chirilgan", cell.yesOrNo, "rare")
 const group = optional("группа|подгруппа|guruh", cell.group)
 const room = optional("classroom|кабинет|каб|xona", cell.name(ROOM_LIMIT))
 const personName = required("full name|ФИО|имя|FISH|FIO|ism|ismi|ism familiya|to‘liq ism", cell.name(120))
 const account = {
 	locale: optional("language|язык|til", cell.locale),
-	password: optional("пароль|parol", cell.plainText(200)),
+	password: optional("пароль|parol", cell.password),
 }
 
 /** The sheets that `import` knows. */
@@ -61,14 +65,21 @@ export const LAYOUTS = {
 		columns: {
 			year: required(YEAR, cell.year),
 			term: required(TERM, cell.quarter),
-			start: required(START, parseDate),
-			end: required(END, parseDate),
+			start: { ...required(START, parseDate), unless: "removed" },
+			end: { ...required(END, parseDate), unless: "removed" },
+			removed,
 		},
 	},
 	bells: {
 		names: "bell schedule|звонки|расписание звонков|qo‘ng‘iroqlar|qo‘ng‘iroqlar jadvali",
-		key: ["shift", "period"],
-		columns: { shift, period, start: required(START, cell.clockTime), end: required(END, cell.clockTime) },
+		key: ["shift", "period", "from"],
+		columns: {
+			shift,
+			period,
+			start: required(START, cell.clockTime),
+			end: required(END, cell.clockTime),
+			from: optional(FROM, parseDate, "rare"),
+		},
 	},
 	teachers: {
 		names: "учителя|преподаватели|o‘qituvchilar|ustozlar",
@@ -82,7 +93,7 @@ export const LAYOUTS = {
 			year: optional(YEAR, cell.year),
 			class: required(CLASS, cell.className),
 			shift,
-			homeroom: optional("homeroom teacher|классный руководитель|sinf rahbari", cell.username),
+			homeroom: optional("homeroom teacher|классный руководитель|sinf rahbari", cell.person),
 		},
 	},
 	"days-off": {
@@ -115,7 +126,7 @@ export const LAYOUTS = {
 			weekday: required("day|день|день недели|kun|hafta kuni", cell.weekday),
 			period,
 			subject: required(SUBJECT, cell.name(120)),
-			teacher: required(TEACHER, cell.username),
+			teacher: required(TEACHER, cell.person),
 			room,
 			group,
 			from,
@@ -129,7 +140,7 @@ export const LAYOUTS = {
 			class: required(CLASS, cell.className),
 			period,
 			group,
-			teacher: optional(TEACHER, cell.username),
+			teacher: optional(TEACHER, cell.person),
 			subject: optional(SUBJECT, cell.name(120)),
 			room,
 			cancelled: optional(CANCELLED, cell.yesOrNo),
@@ -144,6 +155,7 @@ export const LAYOUTS = {
 			username,
 			subject: required(SUBJECT, cell.name(120)),
 			grade: optional("оценка|baho", cell.wholeNumber(2, 5)),
+			removed,
 		},
 	},
 	invoices: {
@@ -156,6 +168,15 @@ export const LAYOUTS = {
 			amount: required("сумма|summa|miqdor", cell.amount),
 			due: required("due date|срок|срок оплаты|muddat|muddati|to‘lov muddati", parseDate),
 			withdrawn: optional("отозван|qaytarib olingan|bekor qilingan", cell.yesOrNo),
+		},
+	},
+	renames: {
+		names: "переименования|qayta nomlash",
+		key: ["kind", "old"],
+		columns: {
+			kind: required("что|вид|тип|turi|tur", cell.renamedKind),
+			old: required("было|старое|eski|eskisi", cell.name(120)),
+			new: required("стало|новое|yangi|yangisi", cell.name(120)),
 		},
 	},
 } satisfies Record<string, Layout>

@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from "node:util"
 import { BadValue, type Place, type Problems } from "../problems"
+import { yesOrNo } from "./cells"
 import { slashOrderOf, type SlashOrder } from "./dates"
 import type { Table } from "./files"
 import { findHeader, type Header } from "./header"
@@ -27,7 +28,12 @@ function tidyCell(cell: string): string {
 
 function checkHeader({ columns }: Layout, header: Header, headings: string[]): void {
 	const missing = (need: Column<unknown>["need"]): string[] =>
-		Object.keys(columns).filter((key) => columns[key]?.need === need && !header.columns.includes(key))
+		Object.keys(columns).filter(
+			(key) =>
+				columns[key]?.need === need &&
+				!header.columns.includes(key) &&
+				!header.columns.includes(columns[key].unless ?? key),
+		)
 	const unknown = headings.filter((heading, index) => !header.columns[index] && /\p{L}{3}/u.test(heading))
 	const twice = header.columns.find((key, index) => key && header.columns.indexOf(key) !== index)
 	if (missing("required").length > 0)
@@ -63,10 +69,11 @@ function readRows({ source, sheet, rows }: Table, dateOrder: SlashOrder, problem
 			)
 			return []
 		}
-		const results = Object.entries(layout.columns).map(([key, { need, read }]) => {
+		const results = Object.entries(layout.columns).map(([key, { need, read, unless }]) => {
 			const text = cells[header.columns.indexOf(key)]
 			const readCell = (): void => {
 				if (text) row[key] = read(text, dateOrder)
+				else if (unless && yesOrNo(cells[header.columns.indexOf(unless)] || "no")) row[key] = ""
 				else if (need === "required") throw new BadValue("The cell is empty.")
 				else if (key in headings) row[key] = null
 			}
