@@ -32,9 +32,9 @@ function strandedDate(
 export function loadTerms(context: ImportContext, rows: Row<"terms">[]): void {
 	const { db, problems } = context
 	const before = listQuarters(db)
-	const moved: Row<"terms">[] = []
-	problems.each(rows, ({ place, ...quarter }) => {
-		const { year, term, start, end } = quarter
+	const moved: Omit<Row<"terms">, "removed">[] = []
+	problems.each(rows, ({ place, year, term, start, end }) => {
+		const quarter = { year, term, start, end }
 		if (end < start) throw new BadValue("The quarter ends before it starts.", "end")
 		if (start < `${year}` || end >= `${year + 2}`)
 			throw new BadValue(`These dates are not in the school year that starts in ${year}.`, "year")
@@ -86,7 +86,7 @@ export function loadTerms(context: ImportContext, rows: Row<"terms">[]): void {
 export function loadBells(context: ImportContext, rows: Row<"bells">[]): PossibleClash[] {
 	const { db, problems } = context
 	const before = readCalendar(db).bells
-	const changed: Row<"bells">[] = []
+	const changed: Omit<Row<"bells">, "from">[] = []
 	problems.each(rows, ({ place, shift, period, start, end }) => {
 		if (end <= start) throw new BadValue("The period ends before it starts.", "end")
 		const bell = { shift, period, start, end }
