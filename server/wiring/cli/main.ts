@@ -3,6 +3,7 @@ import { Command } from "commander"
 import { z } from "zod"
 import { version } from "../../../package.json"
 import { explain } from "../../plumbing/database/faults"
+import { addExportCommands } from "./exportCommands"
 import { printable } from "./options"
 import { addPeopleCommands } from "./peopleCommands"
 import { addServerCommands } from "./serverCommands"
@@ -16,6 +17,7 @@ const program = new Command("school-diary")
 	.version(version)
 addServerCommands(program)
 addSheetCommands(program)
+addExportCommands(program)
 addPeopleCommands(program)
 
 try {

@@ -1,13 +1,9 @@
 import type { Command } from "commander"
-import { openSchool, type School } from "../../plumbing/context"
+import { openSchool } from "../../plumbing/context"
 import { hasSchool, openFolder } from "../../plumbing/folder/dataFolder"
-import { classNamed } from "../../school/office/classNamed"
-import { finalsGrid, historyGrid, paymentsGrid, type FinalsChoice } from "../../school/office/exports"
 import { importPaths } from "../../school/office/import"
 import { writePasswordFiles } from "../../school/office/slips"
-import { writeSpreadsheet, writeTemplate, type Grid } from "../../school/office/spreadsheet"
-import { dataOption, printable, readAs, using, withSchool, type WithData } from "./options"
-import * as cell from "../../school/office/sheets/cells"
+import { dataOption, printable, using, type WithData } from "./options"
 
 async function runImport(
 	paths: string[],
@@ -38,23 +34,6 @@ async function runImport(
 	if (dryRun) console.log("This was a dry run: nothing was stored.")
 }
 
-function addExport<Options>(
-	parent: Command,
-	name: string,
-	description: string,
-	gridOf: (school: School, options: Options) => Grid,
-): Command {
-	return parent
-		.command(`${name} <file>`)
-		.description(description)
-		.addOption(dataOption())
-		.action(async (file: string, options: WithData & Options) => {
-			const grid = await withSchool(options, (school) => gridOf(school, options))
-			await writeSpreadsheet(file, name, grid)
-			console.log(`Wrote ${grid.length - 1} rows to ${file}`)
-		})
-}
-
 export function addSheetCommands(program: Command): void {
 	program
 		.command("import <path...>")
@@ -63,43 +42,4 @@ export function addSheetCommands(program: Command): void {
 		.option("--dry-run", "say what would change, and store nothing")
 		.option("--confirm", "accept the changes that need confirming")
 		.action(runImport)
-
-	program
-		.command("template <file>")
-		.description("write an empty XLSX workbook with every sheet that import knows")
-		.action(async (file: string) => {
-			await writeTemplate(file)
-			console.log(`Wrote ${file}`)
-		})
-
-	const exports = program.command("export").description("write an XLSX or CSV file for the office")
-	const yearOption = [
-		"--year <year>",
-		"the school year; the current one by default",
-		readAs(cell.year),
-	] as const
-	addExport<FinalsChoice>(
-		exports,
-		"finals",
-		"averages, as a finals sheet to fill in and load back",
-		finalsGrid,
-	)
-		.option("--term <term>", "1 to 4, or year; the current quarter by default", readAs(cell.term))
-		.option("--class <class>", "one class; all by default")
-		.option(...yearOption)
-	addExport(
-		exports,
-		"history",
-		"every change of a grade or attendance in a class",
-		(school, options: { class: string; year?: number }) =>
-			historyGrid(school.db, classNamed(school, options.class, options.year).id),
-	)
-		.requiredOption("--class <class>", "the class")
-		.option(...yearOption)
-	addExport(
-		exports,
-		"payments",
-		"every payment that a provider began, and those due for refund",
-		paymentsGrid,
-	)
 }
