@@ -1,16 +1,17 @@
 import type { Calendar, QuarterSpan } from "@school-diary/core"
 import type { Db } from "../../plumbing/database/open"
 import { prepared } from "../../plumbing/database/prepared"
-import { bells, daysOff, quarters } from "./tables"
+import { BellSchedule } from "./bells"
+import { daysOff, quarters } from "./tables"
 
 const allQuarters = prepared((db) => db.select().from(quarters).orderBy(quarters.start).prepare())
 const allDaysOff = prepared((db) => db.select().from(daysOff).orderBy(daysOff.date).prepare())
-const allBells = prepared((db) => db.select().from(bells).orderBy(bells.shift, bells.period).prepare())
 
 export function listQuarters(db: Db): QuarterSpan[] {
 	return allQuarters(db).all()
 }
 
-export function readCalendar(db: Db): Calendar {
-	return { quarters: listQuarters(db), daysOff: allDaysOff(db).all(), bells: allBells(db).all() }
+/** With the bells of `date`, or else the latest. */
+export function readCalendar(db: Db, date: string = "9999"): Calendar {
+	return { quarters: listQuarters(db), daysOff: allDaysOff(db).all(), bells: new BellSchedule(db).on(date) }
 }

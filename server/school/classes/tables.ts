@@ -13,16 +13,31 @@ export const quarters = sqliteTable(
 	(table) => [primaryKey({ columns: [table.year, table.term] })],
 )
 
+/** A period's times hold until its next row. Its first may have an empty `from`. */
 export const bells = sqliteTable(
 	"bells",
-	{ shift: integer().notNull(), period: integer().notNull(), start: text().notNull(), end: text().notNull() },
-	(table) => [primaryKey({ columns: [table.shift, table.period] })],
+	{
+		shift: integer().notNull(),
+		period: integer().notNull(),
+		from: text().notNull(),
+		start: text().notNull(),
+		end: text().notNull(),
+	},
+	(table) => [primaryKey({ columns: [table.shift, table.period, table.from] })],
 )
 
 export const subjects = sqliteTable("subjects", {
 	no: integer().primaryKey(),
 	id: text().notNull().unique(),
 	name: text().notNull().unique(),
+})
+
+/** The ids of subjects that were merged into another. Lessons' ids were made from them, and phones may still name them. */
+export const mergedSubjects = sqliteTable("merged_subjects", {
+	id: text().primaryKey(),
+	intoId: text()
+		.notNull()
+		.references(() => subjects.id),
 })
 
 export const classGroups = sqliteTable(
@@ -35,6 +50,19 @@ export const classGroups = sqliteTable(
 		homeroomId: text().references(() => users.id),
 	},
 	(table) => [unique().on(table.year, table.name), index("class_groups_by_homeroom").on(table.homeroomId)],
+)
+
+/** The shifts that a class had before its present one, each with its last day. */
+export const formerShifts = sqliteTable(
+	"former_shifts",
+	{
+		classGroupId: text()
+			.notNull()
+			.references(() => classGroups.id),
+		until: text().notNull(),
+		shift: integer().notNull(),
+	},
+	(table) => [primaryKey({ columns: [table.classGroupId, table.until] })],
 )
 
 /** A row with no class is the whole school's. */

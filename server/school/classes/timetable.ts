@@ -4,8 +4,9 @@ import type { Db } from "../../plumbing/database/open"
 import { prepared } from "../../plumbing/database/prepared"
 import type { ReadContext } from "../../plumbing/sync/source"
 import { users } from "../users/tables"
+import { BellSchedule } from "./bells"
 import { stayOn } from "./enrolments"
-import { bells, classGroups, subjects, timetableSlots } from "./tables"
+import { classGroups, subjects, timetableSlots } from "./tables"
 
 /** The `from` of the slot's class's timetable on the `date` placeholder: the last begun, or else its first. */
 export const startOfTimetableInForce = sql<string>`(
@@ -33,13 +34,16 @@ export function teachersOfSubject(db: Db, classGroupId: string, subjectId: strin
 		.map((row) => row.id)
 }
 
-function slotsInForce(db: Db, whose: SQL | undefined): (values: Record<string, unknown>) => TimetableSlot[] {
+function slotsInForce(
+	db: Db,
+	whose: SQL | undefined,
+): (values: Record<string, unknown> & { date: string }) => TimetableSlot[] {
 	const query = db
 		.select({
 			weekday: timetableSlots.weekday,
 			period: timetableSlots.period,
-			start: bells.start,
-			end: bells.end,
+			from: timetableSlots.from,
+			classGroup: { id: classGroups.id, shift: classGroups.shift },
 			className: classGroups.name,
 			group: timetableSlots.group,
 			subjectName: subjects.name,
@@ -48,13 +52,23 @@ function slotsInForce(db: Db, whose: SQL | undefined): (values: Record<string, u
 		})
 		.from(timetableSlots)
 		.innerJoin(classGroups, eq(classGroups.id, timetableSlots.classGroupId))
-		.innerJoin(bells, and(eq(bells.shift, classGroups.shift), eq(bells.period, timetableSlots.period)))
 		.innerJoin(subjects, eq(subjects.id, timetableSlots.subjectId))
 		.innerJoin(users, eq(users.id, timetableSlots.teacherId))
 		.where(and(whose, eq(timetableSlots.from, startOfTimetableInForce)))
-		.orderBy(timetableSlots.weekday, bells.start, timetableSlots.group)
+		.orderBy(timetableSlots.group)
 		.prepare()
-	return (values) => query.all(values)
+	return (values) => {
+		const schedule = new BellSchedule(db)
+		return query
+			.all(values)
+			.flatMap(({ from, classGroup, ...slot }) =>
+				schedule
+					.ofClass(classGroup, from > values.date ? from : values.date)
+					.filter((bell) => bell.period === slot.period)
+					.map(({ start, end }) => ({ ...slot, start, end })),
+			)
+			.sort((one, other) => one.weekday - other.weekday || one.start.localeCompare(other.start))
+	}
 }
 
 const slotsOfClass = prepared((db) =>

@@ -5,9 +5,10 @@ import { classTimetable } from "./timetable"
 
 export const classSources: ViewSources<"calendar" | "classes" | "classTimetable"> = {
 	calendar: {
-		summary: "Quarters, days off and bell times",
+		summary: "Quarters, days off and today's bell times",
 		access: "account",
-		read: ({ db }) => readCalendar(db),
+		read: ({ db, today }) => readCalendar(db, today),
+		daily: true,
 	},
 	classes: {
 		summary: "The teacher's classes and subjects",

@@ -23,6 +23,7 @@ const update = prepared((db) =>
 				"plannedRoom",
 				"cancelledAt",
 				"retired",
+				"staysCancelled",
 				"version",
 				"topic",
 				"topicEditedAt",
@@ -72,7 +73,7 @@ export function alterLesson(school: School, before: LessonRow, change: Partial<L
 		...change,
 		...(subjectId !== before.subjectId && swapPlans(db, before, subjectId)),
 	}
-	update(db).run({ ...after, retired: Number(after.retired) })
+	update(db).run({ ...after, retired: Number(after.retired), staysCancelled: Number(after.staysCancelled) })
 	if (teacherId !== before.teacherId) {
 		insertHandover(db).run({ ...before, lessonNo: before.no, endedAt: school.clock() })
 		touchBothTeachers(db, before, after)

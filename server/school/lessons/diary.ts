@@ -6,7 +6,7 @@ import { flatRows } from "../../plumbing/database/flatRows"
 import type { Db } from "../../plumbing/database/open"
 import { prepared } from "../../plumbing/database/prepared"
 import { stayOn } from "../classes/enrolments"
-import { bells, classGroups, subjects } from "../classes/tables"
+import { classGroups, subjects } from "../classes/tables"
 import { users } from "../users/tables"
 import { entries, lessons } from "./tables"
 
@@ -26,8 +26,8 @@ const LESSON = {
 	teacherName: users.displayName,
 	date: lessons.date,
 	period: lessons.period,
-	start: bells.start,
-	end: bells.end,
+	start: lessons.start,
+	end: lessons.end,
 	room: lessons.room,
 	topic: lessons.topic,
 	homework: lessons.homework,
@@ -48,7 +48,6 @@ function lessonQuery(db: Db, which: SQL | undefined): LessonQuery {
 		.select(LESSON)
 		.from(lessons)
 		.innerJoin(classGroups, eq(classGroups.id, lessons.classGroupId))
-		.innerJoin(bells, and(eq(bells.shift, classGroups.shift), eq(bells.period, lessons.period)))
 		.innerJoin(subjects, eq(subjects.id, lessons.subjectId))
 		.innerJoin(users, eq(users.id, lessons.teacherId))
 		.leftJoin(plannedSubjects, eq(plannedSubjects.id, lessons.plannedSubjectId))
@@ -58,7 +57,7 @@ function lessonQuery(db: Db, which: SQL | undefined): LessonQuery {
 			and(eq(entries.lessonNo, lessons.no), eq(entries.studentNo, sql.placeholder("studentNo"))),
 		)
 		.where(which)
-		.orderBy(bells.start, lessons.no)
+		.orderBy(lessons.start, lessons.no)
 		.prepare()
 	const rows = flatRows(LESSON, query)
 	return (values) =>

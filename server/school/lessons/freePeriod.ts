@@ -10,6 +10,7 @@ import {
 import { readEpoch } from "../../plumbing/database/epoch"
 import { found, Refusal } from "../../plumbing/http/refusal"
 import type { ReadContext } from "../../plumbing/sync/source"
+import { BellSchedule } from "../classes/bells"
 import { readCalendar } from "../classes/calendar"
 import { findClass } from "../classes/lookups"
 import { classesTaught } from "../classes/teaching"
@@ -19,8 +20,8 @@ import { touchLesson } from "./touches"
 
 export function readSlots({ db, viewer, now }: ReadContext, classGroupId: string, date: string): Slot[] {
 	const calendar = readCalendar(db)
-	const { shift, year } = findClass(db, classGroupId)
-	const quarters = calendar.quarters.filter((quarter) => quarter.year === year)
+	const classGroup = findClass(db, classGroupId)
+	const quarters = calendar.quarters.filter((quarter) => quarter.year === classGroup.year)
 	if (closedReason({ ...calendar, quarters }, date, classGroupId) !== null) {
 		throw new Refusal(422, "not_a_school_day", "The class has no school on this date.")
 	}
@@ -30,14 +31,12 @@ export function readSlots({ db, viewer, now }: ReadContext, classGroupId: string
 	const taken = [...readClassDay(db, classGroupId, date), ...readDay(db, viewer, date)].filter(
 		(lesson) => !lesson.cancelled,
 	)
-	return calendar.bells
-		.filter((bell) => bell.shift === shift)
-		.map(({ period, start, end }) => ({
-			period,
-			start,
-			end,
-			free: !taken.some((lesson) => overlaps(lesson, { start, end })),
-		}))
+	return new BellSchedule(db).ofClass(classGroup, date).map(({ period, start, end }) => ({
+		period,
+		start,
+		end,
+		free: !taken.some((lesson) => overlaps(lesson, { start, end })),
+	}))
 }
 
 /** The group that the teacher has this subject with; null for the whole class. */
@@ -73,6 +72,8 @@ export function addLesson(context: ReadContext, request: NewLesson): Lesson {
 		group,
 		date,
 		period,
+		start: slot.start,
+		end: slot.end,
 		subjectId,
 		teacherId: viewer.id,
 		room,

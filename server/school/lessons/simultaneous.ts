@@ -2,7 +2,6 @@ import { and, eq, gte, isNotNull, isNull, lt, ne, or, sql, type SQL } from "driz
 import { alias } from "drizzle-orm/sqlite-core"
 import type { Db } from "../../plumbing/database/open"
 import { prepared } from "../../plumbing/database/prepared"
-import { bells, classGroups } from "../classes/tables"
 import type { LessonRow } from "./log"
 import { entries, lessons } from "./tables"
 
@@ -16,12 +15,12 @@ export interface Pair {
 }
 
 const others = alias(lessons, "others")
-const otherClasses = alias(classGroups, "other_classes")
-const otherBells = alias(bells, "other_bells")
 
 const OFF_TIMETABLE = or(isNotNull(lessons.plannedTeacherId), eq(lessons.addedInFreePeriod, true))
 
-function booked<Table extends typeof lessons | typeof others>(table: Table): Pick<Table, keyof Booked> {
+export function booked<Table extends typeof lessons | typeof others>(
+	table: Table,
+): Pick<Table, keyof Booked> {
 	const { id, classGroupId, date, period, group } = table
 	return { id, classGroupId, date, period, group }
 }
@@ -37,19 +36,12 @@ function pairQuery(db: Db, ...which: (SQL | undefined)[]): (values: Record<strin
 		.from(lessons)
 		// SQLite keeps cross joins in this order, so the few lessons that `which` leaves are found first.
 		.crossJoin(others)
-		.crossJoin(classGroups)
-		.crossJoin(bells)
-		.crossJoin(otherClasses)
-		.crossJoin(otherBells)
 		.where(
 			and(
 				...which,
 				and(eq(others.date, lessons.date), ne(others.no, lessons.no)),
 				and(isNull(lessons.cancelledAt), isNull(others.cancelledAt)),
-				and(eq(classGroups.id, lessons.classGroupId), eq(otherClasses.id, others.classGroupId)),
-				and(eq(bells.shift, classGroups.shift), eq(bells.period, lessons.period)),
-				and(eq(otherBells.shift, otherClasses.shift), eq(otherBells.period, others.period)),
-				and(lt(bells.start, otherBells.end), lt(otherBells.start, bells.end)),
+				and(lt(lessons.start, others.end), lt(others.start, lessons.end)),
 			),
 		)
 		.orderBy(lessons.date)

@@ -18,6 +18,9 @@ export const lessons = sqliteTable(
 		group: text(),
 		date: text().notNull(),
 		period: integer().notNull(),
+		/** The period's bells on that date. */
+		start: text().notNull(),
+		end: text().notNull(),
 		subjectId: text()
 			.notNull()
 			.references(() => subjects.id),
@@ -32,6 +35,8 @@ export const lessons = sqliteTable(
 		cancelledAt: integer(),
 		/** Cancelled because the timetable or calendar no longer has it. Diaries leave it out. */
 		retired: integer({ mode: "boolean" }).notNull().default(false),
+		/** Of a retired lesson: a substitution had cancelled it first, so it comes back cancelled. */
+		staysCancelled: integer({ mode: "boolean" }).notNull().default(false),
 		addedInFreePeriod: integer({ mode: "boolean" }).notNull().default(false),
 		/** How many saves have changed the log. */
 		version: integer().notNull().default(0),

@@ -1,5 +1,6 @@
 import type { School } from "../../plumbing/context"
-import { loadBells, loadDaysOff, loadTerms } from "./load/calendar"
+import { loadBells } from "./load/bells"
+import { loadDaysOff, loadTerms } from "./load/calendar"
 import { checkClashes } from "./load/clashes"
 import { loadClasses } from "./load/classes"
 import { ImportContext, type Tally } from "./load/context"

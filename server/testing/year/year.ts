@@ -8,14 +8,13 @@ import { loadRows } from "./smallSchool"
 
 const PEOPLE = `select no, id, username, role, display_name as name, active_until as activeUntil from users order by no`
 const LESSONS = `
-	select l.id, l.date, l.period, l."group", l.version, l.retired, l.teacher_id as teacherId, b.start, b."end",
+	select l.id, l.date, l.period, l."group", l.version, l.retired, l.teacher_id as teacherId, l.start, l."end",
 		l.class_group_id as classGroupId, c.name as className, l.subject_id as subjectId, s.name as subjectName,
 		l.cancelled_at is not null as cancelled, l.planned_teacher_id is not null as isSubstitution,
 		exists (select 1 from entries where lesson_no = l.no) as isTaught
 	from lessons l
 	join class_groups c on c.id = l.class_group_id
 	join subjects s on s.id = l.subject_id
-	join bells b on b.shift = c.shift and b.period = l.period
 	order by l.no`
 
 /** One random year of a school: what its steps choose from, and act through. */

@@ -5,7 +5,9 @@ import { membersOf, type Stay } from "../../classes/enrolments"
 import { readLesson } from "../../lessons/diary"
 import { pairsOfClass, pairsOfTeachers, type Booked, type Pair } from "../../lessons/simultaneous"
 import { findUser } from "../../users/users"
+import type { Phrase } from "../phrases"
 import type { Place, Problems } from "../problems"
+import { say } from "../texts/clashes"
 
 /** The row that gave a lesson its time or its teacher. */
 interface Cause {
@@ -21,11 +23,6 @@ interface Clash extends Cause {
 
 function lessonOf(db: Db, { id }: Booked): Lesson {
 	return found(readLesson(db, id), "lesson")
-}
-
-function wayOut({ addedInFreePeriod, isSubstitution }: Lesson): string {
-	if (addedInFreePeriod) return " Its teacher added that lesson, and a substitutions row can cancel it."
-	return isSubstitution ? " That is a substitution, which the same run can change." : ""
 }
 
 /** What one import has given to teachers and students, to refuse whatever needs someone in two lessons at once. */
@@ -51,7 +48,7 @@ export class Bookings {
 	/** Call it once every sheet is applied, since two teachers may swap. A row is told of its first clash only. */
 	check(problems: Problems): void {
 		const told = new Set<Place>()
-		const refuse = ({ place, column }: Cause, explain: () => string): void => {
+		const refuse = ({ place, column }: Cause, explain: () => Phrase): void => {
 			if (!told.has(place)) problems.add(place, explain(), column)
 			told.add(place)
 		}
@@ -80,15 +77,21 @@ export class Bookings {
 		return ofOne ? { ...ofOne, obstacle: other } : ofOther && { ...ofOther, obstacle: one }
 	}
 
-	private ofTeacher({ obstacle }: Clash): string {
-		const held = lessonOf(this.db, obstacle)
-		return `${findUser(this.db, held.teacherId).username} already has ${held.className} at ${held.start} on ${held.date}, in period ${held.period}.${wayOut(held)}`
+	private ofTeacher({ obstacle }: Clash): Phrase {
+		const { teacherId, className, start, date, period, ...held } = lessonOf(this.db, obstacle)
+		const { username } = findUser(this.db, teacherId)
+		const busy = say.teacherBusy({ username, className, start, date, period })
+		if (held.addedInFreePeriod) return say.busyWithAddedLesson({ busy })
+		return held.isSubstitution ? say.busyWithSubstitution({ busy }) : busy
 	}
 
-	private ofStudent(studentId: string, { one, other }: Pair): string {
-		const both = [one, other].map(
-			(lesson) => `${lessonOf(this.db, lesson).subjectName} with ${lesson.group ?? "the whole class"}`,
-		)
-		return `${findUser(this.db, studentId).username} would have two lessons in period ${one.period} on ${one.date}: ${both.join(", and ")}.`
+	private ofStudent(studentId: string, { one, other }: Pair): Phrase {
+		const course = (lesson: Booked): Phrase => {
+			const { subjectName: subject, group } = lessonOf(this.db, lesson)
+			return group ? say.lessonOfGroup({ subject, group }) : say.lessonOfWholeClass({ subject })
+		}
+		const { username } = findUser(this.db, studentId)
+		const { period, date } = one
+		return say.studentInTwoLessons({ username, period, date, one: course(one), other: course(other) })
 	}
 }

@@ -1,12 +1,10 @@
-import { groupBy, overlaps } from "@school-diary/core"
 import { and, eq, sql } from "drizzle-orm"
 import { touch, touchEverything } from "../../../plumbing/sync/changes"
-import { listQuarters, readCalendar } from "../../classes/calendar"
-import { bells, classGroups, daysOff, quarters } from "../../classes/tables"
+import { listQuarters } from "../../classes/calendar"
+import { classGroups, daysOff, quarters } from "../../classes/tables"
 import { lessons } from "../../lessons/tables"
 import { BadValue, type Place } from "../problems"
 import type { Row } from "../sheets/rows"
-import { retime, type PossibleClash } from "./clashes"
 import { earliest, type ImportContext, type Replan } from "./context"
 import { Directory } from "./directory"
 import { hasEntries } from "./lessonChanges"
@@ -80,55 +78,6 @@ export function loadTerms(context: ImportContext, rows: Row<"terms">[]): void {
 			)
 	})
 	context.directory = new Directory(db)
-}
-
-/** Returns the classes whose times changed, whose teachers may now clash. */
-export function loadBells(context: ImportContext, rows: Row<"bells">[]): PossibleClash[] {
-	const { db, problems } = context
-	const before = readCalendar(db).bells
-	const changed: Omit<Row<"bells">, "from">[] = []
-	problems.each(rows, ({ place, shift, period, start, end }) => {
-		if (end <= start) throw new BadValue("The period ends before it starts.", "end")
-		const bell = { shift, period, start, end }
-		if (
-			!context.differs(
-				"bell times",
-				before.find((known) => known.shift === shift && known.period === period),
-				bell,
-			)
-		)
-			return
-		db.insert(bells)
-			.values(bell)
-			.onConflictDoUpdate({ target: [bells.shift, bells.period], set: bell })
-			.run()
-		changed.push({ place, ...bell })
-		touchEverything(db, "school")
-	})
-
-	const all = readCalendar(db).bells
-	problems.each(rows, (row) => {
-		const other = all.find(
-			(bell) => bell.shift === row.shift && bell.period !== row.period && overlaps(bell, row),
-		)
-		if (other) throw new BadValue(`The period overlaps period ${other.period} of the same shift.`, "start")
-	})
-
-	return [...groupBy(changed, (bell) => bell.shift)].flatMap(([shift, ofShift]) =>
-		db
-			.select()
-			.from(classGroups)
-			.where(eq(classGroups.shift, shift))
-			.all()
-			.flatMap((classGroup) =>
-				retime(
-					context,
-					classGroup,
-					"start",
-					({ period }) => (ofShift.find((bell) => bell.period === period) ?? ofShift[0]).place,
-				),
-			),
-	)
 }
 
 export function loadDaysOff(context: ImportContext, rows: Row<"days-off">[]): void {

@@ -1,10 +1,12 @@
-import { groupBy, overlaps, weekdayOf, type Bell } from "@school-diary/core"
+import { groupBy, overlaps, type Bell } from "@school-diary/core"
 import { eq } from "drizzle-orm"
-import { readCalendar } from "../../classes/calendar"
+import { BellSchedule } from "../../classes/bells"
+import { listQuarters } from "../../classes/calendar"
 import { classGroups } from "../../classes/tables"
 import { findUser } from "../../users/users"
+import { say as sayOfBells } from "../texts/bells"
+import { say } from "../texts/clashes"
 import type { ImportContext, Replan } from "./context"
-import { lessonsOfClass } from "./lessonChanges"
 import { timetableOn, timetablesOf, type SlotRow } from "./timetables"
 
 /** A change that may have put a teacher or a class in two places at once. */
@@ -21,27 +23,13 @@ export function shareStudents(one: { group: string | null }, other: { group: str
 	return one.group === null || other.group === null || one.group === other.group
 }
 
-/** Has a class's coming lessons checked, since their times of day have changed. */
-export function retime(
-	{ db, today, bookings }: ImportContext,
-	{ id: classGroupId, year }: { id: string; year: number },
-	column: string,
-	placeOf: PossibleClash["placeOf"],
-): PossibleClash[] {
-	const coming = lessonsOfClass(db, classGroupId, today)
-	for (const lesson of coming)
-		bookings.addLesson(lesson, { place: placeOf({ ...lesson, weekday: weekdayOf(lesson.date) }), column })
-	return coming.length > 0 ? [{ classGroupId, year, from: today, column, placeOf }] : []
-}
-
 function checkWeek(
 	{ db, problems }: ImportContext,
 	slots: TimedSlot[],
-	possibleClashes: PossibleClash[],
+	newest: Map<string, PossibleClash>,
 ): void {
 	const ofTeacher = groupBy(slots, (slot) => slot.teacherId)
 	const ofClass = groupBy(slots, (slot) => slot.classGroupId)
-	const newest = new Map(possibleClashes.map((possibleClash) => [possibleClash.classGroupId, possibleClash]))
 	for (const slot of slots) {
 		const possibleClash = newest.get(slot.classGroupId)
 		if (!possibleClash) continue
@@ -49,29 +37,28 @@ function checkWeek(
 			other !== slot && other.weekday === slot.weekday && overlaps(other, slot)
 		const elsewhere = ofTeacher.get(slot.teacherId)?.find(atOnce)
 		if (elsewhere) {
-			const where = [slot, elsewhere]
-				.map(({ className, start, room }) => `${className} at ${start} in room ${room}`)
-				.join(", and ")
+			const { username } = findUser(db, slot.teacherId)
 			problems.add(
 				possibleClash.placeOf(slot),
-				`${findUser(db, slot.teacherId).username} would have two lessons at once: ${where}.`,
+				say.teacherInTwoSlots({ username, one: say.slotInRoom(slot), other: say.slotInRoom(elsewhere) }),
 				possibleClash.column,
 			)
 		} else if (ofClass.get(slot.classGroupId)?.some((other) => atOnce(other) && shareStudents(other, slot))) {
 			problems.add(
 				possibleClash.placeOf(slot),
-				`In this period ${slot.className} has a lesson for the whole class and one for a group.`,
+				say.classAndGroupAtOnce({ className: slot.className }),
 				"group",
 			)
 		}
 	}
 }
 
-/** Checks the school's timetables as they stand on each date on which one of them begins. */
+/** Checks the school's timetables as they stand on each date on which one of them begins, or the bells change. */
 export function checkClashes(context: ImportContext, possibleClashes: PossibleClash[]): void {
-	const { db } = context
-	const { bells } = readCalendar(db)
+	const { db, problems } = context
+	const schedule = new BellSchedule(db)
 	for (const [year, ofYear] of groupBy(possibleClashes, (possibleClash) => possibleClash.year)) {
+		const lastDay = listQuarters(db).findLast((quarter) => quarter.year === year)?.end ?? ""
 		const classes = db
 			.select()
 			.from(classGroups)
@@ -79,19 +66,25 @@ export function checkClashes(context: ImportContext, possibleClashes: PossibleCl
 			.all()
 			.map((row) => ({ ...row, timetables: timetablesOf(db, row.id) }))
 		for (const date of new Set([
-			...ofYear.map((possibleClash) => possibleClash.from),
+			...[...ofYear.map(({ from }) => from), ...schedule.changesAfter("")].filter((from) => from <= lastDay),
 			...classes.flatMap(({ timetables }) => [...timetables.keys()]),
 		])) {
-			const begun = ofYear.filter((possibleClash) => possibleClash.from <= date)
-			if (begun.length === 0) continue
-			const slots = classes.flatMap(({ name, shift, timetables }) =>
-				timetableOn(timetables, date).flatMap((slot) =>
-					bells
-						.filter((bell) => bell.shift === shift && bell.period === slot.period)
-						.map((bell) => ({ ...slot, ...bell, className: name })),
-				),
+			const newest = new Map(
+				ofYear.filter(({ from }) => from <= date).map((begun) => [begun.classGroupId, begun]),
 			)
-			checkWeek(context, slots, begun)
+			if (newest.size === 0) continue
+			const slots = classes.flatMap((classGroup) => {
+				const bells = schedule.ofClass(classGroup, date)
+				return timetableOn(classGroup.timetables, date).flatMap((slot) => {
+					const bell = bells.find(({ period }) => period === slot.period)
+					if (bell) return { ...slot, ...bell, className: classGroup.name }
+					const cause = newest.get(classGroup.id)
+					const untimed = { period: slot.period, shift: bells[0]?.shift ?? classGroup.shift }
+					if (cause) problems.add(cause.placeOf(slot), sayOfBells.noBellInShift(untimed))
+					return []
+				})
+			})
+			checkWeek(context, slots, newest)
 		}
 	}
 }

@@ -1,11 +1,9 @@
-import { and, eq, notInArray } from "drizzle-orm"
 import { touchEverything } from "../../../plumbing/sync/changes"
 import { readCalendar } from "../../classes/calendar"
 import { classGroups } from "../../classes/tables"
-import { lessons } from "../../lessons/tables"
-import { BadValue } from "../problems"
 import type { Row } from "../sheets/rows"
-import { retime, type PossibleClash } from "./clashes"
+import { changeShift } from "./bells"
+import type { PossibleClash } from "./clashes"
 import type { ImportContext } from "./context"
 import { stableId } from "./ids"
 
@@ -40,21 +38,7 @@ export function loadClasses(context: ImportContext, rows: Row<"classes">[]): Pos
 			.run()
 		for (const teacherId of [held?.homeroomId, homeroomId])
 			if (teacherId) touchEverything(db, `user:${teacherId}`)
-		if (!held || held.shift === shift) return
-
-		const untimed = db
-			.select()
-			.from(lessons)
-			.where(and(eq(lessons.classGroupId, id), notInArray(lessons.period, periods)))
-			.get()
-		if (untimed)
-			throw new BadValue(
-				`The class has lessons in period ${untimed.period}, which shift ${shift} has no bell for.`,
-				"shift",
-			)
-		touchEverything(db, `class:${id}`)
-		touchEverything(db, `staff:${id}`)
-		possibleClashes.push(...retime(context, wanted, "shift", () => place))
+		if (held && held.shift !== shift) possibleClashes.push(changeShift(context, held, shift, place))
 	})
 	return possibleClashes
 }

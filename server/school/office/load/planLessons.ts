@@ -1,6 +1,7 @@
 import { closedReason, datesBetween, groupBy, weekdayOf, type Calendar } from "@school-diary/core"
 import { placeholders, prepared } from "../../../plumbing/database/prepared"
 import { touchEverything } from "../../../plumbing/sync/changes"
+import { BellSchedule } from "../../classes/bells"
 import { readCalendar } from "../../classes/calendar"
 import { findClass } from "../../classes/lookups"
 import { alterLesson } from "../../lessons/alterLesson"
@@ -15,7 +16,7 @@ import { timetableOn, timetablesOf } from "./timetables"
 
 type Planned = Pick<
 	LessonRow,
-	"id" | "classGroupId" | "group" | "date" | "period" | "subjectId" | "teacherId" | "room"
+	"id" | "classGroupId" | "group" | "date" | "period" | "start" | "end" | "subjectId" | "teacherId" | "room"
 >
 
 /** Past this many changed lessons, phones download everything again in place of single days. */
@@ -24,7 +25,20 @@ const FEW_LESSONS = 60
 const insertLesson = prepared((db) =>
 	db
 		.insert(lessons)
-		.values(placeholders("id", "classGroupId", "group", "date", "period", "subjectId", "teacherId", "room"))
+		.values(
+			placeholders(
+				"id",
+				"classGroupId",
+				"group",
+				"date",
+				"period",
+				"start",
+				"end",
+				"subjectId",
+				"teacherId",
+				"room",
+			),
+		)
 		.prepare(),
 )
 
@@ -46,7 +60,7 @@ function followSlot(context: ImportContext, planned: Planned, held: HeldLesson):
 		(held.plannedTeacherId ?? held.teacherId) === planned.teacherId &&
 		(held.plannedRoom ?? held.room) === planned.room
 	const change = {
-		...(held.retired && { retired: false, cancelledAt: null }),
+		...(held.retired && { retired: false, cancelledAt: held.staysCancelled ? held.cancelledAt : null }),
 		...(!isSameSlot && !held.wasTaught && withSlotOf(planned, held)),
 	}
 	if (Object.keys(change).length === 0) return []
@@ -66,6 +80,7 @@ function retire(context: ImportContext, lesson: HeldLesson): Planned {
 	context.count("lessons", "cancelled")
 	return alterLesson(context.school, lesson, {
 		retired: true,
+		staysCancelled: lesson.cancelledAt !== null,
 		cancelledAt: lesson.cancelledAt ?? context.now,
 	})
 }
@@ -101,8 +116,12 @@ function planClass(
 	from: string,
 ): Planned[] {
 	const { db } = context
-	const { year } = findClass(db, classGroupId)
-	const ofYear = { ...calendar, quarters: calendar.quarters.filter((quarter) => quarter.year === year) }
+	const classGroup = findClass(db, classGroupId)
+	const schedule = new BellSchedule(db)
+	const ofYear = {
+		...calendar,
+		quarters: calendar.quarters.filter((quarter) => quarter.year === classGroup.year),
+	}
 	const timetables = timetablesOf(db, classGroupId)
 	const slotIds = new Map(
 		[...timetables.values()]
@@ -114,20 +133,26 @@ function planClass(
 	return [...new Set([...datesBetween(from, ofYear.quarters.at(-1)?.end ?? from), ...held.keys()])].flatMap(
 		(date) => {
 			const weekday = weekdayOf(date)
+			const bells = schedule.ofClass(classGroup, date)
 			const plan = timetableOn(timetables, date)
 				.filter((slot) => slot.weekday === weekday)
-				.map((slot): Planned => {
+				.flatMap((slot): Planned[] => {
 					const { group, period, subjectId, teacherId, room } = slot
-					return {
-						id: lessonId(slotIds.get(slot) ?? "", date),
-						classGroupId,
-						group,
-						date,
-						period,
-						subjectId,
-						teacherId,
-						room,
-					}
+					const id = lessonId(slotIds.get(slot) ?? "", date)
+					return bells
+						.filter((bell) => bell.period === period)
+						.map(({ start, end }) => ({
+							id,
+							classGroupId,
+							group,
+							date,
+							period,
+							start,
+							end,
+							subjectId,
+							teacherId,
+							room,
+						}))
 				})
 			return planDay(context, closedReason(ofYear, date, classGroupId) ? null : plan, held.get(date) ?? [])
 		},

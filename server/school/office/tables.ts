@@ -1,0 +1,10 @@
+import { integer, sqliteTable, text } from "drizzle-orm/sqlite-core"
+
+/** The rows of the renames sheet that have been applied. So each acts once, and a former name is known. */
+export const renames = sqliteTable("renames", {
+	kind: text({ enum: ["subject", "class", "username"] }).notNull(),
+	/** A class's school year, and otherwise 0. */
+	year: integer().notNull(),
+	old: text().notNull(),
+	new: text().notNull(),
+})
