@@ -14,3 +14,6 @@ export const users = sqliteTable("users", {
 	/** A leaver's last day of signing in. */
 	activeUntil: text(),
 })
+
+/** Usernames that a rename has freed. The office may give one again, but none is ever made again. */
+export const formerUsernames = sqliteTable("former_usernames", { username: text().primaryKey() })

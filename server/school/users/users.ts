@@ -2,7 +2,8 @@ import { eq, sql } from "drizzle-orm"
 import type { Db } from "../../plumbing/database/open"
 import { prepared } from "../../plumbing/database/prepared"
 import { found } from "../../plumbing/http/refusal"
-import { users } from "./tables"
+import { touch } from "../../plumbing/sync/changes"
+import { formerUsernames, users } from "./tables"
 
 export type UserRow = typeof users.$inferSelect
 
@@ -32,4 +33,16 @@ export function findUser(db: Db, id: string): UserRow {
 
 export function userNamed(db: Db, username: string): UserRow | undefined {
 	return byUsername(db).get({ username: normalizeUsername(username) })
+}
+
+export function changeUsername(db: Db, user: UserRow, username: string): void {
+	db.insert(formerUsernames).values({ username: user.username }).onConflictDoNothing().run()
+	db.update(users).set({ username }).where(eq(users.no, user.no)).run()
+	touch(db, `user:${user.id}`, "me")
+}
+
+/** Every username that an account has, or has had. */
+export function usernamesEverUsed(db: Db): string[] {
+	const rows = db.select({ username: users.username }).from(users).unionAll(db.select().from(formerUsernames))
+	return rows.all().map((row) => row.username)
 }

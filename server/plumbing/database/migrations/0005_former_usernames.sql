@@ -1,0 +1,3 @@
+CREATE TABLE `former_usernames` (
+	`username` text PRIMARY KEY NOT NULL
+);
