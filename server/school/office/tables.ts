@@ -8,3 +8,9 @@ export const renames = sqliteTable("renames", {
 	old: text().notNull(),
 	new: text().notNull(),
 })
+
+/** Each import that changed something. It tells whether a killed run was stored, and whether another came first. */
+export const imports = sqliteTable("imports", {
+	id: text().primaryKey(),
+	storedAt: integer().notNull(),
+})
