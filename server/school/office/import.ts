@@ -7,12 +7,12 @@ import { ImportContext, type Tally } from "./load/context"
 import { loadFinals } from "./load/finals"
 import { noteUngrouped } from "./load/groups"
 import { loadInvoices } from "./load/invoices"
-import { loadTeachers, type HashOf } from "./load/people"
+import { loadTeachers } from "./load/people"
 import { planLessons } from "./load/planLessons"
 import { loadStudents } from "./load/students"
 import { loadSubstitutions } from "./load/substitutions"
 import { loadTimetables } from "./load/timetables"
-import { hashPasswords, newAccountsIn, type Credentials } from "./newAccounts"
+import { NewAccounts, type Credentials } from "./newAccounts"
 import { word } from "./phrases"
 import { Problems } from "./problems"
 import { readTables, type Table } from "./sheets/files"
@@ -35,20 +35,26 @@ export interface ImportReport {
 }
 
 /** Thrown to roll a trial load back. */
-class DryRunRollback extends Error {
-	constructor(readonly context: ImportContext) {
+class Rollback extends Error {
+	constructor(readonly report: ImportReport) {
 		super("Rolled back")
 	}
 }
 
-function load(school: School, sheets: Sheets, readingProblems: Problems, hashOf: HashOf): ImportContext {
+function load(
+	school: School,
+	sheets: Sheets,
+	readingProblems: Problems,
+	accounts: NewAccounts,
+): ImportContext {
 	const context = new ImportContext(school, new Problems(readingProblems.isConfirmed, readingProblems))
+	accounts.beginLoad()
 	loadTerms(context, sheets.terms)
 	const rerung = loadBells(context, sheets.bells)
-	loadTeachers(context, sheets.teachers, hashOf)
+	loadTeachers(context, sheets.teachers, accounts)
 	const reshifted = loadClasses(context, sheets.classes)
 	loadDaysOff(context, sheets["days-off"])
-	const regrouped = loadStudents(context, sheets.students, hashOf)
+	const regrouped = loadStudents(context, sheets.students, accounts)
 	const retimed = loadTimetables(context, sheets.timetable)
 	checkClashes(context, [...rerung, ...reshifted, ...retimed])
 	noteUngrouped(context, [...regrouped, ...retimed.map((possibleClash) => possibleClash.classGroupId)])
@@ -61,21 +67,6 @@ function load(school: School, sheets: Sheets, readingProblems: Problems, hashOf:
 	return context
 }
 
-async function dryRunOf(school: School, sheets: Sheets, problems: Problems): Promise<ImportReport> {
-	try {
-		return await school.write(() => {
-			throw new DryRunRollback(load(school, sheets, problems, () => ""))
-		})
-	} catch (error) {
-		if (!(error instanceof DryRunRollback)) throw error
-		return {
-			tally: error.context.tally,
-			notes: error.context.notes.map((note) => word(note, "en")),
-			passwords: [],
-		}
-	}
-}
-
 /** Loads tables all or nothing. It throws an `ImportFailure` that lists every problem. */
 export async function importTables(
 	school: School,
@@ -85,19 +76,22 @@ export async function importTables(
 ): Promise<ImportReport> {
 	const { dryRun, keepPasswords, onProgress = (): void => undefined } = options
 	const sheets = readSheets(tables, problems)
-	if (dryRun) return dryRunOf(school, sheets, problems)
-
-	const accounts = newAccountsIn(school.db, sheets)
-	// Hashing takes far longer than loading, so problems are looked for first.
-	if (accounts.length > 0) await dryRunOf(school, sheets, problems)
-	const hashes = await hashPasswords(accounts, onProgress)
-	const passwords = accounts.filter((account) => account.isGenerated)
-
-	return school.write(() => {
-		const { tally, notes } = load(school, sheets, problems, (username) => hashes.get(username) ?? "")
-		if (passwords.length > 0) keepPasswords?.(passwords)
-		return { tally, notes: notes.map((note) => word(note, "en")), passwords }
-	})
+	const accounts = new NewAccounts()
+	for (;;) {
+		try {
+			return await school.write(() => {
+				const { tally, notes } = load(school, sheets, problems, accounts)
+				const report = { tally, notes: notes.map((note) => word(note, "en")), passwords: accounts.generated }
+				if (dryRun || !accounts.areSecured) throw new Rollback(report)
+				if (report.passwords.length > 0) keepPasswords?.(report.passwords)
+				return report
+			})
+		} catch (error) {
+			if (!(error instanceof Rollback)) throw error
+			if (dryRun) return error.report
+		}
+		await accounts.secure((done, all) => onProgress(`Securing passwords: ${done} of ${all}`))
+	}
 }
 
 export async function importPaths(

@@ -1,7 +1,5 @@
-import type { Db } from "../../plumbing/database/open"
 import { generatePassword, hashPassword } from "../accounts/passwords"
-import { userNamed } from "../users/users"
-import type { Sheets } from "./sheets/rows"
+import type { Place } from "./problems"
 
 export interface Credentials {
 	username: string
@@ -11,43 +9,59 @@ export interface Credentials {
 	password: string
 }
 
-export interface NewAccount extends Credentials {
-	isGenerated: boolean
+/** The row that opens an account. */
+interface Opening {
+	place: Place
+	username: string
+	name: string
+	class?: string
+	password?: string | null
 }
 
 const HASH_BATCH = 250
 
-/** The accounts that these sheets would create, each with its given or generated password. */
-export function newAccountsIn(db: Db, { teachers, students }: Sheets): NewAccount[] {
-	const accounts = new Map<string, NewAccount>()
-	for (const { username, name, password, class: className } of [
-		...teachers.map((row) => ({ ...row, class: null })),
-		...students,
-	]) {
-		if (userNamed(db, username) || (accounts.has(username) && !password)) continue
-		accounts.set(username, {
-			username,
-			name,
-			className,
-			password: password ?? generatePassword(),
-			isGenerated: !password,
+/**
+ * The passwords of the accounts that an import opens. Hashing is too slow for a transaction, so a trial load
+ * finds the rows that open accounts, `secure` hashes for them, and the real load takes the hashes.
+ */
+export class NewAccounts {
+	/** By row, since a made username may change if another import comes between the two loads. */
+	private readonly secrets = new Map<Place, { password: string; hash: string }>()
+	private opened: Opening[] = []
+
+	beginLoad(): void {
+		this.opened = []
+	}
+
+	/** Returns the new account's password hash, which is empty until it is secured. */
+	open(row: Opening): string {
+		this.opened.push(row)
+		return this.secrets.get(row.place)?.hash ?? ""
+	}
+
+	/** Whether the last load gave each of its accounts a password, and so may be kept. */
+	get areSecured(): boolean {
+		return this.opened.every((row) => this.secrets.has(row.place))
+	}
+
+	async secure(onProgress: (done: number, all: number) => void): Promise<void> {
+		const rows = this.opened.filter((row) => !this.secrets.has(row.place))
+		for (let done = 0; done < rows.length; done += HASH_BATCH) {
+			if (rows.length > HASH_BATCH) onProgress(done, rows.length)
+			await Promise.all(
+				rows.slice(done, done + HASH_BATCH).map(async (row) => {
+					const password = row.password ?? generatePassword()
+					this.secrets.set(row.place, { password, hash: await hashPassword(password) })
+				}),
+			)
+		}
+	}
+
+	/** The passwords generated for the accounts that the last load opened. */
+	get generated(): Credentials[] {
+		return this.opened.flatMap(({ place, username, name, class: className = null, password: given }) => {
+			const password = this.secrets.get(place)?.password
+			return password && !given ? [{ username, name, className, password }] : []
 		})
 	}
-	return [...accounts.values()]
-}
-
-/** Hashes by username. */
-export async function hashPasswords(
-	accounts: NewAccount[],
-	onProgress: (step: string) => void,
-): Promise<Map<string, string>> {
-	const hashes = new Map<string, string>()
-	for (let done = 0; done < accounts.length; done += HASH_BATCH) {
-		if (accounts.length > HASH_BATCH) onProgress(`Securing passwords: ${done} of ${accounts.length}`)
-		const batch = accounts.slice(done, done + HASH_BATCH)
-		await Promise.all(
-			batch.map(async ({ username, password }) => hashes.set(username, await hashPassword(password))),
-		)
-	}
-	return hashes
 }

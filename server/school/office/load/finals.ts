@@ -8,6 +8,7 @@ import { BadValue } from "../problems"
 import type { Row } from "../sheets/rows"
 import type { ImportContext } from "./context"
 import { stableId } from "./ids"
+import { yearOfFinals } from "./years"
 
 const upsertFinal = prepared((db) =>
 	db
@@ -26,7 +27,7 @@ export function loadFinals(context: ImportContext, rows: Row<"finals">[]): void 
 	for (const own of groupBy(rows, (row) => `${row.year} ${row.username}`).values()) {
 		const [first] = own
 		problems.attempt(first.place, () => {
-			const year = first.year ?? directory.latestYear()
+			const year = first.year ?? yearOfFinals(context)
 			const { id: studentId } = directory.person(first.username, "student", "username")
 			const stays = staysOf(db, studentId).filter((stay) => stay.year === year)
 			if (stays.length === 0)

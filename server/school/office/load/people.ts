@@ -4,13 +4,11 @@ import { placeholders, prepared } from "../../../plumbing/database/prepared"
 import { touch, touchEverything } from "../../../plumbing/sync/changes"
 import { users } from "../../users/tables"
 import { userNamed, type UserRow } from "../../users/users"
+import type { NewAccounts } from "../newAccounts"
 import { BadValue } from "../problems"
 import type { Row } from "../sheets/rows"
 import type { ImportContext } from "./context"
 import { stableId } from "./ids"
-
-/** Gives the password hash of a new account. Hashing is slow, so it is done before the transaction. */
-export type HashOf = (username: string) => string
 
 const insertUser = prepared((db) =>
 	db
@@ -24,10 +22,11 @@ const insertUser = prepared((db) =>
 export function loadPerson(
 	context: ImportContext,
 	role: Role,
-	{ username, name, locale }: Row<"teachers">,
-	hashOf: HashOf,
+	row: Row<"teachers">,
+	accounts: NewAccounts,
 ): { user: UserRow; wasRenamed: boolean } {
 	const { db } = context
+	const { username, name, locale } = row
 	const held = userNamed(db, username)
 	if (held && held.role !== role)
 		throw new BadValue(`The username "${username}" belongs to a ${held.role}.`, "username")
@@ -39,7 +38,7 @@ export function loadPerson(
 				id: stableId("user", username),
 				username,
 				role,
-				passwordHash: hashOf(username),
+				passwordHash: accounts.open(row),
 				...wanted,
 			}),
 			wasRenamed: false,
@@ -59,9 +58,9 @@ export function setLastDay({ db }: ImportContext, user: UserRow, activeUntil: st
 	return true
 }
 
-export function loadTeachers(context: ImportContext, rows: Row<"teachers">[], hashOf: HashOf): void {
+export function loadTeachers(context: ImportContext, rows: Row<"teachers">[], accounts: NewAccounts): void {
 	context.problems.each(rows, (row) => {
-		const { user, wasRenamed } = loadPerson(context, "teacher", row, hashOf)
+		const { user, wasRenamed } = loadPerson(context, "teacher", row, accounts)
 		// A teacher's name stands in lessons, threads and announcements all over the school.
 		if (wasRenamed) touchEverything(context.db, "school")
 		if (row.until !== undefined && setLastDay(context, user, row.until))

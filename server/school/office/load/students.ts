@@ -11,10 +11,11 @@ import { keepOnRosters, offRosterLessonsOf } from "../../lessons/offRoster"
 import { touchLog, touchStandings } from "../../lessons/touches"
 import { touchThreadsWith } from "../../messages/threads"
 import type { UserRow } from "../../users/users"
+import type { NewAccounts } from "../newAccounts"
 import { BadValue } from "../problems"
 import type { Row } from "../sheets/rows"
 import type { ImportContext } from "./context"
-import { loadPerson, setLastDay, type HashOf } from "./people"
+import { loadPerson, setLastDay } from "./people"
 import { placeStudent } from "./placeStudent"
 
 const deleteStays = prepared((db) =>
@@ -37,14 +38,19 @@ function touchMentions(db: Db, student: UserRow): void {
 }
 
 /** Returns the classes whose members changed. */
-export function loadStudents(context: ImportContext, rows: Row<"students">[], hashOf: HashOf): Set<string> {
+export function loadStudents(
+	context: ImportContext,
+	rows: Row<"students">[],
+	accounts: NewAccounts,
+): Set<string> {
 	const { db, problems } = context
 	const changedClassIds = new Set<string>()
 
 	for (const own of groupBy(rows, (row) => row.username).values()) {
 		const [first] = own.sort((one, other) => (one.from ?? "").localeCompare(other.from ?? ""))
 		problems.attempt(first.place, () => {
-			const { user, wasRenamed } = loadPerson(context, "student", first, hashOf)
+			const password = own.find((row) => row.password)?.password
+			const { user, wasRenamed } = loadPerson(context, "student", { ...first, password }, accounts)
 			const held = staysOf(db, user.id)
 			let stays = held
 			problems.each(own, (row) => {
