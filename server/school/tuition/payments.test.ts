@@ -237,9 +237,9 @@ test("of two providers at once, one reserves the invoice, and the office cannot 
 test("a link made before the office changed or withdrew the invoice pays nothing", async () => {
 	const { world, pay, a } = await atTheTill()
 	const { paymentId } = await pay("providerA")
-	await loadFiles(world, invoiceSheet("9", "50000000"))
+	await loadFiles(world, invoiceSheet("9", "50000000"), { confirm: true })
 	expect((await a("CreateTransaction", paymentId)).error.code).toBe(-31001)
-	await loadFiles(world, invoiceSheet("9", SOM, "yes"))
+	await loadFiles(world, invoiceSheet("9", SOM, "yes"), { confirm: true })
 	expect((await a("CreateTransaction", paymentId)).error.code).toBe(-31052)
 })
 

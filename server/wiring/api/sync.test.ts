@@ -54,7 +54,7 @@ test("after every kind of change, each account's phone holds just what a fresh s
 	)
 	const [{ classGroupId, subjectId }] = await lessonsOn(teacher)
 	const [threadId, noticeId] = [randomUUID(), randomUUID()]
-	const sheet = (name, text) => () => loadFiles(world, { [`${name}.csv`]: text })
+	const sheet = (name, text) => () => loadFiles(world, { [`${name}.csv`]: text }, { confirm: true })
 
 	const changes = {
 		"the first sync": () => undefined,

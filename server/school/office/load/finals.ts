@@ -1,4 +1,5 @@
 import { groupBy } from "@school-diary/core"
+import { and, eq } from "drizzle-orm"
 import { placeholders, prepared } from "../../../plumbing/database/prepared"
 import { touch } from "../../../plumbing/sync/changes"
 import { staysOf } from "../../classes/enrolments"
@@ -6,6 +7,8 @@ import { finalGradesOf } from "../../grades/finals"
 import { finals } from "../../grades/tables"
 import { BadValue } from "../problems"
 import type { Row } from "../sheets/rows"
+import { say } from "../texts/finals"
+import { changeBetween } from "./changedColumns"
 import type { ImportContext } from "./context"
 import { stableId } from "./ids"
 import { yearOfFinals } from "./years"
@@ -28,31 +31,30 @@ export function loadFinals(context: ImportContext, rows: Row<"finals">[]): void 
 		const [first] = own
 		problems.attempt(first.place, () => {
 			const year = first.year ?? yearOfFinals(context)
-			const { id: studentId } = directory.person(first.username, "student", "username")
+			const { id: studentId, displayName } = directory.person(first.username, "student", "username")
 			const stays = staysOf(db, studentId).filter((stay) => stay.year === year)
-			if (stays.length === 0)
-				throw new BadValue(`${first.username} was in no class in the year ${year}.`, "year")
+			if (stays.length === 0 && own.some((row) => !row.removed))
+				throw new BadValue(say.inNoClassThatYear({ username: first.username, year }), "year")
 			const held = finalGradesOf(db, studentId, year)
 
 			let hasChanged = false
-			problems.each(own, ({ term, subject, grade }) => {
-				const subjectId = directory.subject(subject).id
-				if (
-					!grade ||
-					!context.differs(
-						"final grades",
-						held.find((final) => final.term === term && final.subjectId === subjectId),
-						{ grade },
-					)
-				)
-					return
-				upsertFinal(db).run({
-					id: stableId("final", studentId, year, term, subjectId),
-					studentId,
-					year,
-					term,
-					subjectId,
-					grade,
+			problems.each(own, ({ term, removed, ...row }) => {
+				const { id: subjectId, name: subject } = directory.subject(row.subject)
+				const final = held.find((one) => one.term === term && one.subjectId === subjectId)
+				const old = final?.grade ?? null
+				const grade = removed ? null : (row.grade ?? old)
+				if (grade === old) return
+				const id = final?.id ?? stableId("final", studentId, year, term, subjectId)
+				if (grade) upsertFinal(db).run({ id, studentId, year, term, subjectId, grade })
+				else
+					db.delete(finals)
+						.where(and(eq(finals.studentId, studentId), eq(finals.year, year), eq(finals.id, id)))
+						.run()
+				context.record({
+					what: "final grades",
+					change: changeBetween(old, grade),
+					name: [displayName, subject, `${term} ${year}`],
+					columns: { grade: [old, grade] },
 				})
 				hasChanged = true
 			})

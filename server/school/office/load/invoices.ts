@@ -1,11 +1,16 @@
+import { toSom } from "@school-diary/core"
 import { eq, sql } from "drizzle-orm"
 import { placeholders, prepared } from "../../../plumbing/database/prepared"
 import { notify, reviseNotifications } from "../../notifications/notify"
 import { cancelUnbegun } from "../../tuition/checkout"
 import { holdOn, touchTuition } from "../../tuition/ledger"
 import { invoices } from "../../tuition/tables"
+import { findUser } from "../../users/users"
+import type { Wordable } from "../phrases"
 import { BadValue } from "../problems"
 import type { Row } from "../sheets/rows"
+import { say } from "../texts/invoices"
+import { changedColumns } from "./changedColumns"
 import type { ImportContext } from "./context"
 import { stableId } from "./ids"
 
@@ -27,29 +32,50 @@ const upsertInvoice = prepared((db) =>
 		.prepare(),
 )
 
+type Terms = Pick<typeof invoices.$inferSelect, "title" | "amountTiyin" | "dueDate" | "withdrawn">
+
+function shown({
+	title,
+	amountTiyin,
+	dueDate,
+	withdrawn,
+}: Terms): Record<"title" | "amount" | "due" | "withdrawn", Wordable> {
+	return { title, amount: toSom(amountTiyin), due: dueDate, withdrawn: withdrawn ? say.withdrawn() : null }
+}
+
 export function loadInvoices(context: ImportContext, rows: Row<"invoices">[]): void {
 	const { db, school } = context
 	context.problems.each(rows, ({ number, title, amount: amountTiyin, due: dueDate, ...row }) => {
-		const studentId = context.directory.person(row.username, "student", "username").id
+		const { id: studentId, displayName: name } = context.directory.person(row.username, "student", "username")
 		// A spreadsheet turns 0001 into 1, which must not bill a family twice.
 		const id = stableId("invoice", number.toLowerCase().replace(/^0+/, ""))
 		const held = invoiceById(db).get({ id })
 		if (held && held.studentId !== studentId)
 			throw new BadValue(
-				`Invoice ${held.number} is another student's. Withdraw it, and give this one a new number.`,
+				say.anothersInvoice({
+					number: held.number,
+					name: findUser(db, held.studentId).displayName,
+					bill: say.bill(shown(held)),
+				}),
 				"number",
 			)
 
 		const withdrawn = (row.withdrawn === undefined ? held?.withdrawn : row.withdrawn) ?? false
-		if (!context.differs("invoices", held, { title, amountTiyin, dueDate, withdrawn })) return
+		const [old, now] = [held && shown(held), shown({ title, amountTiyin, dueDate, withdrawn })]
+		const columns = changedColumns(old, now)
+		if (Object.keys(columns).length === 0) return
 		const hold = held && holdOn(school, held)
-		if (hold === "paid" || hold === "reserved") {
-			throw new BadValue(
-				`Invoice ${number} is ${hold === "paid" ? "paid" : "being paid now"}, so it cannot be changed or withdrawn.`,
-				"number",
+		if (hold === "paid") throw new BadValue(say.invoicePaid({ number }), "number")
+		if (hold === "reserved") throw new BadValue(say.invoiceBeingPaid({ number }), "number")
+		const reworded = Object.keys(columns).find((column) => column !== "withdrawn")
+		if (old && reworded)
+			context.needsConfirming(
+				row.place,
+				say.replacesInvoice({ number, name, old: say.bill(old), now: say.bill(now) }),
+				reworded,
 			)
-		}
 
+		context.record({ what: "invoices", change: held ? "changed" : "added", name: [number, name], columns })
 		upsertInvoice(db).run({
 			id,
 			number,

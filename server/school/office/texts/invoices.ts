@@ -1,0 +1,30 @@
+import { phrases } from "../phrases"
+
+export const say = phrases({
+	bill: {
+		en: '"{title}", {amount} so‘m, due {due}',
+		ru: "«{title}», {amount} сум, срок {due}",
+		uz: "“{title}”, {amount} so‘m, muddati {due}",
+	},
+	withdrawn: { en: "yes", ru: "да", uz: "ha" },
+	anothersInvoice: {
+		en: "Invoice {number} is another student's: {name}, {bill}. Give this one a new number, and withdraw that one if it was a mistake.",
+		ru: "Счёт {number} выставлен другому ученику: {name}, {bill}. Дайте этому счёту новый номер, а тот отзовите, если он ошибочный.",
+		uz: "{number}-hisob boshqa o‘quvchiniki: {name}, {bill}. Bunga yangi raqam bering, u xato bo‘lsa, qaytarib oling.",
+	},
+	invoicePaid: {
+		en: "Invoice {number} is paid, so it cannot be changed or withdrawn.",
+		ru: "Счёт {number} оплачен, поэтому его нельзя изменить или отозвать.",
+		uz: "{number}-hisob to‘langan, shuning uchun uni o‘zgartirib yoki qaytarib bo‘lmaydi.",
+	},
+	invoiceBeingPaid: {
+		en: "Invoice {number} is being paid now, so it cannot be changed or withdrawn.",
+		ru: "Счёт {number} сейчас оплачивают, поэтому его нельзя изменить или отозвать.",
+		uz: "{number}-hisob hozir to‘lanmoqda, shuning uchun uni o‘zgartirib yoki qaytarib bo‘lmaydi.",
+	},
+	replacesInvoice: {
+		en: "Invoice {number} of {name} is {old}. This would replace it with {now}. A new invoice needs a new number.",
+		ru: "Счёт {number} ({name}) сейчас такой: {old}. Его заменит: {now}. Новому счёту нужен новый номер.",
+		uz: "{number}-hisob ({name}) hozir: {old}. Uning o‘rniga yoziladi: {now}. Yangi hisobga yangi raqam kerak.",
+	},
+})
