@@ -12,7 +12,7 @@ import { found, Refusal } from "../../plumbing/http/refusal"
 import type { ReadContext } from "../../plumbing/sync/source"
 import { BellSchedule } from "../classes/bells"
 import { readCalendar } from "../classes/calendar"
-import { findClass } from "../classes/lookups"
+import { currentSubjectId, findClass } from "../classes/lookups"
 import { classesTaught } from "../classes/teaching"
 import { readClassDay, readDay, readLesson } from "./diary"
 import { lessons } from "./tables"
@@ -56,12 +56,13 @@ function groupTaught(context: ReadContext, { classGroupId, subjectId, group }: N
 /** Adds a lesson in a free period. It takes `clientId` as its id, so a repeat finds it. Call it inside `school.write`. */
 export function addLesson(context: ReadContext, request: NewLesson): Lesson {
 	const { db, viewer } = context
-	const { clientId: id, classGroupId, subjectId, date, period, room } = request
+	const { clientId: id, classGroupId, date, period, room } = request
+	const subjectId = currentSubjectId(db, request.subjectId)
 	const existing = readLesson(db, id)
 	if (existing?.addedInFreePeriod && existing.teacherId === viewer.id) return existing
 	if (existing) throw new Refusal(400, "invalid_request", "This clientId is already in use.")
 
-	const group = groupTaught(context, request)
+	const group = groupTaught(context, { ...request, subjectId })
 	const slot = readSlots(context, classGroupId, date).find((candidate) => candidate.period === period)
 	if (!slot) throw new Refusal(422, "invalid_request", `The class has no period ${period}.`)
 	if (!slot.free) throw new Refusal(422, "slot_busy", "You or the class already have a lesson at this time.")

@@ -41,7 +41,7 @@ export function readDisplacedPlans(
 	return { plans: displacedInClass(db).all({ classGroupId, ...range }) }
 }
 
-function takeSetAside(db: Db, lessonNo: number, subjectId: string): StoredTexts {
+export function takeSetAside(db: Db, lessonNo: number, subjectId: string): StoredTexts {
 	const { topic, topicEditedAt, homework, homeworkEditedAt } = setAsidePlans
 	return (
 		db
@@ -56,7 +56,7 @@ function wasEdited({ topicEditedAt, homeworkEditedAt }: StoredTexts): boolean {
 	return (topicEditedAt ?? homeworkEditedAt) !== null
 }
 
-function setAside(db: Db, lessonNo: number, subjectId: string, texts: StoredTexts): void {
+export function setAside(db: Db, lessonNo: number, subjectId: string, texts: StoredTexts): void {
 	if (wasEdited(texts))
 		db.insert(setAsidePlans)
 			.values({ ...texts, lessonNo, subjectId })

@@ -3,9 +3,9 @@ import { and, desc, eq, sql } from "drizzle-orm"
 import { readEpoch } from "../../plumbing/database/epoch"
 import type { Db } from "../../plumbing/database/open"
 import { prepared } from "../../plumbing/database/prepared"
-import { found, Refusal } from "../../plumbing/http/refusal"
+import { Refusal } from "../../plumbing/http/refusal"
 import { listQuarters } from "../classes/calendar"
-import { readLesson } from "./diary"
+import { currentSubjectId } from "../classes/lookups"
 import type { LessonRow } from "./log"
 import { handovers } from "./tables"
 
@@ -45,15 +45,18 @@ export function acceptSave(
 	now: number,
 ): Exclude<SaveVerdict, { refusal: SaveRefusal }> {
 	const isOwnLesson = lesson.teacherId === teacherId
-	const { start, end } = found(readLesson(db, lesson.id), "lesson")
-	const verdict = judgeSave(save, {
-		lesson: { ...lesson, start, end },
-		isOwnLesson,
-		handover: isOwnLesson ? undefined : lastHandover(db).get({ lessonNo: lesson.no, teacherId }),
-		quarters: listQuarters(db),
-		restore: readEpoch(db),
-		now,
-	})
+	const subjectId = save.subjectId && currentSubjectId(db, save.subjectId)
+	const verdict = judgeSave(
+		{ ...save, subjectId },
+		{
+			lesson,
+			isOwnLesson,
+			handover: isOwnLesson ? undefined : lastHandover(db).get({ lessonNo: lesson.no, teacherId }),
+			quarters: listQuarters(db),
+			restore: readEpoch(db),
+			now,
+		},
+	)
 	if (verdict.refusal) throw refuseSave(verdict.refusal)
 	return verdict
 }

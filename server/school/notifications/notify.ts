@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto"
 import type { News, NotificationType } from "@school-diary/core"
-import { and, eq, sql } from "drizzle-orm"
+import { and, eq, inArray, sql } from "drizzle-orm"
 import type { School } from "../../plumbing/context"
 import type { Db } from "../../plumbing/database/open"
 import { placeholders, prepared } from "../../plumbing/database/prepared"
@@ -72,4 +72,15 @@ export function reviseNotifications(
 	if (news) reword(db).run({ ...about, news: JSON.stringify(news) })
 	else remove(db).run(about)
 	touchFeed(db, scope, [type])
+}
+
+/** Takes subjects' new names by their old ones. The caller touches the school. */
+export function renameSubjectsInFeeds(db: Db, newNames: Map<string, string>): void {
+	if (newNames.size === 0) return
+	const shown = sql`${notifications.news} ->> 'subjectName'`
+	const cases = [...newNames].map(([old, name]) => sql` when ${old} then ${name}`)
+	db.update(notifications)
+		.set({ news: sql`json_set(${notifications.news}, '$.subjectName', case ${shown}${sql.join(cases)} end)` })
+		.where(inArray(shown, [...newNames.keys()]))
+		.run()
 }
