@@ -4,6 +4,9 @@ import { prepared } from "../../../plumbing/database/prepared"
 import { findClass, findSubject } from "../../classes/lookups"
 import type { LessonRow } from "../../lessons/log"
 import { entries, lessons } from "../../lessons/tables"
+import { findUser } from "../../users/users"
+import type { Phrase } from "../phrases"
+import { say } from "../texts/lessons"
 import type { ImportContext } from "./context"
 
 /** `wasTaught`: the log has marks, so the lesson took place whatever a sheet says. */
@@ -33,12 +36,25 @@ export function lessonsOfClass(
 	return ofClassBetween(db).all({ classGroupId, from, until })
 }
 
+/** A lesson as the report speaks of it. */
+export function namesOf(db: Db, held: LessonRow): { lesson: Phrase; subject: string; teacher: string } {
+	const { classGroupId, group, date, period, subjectId, teacherId } = held
+	const className = [findClass(db, classGroupId).name, group].join(" ").trim()
+	return {
+		lesson: say.lesson({ className, date, period }),
+		subject: findSubject(db, subjectId).name,
+		teacher: findUser(db, teacherId).displayName,
+	}
+}
+
 /** Names a taught lesson that the sheets would have cancelled, or given another subject. */
-export function noteTaught(
-	{ db, notes }: ImportContext,
-	{ classGroupId, subjectId, date, period }: LessonRow,
-): void {
-	notes.push(
-		`Period ${period} of ${findClass(db, classGroupId).name} on ${date} is already logged, so it stays, as ${findSubject(db, subjectId).name}.`,
-	)
+export function noteTaught({ db, notes }: ImportContext, lesson: LessonRow): void {
+	notes.push(say.alreadyTaught(namesOf(db, lesson)))
+}
+
+/** Names what had been arranged for a lesson whose slot or day has gone. */
+export function noteStranded({ db, notes }: ImportContext, lesson: LessonRow): void {
+	if (lesson.cancelledAt !== null) notes.push(say.strandedCancellation(namesOf(db, lesson)))
+	else if (lesson.plannedTeacherId !== null) notes.push(say.strandedCover(namesOf(db, lesson)))
+	else if (lesson.addedInFreePeriod) notes.push(say.strandedAddedLesson(namesOf(db, lesson)))
 }

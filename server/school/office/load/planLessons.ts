@@ -3,15 +3,16 @@ import { placeholders, prepared } from "../../../plumbing/database/prepared"
 import { touchEverything } from "../../../plumbing/sync/changes"
 import { BellSchedule } from "../../classes/bells"
 import { readCalendar } from "../../classes/calendar"
-import { findClass } from "../../classes/lookups"
+import { findClass, idsOfSubject } from "../../classes/lookups"
 import { alterLesson } from "../../lessons/alterLesson"
 import type { LessonRow } from "../../lessons/log"
 import { lessons } from "../../lessons/tables"
 import { touchLesson } from "../../lessons/touches"
+import { say } from "../texts/lessons"
 import { shareStudents } from "./clashes"
 import type { ImportContext } from "./context"
 import { lessonId, stableId } from "./ids"
-import { lessonsOfClass, noteTaught, type HeldLesson } from "./lessonChanges"
+import { lessonsOfClass, namesOf, noteStranded, noteTaught, type HeldLesson } from "./lessonChanges"
 import { timetableOn, timetablesOf } from "./timetables"
 
 type Planned = Pick<
@@ -65,7 +66,11 @@ function followSlot(context: ImportContext, planned: Planned, held: HeldLesson):
 	}
 	if (Object.keys(change).length === 0) return []
 	context.count("lessons", "changed")
-	return [held, alterLesson(context.school, held, change)]
+	const after = alterLesson(context.school, held, change)
+	if (held.retired && held.staysCancelled) context.notes.push(say.staysCancelled(namesOf(context.db, after)))
+	else if (after.plannedTeacherId !== held.plannedTeacherId && after.teacherId !== after.plannedTeacherId)
+		context.notes.push(say.coverStays(namesOf(context.db, after)))
+	return [held, after]
 }
 
 /** A slot that has no lesson yet. */
@@ -78,6 +83,7 @@ function addForSlot(context: ImportContext, planned: Planned): Planned {
 /** A lesson whose slot, or whole day, has gone. */
 function retire(context: ImportContext, lesson: HeldLesson): Planned {
 	context.count("lessons", "cancelled")
+	noteStranded(context, lesson)
 	return alterLesson(context.school, lesson, {
 		retired: true,
 		staysCancelled: lesson.cancelledAt !== null,
@@ -109,6 +115,20 @@ function planDay(context: ImportContext, slots: Planned[] | null, held: HeldLess
 	return [...retired, ...followed]
 }
 
+/** A slot has an id for each subject that was merged into its own. Of their lessons it takes a taught one, or else the last that stood. */
+function idOfLesson(slotIds: string[], date: string, held: HeldLesson[]): string {
+	const ids = slotIds.map((slotId) => lessonId(slotId, date))
+	const [best] = held
+		.filter(({ id }) => ids.includes(id))
+		.sort(
+			(one, other) =>
+				Number(other.wasTaught) - Number(one.wasTaught) ||
+				Number(one.retired) - Number(other.retired) ||
+				other.no - one.no,
+		)
+	return best?.id ?? ids[0] ?? ""
+}
+
 function planClass(
 	context: ImportContext,
 	calendar: Calendar,
@@ -126,7 +146,12 @@ function planClass(
 	const slotIds = new Map(
 		[...timetables.values()]
 			.flat()
-			.map((slot) => [slot, stableId("slot", classGroupId, slot.period, slot.group, slot.subjectId)]),
+			.map((slot) => [
+				slot,
+				idsOfSubject(db, slot.subjectId).map((id) =>
+					stableId("slot", classGroupId, slot.period, slot.group, id),
+				),
+			]),
 	)
 	const held = groupBy(lessonsOfClass(db, classGroupId, from), (lesson) => lesson.date)
 
@@ -138,7 +163,7 @@ function planClass(
 				.filter((slot) => slot.weekday === weekday)
 				.flatMap((slot): Planned[] => {
 					const { group, period, subjectId, teacherId, room } = slot
-					const id = lessonId(slotIds.get(slot) ?? "", date)
+					const id = idOfLesson(slotIds.get(slot) ?? [], date, held.get(date) ?? [])
 					return bells
 						.filter((bell) => bell.period === period)
 						.map(({ start, end }) => ({

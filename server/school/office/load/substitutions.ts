@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from "node:util"
 import type { News } from "@school-diary/core"
 import { findSubject } from "../../classes/lookups"
 import { alterLesson } from "../../lessons/alterLesson"
@@ -5,28 +6,37 @@ import type { LessonRow } from "../../lessons/log"
 import { pairsOfTeachers } from "../../lessons/simultaneous"
 import { touchLesson } from "../../lessons/touches"
 import { notify } from "../../notifications/notify"
+import type { Wordable } from "../phrases"
 import { BadValue } from "../problems"
 import type { Row } from "../sheets/rows"
+import { say } from "../texts/lessons"
+import { changedColumns } from "./changedColumns"
 import type { ImportContext } from "./context"
-import { lessonsOfClass, noteTaught, type HeldLesson } from "./lessonChanges"
+import { lessonsOfClass, namesOf, noteTaught, type HeldLesson } from "./lessonChanges"
 
-function lessonsNamed({ db, directory }: ImportContext, row: Row<"substitutions">): HeldLesson[] {
+function lessonsNamed({ db, directory, notes }: ImportContext, row: Row<"substitutions">): HeldLesson[] {
 	const { id, name } = directory.classNamed(row.class, directory.yearFrom(row.date))
 	const named = lessonsOfClass(db, id, row.date, row.date).filter(
 		({ period, group }) => period === row.period && (!row.group || group === row.group),
 	)
 	if (named.length === 0)
 		throw new BadValue(
-			`${[name, row.group].join(" ").trim()} has no lesson in period ${row.period} on ${row.date}.`,
+			say.noSuchLesson({ className: [name, row.group].join(" ").trim(), period: row.period, date: row.date }),
 			"period",
 		)
 
 	// A row whose lesson has since left the timetable does nothing, not even to a lesson that a teacher put in its place.
 	const timetabled = named.filter((lesson) => !lesson.addedInFreePeriod)
 	const current = (timetabled.length > 0 ? timetabled : named).filter((lesson) => !lesson.retired)
+	const gone =
+		current.length === 0 &&
+		(row.teacher || row.subject || row.room) &&
+		named.findLast(({ retired }) => retired)
+	if (gone) notes.push(say.rowOfGoneLesson(namesOf(db, gone)))
 	if (current.length > 1 && !row.cancelled) {
+		const groups = current.map((lesson) => lesson.group)
 		throw new BadValue(
-			`The class is split in this period. Name the group: ${current.map((lesson) => lesson.group).join(" or ")}.`,
+			say.nameTheGroup({ groups: groups.slice(0, -1), last: groups.at(-1) ?? null }),
 			"group",
 		)
 	}
@@ -68,6 +78,19 @@ function substituted(
 	}
 }
 
+function record(context: ImportContext, before: LessonRow, after: LessonRow): void {
+	const shown = (held: LessonRow): Record<string, Wordable> => {
+		const { teacher, subject } = namesOf(context.db, held)
+		return { teacher, subject, room: held.room, cancelled: held.cancelledAt === null ? null : say.yes() }
+	}
+	context.record({
+		what: "substituted lessons",
+		change: "changed",
+		name: namesOf(context.db, after).lesson,
+		columns: changedColumns(shown(before), shown(after)),
+	})
+}
+
 function announce({ school, db, today }: ImportContext, before: LessonRow, after: LessonRow): void {
 	const { id, classGroupId, group, date, period } = after
 	const news: News = {
@@ -92,8 +115,9 @@ export function loadSubstitutions(context: ImportContext, rows: Row<"substitutio
 				continue
 			}
 			const change = substituted(context, lesson, row)
-			if (!context.differs("substituted lessons", lesson, change)) continue
+			if (isDeepStrictEqual({ ...lesson }, { ...lesson, ...change })) continue
 			const after = alterLesson(context.school, lesson, change)
+			record(context, lesson, after)
 			announce(context, lesson, after)
 			const isSubstitute = after.teacherId !== lesson.teacherId && Boolean(row.teacher)
 			context.bookings.addLesson(after, {
