@@ -1,16 +1,20 @@
 import type { School } from "../../plumbing/context"
 import { loadBells } from "./load/bells"
-import { loadDaysOff, loadTerms } from "./load/calendar"
+import { loadDaysOff } from "./load/calendar"
 import { checkClashes } from "./load/clashes"
 import { loadClasses } from "./load/classes"
 import { ImportContext, type Tally } from "./load/context"
 import { loadFinals } from "./load/finals"
 import { noteUngrouped } from "./load/groups"
 import { loadInvoices } from "./load/invoices"
+import { idsOfNamedThings, noteDoubtfulNames } from "./load/namedThings"
 import { loadTeachers } from "./load/people"
 import { planLessons } from "./load/planLessons"
+import { loadRenames } from "./load/renames"
+import { noteLeaversWork, noteRemovedTerms } from "./load/strandings"
 import { loadStudents } from "./load/students"
 import { loadSubstitutions } from "./load/substitutions"
+import { loadTerms } from "./load/terms"
 import { loadTimetables } from "./load/timetables"
 import { NewAccounts, type Credentials } from "./newAccounts"
 import { word } from "./phrases"
@@ -49,20 +53,25 @@ function load(
 ): ImportContext {
 	const context = new ImportContext(school, new Problems(readingProblems.isConfirmed, readingProblems))
 	accounts.beginLoad()
-	loadTerms(context, sheets.terms)
+	const lengthened = loadTerms(context, sheets.terms)
+	loadRenames(context, sheets)
+	const heldIds = idsOfNamedThings(context.db)
 	const rerung = loadBells(context, sheets.bells)
 	loadTeachers(context, sheets.teachers, accounts)
 	const reshifted = loadClasses(context, sheets.classes)
 	loadDaysOff(context, sheets["days-off"])
 	const regrouped = loadStudents(context, sheets.students, accounts)
 	const retimed = loadTimetables(context, sheets.timetable)
-	checkClashes(context, [...rerung, ...reshifted, ...retimed])
+	checkClashes(context, [...lengthened, ...rerung, ...reshifted, ...retimed])
 	noteUngrouped(context, [...regrouped, ...retimed.map((possibleClash) => possibleClash.classGroupId)])
 	planLessons(context)
 	loadSubstitutions(context, sheets.substitutions)
 	context.bookings.check(context.problems)
 	loadFinals(context, sheets.finals)
 	loadInvoices(context, sheets.invoices)
+	noteDoubtfulNames(context, heldIds)
+	noteLeaversWork(context)
+	noteRemovedTerms(context, sheets.terms)
 	context.problems.throwIfAny()
 	return context
 }

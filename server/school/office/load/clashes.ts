@@ -1,8 +1,7 @@
 import { groupBy, overlaps, type Bell } from "@school-diary/core"
-import { eq } from "drizzle-orm"
 import { BellSchedule } from "../../classes/bells"
 import { listQuarters } from "../../classes/calendar"
-import { classGroups } from "../../classes/tables"
+import { classesOfYear } from "../../classes/lookups"
 import { findUser } from "../../users/users"
 import { say as sayOfBells } from "../texts/bells"
 import { say } from "../texts/clashes"
@@ -59,12 +58,7 @@ export function checkClashes(context: ImportContext, possibleClashes: PossibleCl
 	const schedule = new BellSchedule(db)
 	for (const [year, ofYear] of groupBy(possibleClashes, (possibleClash) => possibleClash.year)) {
 		const lastDay = listQuarters(db).findLast((quarter) => quarter.year === year)?.end ?? ""
-		const classes = db
-			.select()
-			.from(classGroups)
-			.where(eq(classGroups.year, year))
-			.all()
-			.map((row) => ({ ...row, timetables: timetablesOf(db, row.id) }))
+		const classes = classesOfYear(db, year).map((row) => ({ ...row, timetables: timetablesOf(db, row.id) }))
 		for (const date of new Set([
 			...[...ofYear.map(({ from }) => from), ...schedule.changesAfter("")].filter((from) => from <= lastDay),
 			...classes.flatMap(({ timetables }) => [...timetables.keys()]),

@@ -5,7 +5,7 @@ import type { Row } from "../sheets/rows"
 import { changeShift } from "./bells"
 import type { PossibleClash } from "./clashes"
 import type { ImportContext } from "./context"
-import { stableId } from "./ids"
+import { unusedId } from "./ids"
 
 /** Returns the classes that moved to another shift, whose teachers may now clash. */
 export function loadClasses(context: ImportContext, rows: Row<"classes">[]): PossibleClash[] {
@@ -17,7 +17,7 @@ export function loadClasses(context: ImportContext, rows: Row<"classes">[]): Pos
 		directory.startOf(year)
 		directory.refuseLookalike(name, year)
 		const held = directory.knownClass(name, year)
-		const id = held?.id ?? stableId("class", year, name)
+		const id = held?.id ?? unusedId(db, "class", year, name)
 
 		// The class is loaded despite these two problems, so that its students' rows do not fail with it.
 		const periods = bells.filter((bell) => bell.shift === shift).map((bell) => bell.period)

@@ -8,7 +8,7 @@ import { classGroups, subjects } from "../../classes/tables"
 import { userNamed, type UserRow } from "../../users/users"
 import { BadValue } from "../problems"
 import { appearance, fold, withAlphabet } from "../sheets/words"
-import { stableId } from "./ids"
+import { unusedId } from "./ids"
 
 const classByName = prepared((db) =>
 	db
@@ -96,7 +96,7 @@ export class Directory {
 			this.subjects.get(key) ??
 			this.db
 				.insert(subjects)
-				.values({ id: stableId("subject", key), name })
+				.values({ id: unusedId(this.db, "subject", key), name })
 				.returning()
 				.get()
 		this.subjects.set(key, subject)

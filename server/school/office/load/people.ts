@@ -8,7 +8,7 @@ import type { NewAccounts } from "../newAccounts"
 import { BadValue } from "../problems"
 import type { Row } from "../sheets/rows"
 import type { ImportContext } from "./context"
-import { stableId } from "./ids"
+import { unusedId } from "./ids"
 
 const insertUser = prepared((db) =>
 	db
@@ -35,7 +35,7 @@ export function loadPerson(
 	if (!held)
 		return {
 			user: insertUser(db).get({
-				id: stableId("user", username),
+				id: unusedId(db, "user", username),
 				username,
 				role,
 				passwordHash: accounts.open(row),
