@@ -5,7 +5,7 @@ import { tmpdir } from "node:os"
 import { join } from "node:path"
 import { toInstant, UNTOUCHED_MARK } from "@school-diary/core"
 import WebSocket from "ws"
-import { importPaths } from "../school/office/import"
+import { loadPaths } from "./loading"
 import type { SampleSchool } from "./sampleSchool"
 
 /** Loads files as the office would: `{ "students.csv": "username,name…" }`. */
@@ -16,7 +16,7 @@ export async function loadFiles(
 ) {
 	const folder = mkdtempSync(join(tmpdir(), "sheets-"))
 	for (const [name, content] of Object.entries(files)) writeFileSync(join(folder, name), content)
-	return importPaths(school, [folder], options).finally(() => rmSync(folder, { recursive: true }))
+	return loadPaths(school, [folder], options).finally(() => rmSync(folder, { recursive: true }))
 }
 
 export async function lessonsOn(client, date = "2027-01-18") {

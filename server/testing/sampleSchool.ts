@@ -5,9 +5,9 @@ import { eq } from "drizzle-orm"
 import { closeSchool, openSchool, type SchoolOptions } from "../plumbing/context"
 import { markAsBackup } from "../plumbing/database/epoch"
 import { openSession } from "../school/accounts/sessions"
-import { importPaths } from "../school/office/import"
 import { users } from "../school/users/tables"
 import { buildServer, type ServerOptions } from "../wiring/api/server"
+import { loadPaths } from "./loading"
 
 export const SAMPLE_SHEETS = fileURLToPath(new URL("./fixtures/sample-school/clean", import.meta.url))
 /** Monday 18 January 2027, 08:40 at the school: t.math is teaching 7-A. */
@@ -50,7 +50,7 @@ export async function startSampleSchool({
 	}
 
 	let school = openSchool(file, { clock, payments })
-	const passwords = sheets ? (await importPaths(school, [sheets])).passwords : []
+	const passwords = sheets ? (await loadPaths(school, [sheets])).passwords : []
 	let server = buildServer(school, options)
 	let restoring: Promise<void> | undefined
 	const user = (username: string) => school.db.select().from(users).where(eq(users.username, username)).get()!

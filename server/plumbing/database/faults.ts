@@ -24,12 +24,16 @@ export function isDiskFault(error: unknown): boolean {
 	return isDiskFull(error) || hasCode(error, /^SQLITE_(IOERR|READONLY)/)
 }
 
+export function isDamage(error: unknown): boolean {
+	return hasCode(error, /^SQLITE_CORRUPT/)
+}
+
 /** An error's message, in plain words where it is the disk's or the database's. */
 export function explain(error: unknown): string {
 	const message = error instanceof Error ? error.message : String(error)
 	if (isDiskFull(error)) return DISK_FULL
 	if (isDiskFault(error)) return `${DISK_FAULT} (${message})`
-	if (hasCode(error, /^SQLITE_CORRUPT/)) return DAMAGED
+	if (isDamage(error)) return DAMAGED
 	return hasCode(error, /^SQLITE_NOTADB/) ? NOT_A_SCHOOL : message
 }
 

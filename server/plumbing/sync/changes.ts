@@ -10,6 +10,8 @@ export type Scope = "school" | `user:${string}` | `class:${string}` | `staff:${s
 /** The key that stands for every view of an audience. */
 export const EVERYTHING = "*"
 
+const RENUMBER = { target: [changes.scope, changes.key], set: { seq: sql`excluded.seq` } }
+
 const upsert = prepared((db) =>
 	db
 		.insert(changes)
@@ -18,7 +20,7 @@ const upsert = prepared((db) =>
 			key: sql.placeholder("key"),
 			seq: sql`(select coalesce(max(seq), 0) + 1 from ${changes})`,
 		})
-		.onConflictDoUpdate({ target: [changes.scope, changes.key], set: { seq: sql`excluded.seq` } })
+		.onConflictDoUpdate(RENUMBER)
 		.prepare(),
 )
 const latest = prepared((db) =>
@@ -61,6 +63,17 @@ export function touchKind(db: Db, scope: Scope, kind: ViewKind): void {
 /** Makes an audience download all of its views again. */
 export function touchEverything(db: Db, scope: Scope): void {
 	upsert(db).run({ scope, key: EVERYTHING })
+}
+
+/** Makes, in one statement, the touches that a rehearsal made. */
+export function touchAll(db: Db, touched: readonly { scope: string; key: string }[]): void {
+	const pairs = JSON.stringify(touched.map(({ scope, key }) => [scope, key]))
+	db.insert(changes)
+		.select(
+			sql`select value ->> 0, value ->> 1, ${latestSeq(db) + 1} + key from json_each(${pairs}) where true`,
+		)
+		.onConflictDoUpdate(RENUMBER)
+		.run()
 }
 
 export function latestSeq(db: Db): number {

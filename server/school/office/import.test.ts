@@ -5,9 +5,9 @@ import readWorkbook from "read-excel-file/node"
 import { expect, test } from "vitest"
 import { lessonsOn, loadFiles, logLesson } from "../../testing/actions"
 import { sampleSchool, scratchFolder } from "../../testing/eachTest"
+import { loadPaths } from "../../testing/loading"
 import { SAMPLE_SHEETS } from "../../testing/sampleSchool"
 import { finalsGrid } from "./exports"
-import { importPaths } from "./import"
 import { writePasswordFiles } from "./slips"
 import { toCsv, writeSpreadsheet, writeTemplate } from "./spreadsheet"
 
@@ -15,7 +15,7 @@ const TIMETABLE = "class,weekday,period,subject,teacher,room,group,from\n"
 
 test("loading twice changes nothing, also once a dated change has come into force", async () => {
 	const world = await sampleSchool()
-	expect((await importPaths(world.school, [SAMPLE_SHEETS])).tally.size).toBe(0)
+	expect((await loadPaths(world.school, [SAMPLE_SHEETS])).tally.size).toBe(0)
 	const files = {
 		"students.csv":
 			"username,name,class,groups,from\ns0701,Aliyev Jasur,7-A,eng1,\ns0701,Aliyev Jasur,7-B,,2027-02-01\ns0702,Yo‘ldosheva Ra’no,7-B,,",
@@ -149,7 +149,7 @@ test("the empty template loads, and exported averages load back as finals", asyn
 		header,
 		...rows.map((row) => [...row.slice(0, -1), row.at(-2)]),
 	])
-	expect([...(await importPaths(world.school, [folder])).tally]).toEqual([["final grades", { added: 1 }]])
+	expect([...(await loadPaths(world.school, [folder])).tally]).toEqual([["final grades", { added: 1 }]])
 	expect((await (await world.as("s0701")).get("/finals")).body.finals).toContainEqual(
 		expect.objectContaining({ term: "q3", grade: 4 }),
 	)

@@ -1,105 +1,72 @@
 import type { School } from "../../plumbing/context"
-import { loadBells } from "./load/bells"
-import { loadDaysOff } from "./load/calendar"
-import { checkClashes } from "./load/clashes"
-import { loadClasses } from "./load/classes"
-import { ImportContext, type Tally } from "./load/context"
-import { loadFinals } from "./load/finals"
-import { noteUngrouped } from "./load/groups"
-import { loadInvoices } from "./load/invoices"
-import { idsOfNamedThings, noteDoubtfulNames } from "./load/namedThings"
-import { loadTeachers } from "./load/people"
-import { planLessons } from "./load/planLessons"
-import { loadRenames } from "./load/renames"
-import { noteLeaversWork, noteRemovedTerms } from "./load/strandings"
-import { loadStudents } from "./load/students"
-import { loadSubstitutions } from "./load/substitutions"
-import { loadTerms } from "./load/terms"
-import { loadTimetables } from "./load/timetables"
 import { NewAccounts, type Credentials } from "./newAccounts"
-import { word } from "./phrases"
+import type { Phrase } from "./phrases"
 import { Problems } from "./problems"
+import type { ImportReport } from "./report/report"
 import { readTables, type Table } from "./sheets/files"
-import { readSheets, type Sheets } from "./sheets/rows"
+import { readSheets } from "./sheets/rows"
+import { say } from "./texts/running"
+import { Trial } from "./trial"
 
 export interface ImportOptions {
 	dryRun?: boolean
 	/** Accepts the changes that look like mistakes. */
 	confirm?: boolean
-	onProgress?: (step: string) => void
+	/** That of a preview. The import is refused if it would now do anything else. */
+	fingerprint?: string
+	onProgress?: (step: Phrase) => void
 	/** Called just before the commit, so that no account exists whose generated password was not kept. */
-	keepPasswords?: (passwords: Credentials[]) => void
+	keepPasswords?: (passwords: Credentials[], importId: string) => void
 }
 
-export interface ImportReport {
-	tally: Tally
-	notes: string[]
-	/** Those generated for new accounts. */
-	passwords: Credentials[]
+/** How often others may overtake an import before it gives up. */
+const PATIENCE = 8
+
+function reportOf(
+	{ problems, changes, fingerprint }: Trial,
+	{ dryRun, confirm = false }: ImportOptions,
+): ImportReport {
+	const [refusals, doubts, notes] = [problems.refusals.groups, problems.doubts.groups, problems.notes.groups]
+	const found = { notes, doubts, isConfirmed: confirm, refusals, fingerprint }
+	if (refusals.length > 0) return { outcome: "refused", changes: [], ...found }
+	if (doubts.length > 0 && !confirm) return { outcome: "unconfirmed", changes: changes.groups, ...found }
+	return { outcome: dryRun ? "previewed" : "stored", changes: changes.groups, ...found }
 }
 
-/** Thrown to roll a trial load back. */
-class Rollback extends Error {
-	constructor(readonly report: ImportReport) {
-		super("Rolled back")
-	}
-}
-
-function load(
-	school: School,
-	sheets: Sheets,
-	readingProblems: Problems,
-	accounts: NewAccounts,
-): ImportContext {
-	const context = new ImportContext(school, new Problems(readingProblems.isConfirmed, readingProblems))
-	accounts.beginLoad()
-	const lengthened = loadTerms(context, sheets.terms)
-	loadRenames(context, sheets)
-	const heldIds = idsOfNamedThings(context.db)
-	const rerung = loadBells(context, sheets.bells)
-	loadTeachers(context, sheets.teachers, accounts)
-	const reshifted = loadClasses(context, sheets.classes)
-	loadDaysOff(context, sheets["days-off"])
-	const regrouped = loadStudents(context, sheets.students, accounts)
-	const retimed = loadTimetables(context, sheets.timetable)
-	checkClashes(context, [...lengthened, ...rerung, ...reshifted, ...retimed])
-	noteUngrouped(context, [...regrouped, ...retimed.map((possibleClash) => possibleClash.classGroupId)])
-	planLessons(context)
-	loadSubstitutions(context, sheets.substitutions)
-	context.bookings.check(context.problems)
-	loadFinals(context, sheets.finals)
-	loadInvoices(context, sheets.invoices)
-	noteDoubtfulNames(context, heldIds)
-	noteLeaversWork(context)
-	noteRemovedTerms(context, sheets.terms)
-	context.problems.throwIfAny()
-	return context
-}
-
-/** Loads tables all or nothing. It throws an `ImportFailure` that lists every problem. */
+/**
+ * Loads tables all or nothing; the report's `outcome` says which. It keeps its thread busy for seconds, so a server
+ * must call it in a worker, on a school opened there.
+ */
 export async function importTables(
 	school: School,
 	tables: Table[],
 	options: ImportOptions = {},
-	problems: Problems = new Problems(options.confirm),
+	readingProblems: Problems = new Problems(),
 ): Promise<ImportReport> {
-	const { dryRun, keepPasswords, onProgress = (): void => undefined } = options
-	const sheets = readSheets(tables, problems)
+	const { fingerprint, keepPasswords, onProgress } = options
+	const sheets = readSheets(tables, readingProblems)
 	const accounts = new NewAccounts()
-	for (;;) {
+	function keepGenerated(importId: string): void {
+		const { generated } = accounts
+		if (generated.length > 0) keepPasswords?.(generated, importId)
+	}
+
+	for (let overtaken = 0; ;) {
+		const trial = new Trial(school, sheets, readingProblems, accounts)
 		try {
-			return await school.write(() => {
-				const { tally, notes } = load(school, sheets, problems, accounts)
-				const report = { tally, notes: notes.map((note) => word(note, "en")), passwords: accounts.generated }
-				if (dryRun || !accounts.areSecured) throw new Rollback(report)
-				if (report.passwords.length > 0) keepPasswords?.(report.passwords)
-				return report
-			})
-		} catch (error) {
-			if (!(error instanceof Rollback)) throw error
-			if (dryRun) return error.report
+			if (overtaken === PATIENCE) trial.problems.refusals.add(say.keepsChanging())
+			if (fingerprint !== undefined && fingerprint !== trial.fingerprint)
+				trial.problems.refusals.add(say.notAsPreviewed())
+			const report = reportOf(trial, options)
+			if (report.outcome !== "stored") return report
+			if (accounts.areSecured && (await trial.store(keepGenerated))) return report
+		} finally {
+			trial.discard()
 		}
-		await accounts.secure((done, all) => onProgress(`Securing passwords: ${done} of ${all}`))
+		if (accounts.areSecured) {
+			overtaken++
+			onProgress?.(say.checkingAgain())
+		} else await accounts.secure((done, all) => onProgress?.(say.securing({ done, all })))
 	}
 }
 
@@ -108,6 +75,6 @@ export async function importPaths(
 	paths: readonly string[],
 	options: ImportOptions = {},
 ): Promise<ImportReport> {
-	const problems = new Problems(options.confirm)
+	const problems = new Problems()
 	return importTables(school, await readTables(paths, problems), options, problems)
 }

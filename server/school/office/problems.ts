@@ -1,11 +1,12 @@
 import { word, type Phrase } from "./phrases"
+import { Findings, type Place } from "./report/findings"
 
-/** Where a value stands in the office's files. */
-export interface Place {
-	source: string
-	row?: number
-	/** The file's own heading for each of our columns. */
-	headings?: Partial<Record<string, string>>
+export type { Place }
+
+export function asPhrase(said: Phrase | string): Phrase {
+	return typeof said === "string"
+		? { code: "text", templates: { en: said, ru: said, uz: said }, values: {} }
+		: said
 }
 
 /** Thrown with a cause that the office can act on. Whoever catches it adds the file and row. */
@@ -18,43 +19,32 @@ export class BadValue extends Error {
 	}
 }
 
-export class ImportFailure extends Error {
-	constructor(readonly problems: string[]) {
-		super(
-			[
-				...problems,
-				`${problems.length} ${problems.length === 1 ? "problem" : "problems"}. Nothing was changed.`,
-			].join("\n"),
-		)
-	}
-}
-
 /** Gathers every problem of a run, so that the office hears of them all at once. */
 export class Problems {
-	private readonly found: Set<string>
-	readonly notes: (Phrase | string)[]
+	readonly refusals: Findings
+	readonly doubts: Findings
+	readonly notes: Findings
 
-	constructor(
-		readonly isConfirmed: boolean = false,
-		earlier?: Problems,
-	) {
-		this.found = new Set(earlier?.found)
-		this.notes = [...(earlier?.notes ?? [])]
+	constructor(earlier?: Problems) {
+		this.refusals = new Findings(50, earlier?.refusals)
+		// What the office is asked to confirm it must be able to read, even for every student of the school.
+		this.doubts = new Findings(2000, earlier?.doubts)
+		this.notes = new Findings(200, earlier?.notes)
 	}
 
 	/** Tells the office something that does not stop the import. */
-	note(phrase: Phrase): void {
-		this.notes.push(phrase)
+	note(phrase: Phrase | string): void {
+		this.notes.add(asPhrase(phrase))
 	}
 
-	/** Refuses the import unless the office has confirmed it. The caller goes on, so that the preview is whole. */
+	/** Stops the import unless the office confirms it. The caller goes on, so that the preview is whole. */
 	needsConfirming(place: Place, phrase: Phrase, column?: string): void {
-		if (!this.isConfirmed) this.add(place, phrase, column)
+		this.doubts.add(phrase, place, column)
 	}
 
-	add({ source, row, headings }: Place, cause: Phrase | string, column?: string): void {
-		const where = [source, row && `row ${row}`, column && `column "${headings?.[column] ?? column}"`]
-		this.found.add(`${where.filter(Boolean).join(", ")}: ${word(cause, "en")}`)
+	/** Refuses the import. */
+	add(place: Place, cause: Phrase | string, column?: string): void {
+		this.refusals.add(asPhrase(cause), place, column)
 	}
 
 	/** Runs `work`, and files a `BadValue` that it throws under this place. */
@@ -71,9 +61,5 @@ export class Problems {
 
 	each<Row extends { place: Place }>(rows: readonly Row[], work: (row: Row) => void): void {
 		for (const row of rows) this.attempt(row.place, () => work(row))
-	}
-
-	throwIfAny(): void {
-		if (this.found.size > 0) throw new ImportFailure([...this.found])
 	}
 }

@@ -71,7 +71,7 @@ export function touchTuition(db: Db, studentId: string): void {
 	touch(db, `user:${studentId}`, "payments")
 }
 
-function findInvoice(db: Db, id: string): InvoiceRow {
+export function findInvoice(db: Db, id: string): InvoiceRow {
 	return found(db.select().from(invoices).where(eq(invoices.id, id)).get(), "invoice")
 }
 

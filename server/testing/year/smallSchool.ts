@@ -1,4 +1,4 @@
-import { importTables } from "../../school/office/import"
+import { loadTables } from "../loading"
 
 export const FIRST_DAY = "2026-09-07"
 export const LAST_DAY = "2026-10-19"
@@ -15,7 +15,7 @@ export function loadRows(school, sheets: Record<string, object[]>) {
 		const cells = rows.map((row) => columns.map((column) => String(row[column] ?? "")))
 		return { source: sheet, sheet, rows: [columns, ...cells] }
 	})
-	return importTables(school, tables)
+	return loadTables(school, tables)
 }
 
 function rowsOf(columns: string, ...lines: string[]) {

@@ -1,6 +1,6 @@
 import { addDays, schoolDate } from "@school-diary/core"
 import { hasLeft } from "../../school/accounts/sessions"
-import { ImportFailure } from "../../school/office/problems"
+import { ImportFailure } from "../loading"
 import { Dice } from "../../wiring/demo/random"
 import { Phone } from "../phone"
 import type { SampleSchool } from "../sampleSchool"

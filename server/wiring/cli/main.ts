@@ -4,10 +4,10 @@ import { z } from "zod"
 import { version } from "../../../package.json"
 import { explain } from "../../plumbing/database/faults"
 import { addExportCommands } from "./exportCommands"
+import { addImportCommand } from "./importCommand"
 import { printable } from "./options"
 import { addPeopleCommands } from "./peopleCommands"
 import { addServerCommands } from "./serverCommands"
-import { addSheetCommands } from "./sheetCommands"
 
 // Whatever a command writes holds pupils' data, so it is for its owner alone.
 process.umask(0o077)
@@ -16,7 +16,7 @@ const program = new Command("school-diary")
 	.description("The server and office tools of School Diary")
 	.version(version)
 addServerCommands(program)
-addSheetCommands(program)
+addImportCommand(program)
 addExportCommands(program)
 addPeopleCommands(program)
 

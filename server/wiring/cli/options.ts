@@ -1,3 +1,4 @@
+import { LOCALES } from "@school-diary/core"
 import { InvalidArgumentError, Option } from "commander"
 import { closeSchool, type School } from "../../plumbing/context"
 import { hasSchool, openFolder } from "../../plumbing/folder/dataFolder"
@@ -10,6 +11,12 @@ export interface WithData {
 
 export function dataOption(): Option {
 	return new Option("--data <dir>", "the school's data folder").makeOptionMandatory()
+}
+
+export function langOption(): Option {
+	return new Option("--lang <language>", "the language of messages and headings")
+		.choices(LOCALES)
+		.default("en")
 }
 
 /** Reads an option's value as a sheet's cell is read. */
@@ -49,5 +56,5 @@ export function withSchool<Result>(
 
 /** Users' text with nothing that a terminal would take as a command. */
 export function printable(text: string): string {
-	return text.replace(/[^\P{Cc}\n\t]/gu, " ")
+	return text.replace(/[^\P{Cc}\n\t]|\p{Bidi_Control}/gu, " ")
 }

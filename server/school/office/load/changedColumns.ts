@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from "node:util"
 import type { Wordable } from "../phrases"
-import type { Change, Detail } from "./context"
+import type { Change, Detail } from "../report/report"
 
 type Shown = Record<string, Wordable>
 

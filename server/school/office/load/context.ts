@@ -2,26 +2,17 @@ import { isDeepStrictEqual } from "node:util"
 import { addDays, schoolDate } from "@school-diary/core"
 import type { School } from "../../../plumbing/context"
 import type { Db } from "../../../plumbing/database/open"
-import type { Phrase, Wordable } from "../phrases"
+import type { Phrase } from "../phrases"
 import type { Place, Problems } from "../problems"
+import { ChangeLog } from "../report/changeLog"
+import type { Change, Detail } from "../report/report"
 import { Bookings } from "./bookings"
 import { Directory } from "./directory"
-
-export type Change = "added" | "changed" | "cancelled"
-export type Tally = Map<string, Partial<Record<Change, number>>>
 
 /** A row that asks for a class's lessons to be brought in line with its timetable, from a date. */
 export interface Replan {
 	from: string
 	placeOf: (slot: { weekday: number; period: number; group: string | null }) => Place
-}
-
-/** One thing that an import changes, by name, with each column's old and new value. */
-export interface Detail {
-	what: string
-	change: Change
-	name: Wordable
-	columns?: Record<string, [old: Wordable, now: Wordable]>
 }
 
 /** What the steps of one import share. */
@@ -30,9 +21,8 @@ export class ImportContext {
 	readonly now: number
 	readonly today: string
 	readonly tomorrow: string
-	readonly tally: Tally = new Map()
-	readonly notes: (Phrase | string)[]
-	readonly details: Detail[] = []
+	readonly changes: ChangeLog = new ChangeLog()
+	readonly notes = { push: (note: Phrase | string): void => this.problems.note(note) }
 	/** By class, the last asked first. */
 	readonly replans = new Map<string, [Replan, ...Replan[]]>()
 	readonly bookings: Bookings
@@ -43,7 +33,6 @@ export class ImportContext {
 		readonly problems: Problems,
 	) {
 		this.db = school.db
-		this.notes = problems.notes
 		this.now = school.clock()
 		this.today = schoolDate(this.now)
 		this.tomorrow = addDays(this.today, 1)
@@ -52,15 +41,12 @@ export class ImportContext {
 	}
 
 	count(what: string, change: Change): void {
-		const counts = this.tally.get(what) ?? {}
-		counts[change] = (counts[change] ?? 0) + 1
-		this.tally.set(what, counts)
+		this.changes.count(what, change)
 	}
 
 	/** Counts a change, and lists it in the report. */
 	record(detail: Detail): void {
-		this.count(detail.what, detail.change)
-		this.details.push(detail)
+		this.changes.record(detail)
 	}
 
 	/** Refuses the import unless the office has confirmed it. The caller goes on, so that the preview is whole. */

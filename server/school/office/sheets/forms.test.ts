@@ -47,7 +47,7 @@ async function schoolFrom(files) {
 	const sql = school.db.$client
 	sql.exec("update users set password_hash = ''; update notifications set id = ''")
 	const tables = sql
-		.prepare("select name from sqlite_schema where type = 'table' and name <> 'sync_epoch'")
+		.prepare("select name from sqlite_schema where type = 'table' and name not in ('sync_epoch', 'imports')")
 		.pluck()
 		.all()
 	return Object.fromEntries(tables.map((table) => [table, sql.prepare(`select * from "${table}"`).all()]))

@@ -1,0 +1,78 @@
+import type { Locale } from "@school-diary/core"
+import type { Command } from "commander"
+import { openSchool } from "../../plumbing/context"
+import { explain, isDamage, isDiskFault, isDiskFull } from "../../plumbing/database/faults"
+import { hasSchool, openFolder } from "../../plumbing/folder/dataFolder"
+import { importPaths } from "../../school/office/import"
+import { word, type Wordable } from "../../school/office/phrases"
+import { wordReport, type WordedReport } from "../../school/office/report/wordReport"
+import { holdPasswordFiles, settlePasswordFiles } from "../../school/office/slips"
+import { say } from "../../school/office/texts/running"
+import { dataOption, langOption, printable, type WithData } from "./options"
+
+interface Options extends WithData {
+	lang: Locale
+	dryRun?: boolean
+	confirm?: boolean
+}
+
+/** A cell's text must not pass for a line of the report. */
+function line(depth: number, text: string): string {
+	return "  ".repeat(depth) + printable(text).replace(/\s/g, " ")
+}
+
+function toText({ sections, verdict }: WordedReport): string {
+	const lines = sections.flatMap(({ title, messages }) => [
+		title,
+		...messages.flatMap(({ text, items }) => [line(1, text), ...items.map((item) => line(2, item))]),
+		"",
+	])
+	return [...lines, verdict].join("\n")
+}
+
+function causeOf(error: unknown): Wordable {
+	if (isDiskFull(error)) return say.diskFull()
+	if (isDiskFault(error)) return say.diskFault({ message: String(error) })
+	return isDamage(error) ? say.damaged() : explain(error)
+}
+
+async function runImport(paths: string[], { data, lang, dryRun, confirm }: Options): Promise<void> {
+	const school = dryRun && !hasSchool(data) ? openSchool(":memory:") : openFolder(data)
+	const passwordFiles: string[] = []
+	try {
+		const report = await importPaths(school, paths, {
+			dryRun,
+			confirm,
+			onProgress: (step) => console.error(word(step, lang)),
+			keepPasswords: (issued, id) =>
+				passwordFiles.push(...holdPasswordFiles(data, school.clock(), issued, id)),
+		})
+		const hasStopped = report.outcome === "refused" || report.outcome === "unconfirmed"
+		console[hasStopped ? "error" : "log"](toText(wordReport(report, lang)))
+		if (report.outcome === "unconfirmed") console.error(word(say.addConfirm(), lang))
+		if (hasStopped) process.exitCode = 1
+	} finally {
+		if (!dryRun) passwordFiles.push(...(await settlePasswordFiles(school, data)))
+		// `closeSchool` would take the write lock, and no write is waiting.
+		school.db.$client.close()
+	}
+	if (passwordFiles.length > 0)
+		console.log(
+			[word(say.newPasswords(), lang), ...new Set(passwordFiles.map((file) => line(1, file)))].join("\n"),
+		)
+}
+
+export function addImportCommand(program: Command): void {
+	program
+		.command("import <path...>")
+		.description("load CSV, XLSX or XLS files, or folders of them, all or nothing")
+		.addOption(dataOption())
+		.addOption(langOption())
+		.option("--dry-run", "say what would change, and store nothing")
+		.option("--confirm", "accept the changes that need confirming")
+		.action((paths: string[], options: Options) =>
+			runImport(paths, options).catch((cause: unknown) => {
+				throw new Error(word(say.stopped({ cause: causeOf(cause) }), options.lang), { cause })
+			}),
+		)
+}
