@@ -6,7 +6,6 @@ import {
 	quarterOn,
 	rankStudents,
 	rosterOf,
-	splitGradebookId,
 	totalOf,
 } from "@school-diary/core"
 import { expect } from "vitest"
@@ -106,7 +105,7 @@ function checkTeacher(teacher, grades) {
 	)
 
 	for (const [id, gradebook] of viewsOfKind(teacher, "gradebook")) {
-		const { classGroupId, quarter } = splitGradebookId(id)
+		const [classGroupId, quarter] = id.split("/")
 		const { start, end } = views["calendar:"].quarters.find((one) => quarterId(one) === quarter)
 		const own = having(lessons, { classGroupId }).filter(({ date }) => start <= date && date <= end)
 		const shown = [

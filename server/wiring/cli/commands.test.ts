@@ -85,14 +85,14 @@ test(
 		const dice = new Dice(50)
 		const today = schoolDate(Date.now())
 		for (const { sheet, rows } of madeUpSheets(
-			{ today, quarterIndex: 0, weeksGone: 1, classes: 4, classSize: 30, password: "secret" },
+			{ today, quarterIndex: 0, weeksGone: 1, classes: 4, classSize: 30, password: "long-secret" },
 			dice,
 		))
 			writeFileSync(join(sheets, `${sheet}.csv`), toCsv(rows))
 		await runCommand("import", sheets, "--data", data)
 
 		let server = await serve(data)
-		const token = await server.signIn("t.math", "secret")
+		const token = await server.signIn("t.math", "long-secret")
 		const logs = (await server.call(`/diary?date=${addDays(mondayOf(today), -7)}`, token)).lessons.map(
 			({ id }) => ({ path: `/lessons/${id}/log`, acknowledged: 0 }),
 		)
