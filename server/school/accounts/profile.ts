@@ -1,13 +1,13 @@
 import type { User } from "@school-diary/core"
 import type { ReadContext } from "../../plumbing/sync/source"
-import { stayOn } from "../classes/enrolments"
+import { ownStay } from "../classes/ownStays"
 import { homeroomClassIds } from "../classes/teaching"
 import { findUser } from "../users/users"
 
 export function readProfile(context: ReadContext): User {
-	const { db, viewer, today } = context
+	const { db, viewer } = context
 	const { id, username, role, displayName, locale } = findUser(db, viewer.id)
-	const stay = stayOn(db, id, today)
+	const stay = ownStay(context)
 	return {
 		id,
 		username,

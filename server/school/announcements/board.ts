@@ -5,7 +5,8 @@ import { NEWEST, PAGE_PROBE, pageOf } from "../../plumbing/database/paging"
 import { prepared } from "../../plumbing/database/prepared"
 import { found } from "../../plumbing/http/refusal"
 import type { ReadContext } from "../../plumbing/sync/source"
-import { endOfStay, staysOf } from "../classes/enrolments"
+import { endOfStay } from "../classes/enrolments"
+import { ownStays } from "../classes/ownStays"
 import { homeroomClassIds } from "../classes/teaching"
 import { users } from "../users/tables"
 import { announcements } from "./tables"
@@ -25,7 +26,7 @@ const IS_VISIBLE = sql`(
 /** Until when the viewer reads each class's posts: a student until they left it, and its homeroom teacher always. */
 function classesRead(context: ReadContext): Record<string, number> {
 	return Object.fromEntries([
-		...staysOf(context.db, context.viewer.id).map((stay) => [stay.classGroupId, endOfStay(stay)] as const),
+		...ownStays(context).map((stay) => [stay.classGroupId, endOfStay(stay)] as const),
 		...homeroomClassIds(context).map((id) => [id, NEWEST] as const),
 	])
 }

@@ -5,7 +5,7 @@ import { prepared } from "../../plumbing/database/prepared"
 import type { ReadContext } from "../../plumbing/sync/source"
 import { users } from "../users/tables"
 import { BellSchedule } from "./bells"
-import { stayOn } from "./enrolments"
+import { ownStay } from "./ownStays"
 import { classGroups, subjects, timetableSlots } from "./tables"
 
 /** The `from` of the slot's class's timetable on the `date` placeholder: the last begun, or else its first. */
@@ -90,7 +90,7 @@ export function ownTimetable(context: ReadContext): TimetableSlot[] {
 	const { db, viewer, quarters, today } = context
 	if (viewer.role === "teacher")
 		return slotsOfTeacher(db)({ id: viewer.id, year: schoolYearOn(quarters, today) ?? 0, date: today })
-	const stay = stayOn(db, viewer.id, today)
+	const stay = ownStay(context)
 	if (!stay) return []
 	return classTimetable(context, stay.classGroupId).filter(
 		(slot) => slot.group === null || stay.groups.includes(slot.group),
