@@ -8,10 +8,12 @@ import { stayOn } from "../classes/enrolments"
 import { users } from "../users/tables"
 import { userNamed, type UserRow } from "../users/users"
 import type { Credentials } from "./newAccounts"
+import { BadValue } from "./problems"
+import { say } from "./texts/directory"
 
 export function accountNamed(db: Db, username: string): UserRow {
 	const user = userNamed(db, username)
-	if (!user) throw new Error(`There is no account with the username "${username}".`)
+	if (!user) throw new BadValue(say.noSuchAccount({ username }))
 	return user
 }
 

@@ -53,7 +53,7 @@ test("every problem comes in one run, with file, row, column and cause, and noth
 		'finals.csv, row 2, column "grade": "6" is not a whole number from 2 to 5.',
 		expect.stringMatching(/^finals.csv, row 4, column "grade": This contradicts row 3/),
 		expect.stringMatching(/^invoices.csv, row 2: The row has more cells than the header/),
-		'teachers.csv, row 3, column "username": The username "s0701" belongs to a student.',
+		'teachers.csv, row 3, column "username": The username "s0701" belongs to a student, Aliyev Jasur, so Taken needs another.',
 		expect.stringMatching(/^ученики.csv, row 4, column "Класс": Cyrillic 7-В looks like Latin 7-B/),
 		'timetable.csv, row 2, column "teacher": t.lang would have two lessons at once: 7-A at 13:05 in room 9, and 7-B at 13:30 in room 210.',
 	])

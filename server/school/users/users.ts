@@ -31,6 +31,16 @@ export function findUser(db: Db, id: string): UserRow {
 	return found(byId(db).get({ id }), "account")
 }
 
+/** Leavers too. */
+export function usersWithRole(db: Db, role: UserRow["role"]): UserRow[] {
+	return db.select().from(users).where(eq(users.role, role)).orderBy(users.no).all()
+}
+
+/** `Aliyev Jasur (s0701)`, which tells namesakes apart. */
+export function fullTitle(user: Pick<UserRow, "displayName" | "username">, className?: string): string {
+	return `${user.displayName} (${[user.username, className].filter(Boolean).join(", ")})`
+}
+
 export function userNamed(db: Db, username: string): UserRow | undefined {
 	return byUsername(db).get({ username: normalizeUsername(username) })
 }

@@ -28,7 +28,11 @@ export function substitute(year: Year, { date, className, period, group }, chang
 /** A student's row as the office last loaded it, less its dates. */
 export function studentRow(year: Year, among = year.present("student")) {
 	const { id, username, name } = year.pick(among)
-	const { className, groups } = staysOf(year.db, id).at(-1)
+	const { className, groups } = year.pick(
+		staysOf(year.db, id)
+			.filter((stay) => stay.year === 2026)
+			.slice(-1),
+	)
 	return { username, name, class: className, groups: groups.join() }
 }
 

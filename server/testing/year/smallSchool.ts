@@ -9,13 +9,13 @@ export const WEEKDAYS = [1, 3, 5]
 export const PERIODS = [1, 2, 3]
 
 /** Imports rows given as objects, by sheet: `{ teachers: [{ username, name }] }`. */
-export function loadRows(school, sheets: Record<string, object[]>) {
+export function loadRows(school, sheets: Record<string, object[]>, options = {}) {
 	const tables = Object.entries(sheets).map(([sheet, rows]) => {
 		const columns = [...new Set(rows.flatMap(Object.keys))]
 		const cells = rows.map((row) => columns.map((column) => String(row[column] ?? "")))
 		return { source: sheet, sheet, rows: [columns, ...cells] }
 	})
-	return loadTables(school, tables)
+	return loadTables(school, tables, options)
 }
 
 function rowsOf(columns: string, ...lines: string[]) {

@@ -3,6 +3,7 @@ import { addDays, momentOf, quarterOn, studentsTaught } from "@school-diary/core
 import { listQuarters, readCalendar } from "../../school/classes/calendar"
 import { findClass } from "../../school/classes/lookups"
 import { storedGrades } from "./grades"
+import { PEOPLE_STEPS } from "./peopleSteps"
 import { correctFormerStudent, gradeRecentLessons, sendLateSave, sendSave, typeSave } from "./saves"
 import { anyTeacher, colleagueFor, handOver, studentRow, substitute, timetableRows } from "./sheetRows"
 import { CLASSES, GROUPS, PERIODS, SUBJECTS, WEEKDAYS } from "./smallSchool"
@@ -220,28 +221,17 @@ export const STEPS: Record<string, Step> = {
 	},
 	"a leaver": {
 		weight: 2,
-		take: (year) => year.load({ students: [{ ...studentRow(year), until: year.dateNear(4, 8) }] }),
+		take: (year) =>
+			year.load({ students: [{ ...studentRow(year), until: year.dateNear(4, 8) }] }, { confirm: true }),
 	},
 	"a leaver who stays after all": {
 		weight: 8,
 		take(year) {
 			const leavers = year.people.filter(({ role, activeUntil }) => role === "student" && activeUntil)
-			return year.load({ students: [{ ...studentRow(year, leavers), until: null }] })
+			return year.load({ students: [{ ...studentRow(year, leavers), until: null }] }, { confirm: true })
 		},
 	},
-	"a renamed student": {
-		weight: 4,
-		take(year) {
-			const students = year.present("student")
-			const inThreads = students.filter(({ views }) => views["threads:"].threads.length > 0)
-			const row = studentRow(year, year.pick([students, inThreads]))
-			return year.load({ students: [{ ...row, name: year.fresh("Renamed") }] })
-		},
-	},
-	"a renamed teacher": {
-		weight: 1,
-		take: (year) => year.load({ teachers: [{ username: anyTeacher(year), name: year.fresh("Renamed") }] }),
-	},
+	...PEOPLE_STEPS,
 	"a final": {
 		weight: 1,
 		take(year) {

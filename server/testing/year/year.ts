@@ -51,10 +51,12 @@ export class Year {
 		return schoolDate(this.now)
 	}
 
-	/** Reads the school again after a step, and gives each new account its phones. */
+	/** Reads the school again after a step, and gives each new or reopened account its phones. */
 	async refresh() {
 		const people = this.db.$client.prepare(PEOPLE).all()
-		for (const { id, username } of people.filter((person) => !this.devices.has(person.id))) {
+		const needsPhones = (one) =>
+			!this.devices.has(one.id) || (this.person(one.id).hasLeft && !hasLeft(one, this.now))
+		for (const { id, username } of people.filter(needsPhones)) {
 			const client = await this.world.as(username)
 			this.devices.set(id, { client, phone: new Phone(client), idlePhone: new Phone(client) })
 		}
@@ -100,13 +102,13 @@ export class Year {
 	}
 
 	/** Imports rows by sheet, and says whether that changed the school. */
-	async load(sheets) {
+	async load(sheets, options = {}) {
 		this.story.push(`  ${JSON.stringify(sheets)}`)
 		// The header counts transactions, even one that was rolled back.
 		const contents = () => this.db.$client.serialize().subarray(100)
 		const before = contents()
 		try {
-			return (await loadRows(this.world.school, sheets)).tally.size > 0
+			return (await loadRows(this.world.school, sheets, options)).tally.size > 0
 		} catch (error) {
 			if (!(error instanceof ImportFailure)) throw error
 			this.story.push(`  refused: ${error.problems.join(" ")}`)

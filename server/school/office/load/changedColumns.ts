@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from "node:util"
 import type { Wordable } from "../phrases"
 import type { Change, Detail } from "../report/report"
 
-type Shown = Record<string, Wordable>
+export type Shown = Record<string, Wordable>
 
 /** The columns in which a row differs from what was held, each with both values. */
 export function changedColumns(old: Shown = {}, now: Shown = {}): NonNullable<Detail["columns"]> {

@@ -1,14 +1,19 @@
-import { schoolYearOn, type QuarterSpan, type Role } from "@school-diary/core"
+import { schoolYearOn, type QuarterSpan } from "@school-diary/core"
 import { eq, sql } from "drizzle-orm"
 import type { Db } from "../../../plumbing/database/open"
 import { prepared } from "../../../plumbing/database/prepared"
 import { listQuarters } from "../../classes/calendar"
+import type { Stay } from "../../classes/enrolments"
 import { listSubjects, type ClassRow, type SubjectRow } from "../../classes/lookups"
+import { schoolYearsOf, type SchoolYear } from "../../classes/schoolYears"
 import { classGroups, subjects } from "../../classes/tables"
 import { userNamed, type UserRow } from "../../users/users"
+import type { Phrase } from "../phrases"
 import { BadValue } from "../problems"
-import { appearance, fold, withAlphabet } from "../sheets/words"
+import { appearance, fold } from "../sheets/words"
+import { say } from "../texts/directory"
 import { unusedId } from "./ids"
+import { Staff } from "./staff"
 
 const classByName = prepared((db) =>
 	db
@@ -20,19 +25,26 @@ const classByName = prepared((db) =>
 		.prepare(),
 )
 
+function withAlphabet(name: string): Phrase {
+	return /\p{Script=Cyrillic}/u.test(name) ? say.inCyrillic({ name }) : say.inLatin({ name })
+}
+
 /** Finds what the office's words refer to, or says why they refer to nothing. */
 export class Directory {
+	readonly years: SchoolYear[]
 	private readonly quarters: QuarterSpan[]
 	private readonly subjects: Map<string, SubjectRow>
+	private staff: Staff | undefined
 
 	constructor(private readonly db: Db) {
 		this.quarters = listQuarters(db)
+		this.years = schoolYearsOf(this.quarters)
 		this.subjects = new Map(listSubjects(db).map((subject) => [fold(subject.name), subject]))
 	}
 
 	latestYear(): number {
 		const last = this.quarters.at(-1)
-		if (!last) throw new BadValue("No school year is loaded. Load the terms sheet first, or with this one.")
+		if (!last) throw new BadValue(say.noYearLoaded())
 		return last.year
 	}
 
@@ -48,10 +60,19 @@ export class Directory {
 		return schoolYearOn(this.quarters, date) ?? this.latestYear()
 	}
 
+	schoolYear(year: number): SchoolYear {
+		const known = this.years.find((one) => one.year === year)
+		if (!known) throw new BadValue(say.noSuchYear({ year }), "year")
+		return known
+	}
+
 	startOf(year: number): string {
-		const first = this.quarters.find((quarter) => quarter.year === year)
-		if (!first) throw new BadValue(`The terms sheet has no quarters for the year ${year}.`, "year")
-		return first.start
+		return this.schoolYear(year).start
+	}
+
+	/** A child admitted before their year is loaded is filed under the last year's class of that name, from a date after its end. */
+	awaitsNextYear(stay: Stay): boolean {
+		return this.years.some(({ year, end }) => year === stay.year && end < stay.from)
 	}
 
 	/** Refuses a class name that reads like another of its year but is typed in another alphabet. */
@@ -60,7 +81,7 @@ export class Directory {
 		const twin = ofYear.find((other) => other.name !== name && appearance(other.name) === appearance(name))
 		if (twin)
 			throw new BadValue(
-				`${withAlphabet(name)} looks like ${withAlphabet(twin.name)} but is in another alphabet. Type both in the same one.`,
+				say.lookalikeClass({ name: withAlphabet(name), twin: withAlphabet(twin.name) }),
 				"class",
 			)
 	}
@@ -73,19 +94,24 @@ export class Directory {
 		const known = this.knownClass(name, year)
 		if (known) return known
 		this.refuseLookalike(name, year)
-		throw new BadValue(`There is no class ${name} in the year ${year}.`, "class")
+		throw new BadValue(say.noSuchClass({ name, year }), "class")
 	}
 
-	person(username: string, role: Role, column: string): UserRow {
+	student(username: string): UserRow {
 		const user = userNamed(this.db, username)
-		if (user?.role !== role)
-			throw new BadValue(`There is no ${role} with the username "${username}".`, column)
+		if (user?.role !== "student") throw new BadValue(say.noSuchStudent({ username }), "username")
 		return user
+	}
+
+	/** The teacher with this username or name, for work on `date`. Ask only once the teachers sheet is loaded. */
+	teacher(typed: string, date: string, column: string = "teacher"): UserRow {
+		this.staff ??= new Staff(this.db)
+		return this.staff.named(typed, date, column)
 	}
 
 	subject(name: string): SubjectRow {
 		const known = this.subjects.get(fold(name))
-		if (!known) throw new BadValue(`No timetable has the subject "${name}".`, "subject")
+		if (!known) throw new BadValue(say.noSuchSubject({ name }), "subject")
 		return known
 	}
 

@@ -31,7 +31,7 @@ export function loadFinals(context: ImportContext, rows: Row<"finals">[]): void 
 		const [first] = own
 		problems.attempt(first.place, () => {
 			const year = first.year ?? yearOfFinals(context)
-			const { id: studentId, displayName } = directory.person(first.username, "student", "username")
+			const { id: studentId, displayName } = directory.student(first.username)
 			const stays = staysOf(db, studentId).filter((stay) => stay.year === year)
 			if (stays.length === 0 && own.some((row) => !row.removed))
 				throw new BadValue(say.inNoClassThatYear({ username: first.username, year }), "year")

@@ -1,6 +1,7 @@
 import { rosterOf } from "@school-diary/core"
 import { membersOf } from "../../classes/enrolments"
 import { findClass } from "../../classes/lookups"
+import { say } from "../texts/classes"
 import { latest, type ImportContext } from "./context"
 import { timetableOn, timetablesOf } from "./timetables"
 
@@ -18,7 +19,11 @@ export function noteUngrouped(
 		)
 		if (groups.size === 0 || outside.length === 0) continue
 		notes.push(
-			`In none of the groups of ${name} (${[...groups].join(", ")}): ${outside.map((member) => member.displayName).join(", ")}.`,
+			say.inNoGroup({
+				className: name,
+				groups: [...groups],
+				names: outside.map((member) => member.displayName),
+			}),
 		)
 	}
 }

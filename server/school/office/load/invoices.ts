@@ -46,7 +46,7 @@ function shown({
 export function loadInvoices(context: ImportContext, rows: Row<"invoices">[]): void {
 	const { db, school } = context
 	context.problems.each(rows, ({ number, title, amount: amountTiyin, due: dueDate, ...row }) => {
-		const { id: studentId, displayName: name } = context.directory.person(row.username, "student", "username")
+		const { id: studentId, displayName: name } = context.directory.student(row.username)
 		// A spreadsheet turns 0001 into 1, which must not bill a family twice.
 		const id = stableId("invoice", number.toLowerCase().replace(/^0+/, ""))
 		const held = invoiceById(db).get({ id })

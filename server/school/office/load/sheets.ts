@@ -17,6 +17,9 @@ import { loadStudents } from "./students"
 import { loadSubstitutions } from "./substitutions"
 import { loadTerms } from "./terms"
 import { loadTimetables } from "./timetables"
+import { noteUnplaced } from "./unplaced"
+import { studentsWithUsernames, teachersWithUsernames } from "./usernames"
+import { RowYears } from "./years"
 
 /** Applies every sheet, each after those that it refers to. */
 export function loadSheets(context: ImportContext, sheets: Sheets, accounts: NewAccounts): void {
@@ -25,11 +28,13 @@ export function loadSheets(context: ImportContext, sheets: Sheets, accounts: New
 	loadRenames(context, sheets)
 	const heldIds = idsOfNamedThings(context.db)
 	const rerung = loadBells(context, sheets.bells)
-	loadTeachers(context, sheets.teachers, accounts)
-	const reshifted = loadClasses(context, sheets.classes)
+	const years = new RowYears(context, sheets)
+	loadTeachers(context, teachersWithUsernames(context, sheets), accounts)
+	const reshifted = loadClasses(context, years, sheets.classes)
 	loadDaysOff(context, sheets["days-off"])
-	const regrouped = loadStudents(context, sheets.students, accounts)
-	const retimed = loadTimetables(context, sheets.timetable)
+	const regrouped = loadStudents(context, years, studentsWithUsernames(context, years, sheets), accounts)
+	noteUnplaced(context, sheets)
+	const retimed = loadTimetables(context, years, sheets.timetable)
 	checkClashes(context, [...lengthened, ...rerung, ...reshifted, ...retimed])
 	noteUngrouped(context, [...regrouped, ...retimed.map((possibleClash) => possibleClash.classGroupId)])
 	planLessons(context)

@@ -1,35 +1,24 @@
 import { isDeepStrictEqual } from "node:util"
 import { groupBy } from "@school-diary/core"
-import { eq, sql } from "drizzle-orm"
 import type { Db } from "../../../plumbing/database/open"
-import { placeholders, prepared } from "../../../plumbing/database/prepared"
-import { touch, touchEverything, touchKind } from "../../../plumbing/sync/changes"
-import { staysOf } from "../../classes/enrolments"
-import { findClass } from "../../classes/lookups"
-import { enrolments } from "../../classes/tables"
-import { keepOnRosters, offRosterLessonsOf } from "../../lessons/offRoster"
-import { touchLog, touchStandings } from "../../lessons/touches"
+import { staysOf, type Stay } from "../../classes/enrolments"
+import { offRosterLessonsOf } from "../../lessons/offRoster"
+import { touchLog } from "../../lessons/touches"
 import { touchThreadsWith } from "../../messages/threads"
 import type { UserRow } from "../../users/users"
 import type { NewAccounts } from "../newAccounts"
 import { BadValue } from "../problems"
 import type { Row } from "../sheets/rows"
+import { say } from "../texts/people"
 import type { ImportContext } from "./context"
-import { loadPerson, setLastDay } from "./people"
-import { placeStudent } from "./placeStudent"
+import { loadLastDay, loadPerson } from "./people"
+import { placeStudent, type Placement } from "./placeStudent"
+import { storeStays, touchMembers } from "./stays"
+import { placeAdmitted } from "./unplaced"
+import type { Named } from "./usernames"
+import type { RowYears } from "./years"
 
-const deleteStays = prepared((db) =>
-	db
-		.delete(enrolments)
-		.where(eq(enrolments.studentId, sql.placeholder("studentId")))
-		.prepare(),
-)
-const insertStay = prepared((db) =>
-	db
-		.insert(enrolments)
-		.values(placeholders("studentId", "classGroupId", "groups", "from", "until"))
-		.prepare(),
-)
+type StudentRow = Named<Row<"students">>
 
 /** The views outside the student's classes that show their name. */
 function touchMentions(db: Db, student: UserRow): void {
@@ -37,52 +26,58 @@ function touchMentions(db: Db, student: UserRow): void {
 	for (const lesson of offRosterLessonsOf(db, student.no)) touchLog(db, lesson)
 }
 
+/** Loads one student's rows, and returns the stays whose classes must hear of it. */
+function loadStudent(
+	context: ImportContext,
+	years: RowYears,
+	rows: [StudentRow, ...StudentRow[]],
+	accounts: NewAccounts,
+): Stay[] {
+	const [first] = rows
+	const password = rows.find((row) => row.password)?.password
+	const { user, hasChanged, wasRenamed } = loadPerson(context, "student", { ...first, password }, accounts)
+	const held = staysOf(context.db, user.id)
+	const placements: Placement[] = []
+	let stays = held
+	context.problems.each(rows, (row) => {
+		const { username, name } = row
+		if (name !== first.name)
+			throw new BadValue(
+				say.usernameGivenTwice({ row: first.place.row ?? null, username, holder: first.name, name }),
+				"name",
+			)
+		if (hasChanged) years.refuseIfUndated(row)
+		const placement = placeStudent(context, years, user, stays, {
+			...row,
+			nextFrom: rows[rows.indexOf(row) + 1]?.from,
+		})
+		if (isDeepStrictEqual(stays, placement.stays)) return
+		years.refuseIfUndated(row)
+		placements.push(placement)
+		stays = placement.stays
+	})
+
+	if (wasRenamed) touchMentions(context.db, user)
+	if (isDeepStrictEqual(held, stays)) return wasRenamed ? held : []
+	storeStays(context, user, held, placements)
+	context.bookings.addMove(user.id, first.place, held, stays)
+	loadLastDay(context, (rows.at(-1) ?? first).place, user, stays.at(-1)?.until ?? null)
+	return [...held, ...stays]
+}
+
 /** Returns the classes whose members changed. */
 export function loadStudents(
 	context: ImportContext,
-	rows: Row<"students">[],
+	years: RowYears,
+	rows: StudentRow[],
 	accounts: NewAccounts,
 ): Set<string> {
-	const { db, problems } = context
-	const changedClassIds = new Set<string>()
-
+	const changed: Stay[] = []
 	for (const own of groupBy(rows, (row) => row.username).values()) {
-		const [first] = own.sort((one, other) => (one.from ?? "").localeCompare(other.from ?? ""))
-		problems.attempt(first.place, () => {
-			const password = own.find((row) => row.password)?.password
-			const { user, wasRenamed } = loadPerson(context, "student", { ...first, password }, accounts)
-			const held = staysOf(db, user.id)
-			let stays = held
-			problems.each(own, (row) => {
-				if (row.name !== first.name)
-					throw new BadValue(
-						`Row ${first.place.row} gives the username "${row.username}" to ${first.name}.`,
-						"name",
-					)
-				stays = placeStudent(context, user, stays, row, own[own.indexOf(row) + 1]?.from)
-			})
-
-			const hasMoved = !isDeepStrictEqual(held, stays)
-			if (hasMoved || wasRenamed)
-				for (const stay of [...held, ...stays]) changedClassIds.add(stay.classGroupId)
-			if (wasRenamed) touchMentions(db, user)
-			if (!hasMoved) return
-			context.count("enrolments", held.length === 0 ? "added" : "changed")
-			deleteStays(db).run({ studentId: user.id })
-			for (const stay of stays) insertStay(db).run({ ...stay, groups: JSON.stringify(stay.groups) })
-			context.bookings.addMove(user.id, first.place, held, stays)
-			keepOnRosters(db, user.no, held, stays)
-			setLastDay(context, user, stays.at(-1)?.until ?? null)
-			touchEverything(db, `user:${user.id}`)
-		})
+		own.sort((one, other) => (one.from ?? "").localeCompare(other.from ?? ""))
+		context.problems.attempt(own[0].place, () => changed.push(...loadStudent(context, years, own, accounts)))
 	}
-
-	for (const id of changedClassIds) {
-		touch(db, `staff:${id}`, "enrolments", id)
-		touchStandings(db, id)
-		touchKind(db, `staff:${id}`, "gradebook")
-		const { homeroomId } = findClass(db, id)
-		if (homeroomId) touchEverything(db, `user:${homeroomId}`)
-	}
-	return changedClassIds
+	const classIds = new Set([...changed, ...placeAdmitted(context)].map((stay) => stay.classGroupId))
+	for (const id of classIds) touchMembers(context.db, id)
+	return classIds
 }

@@ -61,9 +61,7 @@ function substituted(
 	const wantedSubjectId = row.subject ? directory.subjectOrNew(row.subject).id : planned.plannedSubjectId
 	const subjectId = lesson.wasTaught ? lesson.subjectId : wantedSubjectId
 	if (subjectId !== wantedSubjectId) noteTaught(context, lesson)
-	const teacherId = row.teacher
-		? directory.person(row.teacher, "teacher", "teacher").id
-		: planned.plannedTeacherId
+	const teacherId = row.teacher ? directory.teacher(row.teacher, row.date).id : planned.plannedTeacherId
 	const room = row.room ?? planned.plannedRoom
 	const isAsPlanned =
 		subjectId === planned.plannedSubjectId &&

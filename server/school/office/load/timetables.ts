@@ -8,11 +8,13 @@ import type { ClassRow } from "../../classes/lookups"
 import { timetableSlots } from "../../classes/tables"
 import { BadValue, type Place } from "../problems"
 import type { Row } from "../sheets/rows"
+import { say } from "../texts/classes"
 import type { PossibleClash } from "./clashes"
 import { earliest, latest, type ImportContext } from "./context"
+import { changedSlots, haveSameSlots, type Slot } from "./slots"
+import type { RowYears } from "./years"
 
 export type SlotRow = typeof timetableSlots.$inferSelect
-type Slot = Omit<SlotRow, "classGroupId" | "from">
 type SheetSlot = Slot & { place: Place; classGroup: ClassRow; from: string | null }
 
 const insertSlot = prepared((db) =>
@@ -38,41 +40,32 @@ export function timetableOn(timetables: Map<string, SlotRow[]>, date: string): S
 	return [...timetables].findLast(([from]) => from <= date)?.[1] ?? []
 }
 
-function fingerprint(slots: Slot[]): string {
-	return slots
-		.map((slot) =>
-			JSON.stringify([slot.weekday, slot.period, slot.group, slot.subjectId, slot.teacherId, slot.room]),
-		)
-		.sort()
-		.join()
-}
-
 /** Stores one timetable, and returns its `from`; null if the class already has it. `dated` are the sheet's own dates for this class. */
 function storeTimetable(
 	context: ImportContext,
+	years: RowYears,
 	slots: [SheetSlot, ...SheetSlot[]],
 	dated: string[],
 ): string | null {
 	const { db } = context
-	const [{ classGroup, from: given }] = slots
+	const [{ place, classGroup, from: given }] = slots
 	const held = timetablesOf(db, classGroup.id)
 	const yearStart = context.directory.startOf(classGroup.year)
 	const from = given ?? (held.size === 0 ? yearStart : latest(context.tomorrow, yearStart))
 
 	// Undated rows beside dated ones are the timetable that came before those.
 	const spokenOf = given ?? earliest(from, dated[0] && addDays(dated[0], -1))
-	if (fingerprint(timetableOn(held, spokenOf)) === fingerprint(slots)) return null
+	const replaced = timetableOn(held, spokenOf)
+	if (haveSameSlots(replaced, slots)) return null
+	const className = classGroup.name
 	if (spokenOf !== from)
-		throw new BadValue(
-			`${classGroup.name} also has rows from ${dated[0]}, so say from when these apply.`,
-			"from",
-		)
+		throw new BadValue(say.undatedBesideDated({ className, date: dated[0] ?? null }), "from")
+	const row = { place, class: className, from: given }
+	years.refuseIfUndated(row)
+	years.checkFirstDay(row, classGroup.year, from)
 
 	const overtaken = [...held.keys()].filter((date) => date > from && !dated.includes(date))
-	for (const date of overtaken)
-		context.notes.push(
-			`The timetable of ${classGroup.name} from ${date} is replaced by the one from ${from}.`,
-		)
+	for (const date of overtaken) context.notes.push(say.timetableOvertaken({ className, date, from }))
 	db.delete(timetableSlots)
 		.where(
 			and(eq(timetableSlots.classGroupId, classGroup.id), inArray(timetableSlots.from, [from, ...overtaken])),
@@ -80,7 +73,12 @@ function storeTimetable(
 		.run()
 	for (const slot of slots) insertSlot(db).run({ ...slot, classGroupId: classGroup.id, from })
 
-	context.count("timetables", held.size === 0 ? "added" : "changed")
+	context.record({
+		what: "timetables",
+		change: held.size === 0 ? "added" : "changed",
+		name: say.timetableFrom({ className, from }),
+		columns: { lessons: changedSlots(db, replaced, slots) },
+	})
 	touchEverything(db, `class:${classGroup.id}`)
 	touchEverything(db, `staff:${classGroup.id}`)
 	for (const teacherId of new Set([...slots, ...[...held.values()].flat()].map((slot) => slot.teacherId)))
@@ -89,17 +87,23 @@ function storeTimetable(
 }
 
 /** Returns the timetables that changed, to be checked for clashes. */
-export function loadTimetables(context: ImportContext, rows: Row<"timetable">[]): PossibleClash[] {
+export function loadTimetables(
+	context: ImportContext,
+	years: RowYears,
+	rows: Row<"timetable">[],
+): PossibleClash[] {
 	const { directory, problems } = context
 	const { bells } = readCalendar(context.db)
 	const slots: SheetSlot[] = []
-	problems.each(rows, ({ place, weekday, period, ...row }) => {
-		const classGroup = directory.classNamed(row.class, directory.yearFrom(row.from))
+	problems.each(rows, (row) => {
+		const { place, weekday, period } = row
+		const classGroup = directory.classNamed(row.class, years.ofRow(row))
 		const subjectId = directory.subjectOrNew(row.subject).id
 		if (!bells.some((bell) => bell.shift === classGroup.shift && bell.period === period)) {
-			throw new BadValue(`The bells sheet has no period ${period} for shift ${classGroup.shift}.`, "period")
+			throw new BadValue(say.periodHasNoBell({ period, shift: classGroup.shift }), "period")
 		}
-		const teacherId = directory.person(row.teacher, "teacher", "teacher").id
+		const begins = row.from ?? latest(context.tomorrow, directory.startOf(classGroup.year))
+		const teacherId = directory.teacher(row.teacher, begins).id
 		slots.push({
 			place,
 			classGroup,
@@ -123,7 +127,7 @@ export function loadTimetables(context: ImportContext, rows: Row<"timetable">[])
 				timetable.find((slot) => slot.weekday === weekday && slot.period === period && slot.group === group)
 					?.place ?? place
 			problems.attempt(place, () => {
-				const from = storeTimetable(context, timetable, dated)
+				const from = storeTimetable(context, years, timetable, dated)
 				if (!from) return
 				context.replan(classGroup.id, { from, placeOf })
 				possibleClashes.push({

@@ -1,3 +1,4 @@
+import { tidyApostrophes } from "@school-diary/core"
 import { inLatin, isWithinASlip, soundOf } from "./spelling"
 
 interface Word {
@@ -18,7 +19,7 @@ const FOND_ENDING = /(?<=...)(bek|jan|han|bai|ai|banu)$/
 const TWINS = ["hasan", "husan"]
 
 export function parseName(text: string): Name {
-	const spelt = inLatin(text).replace(/[\s-]+(?=((o‘?|u)g‘?li|[qk]izi)(\s|$))/g, "")
+	const spelt = inLatin(tidyApostrophes(text)).replace(/[\s-]+(?=((o‘?|u)g‘?li|[qk]izi)(\s|$))/g, "")
 	return (spelt.match(/[^\s.,]+\.?/g) ?? [])
 		.map((word, at): Word => {
 			const stem = at > 0 ? word.replace(FATHERS_ENDING, "") : word

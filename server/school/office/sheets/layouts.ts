@@ -44,6 +44,7 @@ const UNTIL = "to|по|до|дата выбытия|gacha"
 const CANCELLED = "canceled|отменён|отмена|bekor|bekor qilingan|bekor qilindi"
 
 const username = required("login|логин|foydalanuvchi|foydalanuvchi nomi", cell.username)
+const ownUsername = optional(username.headings, cell.username)
 const date = required("дата|sana", parseDate)
 const period = required("lesson|урок|номер урока|№ урока|dars|soat", cell.wholeNumber(0, 20))
 const shift = required("смена|smena|navbat", cell.wholeNumber(1, 9))
@@ -84,7 +85,12 @@ export const LAYOUTS = {
 	teachers: {
 		names: "учителя|преподаватели|o‘qituvchilar|ustozlar",
 		key: ["username"],
-		columns: { username, name: personName, ...account, until: optional(UNTIL, parseDate, "rare") },
+		columns: {
+			username: ownUsername,
+			name: personName,
+			...account,
+			until: optional(UNTIL, parseDate, "rare"),
+		},
 	},
 	classes: {
 		names: "классы|sinflar",
@@ -109,7 +115,7 @@ export const LAYOUTS = {
 		names: "pupils|ученики|учащиеся|o‘quvchilar",
 		key: ["username", "from"],
 		columns: {
-			username,
+			username: ownUsername,
 			name: personName,
 			class: required(CLASS, cell.className),
 			groups: optional("group|группы|группа|подгруппы|guruhlar|guruh", cell.groups),

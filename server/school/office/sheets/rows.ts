@@ -85,8 +85,13 @@ function readRows({ source, sheet, rows }: Table, dateOrder: SlashOrder, problem
 
 /** Drops a row that repeats an earlier one, and objects to one that contradicts it. */
 function distinctRows({ key, columns }: Layout, rows: LooseRow[], problems: Problems): LooseRow[] {
-	const byKey = new Map<string, LooseRow>()
+	const byKey = new Map<string | LooseRow, LooseRow>()
 	for (const row of rows) {
+		// Two such rows may be namesakes, so neither is dropped.
+		if (key.includes("username") && !row.username) {
+			byKey.set(row, row)
+			continue
+		}
 		const identity = JSON.stringify(key.map((column) => row[column])).toLowerCase()
 		const first = byKey.get(identity) ?? row
 		byKey.set(identity, first)

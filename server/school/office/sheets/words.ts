@@ -22,7 +22,3 @@ const LATIN_TWINS = "ABEKMHOPCTX"
 export function appearance(name: string): string {
 	return [...name].map((letter) => LATIN_TWINS[CYRILLIC_TWINS.indexOf(letter)] ?? letter).join("")
 }
-
-export function withAlphabet(name: string): string {
-	return `${/\p{Script=Cyrillic}/u.test(name) ? "Cyrillic" : "Latin"} ${name}`
-}

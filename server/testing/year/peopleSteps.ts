@@ -1,0 +1,79 @@
+import { addDays } from "@school-diary/core"
+import { expect } from "vitest"
+import { anyTeacher, studentRow } from "./sheetRows"
+import { CLASSES, GROUPS, SMALL_SCHOOL } from "./smallSchool"
+import type { Year } from "./year"
+
+const CONFIRM = { confirm: true }
+
+/** Loads the sheets, and checks that a second load changes nothing. */
+async function loadTwice(year: Year, sheets) {
+	const hasApplied = await year.load(sheets)
+	expect(await year.load(sheets), "whether the second load changed the school").toBe(false)
+	return hasApplied
+}
+
+/** Joining, returning and changing name. */
+export const PEOPLE_STEPS = {
+	"a joiner with no username": {
+		weight: 2,
+		take(year) {
+			const place = { class: year.pick(CLASSES), groups: year.pick(GROUPS), from: year.dateNear() }
+			return loadTwice(year, { students: [{ name: year.fresh("Азимова Лола"), ...place }] })
+		},
+	},
+	"a leaver who returns": {
+		weight: 12,
+		async take(year) {
+			const leaver = year.pick(year.people.filter(({ hasLeft }) => hasLeft))
+			const { username, name, role, client } = leaver
+			const sheets =
+				role === "teacher"
+					? { teachers: [{ username, name, until: null }] }
+					: { students: [{ ...studentRow(year, [leaver]), from: year.dateNear(0, 4), until: null }] }
+			expect(await year.load(sheets), "whether a leaver came back unconfirmed").toBe(false)
+			const hasApplied = await year.load(sheets, CONFIRM)
+			expect((await client.get("/me")).status, "a leaver's old token").toBe(401)
+			return hasApplied
+		},
+	},
+	"a renamed student": {
+		weight: 4,
+		take(year) {
+			const students = year.present("student")
+			const inThreads = students.filter(({ views }) => views["threads:"].threads.length > 0)
+			const row = studentRow(year, year.pick([students, inThreads]))
+			return year.load({ students: [{ ...row, name: year.fresh(`${row.name} N`) }] }, CONFIRM)
+		},
+	},
+	"a renamed teacher": {
+		weight: 1,
+		take(year) {
+			const { username, displayName } = year.world.user(anyTeacher(year))
+			return year.load({ teachers: [{ username, name: year.fresh(`${displayName} N`) }] }, CONFIRM)
+		},
+	},
+	"a next year loaded early": {
+		weight: 1,
+		async take(year) {
+			const staying = year.present("student").filter(({ activeUntil }) => !activeUntil)
+			const classesNow = () =>
+				Promise.all(staying.map(async ({ client }) => (await client.get("/me")).body.classGroupId))
+			const before = await classesNow()
+			const hasApplied = await loadTwice(year, {
+				terms: SMALL_SCHOOL.terms.map(({ term, start, end }) => ({
+					year: 2027,
+					term,
+					start: addDays(start, 364),
+					end: addDays(end, 364),
+				})),
+				classes: CLASSES.map((name) => ({ class: name, shift: 1, homeroom: anyTeacher(year) })),
+				students: [...staying.filter(() => year.dice.chance(75)), { name: year.fresh("Valiyev Umid") }].map(
+					({ username, name }) => ({ username, name, class: year.pick(CLASSES) }),
+				),
+			})
+			expect(await classesNow(), "this year's classes").toEqual(before)
+			return hasApplied
+		},
+	},
+}
