@@ -1,4 +1,5 @@
-import { eq, sql } from "drizzle-orm"
+import { eq, notInArray, sql } from "drizzle-orm"
+import { alias } from "drizzle-orm/sqlite-core"
 import type { Db } from "../../plumbing/database/open"
 import { prepared } from "../../plumbing/database/prepared"
 import { found } from "../../plumbing/http/refusal"
@@ -21,8 +22,23 @@ const subjectById = prepared((db) =>
 		.where(eq(subjects.id, sql.placeholder("id")))
 		.prepare(),
 )
-const allSubjects = prepared((db) => db.select().from(subjects).orderBy(subjects.name).prepare())
-const allMerges = prepared((db) => db.select().from(mergedSubjects).prepare())
+const allSubjects = prepared((db) =>
+	db
+		.select()
+		.from(subjects)
+		.where(notInArray(subjects.id, db.select({ id: mergedSubjects.id }).from(mergedSubjects)))
+		.orderBy(subjects.name)
+		.prepare(),
+)
+const allMerges = prepared((db) => {
+	const into = alias(subjects, "successors")
+	return db
+		.select({ id: subjects.id, no: subjects.no, intoId: into.id, intoNo: into.no })
+		.from(mergedSubjects)
+		.innerJoin(subjects, eq(subjects.id, mergedSubjects.id))
+		.innerJoin(into, eq(into.id, mergedSubjects.intoId))
+		.prepare()
+})
 
 export function findClass(db: Db, id: string): ClassRow {
 	return found(classById(db).get({ id }), "class")
@@ -57,4 +73,14 @@ export function currentSubjectId(db: Db, id: string): string {
 			.all()
 			.find((merged) => merged.id === id)?.intoId ?? id
 	)
+}
+
+/** Gives the `no` of the subject that an entry's grade counts for. */
+export function currentSubjectNos(db: Db): (entry: { subjectNo: number }) => number {
+	const successors = new Map(
+		allMerges(db)
+			.all()
+			.map(({ no, intoNo }) => [no, intoNo]),
+	)
+	return ({ subjectNo }) => successors.get(subjectNo) ?? subjectNo
 }

@@ -32,7 +32,7 @@ export const subjects = sqliteTable("subjects", {
 	name: text().notNull().unique(),
 })
 
-/** The ids of subjects that were merged into another. Lessons' ids were made from them, and phones may still name them. */
+/** Subjects that were merged into another. Their rows stay, nameless, since entries, lessons' ids and phones refer to them. */
 export const mergedSubjects = sqliteTable("merged_subjects", {
 	id: text().primaryKey(),
 	intoId: text()

@@ -5,7 +5,7 @@ import { flatRows } from "../../plumbing/database/flatRows"
 import type { Db } from "../../plumbing/database/open"
 import { prepared } from "../../plumbing/database/prepared"
 import { staysOf } from "../classes/enrolments"
-import { listSubjects } from "../classes/lookups"
+import { currentSubjectNos, listSubjects } from "../classes/lookups"
 import { timetableSlots } from "../classes/tables"
 import { GRADES_OF_STUDENT, gradesOf } from "../lessons/gradeIndex"
 import { entries, lessons } from "../lessons/tables"
@@ -70,7 +70,7 @@ export function studiedSubjectIds(
 
 export function readGrades(db: Db, student: Viewer, quarter: QuarterSpan | undefined): Grades {
 	if (!quarter) return { year: null, term: null, subjects: [] }
-	const bySubject = groupBy(gradesInSpan(db)(gradesOf(student.no, quarter)), (row) => row.subjectNo)
+	const bySubject = groupBy(gradesInSpan(db)(gradesOf(student.no, quarter)), currentSubjectNos(db))
 	const studied = studiedSubjectIds(db, student.id, quarter)
 	const subjects = listSubjects(db)
 		.filter((subject) => studied.has(subject.id) || bySubject.has(subject.no))

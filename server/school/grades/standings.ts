@@ -12,7 +12,7 @@ import { prepared } from "../../plumbing/database/prepared"
 import { ChangeMemo } from "../../plumbing/sync/memo"
 import { listQuarters } from "../classes/calendar"
 import { membersOf, type ClassMember } from "../classes/enrolments"
-import { findClass } from "../classes/lookups"
+import { currentSubjectNos, findClass } from "../classes/lookups"
 import { GRADES_OF_STUDENT, gradesOf, type Span } from "../lessons/gradeIndex"
 import { entries } from "../lessons/tables"
 
@@ -36,20 +36,17 @@ const totalsInSpan = prepared((db) =>
 // One grade makes thirty families ask for their rank at once.
 const memo = prepared((db) => new ChangeMemo<TermStandings[]>(db, 200))
 
-export function subjectTotals(db: Db, studentNo: number, span: Span): SubjectTotals {
-	return new Map(
-		totalsInSpan(db)
-			.all(gradesOf(studentNo, span))
-			.map((row) => [row.subjectNo, row]),
-	)
+function sumOfTotals(all: [subjectNo: number, total: GradeTotal][]): SubjectTotals {
+	const sums: SubjectTotals = new Map()
+	for (const [subjectNo, total] of all)
+		sums.set(subjectNo, addTotals(total, sums.get(subjectNo) ?? { sum: 0, count: 0 }))
+	return sums
 }
 
-function sumOfTotals(all: SubjectTotals[]): SubjectTotals {
-	const sums: SubjectTotals = new Map()
-	for (const [subjectNo, total] of all.flatMap((totals) => [...totals])) {
-		sums.set(subjectNo, addTotals(total, sums.get(subjectNo) ?? { sum: 0, count: 0 }))
-	}
-	return sums
+export function subjectTotals(db: Db, studentNo: number, span: Span): SubjectTotals {
+	const subjectNoOf = currentSubjectNos(db)
+	const rows = totalsInSpan(db).all(gradesOf(studentNo, span))
+	return sumOfTotals(rows.map((row) => [subjectNoOf(row), row]))
 }
 
 function computeStandings(db: Db, classGroupId: string, today: string): TermStandings[] {
@@ -72,7 +69,9 @@ function computeStandings(db: Db, classGroupId: string, today: string): TermStan
 	): TermStandings {
 		const roster = rosterOf(members, { date: end < today ? end : today, group: null })
 		const standings = rankStudents(
-			roster.map(({ studentNo }) => [...sumOfTotals(counted(totals.get(studentNo) ?? [])).values()]),
+			roster.map(({ studentNo }) => [
+				...sumOfTotals(counted(totals.get(studentNo) ?? []).flatMap((ofQuarter) => [...ofQuarter])).values(),
+			]),
 		)
 		return { term, students: roster.map((member, index) => ({ member, standing: standings[index] ?? null })) }
 	}

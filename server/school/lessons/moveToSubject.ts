@@ -1,10 +1,9 @@
 import { and, eq, inArray } from "drizzle-orm"
 import type { School } from "../../plumbing/context"
-import { findSubject } from "../classes/lookups"
 import { alterLesson } from "./alterLesson"
 import { findLesson, readLog, type StoredTexts } from "./log"
 import { setAside, takeSetAside } from "./plans"
-import { entries, handovers, lessons, setAsidePlans } from "./tables"
+import { handovers, lessons, setAsidePlans } from "./tables"
 
 /** `texts`, with whichever of the two it lacks taken from `spare`. */
 function filledFrom(texts: StoredTexts, spare: StoredTexts): StoredTexts {
@@ -30,15 +29,10 @@ function joinPlans(school: School, fromId: string, intoId: string): void {
 	}
 }
 
-/** Gives one subject's lessons, with their grades and plans, to another. The caller touches the school. */
+/** Gives one subject's lessons, with their plans, to another. The caller touches the school. */
 export function moveLessonsToSubject(school: School, fromId: string, intoId: string): void {
 	const { db } = school
-	const ofSubject = eq(lessons.subjectId, fromId)
-	db.update(entries)
-		.set({ subjectNo: findSubject(db, intoId).no })
-		.where(inArray(entries.lessonNo, db.select({ no: lessons.no }).from(lessons).where(ofSubject)))
-		.run()
-	db.update(lessons).set({ subjectId: intoId }).where(ofSubject).run()
+	db.update(lessons).set({ subjectId: intoId }).where(eq(lessons.subjectId, fromId)).run()
 	db.update(lessons).set({ plannedSubjectId: intoId }).where(eq(lessons.plannedSubjectId, fromId)).run()
 	db.update(handovers).set({ subjectId: intoId }).where(eq(handovers.subjectId, fromId)).run()
 	// A substitution of the one subject for the other is none any more.

@@ -103,7 +103,7 @@ export const entries = sqliteTable(
 		studentNo: integer()
 			.notNull()
 			.references(() => users.no),
-		/** These three are the lesson's, and none changes once it is taught. */
+		/** These three are the lesson's, and none changes once it is taught: not even in a merge of subjects, which would take too long. */
 		date: text().notNull(),
 		week: integer().notNull(),
 		subjectNo: integer()

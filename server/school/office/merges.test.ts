@@ -98,3 +98,17 @@ test("a misspelling that an old sheet brings back is a new subject, and can be m
 	expect(await subjects()).toEqual(["Matematika", "Matematika"])
 	await expectReplanToChangeNoLesson(world)
 })
+
+test("a merge knows every table that names a subject", async () => {
+	const { world } = await inClass()
+	const naming = `select distinct own.name from sqlite_schema own, pragma_foreign_key_list(own.name) where "table" = 'subjects' order by 1`
+	expect(world.school.db.$client.prepare(naming).pluck().all()).toEqual([
+		"entries",
+		"finals",
+		"handovers",
+		"lessons",
+		"merged_subjects",
+		"set_aside_plans",
+		"timetable_slots",
+	])
+})

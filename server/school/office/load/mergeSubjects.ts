@@ -1,14 +1,13 @@
 import { and, eq, ne, sql } from "drizzle-orm"
 import { alias } from "drizzle-orm/sqlite-core"
-import { touchEverything } from "../../../plumbing/sync/changes"
-import { mergedSubjects, subjects, timetableSlots } from "../../classes/tables"
+import { mergedSubjects, timetableSlots } from "../../classes/tables"
 import { finals } from "../../grades/tables"
 import { moveLessonsToSubject } from "../../lessons/moveToSubject"
 import { users } from "../../users/tables"
 import type { Place } from "../problems"
 import { say } from "../texts/renames"
 import type { ImportContext } from "./context"
-import type { Named } from "./namedThings"
+import { KINDS, type Named } from "./namedThings"
 
 const twins = alias(finals, "twins")
 
@@ -25,7 +24,7 @@ function mergeFinals({ db, problems }: ImportContext, place: Place, from: Named,
 	db.run(sql`update or replace ${finals} set subject_id = ${into.id} where subject_id = ${from.id}`)
 }
 
-/** Makes two subjects one. A table that is forgotten here stops the merge, by its foreign key. */
+/** Makes two subjects one. */
 export function mergeSubjects(context: ImportContext, place: Place, from: Named, into: Named): void {
 	const { db } = context
 	const names = { from: from.name, into: into.name }
@@ -41,6 +40,5 @@ export function mergeSubjects(context: ImportContext, place: Place, from: Named,
 	moveLessonsToSubject(context.school, from.id, into.id)
 	db.update(mergedSubjects).set({ intoId: into.id }).where(eq(mergedSubjects.intoId, from.id)).run()
 	db.insert(mergedSubjects).values({ id: from.id, intoId: into.id }).run()
-	db.delete(subjects).where(eq(subjects.id, from.id)).run()
-	touchEverything(db, "school")
+	KINDS.subject.setName(db, from.id, from.id)
 }
