@@ -1,13 +1,13 @@
 import { readFileSync } from "node:fs"
 import { join } from "node:path"
 import { DAY } from "@school-diary/core"
-import readWorkbook from "read-excel-file/node"
 import { expect, test } from "vitest"
 import { lessonsOn, loadFiles, logLesson } from "../../testing/actions"
 import { sampleSchool, scratchFolder } from "../../testing/eachTest"
 import { loadPaths } from "../../testing/loading"
 import { SAMPLE_SHEETS } from "../../testing/sampleSchool"
 import { finalsGrid } from "./exports"
+import { readWorkbook } from "./sheets/workbook"
 import { writePasswordFiles } from "./slips"
 import { toCsv, writeSpreadsheet, writeTemplate } from "./spreadsheet"
 
@@ -159,7 +159,7 @@ test("users' text stays text in a spreadsheet and on a slip", async () => {
 	const folder = scratchFolder()
 	expect(toCsv([["=1+1", "@x", "a;=1", 5]])).toBe("\ufeff'=1+1,'@x,\"a;=1\",5\n")
 	await writeSpreadsheet(join(folder, "out.xlsx"), "history", [["=1+1"]])
-	expect((await readWorkbook(join(folder, "out.xlsx")))[0].data).toEqual([["=1+1"]])
+	expect((await readWorkbook(readFileSync(join(folder, "out.xlsx"))))[0].rows).toEqual([["=1+1"]])
 	const [, slips] = writePasswordFiles(folder, 0, [
 		{ username: "x", name: "<script>", className: "7-A", password: "p" },
 	])

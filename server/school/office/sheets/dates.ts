@@ -1,5 +1,6 @@
 import { dateSchema } from "@school-diary/core"
 import { BadValue } from "../problems"
+import { cellTexts } from "../texts/cells"
 
 /** How dates with slashes are to be read. A spreadsheet saves them either way, by the computer's language. */
 export type SlashOrder = "dayFirst" | "monthFirst" | "unknown"
@@ -33,10 +34,7 @@ export function slashOrderOf(cells: readonly string[]): SlashOrder {
 function isMonthFirst(text: string, first: string, second: string, known: SlashOrder): boolean {
 	if (!SLASHED.test(text) || Number(first) === Number(second)) return /^\p{L}/u.test(first)
 	const order = known === "unknown" ? slashOrderOf([text]) : known
-	if (order === "unknown")
-		throw new BadValue(
-			`"${text}" could be day first or month first. Write it with dots, as 31.01.2027, or save the file as XLSX.`,
-		)
+	if (order === "unknown") throw new BadValue(cellTexts.ambiguousDate({ text }))
 	return order === "monthFirst"
 }
 
@@ -55,7 +53,7 @@ export function parseDate(text: string, order: SlashOrder): string {
 	const monthNumber = /^\d+$/.test(month) ? month : String(MONTHS.findIndex((name) => name.test(month)) + 1)
 	const date = `${year.length === 2 ? `20${year}` : year}-${monthNumber.padStart(2, "0")}-${day.padStart(2, "0")}`
 	if (parts.length !== 3 || !date.startsWith("20") || !dateSchema.safeParse(date).success) {
-		throw new BadValue(`"${text}" is not a date. Write it day first, as 31.01.2027.`)
+		throw new BadValue(cellTexts.notADate({ text }))
 	}
 	return date
 }

@@ -1,92 +1,90 @@
 import { readdir, readFile, stat } from "node:fs/promises"
 import { basename, extname, join } from "node:path"
-import { MINUTE, toInstant } from "@school-diary/core"
-import { detect } from "chardet"
-import { parse } from "csv-parse/sync"
-import readWorkbook from "read-excel-file/node"
-import type { Problems } from "../problems"
-import { findHeader, HEADER_DEPTH, sheetCalled } from "./header"
+import { BadValue, type Problems } from "../problems"
+import { fileTexts } from "../texts/files"
+import { sheetNames } from "../texts/headings"
+import { classesIn, isClassName } from "./classTitles"
+import { findHeader } from "./header"
 import { SHEET_NAMES, type SheetName } from "./layouts"
+import { checkFileSize } from "./limits"
+import { readSeparated } from "./separated"
+import { isExamplesTab, sheetOf } from "./sheetNames"
+import type { Table } from "./table"
+import { readWorkbook, type Tab } from "./workbook"
 
-/** One sheet's cells as text, titles and empty rows included. */
-export interface Table {
-	source: string
-	sheet: SheetName
-	rows: string[][]
+export type { Table }
+
+/** A file as it was uploaded or read. Its name may be a path. */
+export interface OfficeFile {
+	name: string
+	bytes: Buffer
 }
 
-const FILE_LIMIT_MB = 20
-const SEPARATORS = [",", ";", "\t"]
-const SHEET_FILE = /\.(csv|tsv|xlsx)$/i
+const WORKBOOK = /\.xls[xm]?$/i
+const SEPARATED = /\.(csv|tsv|txt)$/i
+/** With ODS, so that one is refused rather than passed over. */
+const IN_A_FOLDER = /\.(csv|tsv|xls[xm]?|ods)$/i
 /** Hidden files, and the lock files of an open spreadsheet. */
 const NOT_A_DOCUMENT = /^[.~]/
-const UNKNOWN_NAME = `The name does not say which sheet this is. Call it one of: ${SHEET_NAMES.join(", ")}.`
 
-function readSeparated(sheet: SheetName, bytes: Buffer): string[][] {
-	const text = new TextDecoder(detect(bytes) ?? undefined).decode(bytes)
-	const options = {
-		relax_column_count: true,
-		relax_quotes: true,
-		ltrim: true,
-		record_delimiter: ["\r\n", "\n", "\r"],
+async function tabsOf({ name, bytes }: OfficeFile, stem: string): Promise<Tab[]> {
+	checkFileSize(bytes.length)
+	if (WORKBOOK.test(name)) return readWorkbook(bytes)
+	if (!SEPARATED.test(name)) throw new BadValue(fileTexts.unknownFormat())
+	function fit(top: string[][]): number {
+		const sheet: SheetName = sheetOf("", stem, top) ?? "students"
+		return findHeader(sheet, top).known + Math.max(0, ...top.map((row) => row.filter(isClassName).length))
 	}
-	// The separator is the one that brings out the sheet's header.
-	const fit = SEPARATORS.map(
-		(delimiter) =>
-			findHeader(sheet, parse(text, { ...options, delimiter, quote: false, to: HEADER_DEPTH })).known,
-	)
-	return parse(text, { ...options, delimiter: SEPARATORS[fit.indexOf(Math.max(...fit))] })
+	return [{ name: "", rows: await readSeparated(bytes, fit) }]
 }
 
-function textOfCell(value: unknown): string {
-	if (typeof value === "number") return String(Number(value.toPrecision(15)))
-	if (!(value instanceof Date)) return String(value ?? "")
-	// A workbook keeps a time of day as a fraction of a day around the year 1900.
-	const moment = toInstant(Math.round(value.getTime() / MINUTE) * MINUTE)
-	return moment < "1905" ? moment.slice(11, 16) : moment.slice(0, 10)
-}
-
-async function readOneFile(path: string, problems: Problems): Promise<Table[]> {
-	if (!SHEET_FILE.test(path))
-		throw new Error("Only CSV and XLSX files can be loaded. Save it as one of those.")
-	if ((await stat(path)).size > FILE_LIMIT_MB * 2 ** 20)
-		throw new Error(`The file is over the limit of ${FILE_LIMIT_MB} MB.`)
-	const ofFile = sheetCalled(basename(path, extname(path)))
-	if (extname(path).toLowerCase() !== ".xlsx") {
-		if (!ofFile) throw new Error(UNKNOWN_NAME)
-		return [{ source: path, sheet: ofFile, rows: readSeparated(ofFile, await readFile(path)) }]
+async function orProblem(source: string, problems: Problems, read: () => Promise<Table[]>): Promise<Table[]> {
+	try {
+		return await read()
+	} catch (error) {
+		const { syscall, code = "" } = error as NodeJS.ErrnoException
+		if (error instanceof BadValue) problems.add({ source }, error.phrase)
+		else if (!syscall) throw error
+		else problems.add({ source }, code === "ENOENT" ? fileTexts.noSuchFile() : fileTexts.unreadable({ code }))
+		return []
 	}
-	const tabs = (await readWorkbook(await readFile(path))).filter((tab) => tab.data.length > 0)
-	return tabs.flatMap((tab) => {
-		const source = `${path}, sheet "${tab.sheet}"`
-		const sheet = sheetCalled(tab.sheet) ?? ofFile
-		if (!sheet) problems.add({ source }, UNKNOWN_NAME)
-		return sheet ? [{ source, sheet, rows: tab.data.map((row) => row.map(textOfCell)) }] : []
-	})
 }
 
-async function sheetFilesIn(folder: string): Promise<string[]> {
-	const names = (await readdir(folder)).filter(
-		(name) => /\.(csv|tsv|xlsx?|ods)$/i.test(name) && !NOT_A_DOCUMENT.test(name),
+/** The tables in one file. */
+export function tablesIn(file: OfficeFile, problems: Problems): Promise<Table[]> {
+	const stem = basename(file.name, extname(file.name)).normalize()
+	function tableOf({ name, skippedAs, ...cells }: Tab): Table[] {
+		const source = name ? `${file.name} [${name}]` : file.name
+		if (skippedAs) problems.note(fileTexts[skippedAs]({ source }))
+		if (name && (cells.rows.length === 0 || isExamplesTab(name))) return []
+		const sheet = sheetOf(name, stem, cells.rows)
+		if (!sheet) {
+			problems.add({ source }, fileTexts.unknownSheet({ names: SHEET_NAMES.map((key) => sheetNames[key]()) }))
+			return []
+		}
+		const className = [classesIn(name), classesIn(stem)].find((named) => named.length === 1)?.[0]
+		return [{ source, sheet, className, ...cells }]
+	}
+	return orProblem(file.name, problems, async () => (await tabsOf(file, stem)).flatMap(tableOf))
+}
+
+async function tablesAt(path: string, problems: Problems): Promise<Table[]> {
+	const entry = await stat(path)
+	if (!entry.isDirectory()) {
+		checkFileSize(entry.size)
+		return tablesIn({ name: path, bytes: await readFile(path) }, problems)
+	}
+	const names = (await readdir(path)).filter((name) => IN_A_FOLDER.test(name) && !NOT_A_DOCUMENT.test(name))
+	if (names.length === 0) throw new BadValue(fileTexts.emptyFolder())
+	return readTables(
+		names.sort().map((name) => join(path, name)),
+		problems,
 	)
-	if (names.length === 0) throw new Error("The folder has no CSV or XLSX file.")
-	return names.sort().map((name) => join(folder, name))
 }
 
 /** The tables in files, and in folders of files. */
 export async function readTables(paths: readonly string[], problems: Problems): Promise<Table[]> {
 	const tables: Table[] = []
-	for (const path of paths) {
-		try {
-			const isFolder = (await stat(path)).isDirectory()
-			tables.push(
-				...(isFolder
-					? await readTables(await sheetFilesIn(path), problems)
-					: await readOneFile(path, problems)),
-			)
-		} catch (error) {
-			problems.add({ source: path }, error instanceof Error ? error.message : String(error))
-		}
-	}
+	for (const path of paths) tables.push(...(await orProblem(path, problems, () => tablesAt(path, problems))))
 	return tables
 }

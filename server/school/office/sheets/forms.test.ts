@@ -8,7 +8,7 @@ import { openSchool } from "../../../plumbing/context"
 import { loadFiles } from "../../../testing/actions"
 import { SAMPLE_SHEETS, SCHOOL_MORNING } from "../../../testing/sampleSchool"
 import { parseDate } from "./dates"
-import { sheetCalled } from "./header"
+import { sheetCalled } from "./sheetNames"
 import * as cell from "./cells"
 
 const filesIn = (folder) =>

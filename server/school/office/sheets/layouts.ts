@@ -3,7 +3,7 @@ import * as cell from "./cells"
 import { parseDate } from "./dates"
 
 export interface Column<Value> {
-	/** Other headings for it, separated by `|`. Its key is always one. */
+	/** Other headings for it, separated by `|`. Its key and those in `texts/headings.ts` are known too. */
 	headings: string
 	read: cell.CellReader<Value>
 	/** A `rare` column is optional, and most sheets are expected to lack it. */
@@ -34,9 +34,9 @@ function optional<Value>(
 
 const YEAR = "school year|год|учебный год|yil|o‘quv yili"
 const TERM = "quarter|четверть|chorak"
-const CLASS = "класс|sinf"
-const SUBJECT = "предмет|fan"
-const TEACHER = "учитель|преподаватель|o‘qituvchi|ustoz"
+const CLASS = "класс|sinf|sinfi|синф|синфи"
+const SUBJECT = "предмет|fan|fan nomi|фан"
+const TEACHER = "учитель|преподаватель|o‘qituvchi|ustoz|ФИО учителя|ўқитувчи"
 const START = "начало|boshlanishi|boshlanish|boshi"
 const END = "конец|окончание|tugashi|tugash|oxiri"
 const FROM = "с|от|действует с|дата зачисления|dan|boshlab"
@@ -45,23 +45,26 @@ const CANCELLED = "canceled|отменён|отмена|bekor|bekor qilingan|bek
 
 const username = required("login|логин|foydalanuvchi|foydalanuvchi nomi", cell.username)
 const ownUsername = optional(username.headings, cell.username)
-const date = required("дата|sana", parseDate)
-const period = required("lesson|урок|номер урока|№ урока|dars|soat", cell.wholeNumber(0, 20))
+const date = required("дата|sana|сана", parseDate)
+const period = required("lesson|урок|номер урока|№ урока|dars|soat|дарс|соат", cell.period)
 const shift = required("смена|smena|navbat", cell.wholeNumber(1, 9))
 const from = optional(FROM, parseDate)
 const removed = optional("удалить|удалена|удалено|o‘chirilsin|o‘chirilgan", cell.yesOrNo, "rare")
-const group = optional("группа|подгруппа|guruh", cell.group)
-const room = optional("classroom|кабинет|каб|xona", cell.name(ROOM_LIMIT))
-const personName = required("full name|ФИО|имя|FISH|FIO|ism|ismi|ism familiya|to‘liq ism", cell.name(120))
+const group = optional("группа|подгруппа|guruh|гр|гуруҳ", cell.group)
+const room = optional("classroom|кабинет|каб|xona|хона", cell.name(ROOM_LIMIT))
+const personName = required(
+	"full name|ФИО|имя|FISH|FIO|ism|ismi|ism familiya|to‘liq ism|first name|given name|student|ФИ|ФИШ|фамилия имя|фамилия имя отчество|фамилия и имя|имя отчество|ученик|o‘quvchi|familiyasi ismi|familiyasi ismi sharifi|ismi sharifi|исми",
+	cell.name(120),
+)
 const account = {
 	locale: optional("language|язык|til", cell.locale),
-	password: optional("пароль|parol", cell.password),
+	password: optional("пароль|parol|парол", cell.password),
 }
 
 /** The sheets that `import` knows. */
 export const LAYOUTS = {
 	terms: {
-		names: "quarters|четверти|choraklar",
+		names: "quarters|четверти|choraklar|чораклар",
 		key: ["year", "term"],
 		columns: {
 			year: required(YEAR, cell.year),
@@ -72,7 +75,8 @@ export const LAYOUTS = {
 		},
 	},
 	bells: {
-		names: "bell schedule|звонки|расписание звонков|qo‘ng‘iroqlar|qo‘ng‘iroqlar jadvali",
+		names:
+			"bell schedule|звонки|расписание звонков|qo‘ng‘iroqlar|qo‘ng‘iroqlar jadvali|қўнғироқлар|қўнғироқлар жадвали",
 		key: ["shift", "period", "from"],
 		columns: {
 			shift,
@@ -83,7 +87,7 @@ export const LAYOUTS = {
 		},
 	},
 	teachers: {
-		names: "учителя|преподаватели|o‘qituvchilar|ustozlar",
+		names: "учителя|преподаватели|o‘qituvchilar|ustozlar|список учителей|список педагогов|ўқитувчилар",
 		key: ["username"],
 		columns: {
 			username: ownUsername,
@@ -93,17 +97,17 @@ export const LAYOUTS = {
 		},
 	},
 	classes: {
-		names: "классы|sinflar",
+		names: "классы|sinflar|синфлар",
 		key: ["year", "class"],
 		columns: {
 			year: optional(YEAR, cell.year),
 			class: required(CLASS, cell.className),
 			shift,
-			homeroom: optional("homeroom teacher|классный руководитель|sinf rahbari", cell.person),
+			homeroom: optional("homeroom teacher|классный руководитель|sinf rahbari|синф раҳбари", cell.person),
 		},
 	},
 	"days-off": {
-		names: "holidays|выходные|праздники|нерабочие дни|dam olish kunlari|bayramlar",
+		names: "holidays|выходные|праздники|нерабочие дни|dam olish kunlari|bayramlar|дам олиш кунлари",
 		key: ["date", "class"],
 		columns: {
 			date,
@@ -112,24 +116,25 @@ export const LAYOUTS = {
 		},
 	},
 	students: {
-		names: "pupils|ученики|учащиеся|o‘quvchilar",
+		names:
+			"pupils|ученики|учащиеся|o‘quvchilar|список учеников|список учащихся|список обучающихся|списки учеников|списки учащихся|ўқувчилар",
 		key: ["username", "from"],
 		columns: {
 			username: ownUsername,
 			name: personName,
 			class: required(CLASS, cell.className),
-			groups: optional("group|группы|группа|подгруппы|guruhlar|guruh", cell.groups),
+			groups: optional("group|группы|группа|подгруппы|guruhlar|guruh|гр|гуруҳ", cell.groups),
 			from,
 			until: optional(UNTIL, parseDate),
 			...account,
 		},
 	},
 	timetable: {
-		names: "schedule|расписание|jadval|dars jadvali",
+		names: "schedule|расписание|jadval|dars jadvali|жадвал",
 		key: ["class", "from", "weekday", "period", "group"],
 		columns: {
 			class: required(CLASS, cell.className),
-			weekday: required("day|день|день недели|kun|hafta kuni", cell.weekday),
+			weekday: required("day|день|день недели|kun|hafta kuni|кун", cell.weekday),
 			period,
 			subject: required(SUBJECT, cell.name(120)),
 			teacher: required(TEACHER, cell.person),
@@ -139,7 +144,7 @@ export const LAYOUTS = {
 		},
 	},
 	substitutions: {
-		names: "замены|almashtirishlar|almashtirish",
+		names: "замены|almashtirishlar|almashtirish|алмаштириш",
 		key: ["date", "class", "period", "group"],
 		columns: {
 			date,
@@ -153,7 +158,7 @@ export const LAYOUTS = {
 		},
 	},
 	finals: {
-		names: "final grades|итоги|итоговые|yakuniy",
+		names: "final grades|итоги|итоговые|yakuniy|якуний",
 		key: ["year", "term", "username", "subject"],
 		columns: {
 			year: optional(YEAR, cell.year),
@@ -165,10 +170,10 @@ export const LAYOUTS = {
 		},
 	},
 	invoices: {
-		names: "счета|hisoblar|to‘lov hisoblari",
+		names: "счета|hisoblar|to‘lov hisoblari|ҳисоблар",
 		key: ["number"],
 		columns: {
-			number: required("invoice|номер|номер счёта|№ счёта|raqam|raqami|hisob raqami", cell.plainText(40)),
+			number: required("invoice|номер|номер счёта|№ счёта|raqam|raqami|hisob raqami", cell.identifier(40)),
 			username,
 			title: required("название|назначение|nomi|nom", cell.name(TITLE_LIMIT)),
 			amount: required("сумма|summa|miqdor", cell.amount),

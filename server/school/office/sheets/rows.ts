@@ -1,10 +1,15 @@
 import { isDeepStrictEqual } from "node:util"
 import { BadValue, type Place, type Problems } from "../problems"
+import { cellTexts } from "../texts/cells"
+import { headingOf } from "../texts/headings"
+import { listTexts } from "../texts/lists"
 import { yesOrNo } from "./cells"
 import { slashOrderOf, type SlashOrder } from "./dates"
-import type { Table } from "./files"
-import { findHeader, type Header } from "./header"
+import { findHeader } from "./header"
 import { LAYOUTS, SHEET_NAMES, type Column, type Layout, type SheetName } from "./layouts"
+import { listEntries, type Entry } from "./list"
+import { tidyCell, type Table } from "./table"
+import { findClassRow, wallEntries } from "./wall"
 
 type Columns<Name extends SheetName> = (typeof LAYOUTS)[Name]["columns"]
 
@@ -15,72 +20,32 @@ export type Sheets = { [Name in SheetName]: Row<Name>[] }
 
 type LooseRow = { place: Place } & Record<string, unknown>
 
-const TOTAL_ROW = /^(total|итого|всего|jami):?$/i
-
-/** A lone dash is how people type "nothing", and our own exports put ' before a text that looks like a formula. */
-function tidyCell(cell: string): string {
-	return cell
-		.normalize()
-		.replace(/(?!\u200d)\p{Cf}/gu, "")
-		.trim()
-		.replace(/^\p{Pd}$|^'(?=[=+@-])/u, "")
-}
-
-function checkHeader({ columns }: Layout, header: Header, headings: string[]): void {
-	const missing = (need: Column<unknown>["need"]): string[] =>
-		Object.keys(columns).filter(
-			(key) =>
-				columns[key]?.need === need &&
-				!header.columns.includes(key) &&
-				!header.columns.includes(columns[key].unless ?? key),
-		)
-	const unknown = headings.filter((heading, index) => !header.columns[index] && /\p{L}{3}/u.test(heading))
-	const twice = header.columns.find((key, index) => key && header.columns.indexOf(key) !== index)
-	if (missing("required").length > 0)
-		throw new BadValue(`The header has no column for: ${missing("required").join(", ")}.`)
-	if (twice) throw new BadValue(`Two columns both mean "${twice}".`)
-	if (unknown.length > 0 && missing("optional").length > 0) {
-		throw new BadValue(
-			`The column "${unknown.join('", "')}" is not known, and may be meant as: ${missing("optional").join(", ")}. Rename or remove it.`,
-		)
-	}
-}
-
-function readRows({ source, sheet, rows }: Table, dateOrder: SlashOrder, problems: Problems): LooseRow[] {
-	const layout: Layout = LAYOUTS[sheet]
-	const header = findHeader(sheet, rows)
-	const headingRow = rows[header.index] ?? []
-	if (!problems.attempt({ source, row: header.index + 1 }, () => checkHeader(layout, header, headingRow)))
-		return []
-	const headings = Object.fromEntries(
-		header.columns.flatMap((key, index) => (key ? [[key, headingRow[index]]] : [])),
-	)
-
-	return rows.flatMap((cells, index) => {
-		const isEmpty = !cells.some((cell, at) => cell && header.columns[at])
-		const isTotal =
-			TOTAL_ROW.test(cells.find(Boolean) ?? "") && cells.filter((cell) => /\p{L}/u.test(cell)).length === 1
-		if (index <= header.index || isEmpty || isTotal || isDeepStrictEqual(cells, headingRow)) return []
-		const row: LooseRow = { place: { source, row: index + 1, headings } }
-		if (cells.slice(headingRow.length).some(Boolean)) {
-			problems.add(
-				row.place,
-				"The row has more cells than the header. A value that holds the separator needs quotes.",
-			)
-			return []
+function readEntry(
+	{ columns }: Layout,
+	{ place, textOf }: Entry,
+	dateOrder: SlashOrder,
+	problems: Problems,
+): LooseRow[] {
+	const row: LooseRow = { place }
+	const results = Object.entries(columns).map(([key, { need, read, unless }]) => {
+		function readCell(): void {
+			const text = textOf(key)
+			if (text) row[key] = read(text, dateOrder)
+			else if (unless && yesOrNo(textOf(unless) || "no")) row[key] = ""
+			else if (need === "required") throw new BadValue(cellTexts.emptyCell())
+			else if (text === "") row[key] = null
 		}
-		const results = Object.entries(layout.columns).map(([key, { need, read, unless }]) => {
-			const text = cells[header.columns.indexOf(key)]
-			const readCell = (): void => {
-				if (text) row[key] = read(text, dateOrder)
-				else if (unless && yesOrNo(cells[header.columns.indexOf(unless)] || "no")) row[key] = ""
-				else if (need === "required") throw new BadValue("The cell is empty.")
-				else if (key in headings) row[key] = null
-			}
-			return problems.attempt(row.place, readCell, key)
-		})
-		return results.every(Boolean) ? [row] : []
+		return problems.attempt(place, readCell, key)
 	})
+	return results.every(Boolean) ? [row] : []
+}
+
+function readRows(table: Table, dateOrder: SlashOrder, problems: Problems): LooseRow[] {
+	const header = findHeader(table.sheet, table.rows)
+	const classRow = findClassRow(table, header)
+	const entries =
+		classRow === undefined ? listEntries(table, header, problems) : wallEntries(table, classRow, problems)
+	return entries.flatMap((entry) => readEntry(LAYOUTS[table.sheet], entry, dateOrder, problems))
 }
 
 /** Drops a row that repeats an earlier one, and objects to one that contradicts it. */
@@ -101,7 +66,11 @@ function distinctRows({ key, columns }: Layout, rows: LooseRow[], problems: Prob
 		if (differing)
 			problems.add(
 				row.place,
-				`This contradicts row ${first.place.row} of ${first.place.source}, which has the same ${key.join(", ")}.`,
+				listTexts.contradicts({
+					row: first.place.row ?? null,
+					source: first.place.source,
+					columns: key.map(headingOf),
+				}),
 				differing,
 			)
 	}
