@@ -5,6 +5,8 @@ interface Word {
 	/** In Latin, without apostrophes. */
 	letters: string
 	sound: string
+	/** The sound, less a fond ending. */
+	root: string
 	kind: (typeof KINDS)[number]
 }
 
@@ -25,9 +27,11 @@ export function parseName(text: string): Name {
 			const stem = at > 0 ? word.replace(FATHERS_ENDING, "") : word
 			const letters = stem.replace(/[^\p{L}\d]/gu, "")
 			const isInitial = word.endsWith(".") || /^(\p{L}|[sc]h|y[aeou])$/u.test(letters)
+			const sound = soundOf(stem)
 			return {
 				letters,
-				sound: soundOf(stem),
+				sound,
+				root: sound.replace(FOND_ENDING, ""),
 				kind: stem !== word ? "father" : isInitial ? "initial" : "name",
 			}
 		})
@@ -38,12 +42,14 @@ function bothOrders(name: Name): Name[] {
 	return [name, [...name.slice(0, 2).reverse(), ...name.slice(2)]]
 }
 
+/** The word with its first letter as all spellings have it. Its sound would take O. for A. */
+function opening({ letters }: Word): string {
+	return letters.replace(/^(kh|x|q|d?zh|dj|ye)/, soundOf)
+}
+
 function isInitialOf(initial: Word, word: Word): boolean {
-	const common = ({ letters }: Word): string => letters.replace(/^(kh|x|q|d?zh|dj|ye)/, soundOf)
-	return (
-		initial.kind === "initial" &&
-		(word.letters.startsWith(initial.letters) || common(word).startsWith(common(initial)))
-	)
+	if (initial.kind !== "initial") return false
+	return word.letters.startsWith(initial.letters) || opening(word).startsWith(opening(initial))
 }
 
 function isSame(one: Word, other: Word): boolean {
@@ -57,11 +63,11 @@ function isSame(one: Word, other: Word): boolean {
 
 function isNear(one: Word | undefined, other: Word | undefined): boolean {
 	if (!one || !other) return false
-	if (isSame(one, other)) return true
-	const [stem = "", others = ""] = [one, other].map(({ sound }) => sound.replace(FOND_ENDING, ""))
-	const isToldApart = /\d/.test(stem + others) || (TWINS.includes(stem) && TWINS.includes(others))
-	if (isToldApart) return stem === others
-	return isWithinASlip(stem, others) || isWithinASlip(one.letters, other.letters)
+	if (one.root === other.root || isSame(one, other)) return true
+	const isSlip = isWithinASlip(one.root, other.root) || isWithinASlip(one.letters, other.letters)
+	return (
+		isSlip && !/\d/.test(one.root + other.root) && !(TWINS.includes(one.root) && TWINS.includes(other.root))
+	)
 }
 
 function mayShareFather([, , one]: Name, [, , other]: Name): boolean {

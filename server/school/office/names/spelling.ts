@@ -1,3 +1,5 @@
+import { distance } from "fastest-levenshtein"
+
 const CYRILLIC = [..."абвгдеёжзийклмнопрстуфхцчшщыэюяўқғҳәңөүъь"]
 const LATIN = "a b v g d e yo j z i y k l m n o p r s t u f x ts ch sh sh i e yu ya o‘ q g‘ h a n o‘ u ’ ’"
 const LETTERS = new Map(LATIN.split(" ").map((latin, at) => [CYRILLIC[at], latin]))
@@ -32,14 +34,9 @@ export function soundOf(latin: string): string {
 	return VARIANTS.reduce((word, [variant, common]) => word.replace(variant, common), latin)
 }
 
-/** Whether two words are equal but for one letter added, dropped, mistyped or swapped, and not their first. */
+/** Whether two words are equal but for one letter added, dropped, mistyped or misplaced, and not their first. */
 export function isWithinASlip(one: string, other: string): boolean {
-	if (one === other) return true
-	let at = 0
-	while (one[at] === other[at]) at++
-	const [rest, others] = [one.slice(at), other.slice(at)]
-	const swapped = rest.charAt(1) + rest.charAt(0) + rest.slice(2)
-	return (
-		at > 0 && ([rest, rest.slice(1)].includes(others.slice(1)) || [rest.slice(1), swapped].includes(others))
-	)
+	if (one[0] !== other[0]) return false
+	const edits = distance(one, other)
+	return edits <= 1 || (edits === 2 && [...one].sort().join() === [...other].sort().join())
 }
