@@ -1,6 +1,6 @@
 import { addDays } from "@school-diary/core"
 import { expect } from "vitest"
-import { anyTeacher, studentRow } from "./sheetRows"
+import { anyTeacher, datedStudentRow, studentRow } from "./sheetRows"
 import { CLASSES, GROUPS, SMALL_SCHOOL } from "./smallSchool"
 import type { Year } from "./year"
 
@@ -42,7 +42,7 @@ export const PEOPLE_STEPS = {
 		take(year) {
 			const students = year.present("student")
 			const inThreads = students.filter(({ views }) => views["threads:"].threads.length > 0)
-			const row = studentRow(year, year.pick([students, inThreads]))
+			const row = datedStudentRow(year, year.pick([students, inThreads]))
 			return year.load({ students: [{ ...row, name: year.fresh(`${row.name} N`) }] }, CONFIRM)
 		},
 	},

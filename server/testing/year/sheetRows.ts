@@ -25,15 +25,16 @@ export function substitute(year: Year, { date, className, period, group }, chang
 	return year.load({ substitutions: [{ date, class: className, period, group, ...change }] })
 }
 
-/** A student's row as the office last loaded it, less its dates. */
-export function studentRow(year: Year, among = year.present("student")) {
+/** A student's row for this year, as the office last loaded it, less their last day. */
+export function datedStudentRow(year: Year, among = year.present("student")) {
 	const { id, username, name } = year.pick(among)
-	const { className, groups } = year.pick(
-		staysOf(year.db, id)
-			.filter((stay) => stay.year === 2026)
-			.slice(-1),
-	)
-	return { username, name, class: className, groups: groups.join() }
+	const stays = staysOf(year.db, id).filter((stay) => stay.year === 2026)
+	const { className, groups, from } = year.pick(stays.slice(-1))
+	return { username, name, class: className, groups: groups.join(), from }
+}
+
+export function studentRow(year: Year, among?) {
+	return { ...datedStudentRow(year, among), from: null }
 }
 
 /** A class's whole timetable from a date near today, as `rewrite` leaves it. It gets the rows, one of them, and their lessons. */

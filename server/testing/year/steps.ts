@@ -5,7 +5,15 @@ import { findClass } from "../../school/classes/lookups"
 import { storedGrades } from "./grades"
 import { PEOPLE_STEPS } from "./peopleSteps"
 import { correctFormerStudent, gradeRecentLessons, sendLateSave, sendSave, typeSave } from "./saves"
-import { anyTeacher, colleagueFor, handOver, studentRow, substitute, timetableRows } from "./sheetRows"
+import {
+	anyTeacher,
+	colleagueFor,
+	datedStudentRow,
+	handOver,
+	studentRow,
+	substitute,
+	timetableRows,
+} from "./sheetRows"
 import { CLASSES, GROUPS, PERIODS, SUBJECTS, WEEKDAYS } from "./smallSchool"
 import { NoOccasion, type Year } from "./year"
 
@@ -228,7 +236,7 @@ export const STEPS: Record<string, Step> = {
 		weight: 8,
 		take(year) {
 			const leavers = year.people.filter(({ role, activeUntil }) => role === "student" && activeUntil)
-			return year.load({ students: [{ ...studentRow(year, leavers), until: null }] }, { confirm: true })
+			return year.load({ students: [{ ...datedStudentRow(year, leavers), until: null }] }, { confirm: true })
 		},
 	},
 	...PEOPLE_STEPS,
