@@ -15,7 +15,8 @@ export interface Entry {
 }
 
 const TOTAL = /^(total|итого|всего|jami|жами)(?!\p{L})/iu
-const SIGNATURE = /^(кл(ассный|\.) ?рук|директор|завуч|sinf rahbari|синф раҳбари|direktor|homeroom teacher)/i
+const SIGNATURE =
+	/^(кл(ассный|\.) ?рук\p{L}*|директор|завуч|sinf rahbari|синф раҳбари|direktor|homeroom teacher)(?!\p{L})/iu
 /** A spreadsheet may turn these into a date or round them, and then what was typed is lost. */
 const IDENTIFIERS = ["username", "password", "number"]
 
@@ -62,8 +63,8 @@ class ListReader {
 	readonly entries: Entry[] = []
 	private className: string | undefined
 	private headings: Place["headings"]
-	/** Lines that are neither a row nor a class's title. They are harmless only as part of a title. */
-	private strays: { row: number; text: string; mayBeRow: boolean }[] = []
+	/** Lines that are neither a row nor a class's title. One that `matters` is questioned even beside a title. */
+	private strays: { row: number; text: string; matters: boolean }[] = []
 
 	constructor(
 		private readonly table: Table,
@@ -93,7 +94,7 @@ class ListReader {
 		if (!isHeaded) return
 		for (let row = index + 1; row < rows.length; row++)
 			this.problems.attempt(this.placeOf(row), () => this.take(row, rows[row] ?? []))
-		this.strays = this.strays.filter((stray) => stray.mayBeRow)
+		this.strays = this.strays.filter((stray) => stray.matters)
 		this.questionStrays()
 	}
 
@@ -126,26 +127,31 @@ class ListReader {
 		if (titled.length > 0) this.className = agreedClass(this.table, titled)
 		else if (header.columns.includes("name") || header.known >= this.header.known) {
 			if (cells.join() !== this.headingRow.join()) this.takeHeader(header)
-		} else return SIGNATURE.test(text) || (!another && this.takeStray(row, text, cells.indexOf(text)))
+		} else return SIGNATURE.test(text) || this.takeStray(row, cells)
 		// A line just above a title may be part of it, or the last of the class before.
-		this.strays = this.strays.filter((stray) => stray.mayBeRow)
+		this.strays = this.strays.filter((stray) => stray.matters)
 		this.questionStrays()
 		return true
 	}
 
-	private takeStray(row: number, text: string, at: number): boolean {
-		const mayBeRow = Boolean(this.header.columns[at]) && !/[\d:_]/.test(text) && !CLASS_WORD.test(text)
+	/** Takes a line of one cell, unless it is a row. Any words would pass for a name, so a name is looked at closely. */
+	private takeStray(row: number, cells: string[]): boolean {
+		const [text = "", another] = cells.filter(Boolean)
+		if (another) return false
+		const key = this.header.columns[cells.indexOf(text)]
 		const isNumbered = this.headingRow.some((heading) => extraHeaded(heading) === "rowNumber")
-		if (mayBeRow && !isNumbered) return false
-		if (/\p{L}/u.test(text)) this.strays.push({ row, text, mayBeRow: mayBeRow || CLASS_WORD.test(text) })
+		const isOddName = (key === "name" || key === "surname") && (isNumbered || /[\d:_]/.test(text))
+		if (key && !isOddName && !CLASS_WORD.test(text)) return false
+		if (/\p{L}/u.test(text)) this.strays.push({ row, text, matters: Boolean(key) || CLASS_WORD.test(text) })
 		return true
 	}
 
 	private take(row: number, cells: string[]): void {
 		const first = cells.find(Boolean)
 		if (!first || (TOTAL.test(first) && cells.filter((cell) => /\p{L}/u.test(cell)).length === 1)) return
-		if (this.className && this.takeTitle(row, cells)) return
 		const { header, headingRow } = this
+		const isBareNames = header.columns.includes("name") && !header.columns.includes("username")
+		if (this.className ? this.takeTitle(row, cells) : isBareNames && this.takeStray(row, cells)) return
 		const isEmpty = !cells.some((cell, at) => cell && header.columns[at])
 		if (isEmpty || header.columns.every((key, at) => !key || cells[at] === headingRow[at])) return
 		if (cells.slice(headingRow.length).some(Boolean)) throw new BadValue(listTexts.rowTooLong())
