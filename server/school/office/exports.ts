@@ -18,7 +18,9 @@ import { users } from "../users/tables"
 import { findUser } from "../users/users"
 import { classNamed } from "./classNamed"
 import { earliest } from "./load/context"
+import { BadValue } from "./problems"
 import type { Grid } from "./spreadsheet"
+import { cellWords, exportTexts } from "./texts/exports"
 
 export interface FinalsChoice {
 	year?: number
@@ -41,7 +43,7 @@ export function finalsGrid(school: School, choice: FinalsChoice): Grid {
 			quarter.year === (choice.year ?? current?.year) && (term === "year" || quarter.term === term),
 	)
 	const [first] = spanned
-	if (!first) throw new Error("The calendar has no such term. Name one with --year and --term.")
+	if (!first) throw new BadValue(exportTexts.noSuchTerm())
 	const span = { ...first, end: spanned.at(-1)?.end ?? first.end }
 	const { year } = span
 
@@ -169,7 +171,7 @@ export function paymentsGrid({ db, clock }: School): Grid {
 				status,
 				schoolMoment(reservedAt),
 				schoolMoment(paidAt),
-				refundDue ? "yes" : null,
+				refundDue ? cellWords.yes() : null,
 			]
 		}),
 	]

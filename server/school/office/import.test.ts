@@ -9,7 +9,7 @@ import { SAMPLE_SHEETS } from "../../testing/sampleSchool"
 import { finalsGrid } from "./exports"
 import { readWorkbook } from "./sheets/workbook"
 import { writePasswordFiles } from "./slips"
-import { toCsv, writeSpreadsheet, writeTemplate } from "./spreadsheet"
+import { toCsv, writeSpreadsheet } from "./spreadsheet"
 
 const TIMETABLE = "class,weekday,period,subject,teacher,room,group,from\n"
 
@@ -139,12 +139,11 @@ test("a day off can be taken back, and its lessons return with the same ids", as
 	expect(await lessonsOn(student, "2027-01-20")).toEqual(before)
 })
 
-test("the empty template loads, and exported averages load back as finals", async () => {
+test("exported averages load back as finals", async () => {
 	const world = await sampleSchool()
 	const folder = scratchFolder()
 	await logLesson(world, await world.as("t.math"), "2027-01-18", { s0701: 4 })
 	const [header, ...rows] = finalsGrid(world.school, { class: "7a" })
-	await writeTemplate(join(folder, "school.xlsx"))
 	await writeSpreadsheet(join(folder, "q3.xlsx"), "finals", [
 		header,
 		...rows.map((row) => [...row.slice(0, -1), row.at(-2)]),

@@ -1,43 +1,85 @@
 import { writeFile } from "node:fs/promises"
 import { extname } from "node:path"
+import { dateSchema, type Locale } from "@school-diary/core"
 import { stringify } from "csv-stringify/sync"
-import writeWorkbook from "write-excel-file/node"
-import { LAYOUTS, SHEET_NAMES } from "./sheets/layouts"
+import writeWorkbook, { type Cell } from "write-excel-file/node"
+import { word, type Phrase } from "./phrases"
+import { BadValue } from "./problems"
+import { exportTexts } from "./texts/exports"
+import { headingOf, sheetNames } from "./texts/headings"
 
-/** A header row, then the data. */
-export type Grid = (string | number | null)[][]
+export type Value = string | number | null | Phrase
+/** A row of the columns' keys, then the data. */
+export type Grid = Value[][]
+export type TabName = keyof typeof sheetNames
+type Tab = readonly [name: TabName, cells: Cell[][]]
+
+/** Unless these are formatted as text, a spreadsheet turns 007 into 7 and 1-2 into a date. */
+const TEXT_COLUMNS = "username password teacher homeroom class group groups room number title old new".split(
+	" ",
+)
+const DATE_COLUMNS = ["date", "start", "end", "from", "until", "due"]
+const BOLD = { fontWeight: "bold" } as const
 
 /** With a byte order mark for Excel, and with nothing that a spreadsheet would run as a formula. */
-export function toCsv(grid: Grid): string {
-	return stringify(grid, { bom: true, escape_formulas: true, quoted_match: /[;\t]/ })
+export function toCsv(rows: (string | number | null)[][]): string {
+	return stringify(rows, { bom: true, escape_formulas: true, quoted_match: /[;\t]/ })
 }
 
-function toWorkbook(grids: [name: string, grid: Grid][]): Promise<Buffer> {
+function worded([keys = [], ...rows]: Grid, language: Locale): (string | number | null)[][] {
+	return [keys.map((key) => headingOf(String(key))), ...rows].map((row) =>
+		row.map((value) => (value && typeof value === "object" ? word(value, language) : value)),
+	)
+}
+
+function cellOf(key: string, value: string | number | null): Cell {
+	if (TEXT_COLUMNS.includes(key)) return { type: String, format: "@", value: String(value ?? "") }
+	const isDate = value && DATE_COLUMNS.includes(key) && dateSchema.safeParse(value).success
+	return isDate ? { value: new Date(value), format: "dd.mm.yyyy" } : value
+}
+
+export function cellsOf(grid: Grid, language: Locale): Cell[][] {
+	const [keys = []] = grid
+	const [headings = [], ...rows] = worded(grid, language)
+	return [
+		headings.map((heading) => ({ value: String(heading), ...BOLD })),
+		...rows.map((row) => keys.map((key, at) => cellOf(String(key), row[at] ?? null))),
+	]
+}
+
+export function toWorkbook(tabs: Tab[], language: Locale): Promise<Buffer> {
 	return writeWorkbook(
-		grids.map(([sheet, data]) => ({
-			sheet,
+		tabs.map(([name, data]) => ({
+			sheet: word(sheetNames[name](), language),
 			data,
 			stickyRowsCount: 1,
-			columns: data[0]?.map(() => ({ width: 20 })),
+			columns: data
+				.reduce((widest, row) => (row.length > widest.length ? row : widest))
+				.map(() => ({ width: 22 })),
 		})),
 	).toBuffer()
 }
 
 /** Never over an existing file, which may be a sheet that the office has filled in. */
-function writeNew(file: string, content: string | Buffer): Promise<void> {
-	return writeFile(file, content, { flag: "wx", mode: 0o600 })
+async function writeNew(file: string, content: string | Buffer): Promise<void> {
+	await writeFile(file, content, { flag: "wx", mode: 0o600 }).catch((error: NodeJS.ErrnoException) => {
+		throw error.code === "EEXIST" ? new BadValue(exportTexts.fileExists({ file })) : error
+	})
 }
 
-export async function writeSpreadsheet(file: string, name: string, grid: Grid): Promise<void> {
+export async function writeSpreadsheet(
+	file: string,
+	name: TabName,
+	grid: Grid,
+	language: Locale = "en",
+): Promise<void> {
 	const format = extname(file).toLowerCase()
-	if (format !== ".csv" && format !== ".xlsx") throw new Error("The file's name must end in .xlsx or .csv.")
-	await writeNew(file, format === ".csv" ? toCsv(grid) : await toWorkbook([[name, grid]]))
+	if (format === ".csv") return writeNew(file, toCsv(worded(grid, language)))
+	if (format !== ".xlsx") throw new BadValue(exportTexts.notXlsxOrCsv())
+	await writeNew(file, await toWorkbook([[name, cellsOf(grid, language)]], language))
 }
 
-export async function writeTemplate(file: string): Promise<void> {
-	if (extname(file).toLowerCase() !== ".xlsx") throw new Error("The file's name must end in .xlsx.")
-	await writeNew(
-		file,
-		await toWorkbook(SHEET_NAMES.map((sheet) => [sheet, [Object.keys(LAYOUTS[sheet].columns)]])),
-	)
+export async function writeXlsx(file: string, workbook: Buffer): Promise<void> {
+	if (extname(file).toLowerCase() !== ".xlsx") throw new BadValue(exportTexts.notXlsx())
+	await writeNew(file, workbook)
 }

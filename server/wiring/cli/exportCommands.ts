@@ -1,38 +1,72 @@
+import type { Locale } from "@school-diary/core"
 import type { Command } from "commander"
 import type { School } from "../../plumbing/context"
 import { classNamed } from "../../school/office/classNamed"
 import { finalsGrid, historyGrid, paymentsGrid, type FinalsChoice } from "../../school/office/exports"
+import { word, type Phrase } from "../../school/office/phrases"
+import { BadValue } from "../../school/office/problems"
 import * as cell from "../../school/office/sheets/cells"
-import { writeSpreadsheet, writeTemplate, type Grid } from "../../school/office/spreadsheet"
-import { dataOption, readAs, withSchool, type WithData } from "./options"
+import { writeSpreadsheet, writeXlsx, type Grid, type TabName } from "../../school/office/spreadsheet"
+import { exportTexts } from "../../school/office/texts/exports"
+import { schoolWorkbook } from "../../school/office/workbooks/schoolWorkbook"
+import { templateWorkbook } from "../../school/office/workbooks/template"
+import { dataOption, langOption, readAs, withSchool, type WithData } from "./options"
 
-function addExport<Options>(
+/** A command that writes a file, and says what it did or why it could not in the language of `--lang`. */
+function addWriter<Options>(
 	parent: Command,
 	name: string,
 	description: string,
-	gridOf: (school: School, options: Options) => Grid,
+	write: (file: string, options: Options & { lang: Locale }) => Promise<Phrase[]>,
 ): Command {
 	return parent
 		.command(`${name} <file>`)
 		.description(description)
-		.addOption(dataOption())
-		.action(async (file: string, options: WithData & Options) => {
-			const grid = await withSchool(options, (school) => gridOf(school, options))
-			await writeSpreadsheet(file, name, grid)
-			console.log(`Wrote ${grid.length - 1} rows to ${file}`)
+		.addOption(langOption())
+		.action(async (file: string, options: Options & { lang: Locale }) => {
+			try {
+				for (const phrase of await write(file, options)) console.log(word(phrase, options.lang))
+			} catch (error) {
+				throw error instanceof BadValue ? new Error(word(error.phrase, options.lang)) : error
+			}
 		})
 }
 
+function addExport<Options>(
+	parent: Command,
+	name: TabName,
+	description: string,
+	gridOf: (school: School, options: Options) => Grid,
+): Command {
+	return addWriter<WithData & Options>(parent, name, description, async (file, options) => {
+		const grid = await withSchool(options, (school) => gridOf(school, options))
+		await writeSpreadsheet(file, name, grid, options.lang)
+		return [exportTexts.wroteRows({ count: grid.length - 1, file })]
+	}).addOption(dataOption())
+}
+
 export function addExportCommands(program: Command): void {
-	program
-		.command("template <file>")
-		.description("write an empty XLSX workbook with every sheet that import knows")
-		.action(async (file: string) => {
-			await writeTemplate(file)
-			console.log(`Wrote ${file}`)
-		})
+	addWriter(
+		program,
+		"template",
+		"write an empty XLSX workbook with every sheet that import knows, and examples",
+		async (file, { lang }) => {
+			await writeXlsx(file, await templateWorkbook(lang))
+			return [exportTexts.wrote({ file })]
+		},
+	)
 
 	const exports = program.command("export").description("write an XLSX or CSV file for the office")
+	addWriter<WithData>(
+		exports,
+		"sheets",
+		"the school as it stands, as an XLSX workbook to edit and load back",
+		async (file, options) => {
+			const { bytes, notes } = await withSchool(options, (school) => schoolWorkbook(school, options.lang))
+			await writeXlsx(file, bytes)
+			return [exportTexts.wrote({ file }), ...notes]
+		},
+	).addOption(dataOption())
 	const yearOption = [
 		"--year <year>",
 		"the school year; the current one by default",
