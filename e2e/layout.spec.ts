@@ -1,4 +1,5 @@
 import { AxeBuilder } from "@axe-core/playwright"
+import { eq } from "drizzle-orm"
 import { openSession } from "../server/school/accounts/sessions"
 import { closeSchool } from "../server/plumbing/context"
 import { DEMO_PASSWORD, openDemoSchool } from "../server/wiring/demo/demoSchool"
@@ -6,6 +7,7 @@ import { buildServer } from "../server/wiring/api/server"
 import { readTeacherDay } from "../server/school/lessons/diary"
 import { saveLog } from "../server/school/lessons/saveLog"
 import { accountNamed } from "../server/school/office/accounts"
+import { users } from "../server/school/users/tables"
 import { loadFiles, saveOf } from "../server/testing/actions"
 import { TEST_PROVIDERS } from "../server/testing/sampleSchool"
 import { test as base, expect } from "./support/fixtures"
@@ -13,18 +15,24 @@ import { layoutFaults } from "./support/layoutFaults"
 import { WEB_ROOT } from "./support/phone"
 
 const STUDENT = "s7a.1"
+const LONG_NAMES = {
+	[STUDENT]: "Abdurahmonova Mohinurbonu Shamsiddin qizi",
+	"s7a.2": "Константинова Александра Владимировна",
+	"t.math": "Преображенская Екатерина Александровна",
+	"t.art": "Muhammadaliyeva Gulchehra Abdug‘aniyevna",
+}
 
 /** The demo school on a Tuesday noon, with long names. */
 const test = base.extend({
 	world: async ({ now }, provide) => {
 		const ahead = Date.parse(now) - Date.now()
 		const school = await openDemoSchool(TEST_PROVIDERS, () => Date.now() + ahead, { classSize: 6 })
+		// No sheet can give an account a wholly different name.
+		for (const [username, displayName] of Object.entries(LONG_NAMES))
+			school.db.update(users).set({ displayName }).where(eq(users.username, username)).run()
 		await loadFiles(
 			{ school },
 			{
-				"students.csv": `username,name,class\n${STUDENT},Abdurahmonova Mohinurbonu Shamsiddin qizi,7-A\ns7a.2,Константинова Александра Владимировна,7-A`,
-				"teachers.csv":
-					"username,name\nt.math,Преображенская Екатерина Александровна\nt.art,Muhammadaliyeva Gulchehra Abdug‘aniyevna",
 				"substitutions.csv": "date,class,period,room\n2027-01-19,7-A,6,Актовый зал",
 			},
 		)
