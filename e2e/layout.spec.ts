@@ -4,15 +4,15 @@ import { openSession } from "../server/school/accounts/sessions"
 import { closeSchool } from "../server/plumbing/context"
 import { DEMO_PASSWORD, openDemoSchool } from "../server/wiring/demo/demoSchool"
 import { buildServer } from "../server/wiring/api/server"
-import { readTeacherDay } from "../server/school/lessons/diary"
-import { saveLog } from "../server/school/lessons/saveLog"
 import { accountNamed } from "../server/school/office/accounts"
 import { users } from "../server/school/users/tables"
-import { loadFiles, saveOf } from "../server/testing/actions"
+import { loadFiles } from "../server/testing/actions"
 import { TEST_PROVIDERS } from "../server/testing/sampleSchool"
 import { test as base, expect } from "./support/fixtures"
 import { layoutFaults } from "./support/layoutFaults"
 import { WEB_ROOT } from "./support/phone"
+import { studentInDepth, studentRest } from "./support/studentWalk"
+import { teacherInDepth, teacherRest } from "./support/teacherWalk"
 
 const STUDENT = "s7a.1"
 const LONG_NAMES = {
@@ -45,132 +45,6 @@ const test = base.extend({
 })
 
 test.use({ now: "2027-01-19T07:00:00Z" })
-
-const starting = (text) => new RegExp(`^${text}`)
-
-async function studentInDepth(phone, look) {
-	const { t } = phone
-	await look("diary")
-	await phone.tap(/Изобразительное искусство/)
-	await look("lesson")
-	await phone.tap(t("common.back"), t("homework.title"))
-	await look("homework")
-	await phone.back()
-	await phone.tab(t("tab.Timetable"))
-	await look("timetable")
-	await phone.tab(t("tab.Grades"))
-	await look("grades")
-	await phone.tap(/Изобразительное искусство/)
-	await look("subject")
-	await phone.back()
-	await phone.choice(t("finals.title")).click()
-	await look("finals")
-	await phone.tap(new RegExp(t("children.switch")))
-	await look("children")
-	await phone.tap(t("common.cancel"))
-}
-
-async function studentRest(phone, look) {
-	const { t } = phone
-	await phone.tab(t("tab.Messages"))
-	await look("threads")
-	await phone.tap(/olimpiadasi/)
-	await look("thread")
-	await phone.tap(t("common.back"), starting(t("feed.title")))
-	await look("feed")
-	await phone.tap(/Ota-onalar majlisi/)
-	await look("announcement")
-	await phone.tap(t("common.back"), t("common.back"), new RegExp(t("children.switch")), t("children.add"))
-	await phone.unlock()
-	await look("add-child")
-	await phone.back()
-	await phone.tab(t("tab.More"))
-	await look("more")
-	await phone.tap(starting(t("tuition.title")))
-	await look("tuition")
-	await phone.tap(t("tuition.pay"))
-	await look("providers")
-	await phone.tap(t("common.cancel"), t("common.back"), t("board.title"))
-	await look("announcements")
-	await phone.tap(t("common.back"), t("settings.title"))
-	await look("settings")
-	await phone.tap(t("passcode.change"))
-	await look("change-passcode")
-	await phone.page.evaluate(() =>
-		dispatchEvent(new ErrorEvent("error", { error: new Error("A made-up fault") })),
-	)
-	await phone.tap(t("common.back"), t("errorLog.title"))
-	await look("error-log", /A made-up fault/)
-	await phone.tap(t("common.back"), t("devices.title"))
-	await look("devices", t("devices.thisOne"))
-	await phone.tap(t("signOut.everywhere"))
-	await look("sign-out")
-}
-
-/** Another device gives a 5 in the lesson that the phone has marked offline. */
-async function gradeFromTablet({ school }) {
-	const teacher = accountNamed(school.db, "t.math")
-	const { id, logVersion } = readTeacherDay(school.db, teacher.id, "2027-01-19").find(
-		(one) => one.className === "7-A",
-	)
-	await school.write(() => {
-		const deviceId = openSession(school, { userId: teacher.id, name: "Tablet", platform: "ios" }).device.id
-		const save = saveOf(
-			{ school, user: (name) => accountNamed(school.db, name) },
-			{ [STUDENT]: 5 },
-			{ baseVersion: logVersion },
-		)
-		saveLog(school, { ...teacher, deviceId }, id, save)
-	})
-}
-
-async function teacherInDepth(phone, look, world) {
-	const { t } = phone
-	await look("today")
-	await phone.goOffline()
-	await phone.tap(/7-A/)
-	for (const key of [t("state.late"), `${t("grades.grade")} 3`, `${t("grades.grade")} 2`, t("state.absent")])
-		await phone.key("Abdurahmonova Mohinurbonu", key).click()
-	await look("log")
-	await phone.tap(t("common.save"))
-	await look("log-pending")
-	await phone.tap(t("common.back"), starting(t("unsent.title")))
-	await look("unsent")
-	await gradeFromTablet(world)
-	await phone.goOnline()
-	await phone.tap(t("common.back"), starting(t("log.updatedElsewhere")))
-	await look("log-conflict", t("common.gotIt"))
-	await phone.tap(t("common.back"), /\d.*(journal|журнал|jurnal)/)
-	await look("journals")
-	await phone.tap(t("common.back"), t("addLesson.title"))
-	await look("add-lesson", /^7 · /)
-	await phone.back()
-	await phone.tab(t("tab.Week"))
-	await look("week")
-}
-
-async function teacherRest(phone, look) {
-	const { t } = phone
-	await phone.tab(t("tab.Classes"))
-	await look("classes")
-	await phone.tap(/^7-A/)
-	await phone.choice(t("term.short.q1")).click()
-	await look("class-finals")
-	await phone.tap(t("common.back"), starting(t("myClass.title")))
-	for (const section of ["attendance", "timetable", "ranking", "announcements"]) {
-		await phone.choice(t(`myClass.${section}`)).click()
-		await look(`my-class-${section}`)
-	}
-	await phone.tap(t("common.edit"))
-	await look("announcement-editor")
-	await phone.tap(t("common.back"), t("common.back"))
-	await phone.tab(t("tab.Messages"))
-	await look("teacher-threads")
-	await phone.tap(t("messages.new"))
-	await look("choose-student")
-	await phone.tap(/Константинова/)
-	await look("new-thread")
-}
 
 const LARGEST = { language: "ru", theme: "dark", textScale: 1.3 }
 const LOOKS = [

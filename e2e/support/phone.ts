@@ -141,3 +141,5 @@ export class Phone {
 		await this.page.context().setOffline(false)
 	}
 }
+
+export const starting = (text: string): RegExp => new RegExp(`^${text}`)

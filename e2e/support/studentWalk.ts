@@ -1,0 +1,60 @@
+import { starting } from "./phone"
+
+export async function studentInDepth(phone, look) {
+	const { t } = phone
+	await look("diary")
+	await phone.tap(/Изобразительное искусство/)
+	await look("lesson")
+	await phone.tap(t("common.back"), t("homework.title"))
+	await look("homework")
+	await phone.back()
+	await phone.tab(t("tab.Timetable"))
+	await look("timetable")
+	await phone.tab(t("tab.Grades"))
+	await look("grades")
+	await phone.tap(/Изобразительное искусство/)
+	await look("subject")
+	await phone.back()
+	await phone.choice(t("finals.title")).click()
+	await look("finals")
+	await phone.tap(new RegExp(t("children.switch")))
+	await look("children")
+	await phone.tap(t("common.cancel"))
+}
+
+export async function studentRest(phone, look) {
+	const { t } = phone
+	await phone.tab(t("tab.Messages"))
+	await look("threads")
+	await phone.tap(/olimpiadasi/)
+	await look("thread")
+	await phone.tap(t("common.back"), starting(t("feed.title")))
+	await look("feed")
+	await phone.tap(/Ota-onalar majlisi/)
+	await look("announcement")
+	await phone.tap(t("common.back"), t("common.back"), new RegExp(t("children.switch")), t("children.add"))
+	await phone.unlock()
+	await look("add-child")
+	await phone.back()
+	await phone.tab(t("tab.More"))
+	await look("more")
+	await phone.tap(starting(t("tuition.title")))
+	await look("tuition")
+	await phone.tap(t("tuition.pay"))
+	await look("providers")
+	await phone.tap(t("common.cancel"), t("common.back"), t("board.title"))
+	await look("announcements")
+	await phone.tap(t("common.back"), t("settings.title"))
+	await look("settings")
+	await phone.tap(t("passcode.change"))
+	await look("change-passcode")
+	await phone.page.evaluate(() =>
+		dispatchEvent(new ErrorEvent("error", { error: new Error("A made-up fault") })),
+	)
+	await phone.tap(t("common.back"), t("errorLog.title"))
+	await look("error-log", /A made-up fault/)
+	await phone.tap(t("common.back"), t("devices.title"))
+	await look("devices", t("devices.thisOne"))
+	await phone.tap(t("signOut.everywhere"))
+	await look("sign-out")
+}
