@@ -14,6 +14,9 @@ import { changedColumns } from "./changedColumns"
 import type { ImportContext } from "./context"
 import { stableId } from "./ids"
 
+/** A family hears of a year's invoices at most from one import. More would bury its feed, and hold up teachers' saves. */
+const NOTICES_PER_FAMILY = 12
+
 const invoiceById = prepared((db) =>
 	db
 		.select()
@@ -45,6 +48,7 @@ function shown({
 
 export function loadInvoices(context: ImportContext, rows: Row<"invoices">[]): void {
 	const { db, school } = context
+	const notices = new Map<string, number>()
 	context.problems.each(rows, ({ number, title, amount: amountTiyin, due: dueDate, ...row }) => {
 		const { id: studentId, displayName: name } = context.directory.student(row.username)
 		// A spreadsheet turns 0001 into 1, which must not bill a family twice.
@@ -91,6 +95,9 @@ export function loadInvoices(context: ImportContext, rows: Row<"invoices">[]): v
 			cancelUnbegun(school, id)
 			reviseNotifications(db, scope, "invoice", id, null)
 		}
-		if (!withdrawn) notify(school, { scope }, id, { type: "invoice", title, amountTiyin, dueDate })
+		const told = notices.get(studentId) ?? 0
+		if (withdrawn || told === NOTICES_PER_FAMILY) return
+		notices.set(studentId, told + 1)
+		notify(school, { scope }, id, { type: "invoice", title, amountTiyin, dueDate })
 	})
 }
