@@ -38,6 +38,8 @@ function causeOf(error: unknown): Wordable {
 
 async function runImport(paths: string[], { data, lang, dryRun, confirm }: Options): Promise<void> {
 	const school = dryRun && !hasSchool(data) ? openSchool(":memory:") : openFolder(data)
+	// With room for all that a large import writes, it holds the lock for less time.
+	school.db.$client.pragma("cache_size = -128000")
 	const passwordFiles: string[] = []
 	try {
 		const report = await importPaths(school, paths, {

@@ -52,9 +52,13 @@ export function statementsOf(
 		update main.${name} as held set (${changed}) = (select ${changed} from ${now} where rowid = held.rowid)
 		where rowid in (select rowid from ${was})`
 	const added = serial && keepsSerials ? ["rowid", ...columns] : columns
+	const onlyWas = `${was} where rowid not in (select rowid from ${now})`
+	const onlyNow = `${now} where rowid not in (select rowid from ${was})`
 	return [
-		`delete from main.${name} where rowid in (select rowid from ${was} where rowid not in (select rowid from ${now}))`,
-		...(changed.length > 0 ? [...freeing, updating] : []),
-		`insert into main.${name} (${added}) select ${added} from ${now} where rowid not in (select rowid from ${was}) order by rowid`,
-	]
+		finds(client, onlyWas) ? `delete from main.${name} where rowid in (select rowid from ${onlyWas})` : [],
+		changed.length > 0 ? [...freeing, updating] : [],
+		finds(client, onlyNow)
+			? `insert into main.${name} (${added}) select ${added} from ${onlyNow} order by rowid`
+			: [],
+	].flat()
 }

@@ -31,14 +31,16 @@ export class Findings {
 	add(said: Phrase, place?: Place, column?: string): void {
 		const heading = column && bounded(place?.headings?.[column] ?? column)
 		const where = { ...(place && { source: place.source }), ...(heading && { heading }) }
-		const text = word([...Object.values(where), said], "en")
+		const text = word(said, "en")
+		// The files are left out, since a second upload of them may lie elsewhere.
 		this.hash.update(JSON.stringify(text))
 
+		const key = word([...Object.values(where), text], "en")
 		const group = this.byPhrase.get(said.templates.en) ?? { kept: new Map<string, Finding>(), omitted: 0 }
 		this.byPhrase.set(said.templates.en, group)
-		if (!group.kept.has(text) && group.kept.size < this.room)
-			group.kept.set(text, { phrase: boundedPhrase(said), ...where, rows: [], count: 0 })
-		const finding = group.kept.get(text)
+		if (!group.kept.has(key) && group.kept.size < this.room)
+			group.kept.set(key, { phrase: boundedPhrase(said), ...where, rows: [], count: 0 })
+		const finding = group.kept.get(key)
 		if (!finding) group.omitted++
 		else if (place) this.addRow(finding, place)
 	}
