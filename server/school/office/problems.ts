@@ -3,16 +3,10 @@ import { Findings, type Place } from "./report/findings"
 
 export type { Place }
 
-export function asPhrase(said: Phrase | string): Phrase {
-	return typeof said === "string"
-		? { code: "text", templates: { en: said, ru: said, uz: said }, values: {} }
-		: said
-}
-
 /** Thrown with a cause that the office can act on. Whoever catches it adds the file and row. */
 export class BadValue extends Error {
 	constructor(
-		readonly phrase: Phrase | string,
+		readonly phrase: Phrase,
 		readonly column?: string,
 	) {
 		super(word(phrase, "en"))
@@ -33,8 +27,8 @@ export class Problems {
 	}
 
 	/** Tells the office something that does not stop the import. */
-	note(phrase: Phrase | string): void {
-		this.notes.add(asPhrase(phrase))
+	note(phrase: Phrase): void {
+		this.notes.add(phrase)
 	}
 
 	/** Stops the import unless the office confirms it. The caller goes on, so that the preview is whole. */
@@ -43,8 +37,8 @@ export class Problems {
 	}
 
 	/** Refuses the import. */
-	add(place: Place, cause: Phrase | string, column?: string): void {
-		this.refusals.add(asPhrase(cause), place, column)
+	add(place: Place, cause: Phrase, column?: string): void {
+		this.refusals.add(cause, place, column)
 	}
 
 	/** Runs `work`, and files a `BadValue` that it throws under this place. */

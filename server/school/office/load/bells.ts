@@ -46,7 +46,7 @@ function storeBell(context: ImportContext, row: Row<"bells">, dated: string[]): 
 		},
 	})
 	const next = held.find((later) => later.from > from)
-	if (next && !dated.includes(next.from)) context.notes.push(say.bellChangesAgain({ ...next, bell: name }))
+	if (next && !dated.includes(next.from)) context.problems.note(say.bellChangesAgain({ ...next, bell: name }))
 	return [{ ...bell, place }]
 }
 

@@ -1,11 +1,10 @@
-import { isDeepStrictEqual } from "node:util"
 import { addDays, schoolDate } from "@school-diary/core"
 import type { School } from "../../../plumbing/context"
 import type { Db } from "../../../plumbing/database/open"
 import type { Phrase } from "../phrases"
 import type { Place, Problems } from "../problems"
 import { ChangeLog } from "../report/changeLog"
-import type { Change, Detail } from "../report/report"
+import type { Change, Detail, What } from "../report/report"
 import { Bookings } from "./bookings"
 import { Directory } from "./directory"
 
@@ -22,7 +21,6 @@ export class ImportContext {
 	readonly today: string
 	readonly tomorrow: string
 	readonly changes: ChangeLog = new ChangeLog()
-	readonly notes = { push: (note: Phrase | string): void => this.problems.note(note) }
 	/** By class, the last asked first. */
 	readonly replans = new Map<string, [Replan, ...Replan[]]>()
 	readonly bookings: Bookings
@@ -40,7 +38,8 @@ export class ImportContext {
 		this.directory = new Directory(school.db)
 	}
 
-	count(what: string, change: Change): void {
+	/** For lessons, which are too many to name. */
+	count(what: What, change: Change): void {
 		this.changes.count(what, change)
 	}
 
@@ -49,16 +48,8 @@ export class ImportContext {
 		this.changes.record(detail)
 	}
 
-	/** Refuses the import unless the office has confirmed it. The caller goes on, so that the preview is whole. */
 	needsConfirming(place: Place, phrase: Phrase, column?: string): void {
 		this.problems.needsConfirming(place, phrase, column)
-	}
-
-	/** Whether `wanted` is new or differs from what is held. If so, it is counted. */
-	differs<Held extends object>(what: string, held: Held | undefined, wanted: Partial<Held>): boolean {
-		if (held && isDeepStrictEqual({ ...held }, { ...held, ...wanted })) return false
-		this.count(what, held ? "changed" : "added")
-		return true
 	}
 
 	replan(classGroupId: string, replan: Replan): void {

@@ -7,7 +7,7 @@ import { timetableOn, timetablesOf } from "./timetables"
 
 /** Points out students who are in none of a split class's groups, as after a group's name is mistyped. */
 export function noteUngrouped(
-	{ db, directory, notes, tomorrow }: ImportContext,
+	{ db, directory, problems, tomorrow }: ImportContext,
 	classGroupIds: Iterable<string>,
 ): void {
 	for (const id of new Set(classGroupIds)) {
@@ -18,7 +18,7 @@ export function noteUngrouped(
 			(member) => !member.groups.some((group) => groups.has(group)),
 		)
 		if (groups.size === 0 || outside.length === 0) continue
-		notes.push(
+		problems.note(
 			say.inNoGroup({
 				className: name,
 				groups: [...groups],

@@ -48,13 +48,13 @@ export function namesOf(db: Db, held: LessonRow): { lesson: Phrase; subject: str
 }
 
 /** Names a taught lesson that the sheets would have cancelled, or given another subject. */
-export function noteTaught({ db, notes }: ImportContext, lesson: LessonRow): void {
-	notes.push(say.alreadyTaught(namesOf(db, lesson)))
+export function noteTaught({ db, problems }: ImportContext, lesson: LessonRow): void {
+	problems.note(say.alreadyTaught(namesOf(db, lesson)))
 }
 
 /** Names what had been arranged for a lesson whose slot or day has gone. */
-export function noteStranded({ db, notes }: ImportContext, lesson: LessonRow): void {
-	if (lesson.cancelledAt !== null) notes.push(say.strandedCancellation(namesOf(db, lesson)))
-	else if (lesson.plannedTeacherId !== null) notes.push(say.strandedCover(namesOf(db, lesson)))
-	else if (lesson.addedInFreePeriod) notes.push(say.strandedAddedLesson(namesOf(db, lesson)))
+export function noteStranded({ db, problems }: ImportContext, lesson: LessonRow): void {
+	if (lesson.cancelledAt !== null) problems.note(say.strandedCancellation(namesOf(db, lesson)))
+	else if (lesson.plannedTeacherId !== null) problems.note(say.strandedCover(namesOf(db, lesson)))
+	else if (lesson.addedInFreePeriod) problems.note(say.strandedAddedLesson(namesOf(db, lesson)))
 }

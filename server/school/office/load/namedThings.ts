@@ -6,6 +6,7 @@ import { listSubjects } from "../../classes/lookups"
 import { classGroups, subjects } from "../../classes/tables"
 import { users } from "../../users/tables"
 import { changeUsername, findUser } from "../../users/users"
+import type { What } from "../report/report"
 import { className, username } from "../sheets/cells"
 import { appearance, fold } from "../sheets/words"
 import { renames } from "../tables"
@@ -22,7 +23,7 @@ export interface Named {
 }
 
 export interface Kind {
-	what: string
+	what: What
 	list: (db: Db) => Named[]
 	/** A name as its own sheet would store it. */
 	read: (typed: string) => string
@@ -81,7 +82,7 @@ export function idsOfNamedThings(db: Db): Set<string> {
 }
 
 /** Points out the new things that may be old ones under a former or misspelt name. No rename is ever inferred. */
-export function noteDoubtfulNames({ db, notes }: ImportContext, heldIds: Set<string>): void {
+export function noteDoubtfulNames({ db, problems }: ImportContext, heldIds: Set<string>): void {
 	const history = db.select().from(renames).all()
 	for (const kind of new Set(history.map((done) => done.kind))) {
 		const { list, keyOf } = KINDS[kind]
@@ -89,12 +90,12 @@ export function noteDoubtfulNames({ db, notes }: ImportContext, heldIds: Set<str
 			const done = history.findLast(
 				(row) => row.kind === kind && row.year === year && keyOf(row.old) === keyOf(name),
 			)
-			if (done) notes.push(say.formerNameUsed({ thing: say[kind]({ name }), now: done.new }))
+			if (done) problems.note(say.formerNameUsed({ thing: say[kind]({ name }), now: done.new }))
 		}
 	}
 	const all = listSubjects(db)
 	for (const { no, name } of all.filter(({ id }) => !heldIds.has(id))) {
 		const known = all.find((other) => other.no < no && looksMisspelt(name, other.name))
-		if (known) notes.push(say.misspeltSubject({ name, known: known.name }))
+		if (known) problems.note(say.misspeltSubject({ name, known: known.name }))
 	}
 }

@@ -47,7 +47,12 @@ export function yearOfStudentRow(years: RowYears, stays: Stay[], row: StudentRow
 }
 
 /** A row that repeats a stay corrects its first day, unless the student is in its logs before the new one. */
-function correctedFirstDay({ db, notes }: ImportContext, student: UserRow, stay: Stay, date: string): string {
+function correctedFirstDay(
+	{ db, problems }: ImportContext,
+	student: UserRow,
+	stay: Stay,
+	date: string,
+): string {
 	if (date <= stay.from) return date
 	const marked = db
 		.select({ no: lessons.no })
@@ -57,7 +62,7 @@ function correctedFirstDay({ db, notes }: ImportContext, student: UserRow, stay:
 			and(eq(lessons.classGroupId, stay.classGroupId), between(lessons.date, stay.from, addDays(date, -1))),
 		)
 	if (!marked.get()) return date
-	notes.push(
+	problems.note(
 		say.firstDayKept({ person: fullTitle(student), className: stay.className, from: stay.from, date }),
 	)
 	return stay.from

@@ -67,9 +67,10 @@ function followSlot(context: ImportContext, planned: Planned, held: HeldLesson):
 	if (Object.keys(change).length === 0) return []
 	context.count("lessons", "changed")
 	const after = alterLesson(context.school, held, change)
-	if (held.retired && held.staysCancelled) context.notes.push(say.staysCancelled(namesOf(context.db, after)))
+	if (held.retired && held.staysCancelled)
+		context.problems.note(say.staysCancelled(namesOf(context.db, after)))
 	else if (after.plannedTeacherId !== held.plannedTeacherId && after.teacherId !== after.plannedTeacherId)
-		context.notes.push(say.coverStays(namesOf(context.db, after)))
+		context.problems.note(say.coverStays(namesOf(context.db, after)))
 	return [held, after]
 }
 

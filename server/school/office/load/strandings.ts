@@ -11,7 +11,7 @@ import type { ImportContext } from "./context"
 import { hasEntries } from "./lessonChanges"
 
 /** Names what teachers still have after their last day, whichever sheet gave it to them, until it has gone to others. */
-export function noteLeaversWork({ db, today, notes }: ImportContext): void {
+export function noteLeaversWork({ db, today, problems }: ImportContext): void {
 	const quarters = listQuarters(db)
 	const leavers = db
 		.select()
@@ -40,7 +40,7 @@ export function noteLeaversWork({ db, today, notes }: ImportContext): void {
 			.orderBy(min(lessons.date), classGroups.name)
 			.all()
 		if (courses[0])
-			notes.push(
+			problems.note(
 				say.leaverHasLessons({
 					name,
 					username,
@@ -55,12 +55,12 @@ export function noteLeaversWork({ db, today, notes }: ImportContext): void {
 		const classes = homerooms
 			.filter((led) => quarters.some(({ year, end }) => year === led.year && end > until && end >= today))
 			.map((led) => led.name)
-		if (classes.length > 0) notes.push(say.leaverHasHomeroom({ name, username, until, classes }))
+		if (classes.length > 0) problems.note(say.leaverHasHomeroom({ name, username, until, classes }))
 	}
 }
 
 /** Names what is left of removed quarters. Call it last, since the same run may remove their finals. */
-export function noteRemovedTerms({ db, notes }: ImportContext, rows: Row<"terms">[]): void {
+export function noteRemovedTerms({ db, problems }: ImportContext, rows: Row<"terms">[]): void {
 	const removed = rows.filter((row) => row.removed)
 	for (const { year, term } of removed) {
 		const left = db
@@ -68,11 +68,11 @@ export function noteRemovedTerms({ db, notes }: ImportContext, rows: Row<"terms"
 			.from(finals)
 			.where(and(eq(finals.year, year), eq(finals.term, term)))
 			.get()
-		if (left?.count) notes.push(say.finalsWithoutQuarter({ year, term, ...left }))
+		if (left?.count) problems.note(say.finalsWithoutQuarter({ year, term, ...left }))
 	}
 	for (const year of new Set(removed.map((row) => row.year))) {
 		const classes = classesOfYear(db, year).map(({ name }) => name)
 		if (classes.length > 0 && !listQuarters(db).some((quarter) => quarter.year === year))
-			notes.push(say.classesWithoutYear({ year, classes }))
+			problems.note(say.classesWithoutYear({ year, classes }))
 	}
 }

@@ -14,7 +14,7 @@ import { changedColumns } from "./changedColumns"
 import type { ImportContext } from "./context"
 import { lessonsOfClass, namesOf, noteTaught, type HeldLesson } from "./lessonChanges"
 
-function lessonsNamed({ db, directory, notes }: ImportContext, row: Row<"substitutions">): HeldLesson[] {
+function lessonsNamed({ db, directory, problems }: ImportContext, row: Row<"substitutions">): HeldLesson[] {
 	const { id, name } = directory.classNamed(row.class, directory.yearFrom(row.date))
 	const named = lessonsOfClass(db, id, row.date, row.date).filter(
 		({ period, group }) => period === row.period && (!row.group || group === row.group),
@@ -32,7 +32,7 @@ function lessonsNamed({ db, directory, notes }: ImportContext, row: Row<"substit
 		current.length === 0 &&
 		(row.teacher || row.subject || row.room) &&
 		named.findLast(({ retired }) => retired)
-	if (gone) notes.push(say.rowOfGoneLesson(namesOf(db, gone)))
+	if (gone) problems.note(say.rowOfGoneLesson(namesOf(db, gone)))
 	if (current.length > 1 && !row.cancelled) {
 		const groups = current.map((lesson) => lesson.group)
 		throw new BadValue(

@@ -100,7 +100,7 @@ function followLongerYear(
 	const former = before.filter((quarter) => quarter.year === year)
 	const [first, last, classes] = [former[0], former.at(-1), classesOfYear(context.db, year)]
 	if (!first || !last || classes.length === 0) return []
-	if (start < first.start) context.notes.push(say.yearStartsEarlier({ year, start, former: first.start }))
+	if (start < first.start) context.problems.note(say.yearStartsEarlier({ year, start, former: first.start }))
 	if (end <= last.end) return []
 	const gained = { year, from: addDays(last.end, 1), column: "end", placeOf: (): Place => place }
 	return classes.map(({ id }) => ({ ...gained, classGroupId: id }))

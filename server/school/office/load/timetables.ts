@@ -65,7 +65,7 @@ function storeTimetable(
 	years.checkFirstDay(row, classGroup.year, from)
 
 	const overtaken = [...held.keys()].filter((date) => date > from && !dated.includes(date))
-	for (const date of overtaken) context.notes.push(say.timetableOvertaken({ className, date, from }))
+	for (const date of overtaken) context.problems.note(say.timetableOvertaken({ className, date, from }))
 	db.delete(timetableSlots)
 		.where(
 			and(eq(timetableSlots.classGroupId, classGroup.id), inArray(timetableSlots.from, [from, ...overtaken])),

@@ -40,13 +40,13 @@ export function placeAdmitted(context: ImportContext): Stay[] {
 
 /** Names the students who have no class in the newest year, in each run that could have given them one. */
 export function noteUnplaced(context: ImportContext, { terms, classes, students }: Sheets): void {
-	const { db, directory, notes, today } = context
+	const { db, directory, problems, today } = context
 	const newest = directory.years.at(-1)
 	if (!newest || terms.length + classes.length + students.length === 0) return
 	for (const { studentId, className, from } of waitingStays(context).filter(
 		({ year }) => year === newest.year,
 	))
-		notes.push(say.awaitsNextYear({ person: fullTitle(findUser(db, studentId)), className, from }))
+		problems.note(say.awaitsNextYear({ person: fullTitle(findUser(db, studentId)), className, from }))
 
 	const { year, start } = newest
 	if (start > today && !db.select().from(classGroups).where(eq(classGroups.year, year)).get()) return
@@ -66,5 +66,5 @@ export function noteUnplaced(context: ImportContext, { terms, classes, students 
 		.having(lt(classGroups.year, year))
 		.orderBy(classGroups.name, users.displayName)
 	for (const [className, own] of groupBy(leftOut.all(), (student) => student.className))
-		notes.push(say.leftOutOfYear({ className, year, people: own.map((student) => fullTitle(student)) }))
+		problems.note(say.leftOutOfYear({ className, year, people: own.map((student) => fullTitle(student)) }))
 }

@@ -1,18 +1,18 @@
 import { createHash } from "node:crypto"
 import { word } from "../phrases"
 import { bounded } from "./bounded"
-import type { Change, ChangeGroup, Detail } from "./report"
+import type { Change, ChangeGroup, Detail, What } from "./report"
 
 /** What replaces something deserves more room than what is new. */
 const LISTED: Record<Change, number> = { added: 40, changed: 200, cancelled: 200 }
 
 /** Counts all of an import's changes, and keeps the first of each kind by name. */
 export class ChangeLog {
-	private readonly byWhat = new Map<string, ChangeGroup>()
+	private readonly byWhat = new Map<What, ChangeGroup>()
 	private readonly listed = new Map<string, number>()
 	private readonly hash = createHash("sha256")
 
-	count(what: Detail["what"], change: Change): ChangeGroup {
+	count(what: What, change: Change): ChangeGroup {
 		const group = this.byWhat.get(what) ?? { what, counts: {}, details: [] }
 		group.counts[change] = (group.counts[change] ?? 0) + 1
 		this.byWhat.set(what, group)

@@ -1,11 +1,12 @@
 import { createHash, type Hash } from "node:crypto"
-import { word, type Phrase, type Wordable } from "../phrases"
+import { word, type Phrase } from "../phrases"
+import { headingOf } from "../texts/headings"
 import { bounded, boundedPhrase } from "./bounded"
 import type { Finding, FindingGroup } from "./report"
 
 /** Where a value stands in the office's files. */
 export interface Place {
-	source: Wordable
+	source: string
 	row?: number
 	/** The file's own heading for each of our columns. */
 	headings?: Partial<Record<string, string>>
@@ -29,7 +30,7 @@ export class Findings {
 	}
 
 	add(said: Phrase, place?: Place, column?: string): void {
-		const heading = column && bounded(place?.headings?.[column] ?? column)
+		const heading = column && bounded(place?.headings?.[column] ?? headingOf(column))
 		const where = { ...(place && { source: place.source }), ...(heading && { heading }) }
 		const text = word(said, "en")
 		// The files are left out, since a second upload of them may lie elsewhere.

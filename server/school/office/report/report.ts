@@ -1,17 +1,19 @@
 import type { Phrase, Wordable } from "../phrases"
+import type { changedThings } from "../texts/report"
 
+export type What = keyof typeof changedThings
 export type Change = "added" | "changed" | "cancelled"
 
 /** One thing that an import changes, by name, with each column's old and new value. */
 export interface Detail {
-	what: string
+	what: What
 	change: Change
 	name: Wordable
 	columns?: Record<string, [old: Wordable, now: Wordable]>
 }
 
 export interface ChangeGroup {
-	what: string
+	what: What
 	counts: Partial<Record<Change, number>>
 	/** The first of each change. */
 	details: Detail[]
@@ -20,7 +22,7 @@ export interface ChangeGroup {
 /** One thing said, and where. A note has no place. */
 export interface Finding {
 	phrase: Phrase
-	source?: Wordable
+	source?: string
 	heading?: Wordable
 	/** The first few of the `count` rows that it was said of. */
 	rows: number[]

@@ -1,6 +1,7 @@
 import type { Locale } from "@school-diary/core"
 import { word, type Phrase, type Wordable } from "../phrases"
-import { say } from "../texts/report"
+import { headingOf } from "../texts/headings"
+import { changedThings, say } from "../texts/report"
 import type { Change, ChangeGroup, Detail, Finding, FindingGroup, ImportReport } from "./report"
 
 export interface Message<Text = string> {
@@ -29,7 +30,7 @@ function andMore(count: number): Phrase[] {
 
 function ofDetail({ change, name, columns = {} }: Detail): Phrase {
 	const values = Object.entries(columns).flatMap(([key, [old, now]]) => {
-		const column = key
+		const column = headingOf(key)
 		if (change === "changed")
 			return word(old, "en") === word(now, "en") ? [] : say.replaced({ column, old, now })
 		const value = change === "added" ? now : (old ?? now)
@@ -42,7 +43,7 @@ function ofChanges({ what, counts, details }: ChangeGroup): Message<Wordable> {
 	const tally = CHANGES.flatMap((change) => (counts[change] ? say[change]({ count: counts[change] }) : []))
 	const all = CHANGES.reduce((sum, change) => sum + (counts[change] ?? 0), 0)
 	return {
-		text: say.labelled({ label: what, value: tally }),
+		text: say.labelled({ label: changedThings[what](), value: tally }),
 		items: details.length > 0 ? [...details.map(ofDetail), ...andMore(all - details.length)] : [],
 	}
 }

@@ -1,5 +1,27 @@
 import { phrases } from "../phrases"
 
+export const changedThings = phrases({
+	quarters: { en: "quarters", ru: "четверти", uz: "choraklar" },
+	"bell times": { en: "bell times", ru: "звонки", uz: "qo‘ng‘iroqlar" },
+	teachers: { en: "teachers", ru: "учителя", uz: "o‘qituvchilar" },
+	"teachers' last days": {
+		en: "teachers' last days",
+		ru: "последние рабочие дни учителей",
+		uz: "o‘qituvchilarning oxirgi ish kunlari",
+	},
+	classes: { en: "classes", ru: "классы", uz: "sinflar" },
+	"days off": { en: "days off", ru: "выходные", uz: "dam olish kunlari" },
+	students: { en: "students", ru: "ученики", uz: "o‘quvchilar" },
+	enrolments: { en: "enrolments", ru: "зачисления в классы", uz: "sinflarga qabul" },
+	timetables: { en: "timetables", ru: "расписания", uz: "dars jadvallari" },
+	lessons: { en: "lessons", ru: "уроки", uz: "darslar" },
+	"substituted lessons": { en: "substituted lessons", ru: "замены", uz: "almashtirilgan darslar" },
+	"final grades": { en: "final grades", ru: "итоговые оценки", uz: "yakuniy baholar" },
+	invoices: { en: "invoices", ru: "счета", uz: "to‘lov hisoblari" },
+	subjects: { en: "subjects", ru: "предметы", uz: "fanlar" },
+	usernames: { en: "usernames", ru: "логины", uz: "loginlar" },
+})
+
 export const say = phrases({
 	changesMade: { en: "Changes made", ru: "Внесённые изменения", uz: "Kiritilgan o‘zgarishlar" },
 	changesToMake: { en: "Changes to make", ru: "Что изменится", uz: "Nimalar o‘zgaradi" },
