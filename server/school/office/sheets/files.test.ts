@@ -92,6 +92,22 @@ test("a hidden tab is skipped and named, and a filtered row is read", async () =
 	expect(notes).toEqual(["students.xlsx [2025] is hidden, so it was skipped."])
 })
 
+test("a tab of remarks is skipped and named, while a table with no header is refused", async () => {
+	const read = (tabs) => readFiles({ "students.xlsx": workbook(tabs) })
+	const Памятка = ["Сверить до пятницы"]
+	expect(await read({ Памятка, Лист1: STUDENTS })).toMatchObject({
+		refusals: "",
+		students: [{ username: "n1" }],
+		notes: ["students.xlsx [Памятка] has no table with a header, so it was skipped."],
+	})
+	for (const tabs of [
+		{ Памятка },
+		{ Лист1: STUDENTS, Лист2: ["n2|Валиев Умид|7-A"] },
+		{ Лист1: STUDENTS, "7-B": ["Валиев Умид"] },
+	])
+		expect((await read(tabs)).refusals).toContain("no column for: name")
+})
+
 test("a chart's tab is skipped and named", async () => {
 	const bytes = edited(
 		workbook({ Ученики: STUDENTS, Диаграмма1: ["x"] }),
@@ -137,6 +153,13 @@ describe("text", () => {
 		},
 	)
 
+	test("control characters are no part of a name or a group", async () => {
+		const { students } = await readFiles({
+			"students.csv": `username,name,class,groups\n${"n1,Азимова Лола,7-A,eng1\n".repeat(9)}n2,\u001b[32mВалиев\tУмид\u001b[0m,7-A,eng1\0`,
+		})
+		expect(students.at(-1)).toMatchObject({ name: "Валиев Умид", groups: ["eng1"] })
+	})
+
 	test("an amount with an exponent is read while it has every digit", async () => {
 		const { invoices } = await readFiles({
 			"invoices.csv": "number,username,title,amount,due\n1,s1,March,4.500000E+06,2027-03-10",
@@ -163,6 +186,18 @@ test.each([
 		"a.xlsx",
 		() => withRows('<row r="1048576"><c r="XFD1048576"><v>1</v></c></row>'),
 		"reaches XFD1048576,",
+	],
+	[
+		"a link over a whole tab",
+		"a.xlsx",
+		() =>
+			edited(
+				withRows(""),
+				FIRST_TAB,
+				"</sheetData>",
+				'$&<hyperlinks><hyperlink ref="A1:XFD1048576" location="A1"/></hyperlinks>',
+			),
+		"A link covers A1:XFD1048576,",
 	],
 	["a workbook that expands too far", "a.xlsx", () => declaring(900e6), "over the limit of 200 MB"],
 	["a workbook that understates its size", "a.xlsx", () => declaring(5), "damaged"],

@@ -50,6 +50,20 @@ async function orProblem(source: string, problems: Problems, read: () => Promise
 	}
 }
 
+/** A tab of loose lines, such as a read-me, that names no sheet, class or column. */
+function holdsOnlyRemarks({ name, rows }: Tab): boolean {
+	if (rows.length === 0 || rows.some((row) => row.filter(Boolean).length > 1)) return false
+	return !sheetOf(name, "", rows) && SHEET_NAMES.every((sheet) => findHeader(sheet, rows).known === 0)
+}
+
+/** Remarks are skipped only beside a table, so that a file with no header at all is still refused. */
+function skippingRemarks(tabs: Tab[]): Tab[] {
+	const kept = tabs.map((tab): Tab =>
+		holdsOnlyRemarks(tab) ? { name: tab.name, rows: [], skippedAs: "remarksTab" } : tab,
+	)
+	return kept.some((tab) => tab.rows.length > 0) ? kept : tabs
+}
+
 /** The tables in one file. */
 export function tablesIn(file: OfficeFile, problems: Problems): Promise<Table[]> {
 	const stem = basename(file.name, extname(file.name)).normalize()
@@ -65,7 +79,9 @@ export function tablesIn(file: OfficeFile, problems: Problems): Promise<Table[]>
 		const className = [classesIn(name), classesIn(stem)].find((named) => named.length === 1)?.[0]
 		return [{ source, sheet, className, ...cells }]
 	}
-	return orProblem(file.name, problems, async () => (await tabsOf(file, stem)).flatMap(tableOf))
+	return orProblem(file.name, problems, async () =>
+		skippingRemarks(await tabsOf(file, stem)).flatMap(tableOf),
+	)
 }
 
 async function tablesAt(path: string, problems: Problems): Promise<Table[]> {

@@ -1,3 +1,4 @@
+import { stripVTControlCharacters } from "node:util"
 import { BadValue } from "../problems"
 import { cellTexts } from "../texts/cells"
 import type { SheetName } from "./layouts"
@@ -21,6 +22,9 @@ export interface Table extends Cells {
 /** The errors of a formula, as English and Russian spreadsheets show them. */
 const FORMULA_ERROR = /^(#(N\/A|Н\/Д|[\p{Lu}/0_]+[!?]|#{2,})|Err:\d+)$/u
 
+/** These would make two names that look alike differ. The joiner stays, since emoji need it. */
+const UNSEEN = /(?!\u200d)\p{Cf}|(?!\s)\p{Cc}/gu
+
 export function columnLetters(column: number): string {
 	const last = String.fromCharCode(65 + (column % 26))
 	return column < 26 ? last : columnLetters(Math.floor(column / 26) - 1) + last
@@ -42,9 +46,9 @@ export function textAt({ rows, marks }: Cells, row: number, column: number): str
 
 /** A lone dash is how people type "nothing", and our own exports put ' before a text that looks like a formula. */
 export function tidyCell(cell: string): string {
-	return cell
+	return stripVTControlCharacters(cell)
 		.normalize()
-		.replace(/(?!\u200d)\p{Cf}/gu, "")
+		.replace(UNSEEN, "")
 		.trim()
 		.replace(/^\p{Pd}+$|^'(?=[=+@-])/u, "")
 }

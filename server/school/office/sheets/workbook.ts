@@ -7,7 +7,7 @@ import { addressOf, type Cells, type Mark } from "./table"
 
 export interface Tab extends Cells {
 	name: string
-	skippedAs?: "hiddenTab" | "chartTab"
+	skippedAs?: "hiddenTab" | "chartTab" | "remarksTab"
 }
 
 type ReadCell = (cell: CellObject) => [text: string, mark?: Mark]

@@ -61,6 +61,11 @@ export const fileTexts = phrases({
 		ru: "Лист «{tab}» доходит до {cell}, и ячеек в файле больше предела ({limit}). Очистите случайную ячейку или разделите файл.",
 		uz: "«{tab}» varag‘i {cell} gacha yetadi va kataklar soni chegaradan ({limit}) oshadi. Tasodifiy katakni tozalang yoki faylni bo‘ling.",
 	},
+	linkTooWide: {
+		en: "A link covers {range}, which takes the file over the limit of {limit} cells. Remove the link.",
+		ru: "Гиперссылка занимает {range}, и ячеек в файле больше предела ({limit}). Удалите её.",
+		uz: "Havola {range} ni egallagan va kataklar soni chegaradan ({limit}) oshadi. Havolani olib tashlang.",
+	},
 	unknownSheet: {
 		en: "The name does not say which sheet this is. Call it one of: {names}.",
 		ru: "По названию непонятно, что это за таблица. Назовите её одним из имён: {names}.",
@@ -70,6 +75,11 @@ export const fileTexts = phrases({
 		en: "{source} is hidden, so it was skipped.",
 		ru: "{source}: скрытый лист пропущен.",
 		uz: "{source}: yashirin varaq o‘tkazib yuborildi.",
+	},
+	remarksTab: {
+		en: "{source} has no table with a header, so it was skipped.",
+		ru: "{source}: лист пропущен, на нём нет таблицы с заголовками.",
+		uz: "{source}: sarlavhali jadvali yo‘q varaq o‘tkazib yuborildi.",
 	},
 	chartTab: {
 		en: "{source} is a chart, so it was skipped.",
