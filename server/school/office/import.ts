@@ -35,7 +35,7 @@ function reportOf(
 
 /**
  * Loads tables all or nothing; the report's `outcome` says which. It keeps its thread busy for seconds, so a server
- * must call it in a worker, on a school opened there.
+ * must call `importApart` instead.
  */
 export async function importTables(
 	school: School,

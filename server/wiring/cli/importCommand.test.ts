@@ -5,6 +5,7 @@ import { join } from "node:path"
 import { expect, test } from "vitest"
 import { BUILT, runCommand } from "../../testing/commandLine"
 import { sampleSchool, scratchFolder } from "../../testing/eachTest"
+import { importApart } from "./importApart"
 
 const NEW_TEACHERS = "username,name\nn1,Азимова Лола\nn2,Valiyev Umid"
 
@@ -30,7 +31,7 @@ async function office() {
 			expect((await world.clientFor().post("/auth/login", login)).status).toBe(200)
 		}
 	}
-	return { data, wordsFor, load, expectOneWorkingSet }
+	return { data, desk, wordsFor, load, expectOneWorkingSet }
 }
 
 test("an unconfirmed import shows old and new, asks for --confirm and fails; with it, it is stored", async () => {
@@ -64,9 +65,9 @@ test("a cell can neither command the terminal nor pass for a line of the report"
 	expect(stderr).not.toMatch(/[^\P{Cc}\n]|\u2028/u)
 })
 
-test("two commands that import the same people at once leave one set of working slips", async () => {
+test("two commands that import the same students at once leave one set of working slips", async () => {
 	const { wordsFor, expectOneWorkingSet } = await office()
-	const words = wordsFor("teachers.csv", NEW_TEACHERS)
+	const words = wordsFor("students.csv", "username,name,class\nn1,Азимова Лола,7-A\nn2,Valiyev Umid,7-A")
 	const runs = await Promise.all([runCommand(...words), runCommand(...words)])
 	expect(runs.map(({ code }) => code)).toEqual([0, 0])
 	await expectOneWorkingSet()
@@ -80,5 +81,20 @@ test("an import that is killed around its commit, and run again, leaves one set 
 	await once(child, "exit")
 	watcher.close()
 	expect((await runCommand(...words)).code).toBe(0)
+	await expectOneWorkingSet()
+})
+
+test("a server can preview an upload apart, and store that and nothing else", async () => {
+	const { data, desk, expectOneWorkingSet } = await office()
+	const upload = (content, options) => {
+		writeFileSync(join(desk, "teachers.csv"), content)
+		return importApart({ folder: desk, names: ["teachers.csv"] }, { data, lang: "ru", ...options }, BUILT)
+	}
+	const preview = await upload(NEW_TEACHERS, { dryRun: true })
+	expect(preview).toMatchObject({ report: { outcome: "previewed" }, passwordFiles: [] })
+	const asPreviewed = { confirm: true, fingerprint: preview.report.fingerprint }
+	expect((await upload(`${NEW_TEACHERS}\nn3,Saidov Anvar`, asPreviewed)).report.outcome).toBe("refused")
+	const { report, passwordFiles } = await upload(NEW_TEACHERS, asPreviewed)
+	expect([report.outcome, passwordFiles.length]).toEqual(["stored", 2])
 	await expectOneWorkingSet()
 })

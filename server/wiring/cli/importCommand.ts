@@ -5,15 +5,23 @@ import { explain, isDamage, isDiskFault, isDiskFull } from "../../plumbing/datab
 import { hasSchool, openFolder } from "../../plumbing/folder/dataFolder"
 import { importPaths } from "../../school/office/import"
 import { word, type Wordable } from "../../school/office/phrases"
+import type { ImportReport } from "../../school/office/report/report"
 import { wordReport, type WordedReport } from "../../school/office/report/wordReport"
 import { holdPasswordFiles, settlePasswordFiles } from "../../school/office/slips"
 import { say } from "../../school/office/texts/running"
 import { dataOption, langOption, printable, type WithData } from "./options"
 
-interface Options extends WithData {
+export interface ImportCommandOptions extends WithData {
 	lang: Locale
 	dryRun?: boolean
 	confirm?: boolean
+	fingerprint?: string
+	json?: boolean
+}
+
+export interface ImportResult {
+	report: ImportReport
+	passwordFiles: string[]
 }
 
 /** A cell's text must not pass for a line of the report. */
@@ -36,32 +44,44 @@ function causeOf(error: unknown): Wordable {
 	return isDamage(error) ? say.damaged() : explain(error)
 }
 
-async function runImport(paths: string[], { data, lang, dryRun, confirm }: Options): Promise<void> {
+async function importInto(
+	paths: string[],
+	{ data, lang, dryRun, confirm, fingerprint, json }: ImportCommandOptions,
+): Promise<ImportResult> {
 	const school = dryRun && !hasSchool(data) ? openSchool(":memory:") : openFolder(data)
 	// With room for all that a large import writes, it holds the lock for less time.
 	school.db.$client.pragma("cache_size = -128000")
 	const passwordFiles: string[] = []
+	let report: ImportReport
 	try {
-		const report = await importPaths(school, paths, {
+		report = await importPaths(school, paths, {
 			dryRun,
 			confirm,
-			onProgress: (step) => console.error(word(step, lang)),
+			fingerprint,
+			onProgress: json ? undefined : (step): void => console.error(word(step, lang)),
 			keepPasswords: (issued, id) =>
 				passwordFiles.push(...holdPasswordFiles(data, school.clock(), issued, id)),
 		})
-		const hasStopped = report.outcome === "refused" || report.outcome === "unconfirmed"
-		console[hasStopped ? "error" : "log"](toText(wordReport(report, lang)))
-		if (report.outcome === "unconfirmed") console.error(word(say.addConfirm(), lang))
-		if (hasStopped) process.exitCode = 1
 	} finally {
 		if (!dryRun) passwordFiles.push(...(await settlePasswordFiles(school, data)))
 		// `closeSchool` would take the write lock, and no write is waiting.
 		school.db.$client.close()
 	}
+	return { report, passwordFiles: [...new Set(passwordFiles)] }
+}
+
+async function runImport(paths: string[], options: ImportCommandOptions): Promise<void> {
+	const result = await importInto(paths, options)
+	const { report, passwordFiles } = result
+	const { lang, json } = options
+	const hasStopped = report.outcome === "refused" || report.outcome === "unconfirmed"
+	if (hasStopped) process.exitCode = 1
+	if (json) return console.log(JSON.stringify(result))
+
+	console[hasStopped ? "error" : "log"](toText(wordReport(report, lang)))
+	if (report.outcome === "unconfirmed") console.error(word(say.addConfirm(), lang))
 	if (passwordFiles.length > 0)
-		console.log(
-			[word(say.newPasswords(), lang), ...new Set(passwordFiles.map((file) => line(1, file)))].join("\n"),
-		)
+		console.log([word(say.newPasswords(), lang), ...passwordFiles.map((file) => line(1, file))].join("\n"))
 }
 
 export function addImportCommand(program: Command): void {
@@ -72,7 +92,12 @@ export function addImportCommand(program: Command): void {
 		.addOption(langOption())
 		.option("--dry-run", "say what would change, and store nothing")
 		.option("--confirm", "accept the changes that need confirming")
-		.action((paths: string[], options: Options) =>
+		.option("--json", "print the report as data, with its fingerprint")
+		.option(
+			"--fingerprint <text>",
+			"refuse unless the changes are those of the dry run with this fingerprint",
+		)
+		.action((paths: string[], options: ImportCommandOptions) =>
 			runImport(paths, options).catch((cause: unknown) => {
 				throw new Error(word(say.stopped({ cause: causeOf(cause) }), options.lang), { cause })
 			}),
