@@ -1,7 +1,10 @@
 import { randomUUID } from "node:crypto"
+import Sqlite from "better-sqlite3"
 import { expect, test } from "vitest"
+import { databaseIn } from "../../plumbing/folder/dataFolder"
 import { lessonsOn, loadFiles } from "../../testing/actions"
 import { ART, inClass, TIMETABLE_OF_7A } from "../../testing/inClass"
+import { RELEASED, releasedFolder, releasedSchool } from "../../testing/releasedSchool"
 
 const TUESDAY = "2027-01-19"
 const dayOff = (cancelled) => ({ "days-off.csv": `date,cancelled\n${TUESDAY},${cancelled}` })
@@ -50,6 +53,21 @@ test("taking back a day off does not revive a lesson that a substitution had can
 	expect(await cancelledAfterDayOff()).toEqual([true, false, false])
 	await substitute(",,")
 	expect(await cancelledAfterDayOff()).toEqual([false, false, false])
+})
+
+test("a cancellation under a day off that release 0.1.0 stored also outlasts it", async () => {
+	const { id, date } = RELEASED.lessons.plannedThenCancelled
+	const file = databaseIn(releasedFolder())
+	new Sqlite(file)
+		.exec(`insert into days_off values ('${date}', null)`)
+		.exec(
+			`update lessons set retired = true, cancelled_at = coalesce(cancelled_at, 1) where date = '${date}'`,
+		)
+		.close()
+	const world = await releasedSchool({ file })
+	await loadFiles(world, { "days-off.csv": `date,cancelled\n${date},yes` })
+	const cancelled = world.school.db.$client.prepare("select id from lessons where date = ? and cancelled_at")
+	expect(cancelled.pluck().all(date)).toEqual([id])
 })
 
 test("a teacher who leaves with lessons and a homeroom is named", async () => {

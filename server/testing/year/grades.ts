@@ -201,12 +201,17 @@ function averageLines(grades, keyOf) {
 	return [...groupBy(grades, keyOf)].map(([key, own]) => `${key} ${averageOf(totalIn(own))}`)
 }
 
-/** A step changes no grade but those that its save names, and no other average. */
+/** A step changes no grade but those that its save names, and no other average, except that a merge joins two. */
 export function checkUnaltered(year: Year, before, after, { altersAverages }) {
-	const [then, now] = [before, after].map((grades) =>
+	const merged = before.map((given) => ({
+		...given,
+		subjectId: year.mergedInto.get(given.subjectId) ?? given.subjectId,
+	}))
+	const [then, now] = [merged, after].map((grades) =>
 		grades.filter(({ lessonId, studentId }) => !year.regraded.has(`${lessonId} ${studentId}`)),
 	)
 	year.regraded.clear()
+	year.mergedInto.clear()
 	expectSameGrades(now, then, "the grades that this step did not give")
 	const keyOf = ({ studentId, subjectId, quarter }) => `${studentId} ${subjectId} ${quarter}`
 	if (!altersAverages) expectSameLines(averageLines(now, keyOf), averageLines(then, keyOf), "the averages")

@@ -1,7 +1,9 @@
 import { attends, groupBy, MINUTE, overlaps } from "@school-diary/core"
 import { syncPage } from "../../plumbing/sync/page"
 import { SYNC_WIRING } from "../../wiring/api/views"
+import { BellSchedule } from "../../school/classes/bells"
 import { membersOf } from "../../school/classes/enrolments"
+import { findClass } from "../../school/classes/lookups"
 import { textsOf } from "../phone"
 import { checkExports, checkUnaltered, checkViews, checkWholeYear, storedGrades } from "./grades"
 import { gradeRecentLessons, typeSave } from "./saves"
@@ -40,6 +42,18 @@ function checkBookings(year: Year) {
 			}
 }
 
+/** Every lesson rings by its class's bells on its date, and none of today or earlier has moved. */
+function checkTimes(year: Year, lessonsBefore) {
+	const schedule = new BellSchedule(year.db)
+	for (const { id, classGroupId, className, date, period, start, end } of year.lessons) {
+		const bell = schedule.ofClass(findClass(year.db, classGroupId), date).find((one) => one.period === period)
+		const past = lessonsBefore.filter((lesson) => lesson.id === id && date <= year.today)
+		for (const right of [bell, ...past])
+			if (right.start !== start || right.end !== end)
+				throw new Error(`Period ${period} of ${className} on ${date} is at ${start}, not ${right.start}`)
+	}
+}
+
 /** Draws kinds of step until one has something to act on. Meanwhile a teacher may be typing offline. */
 async function takeStep(year: Year) {
 	for (;;) {
@@ -59,7 +73,9 @@ async function takeStep(year: Year) {
 
 /** Checks the whole school after a step, and returns its grades. */
 async function check(year: Year, gradesBefore, step) {
+	const lessonsBefore = year.lessons
 	await year.refresh()
+	checkTimes(year, lessonsBefore)
 	const grades = storedGrades(year)
 	checkUnaltered(year, gradesBefore, grades, step)
 	checkBookings(year)

@@ -1,25 +1,18 @@
 import { addDays } from "@school-diary/core"
 import { expect } from "vitest"
 import { anyTeacher, datedStudentRow, studentRow } from "./sheetRows"
-import { CLASSES, GROUPS, SMALL_SCHOOL } from "./smallSchool"
+import { GROUPS, SMALL_SCHOOL } from "./smallSchool"
 import type { Year } from "./year"
 
 const CONFIRM = { confirm: true }
-
-/** Loads the sheets, and checks that a second load changes nothing. */
-async function loadTwice(year: Year, sheets) {
-	const hasApplied = await year.load(sheets)
-	expect(await year.load(sheets), "whether the second load changed the school").toBe(false)
-	return hasApplied
-}
 
 /** Joining, returning and changing name. */
 export const PEOPLE_STEPS = {
 	"a joiner with no username": {
 		weight: 2,
 		take(year) {
-			const place = { class: year.pick(CLASSES), groups: year.pick(GROUPS), from: year.dateNear() }
-			return loadTwice(year, { students: [{ name: year.fresh("Азимова Лола"), ...place }] })
+			const place = { class: year.pick(year.classNames), groups: year.pick(GROUPS), from: year.dateNear() }
+			return year.loadTwice({ students: [{ name: year.fresh("Азимова Лола"), ...place }] })
 		},
 	},
 	"a leaver who returns": {
@@ -60,16 +53,16 @@ export const PEOPLE_STEPS = {
 			const classesNow = () =>
 				Promise.all(staying.map(async ({ client }) => (await client.get("/me")).body.classGroupId))
 			const before = await classesNow()
-			const hasApplied = await loadTwice(year, {
+			const hasApplied = await year.loadTwice({
 				terms: SMALL_SCHOOL.terms.map(({ term, start, end }) => ({
 					year: 2027,
 					term,
 					start: addDays(start, 364),
 					end: addDays(end, 364),
 				})),
-				classes: CLASSES.map((name) => ({ class: name, shift: 1, homeroom: anyTeacher(year) })),
+				classes: year.classNames.map((name) => ({ class: name, shift: 1, homeroom: anyTeacher(year) })),
 				students: [...staying.filter(() => year.dice.chance(75)), { name: year.fresh("Valiyev Umid") }].map(
-					({ username, name }) => ({ username, name, class: year.pick(CLASSES) }),
+					({ username, name }) => ({ username, name, class: year.pick(year.classNames) }),
 				),
 			})
 			expect(await classesNow(), "this year's classes").toEqual(before)

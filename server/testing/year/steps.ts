@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto"
 import { addDays, momentOf, quarterOn, studentsTaught } from "@school-diary/core"
 import { listQuarters, readCalendar } from "../../school/classes/calendar"
 import { findClass } from "../../school/classes/lookups"
+import { CORRECTION_STEPS } from "./correctionSteps"
 import { storedGrades } from "./grades"
 import { PEOPLE_STEPS } from "./peopleSteps"
 import { correctFormerStudent, gradeRecentLessons, sendLateSave, sendSave, typeSave } from "./saves"
@@ -14,7 +15,7 @@ import {
 	substitute,
 	timetableRows,
 } from "./sheetRows"
-import { CLASSES, GROUPS, PERIODS, SUBJECTS, WEEKDAYS } from "./smallSchool"
+import { GROUPS, PERIODS, SUBJECTS, WEEKDAYS } from "./smallSchool"
 import { NoOccasion, type Year } from "./year"
 
 interface Step {
@@ -201,7 +202,7 @@ export const STEPS: Record<string, Step> = {
 		take(year) {
 			const { studentId, className, date: from } = year.pick(storedGrades(year))
 			const row = studentRow(year, [year.person(studentId)])
-			return year.load({ students: [{ ...row, class: other(year, CLASSES, className), from }] })
+			return year.load({ students: [{ ...row, class: other(year, year.classNames, className), from }] })
 		},
 	},
 	"a move to another class": {
@@ -209,7 +210,7 @@ export const STEPS: Record<string, Step> = {
 		take(year) {
 			const row = studentRow(year)
 			const from = year.dice.chance(80) ? year.dateNear() : null
-			return year.load({ students: [{ ...row, class: other(year, CLASSES, row.class), from }] })
+			return year.load({ students: [{ ...row, class: other(year, year.classNames, row.class), from }] })
 		},
 	},
 	"a move to another group": {
@@ -223,7 +224,7 @@ export const STEPS: Record<string, Step> = {
 	"a joiner": {
 		weight: 1,
 		take(year) {
-			const place = { class: year.pick(CLASSES), groups: year.pick(GROUPS), from: year.dateNear() }
+			const place = { class: year.pick(year.classNames), groups: year.pick(GROUPS), from: year.dateNear() }
 			return year.load({ students: [{ username: year.fresh("s.new"), name: year.fresh("Pupil"), ...place }] })
 		},
 	},
@@ -240,6 +241,7 @@ export const STEPS: Record<string, Step> = {
 		},
 	},
 	...PEOPLE_STEPS,
+	...CORRECTION_STEPS,
 	"a final": {
 		weight: 1,
 		take(year) {

@@ -26,6 +26,8 @@ export class Year {
 	readonly story: string[] = []
 	/** The lessons and students whose grades this step may have changed. */
 	readonly regraded = new Set<string>()
+	/** The subjects that this step merged away, and where their grades should now be. */
+	readonly mergedInto = new Map<string, string>()
 	/** Each has a `client` and, unless they have left, the `views` of a fresh sync. */
 	people = []
 	lessons = []
@@ -49,6 +51,10 @@ export class Year {
 
 	get today() {
 		return schoolDate(this.now)
+	}
+
+	get classNames() {
+		return [...new Set(this.lessons.map(({ className }) => className))]
 	}
 
 	/** Reads the school again after a step, and gives each new or reopened account its phones. */
@@ -115,6 +121,13 @@ export class Year {
 			if (!before.equals(contents())) throw new Error("A refused import changed the school")
 			return false
 		}
+	}
+
+	/** As `load`, and checks that a second load changes nothing. */
+	async loadTwice(sheets, options = {}) {
+		const hasApplied = await this.load(sheets, options)
+		if (await this.load(sheets, options)) throw new Error("A second load changed the school")
+		return hasApplied
 	}
 
 	/** Calls the API as this person. A refusal is a fair answer; a crash or a malformed request is not. */
