@@ -18,3 +18,16 @@ test.each([
 	expect(kept.map((slips) => slips.length)).toEqual([2])
 	for (const slip of kept[0]) expect((await signIn(world, slip)).body.user.displayName).toBe(slip.name)
 })
+
+test.each([
+	["teachers.csv", "username,name,password\nn1,Valiyev Umid,"],
+	["students.csv", "username,name,class,password\nn1,Valiyev Umid,7-B,"],
+])("a password in %s is refused under 8 characters, even if confirmed", async (file, row) => {
+	const world = await sampleSchool()
+	for (const password of ["1", "1234567", "1234567 "])
+		await expect(loadFiles(world, { [file]: row + password }, { confirm: true })).rejects.toThrow(
+			'row 2, column "password": A password needs at least 8 characters.',
+		)
+	await loadFiles(world, { [file]: `${row}12345678` })
+	expect((await signIn(world, { username: "n1", password: "12345678" })).status).toBe(200)
+})

@@ -1,9 +1,12 @@
-import { MINUTE, momentOf, quarterId, schoolTime } from "@school-diary/core"
+import { addDays, MINUTE, momentOf, quarterId, schoolTime } from "@school-diary/core"
+import { expect } from "vitest"
 import { BellSchedule } from "../../school/classes/bells"
 import { listQuarters } from "../../school/classes/calendar"
+import { staysOf } from "../../school/classes/enrolments"
 import { classesOfYear, listSubjects } from "../../school/classes/lookups"
+import { datedStudentRow } from "./sheetRows"
 import { SMALL_SCHOOL } from "./smallSchool"
-import type { Year } from "./year"
+import { NoOccasion, type Year } from "./year"
 
 const FINALS = `
 	select f.year, f.term, u.username, s.name as subject
@@ -51,6 +54,23 @@ export const CORRECTION_STEPS = {
 			const [from, into] = twoOf(year, listSubjects(year.db))
 			const hasApplied = await rename(year, "subject", [[from.name, into.name]], { confirm: true })
 			if (hasApplied) year.mergedInto.set(from.id, into.id)
+			return hasApplied
+		},
+	},
+	"a move's date corrected": {
+		weight: 6,
+		async take(year: Year) {
+			const staysNow = ({ id }) => staysOf(year.db, id).filter((stay) => stay.year === 2026)
+			const student = year.pick(year.present("student").filter((one) => staysNow(one).length > 1))
+			const places = () => staysNow(student).map(({ className, groups }) => `${className} ${groups}`)
+			const [row, before] = [datedStudentRow(year, [student]), places()]
+			const dates = [-4, -2, -1, 1, 3].map((days) => addDays(row.from, days))
+			const from = year.pick(dates.filter((date) => date > staysNow(student).at(-2).from))
+			// A return to the same class and groups is no move.
+			if (before.at(-1) === before.at(-2)) throw new NoOccasion()
+			const hasApplied = await year.loadTwice({ students: [{ ...row, from }] })
+			expect(places(), "the student's classes, in order").toEqual(before)
+			expect(staysNow(student).at(-1).from, "the move's date").toBe(hasApplied ? from : row.from)
 			return hasApplied
 		},
 	},

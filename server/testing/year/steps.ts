@@ -4,6 +4,7 @@ import { listQuarters, readCalendar } from "../../school/classes/calendar"
 import { findClass } from "../../school/classes/lookups"
 import { CORRECTION_STEPS } from "./correctionSteps"
 import { storedGrades } from "./grades"
+import { INVOICE_STEPS } from "./invoiceSteps"
 import { PEOPLE_STEPS } from "./peopleSteps"
 import { correctFormerStudent, gradeRecentLessons, sendLateSave, sendSave, typeSave } from "./saves"
 import {
@@ -242,6 +243,7 @@ export const STEPS: Record<string, Step> = {
 	},
 	...PEOPLE_STEPS,
 	...CORRECTION_STEPS,
+	...INVOICE_STEPS,
 	"a final": {
 		weight: 1,
 		take(year) {
