@@ -92,6 +92,25 @@ test("a move, a timetable, a joining or a leaving dated in the wrong year is ref
 	)
 })
 
+test("a teacher's last day or bells dated in the wrong year need confirming, and such a day off is named", async () => {
+	const world = await sampleSchool()
+	const leaves = (row) => ({ "teachers.csv": `username,name,until\n${row}` })
+	for (const files of [
+		leaves("t.art,Ким Алёна,2026-01-20"),
+		leaves("t.art,Ким Алёна,2028-01-20"),
+		{ "bells.csv": "shift,period,start,end,from\n1,1,08:20,09:05,2028-02-01" },
+	])
+		await expect(loadFiles(world, files)).rejects.toThrow("more than nine months away")
+
+	const { notes } = await loadFiles(world, {
+		...leaves("t.old,Valiyev Umid,2025-05-25"),
+		"days-off.csv": "date\n2026-03-09\n2026-08-31\n2027-03-09\n2028-03-09",
+	})
+	expect(notes).toEqual(
+		["2026-03-09", "2028-03-09"].map((date) => expect.stringContaining(`${date} is in no school year`)),
+	)
+})
+
 test("a move dated before the student's first day moves them", async () => {
 	const world = await sampleSchool()
 	await loadFiles(world, students("s0701,Aliyev Jasur,7-B,2026-09-01"))

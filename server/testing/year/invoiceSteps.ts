@@ -16,11 +16,17 @@ function invoiceRow(year: Year) {
 
 /** Loads the row, and checks that the family sees what it says. */
 async function bill(year: Year, row, options = {}) {
-	const hasApplied = await year.loadTwice({ invoices: [{ ...row, withdrawn: row.withdrawn ? "yes" : null }] }, options)
+	const hasApplied = await year.loadTwice(
+		{ invoices: [{ ...row, withdrawn: row.withdrawn ? "yes" : null }] },
+		options,
+	)
 	if (!hasApplied) return false
 	const { client } = year.people.find(({ username }) => username === row.username)
 	const { invoices } = (await client.get("/invoices")).body
-	expect(invoices.filter(({ number }) => number === row.number), "the family's invoice").toMatchObject(
+	expect(
+		invoices.filter(({ number }) => number === row.number),
+		"the family's invoice",
+	).toMatchObject(
 		row.withdrawn ? [] : [{ title: row.title, amountTiyin: row.amount * 100, dueDate: row.due }],
 	)
 	return true
@@ -32,14 +38,24 @@ export const INVOICE_STEPS = {
 		weight: 3,
 		take(year: Year) {
 			const { username } = year.pick(year.present("student"))
-			return bill(year, { number: year.fresh("N"), username, title: "Tuition", amount: 4500000, due: year.dateNear() })
+			return bill(year, {
+				number: year.fresh("N"),
+				username,
+				title: "Tuition",
+				amount: 4500000,
+				due: year.dateNear(),
+			})
 		},
 	},
 	"a changed invoice": {
 		weight: 10,
 		async take(year: Year) {
 			const held = invoiceRow(year)
-			const change = year.pick([{ title: year.fresh("Trip") }, { amount: held.amount + 1000 }, { due: addDays(held.due, 7) }])
+			const change = year.pick([
+				{ title: year.fresh("Trip") },
+				{ amount: held.amount + 1000 },
+				{ due: addDays(held.due, 7) },
+			])
 			const row = { ...held, ...change }
 			expect(await bill(year, row), "whether an invoice changed unconfirmed").toBe(false)
 			return bill(year, row, { confirm: true })

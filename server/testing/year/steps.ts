@@ -230,12 +230,12 @@ export const STEPS: Record<string, Step> = {
 		},
 	},
 	"a leaver": {
-		weight: 2,
+		weight: 4,
 		take: (year) =>
 			year.load({ students: [{ ...studentRow(year), until: year.dateNear(4, 8) }] }, { confirm: true }),
 	},
 	"a leaver who stays after all": {
-		weight: 8,
+		weight: 14,
 		take(year) {
 			const leavers = year.people.filter(({ role, activeUntil }) => role === "student" && activeUntil)
 			return year.load({ students: [{ ...datedStudentRow(year, leavers), until: null }] }, { confirm: true })

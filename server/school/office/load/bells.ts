@@ -11,6 +11,7 @@ import { say } from "../texts/bells"
 import type { PossibleClash } from "./clashes"
 import { earliest, type ImportContext } from "./context"
 import { lessonsOfClass } from "./lessonChanges"
+import { doubtYearOf } from "./years"
 
 type SheetBell = DatedBell & { place: Place }
 
@@ -28,6 +29,7 @@ function storeBell(context: ImportContext, row: Row<"bells">, dated: string[]): 
 	const old = held.findLast((bell) => bell.from <= spokenOf) ?? held[0]
 	if (isAsWanted(old)) return []
 	if (spokenOf !== from) throw new BadValue(say.bellNeedsDate({ date: addDays(spokenOf, 1) }), "from")
+	doubtYearOf(context, row, "from")
 
 	const bell = { shift, period, from, start, end }
 	db.delete(bells)

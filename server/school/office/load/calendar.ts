@@ -6,6 +6,7 @@ import type { Place } from "../problems"
 import type { Row } from "../sheets/rows"
 import { say } from "../texts/calendar"
 import type { ImportContext, Replan } from "./context"
+import { noteIfInNoYear } from "./years"
 
 export function replanYear(context: ImportContext, year: number, replan: Replan): void {
 	for (const { id } of classesOfYear(context.db, year)) context.replan(id, replan)
@@ -19,6 +20,7 @@ export function loadDaysOff(context: ImportContext, rows: Row<"days-off">[]): vo
 		const same = and(eq(daysOff.date, date), sql`${daysOff.classGroupId} is ${classGroupId}`)
 		const isHeld = db.select().from(daysOff).where(same).get() !== undefined
 		if (isHeld === !cancelled) return
+		if (!cancelled) noteIfInNoYear(context, date)
 
 		if (cancelled) db.delete(daysOff).where(same).run()
 		else db.insert(daysOff).values({ date, classGroupId }).run()

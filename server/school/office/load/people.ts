@@ -15,6 +15,7 @@ import { changedColumns } from "./changedColumns"
 import type { ImportContext } from "./context"
 import { unusedId } from "./ids"
 import type { Named } from "./usernames"
+import { doubtYearOf } from "./years"
 
 type PersonRow = Named<Row<"teachers">>
 
@@ -93,15 +94,17 @@ export function loadLastDay(
 
 export function loadTeachers(context: ImportContext, rows: PersonRow[], accounts: NewAccounts): void {
 	context.problems.each(rows, (row) => {
+		const isNew = !userNamed(context.db, row.username)
 		const { user, wasRenamed } = loadPerson(context, "teacher", row, accounts)
 		// A teacher's name stands in lessons, threads and announcements all over the school.
 		if (wasRenamed) touchEverything(context.db, "school")
-		if (row.until !== undefined && loadLastDay(context, row.place, user, row.until))
-			context.record({
-				what: "teachers' last days",
-				change: "changed",
-				name: fullTitle(user),
-				columns: { until: [user.activeUntil, row.until] },
-			})
+		if (row.until === undefined || !loadLastDay(context, row.place, user, row.until)) return
+		doubtYearOf(context, row, "until", { mayBeHistory: isNew })
+		context.record({
+			what: "teachers' last days",
+			change: "changed",
+			name: fullTitle(user),
+			columns: { until: [user.activeUntil, row.until] },
+		})
 	})
 }

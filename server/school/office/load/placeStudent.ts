@@ -8,7 +8,7 @@ import { BadValue } from "../problems"
 import type { Row } from "../sheets/rows"
 import { say } from "../texts/placement"
 import { earliest, latest, type ImportContext } from "./context"
-import type { RowYears } from "./years"
+import { doubtYearOf, type RowYears } from "./years"
 
 /** `nextFrom` is where the student's next row begins. */
 type StudentRow = Row<"students"> & { nextFrom?: string | null }
@@ -134,7 +134,7 @@ export function placeStudent(
 		.filter((stay) => !isReplaced(stay))
 		.map((stay) => (stay.until === eve ? { ...stay, until: null } : stay))
 	if (until && until !== old?.until && !row.nextFrom) {
-		if (until > end) years.doubtIfFarAhead(row, "until")
+		if (until > end) doubtYearOf(context, row, "until")
 		others = staysUntil(context, student, others, row, until)
 	}
 	const placed = { studentId: student.id, classGroupId, className, year, groups, from, until }

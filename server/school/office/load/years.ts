@@ -14,8 +14,27 @@ interface RowOfClass {
 
 /** A change may be dated in the summer before its year. */
 const SUMMER_DAYS = 100
-/** A date further ahead than nine months most likely has the wrong year. */
-const DAYS_AHEAD = 274
+const NINE_MONTHS = 274
+
+/** A date more than nine months away most likely has the wrong year. History may be loaded from any time. */
+export function doubtYearOf(
+	context: ImportContext,
+	row: Omit<RowOfClass, "class">,
+	column: "from" | "until",
+	{ mayBeHistory = true } = {},
+): void {
+	const date = row[column]
+	if (!date) return
+	const isLongAgo = !mayBeHistory && date < addDays(context.today, -NINE_MONTHS)
+	if (isLongAgo || date > addDays(context.today, NINE_MONTHS))
+		context.needsConfirming(row.place, say.dateFarAway({ date }), column)
+}
+
+/** A day off may be loaded before its year is, so one that falls in no year is only pointed out. */
+export function noteIfInNoYear({ directory, problems }: ImportContext, date: string): void {
+	if (!directory.years.some(({ start, end }) => date >= addDays(start, -SUMMER_DAYS) && date <= end))
+		problems.note(say.dayOffInNoYear({ date }))
+}
 
 /** A final with no year is of the last year begun, whatever else is loaded. */
 export function yearOfFinals({ directory, today }: ImportContext): number {
@@ -27,13 +46,11 @@ export class RowYears {
 	private readonly ofTerms: number[]
 	/** The years that this run loads for each class, by name. */
 	private readonly ofClasses = new Map<string, number[]>()
-	private readonly horizon: string
 
 	constructor(
 		private readonly context: ImportContext,
 		{ terms, classes }: Sheets,
 	) {
-		this.horizon = addDays(context.today, DAYS_AHEAD)
 		this.ofTerms = this.likeliest(terms.flatMap((row) => (row.removed ? [] : row.year)))
 		for (const [name, rows] of groupBy(classes, (row) => row.class))
 			this.ofClasses.set(name, [...new Set(rows.flatMap((row) => row.year ?? this.ofTerms))])
@@ -69,13 +86,7 @@ export class RowYears {
 			throw new BadValue(say.yearIsOver({ year, end }), "from")
 		if (!isJoining && (date > end || date < addDays(start, -SUMMER_DAYS)))
 			throw new BadValue(say.dateOutsideYear({ date, start, end }), "from")
-		if (date > start) this.doubtIfFarAhead(row, "from")
-	}
-
-	doubtIfFarAhead(row: RowOfClass, column: "from" | "until"): void {
-		const date = row[column]
-		if (date && date > this.horizon)
-			this.context.needsConfirming(row.place, say.dateFarAhead({ date }), column)
+		if (date > start) doubtYearOf(this.context, row, "from")
 	}
 
 	private runningOrComing(): number {

@@ -21,10 +21,15 @@ export const say = phrases({
 		ru: "{date} не входит в учебный год с {start} по {end}. Проверьте год в дате или сначала загрузите четверти того года.",
 		uz: "{date} sanasi {start} dan {end} gacha bo‘lgan o‘quv yiliga kirmaydi. Sanadagi yilni tekshiring yoki avval o‘sha yil choraklarini yuklang.",
 	},
-	dateFarAhead: {
+	dayOffInNoYear: {
+		en: "The day off on {date} is in no school year that is loaded, so it cancels no lessons. Check the date's year.",
+		ru: "Выходной {date} не входит ни в один загруженный учебный год и не отменяет уроков. Проверьте год в дате.",
+		uz: "{date} dam olish kuni yuklangan o‘quv yillariga kirmaydi va darslarni bekor qilmaydi. Sanadagi yilni tekshiring.",
+	},
+	dateFarAway: {
 		en: "{date} is more than nine months away. Check the date's year.",
-		ru: "До {date} больше девяти месяцев. Проверьте год в дате.",
-		uz: "{date} sanasigacha to‘qqiz oydan ko‘p vaqt bor. Sanadagi yilni tekshiring.",
+		ru: "Между {date} и сегодняшним днём больше девяти месяцев. Проверьте год в дате.",
+		uz: "{date} bilan bugungi kun orasida to‘qqiz oydan ko‘p vaqt bor. Sanadagi yilni tekshiring.",
 	},
 	leavesBeforeJoining: {
 		en: "The student would leave {className} before joining it, on {from}.",
