@@ -2,7 +2,6 @@ import { addDays } from "@school-diary/core"
 import { expect } from "vitest"
 import { anyTeacher, datedStudentRow, studentRow } from "./sheetRows"
 import { GROUPS, SMALL_SCHOOL } from "./smallSchool"
-import type { Year } from "./year"
 
 const CONFIRM = { confirm: true }
 
