@@ -2,6 +2,16 @@ import type { NavigatorScreenParams } from "@react-navigation/native"
 import type { AnnouncementText } from "@school-diary/core"
 
 export type LessonRoute = { lessonId: string; date: string }
+/** With a student, the log opens at their row. */
+export type LogRoute = LessonRoute & { studentId?: string }
+/** One subject with one class, or one group of it, in a quarter such as `2026-q3`. */
+export type GradebookRoute = {
+	classGroupId: string
+	group: string | null
+	subjectId: string
+	quarter: string
+}
+export type StudentRoute = GradebookRoute & { studentId: string }
 export type SubjectRoute = { subjectId: string; quarter: string }
 export type ClassRoute = { classGroupId: string }
 export type AnnouncementEditorRoute = ClassRoute & { editing?: AnnouncementText & { id: string } }
@@ -31,7 +41,9 @@ export type AppRoutes = {
 	Lesson: LessonRoute
 	Homework: undefined
 	Tuition: { invoiceId?: string }
-	Log: LessonRoute
+	Log: LogRoute
+	Gradebook: GradebookRoute
+	Student: StudentRoute
 	Journals: undefined
 	AddLesson: { date: string }
 	ClassFinals: ClassRoute
