@@ -34,6 +34,8 @@ export class Directory {
 	readonly years: SchoolYear[]
 	private readonly quarters: QuarterSpan[]
 	private readonly subjects: Map<string, SubjectRow>
+	/** A wrong class tends to stand in every row of a sheet. */
+	private readonly unknownClasses = new Map<string, BadValue>()
 	private staff: Staff | undefined
 
 	constructor(private readonly db: Db) {
@@ -75,15 +77,16 @@ export class Directory {
 		return this.years.some(({ year, end }) => year === stay.year && end < stay.from)
 	}
 
-	/** Refuses a class name that reads like another of its year but is typed in another alphabet. */
-	refuseLookalike(name: string, year: number): void {
+	private lookalikeOf(name: string, year: number): Phrase | undefined {
 		const ofYear = this.db.select().from(classGroups).where(eq(classGroups.year, year)).all()
 		const twin = ofYear.find((other) => other.name !== name && appearance(other.name) === appearance(name))
-		if (twin)
-			throw new BadValue(
-				say.lookalikeClass({ name: withAlphabet(name), twin: withAlphabet(twin.name) }),
-				"class",
-			)
+		return twin && say.lookalikeClass({ name: withAlphabet(name), twin: withAlphabet(twin.name) })
+	}
+
+	/** Refuses a class name that reads like another of its year but is typed in another alphabet. */
+	refuseLookalike(name: string, year: number): void {
+		const cause = this.lookalikeOf(name, year)
+		if (cause) throw new BadValue(cause, "class")
 	}
 
 	knownClass(name: string, year: number): ClassRow | undefined {
@@ -93,8 +96,12 @@ export class Directory {
 	classNamed(name: string, year: number): ClassRow {
 		const known = this.knownClass(name, year)
 		if (known) return known
-		this.refuseLookalike(name, year)
-		throw new BadValue(say.noSuchClass({ name, year }), "class")
+		const key = `${year} ${name}`
+		const refusal =
+			this.unknownClasses.get(key) ??
+			new BadValue(this.lookalikeOf(name, year) ?? say.noSuchClass({ name, year }), "class")
+		this.unknownClasses.set(key, refusal)
+		throw refusal
 	}
 
 	student(username: string): UserRow {
