@@ -76,6 +76,7 @@ export type LessonErrorCode =
 	| "subject_changed"
 	| "lesson_not_begun"
 	| "grade_when_absent"
+	| "lesson_has_grades"
 	| "slot_busy"
 	| "not_your_subject"
 	| "not_a_school_day"

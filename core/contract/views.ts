@@ -9,6 +9,7 @@ import { logViews } from "./logs"
 import { messageViews } from "./messages"
 import { notificationViews } from "./notifications"
 import { schoolViews } from "./school"
+import { topicViews } from "./topics"
 import { tuitionViews } from "./tuition"
 
 /** Everything that a phone keeps offline. A view is one read's reply, stored and replaced whole. */
@@ -17,6 +18,7 @@ export const VIEWS = {
 	...schoolViews,
 	...lessonViews,
 	...logViews,
+	...topicViews,
 	...gradebookViews,
 	...gradeViews,
 	...classViews,

@@ -26,6 +26,9 @@ export const errors = inThreeLanguages({
 		"error.lesson_cancelled": "The school has cancelled this lesson.",
 		"error.lesson_not_begun": "Attendance and grades cannot be given before the lesson's day.",
 		"error.grade_when_absent": "An absent student cannot have a grade.",
+		"error.lesson_has_grades": "This lesson has grades. Clear them and save, then remove it.",
+		"error.stale_topics":
+			"This list was changed on another device. Doing this again will replace that change.",
 		"error.slot_busy": "That period is already taken. Choose another.",
 		"error.not_your_subject": "You do not teach this subject to this class.",
 		"error.not_a_school_day": "The class has no school on this day. Choose another.",
@@ -59,6 +62,9 @@ export const errors = inThreeLanguages({
 		"error.lesson_cancelled": "Школа отменила этот урок.",
 		"error.lesson_not_begun": "Посещаемость и оценки нельзя ставить раньше дня урока.",
 		"error.grade_when_absent": "Отсутствующему нельзя поставить оценку.",
+		"error.lesson_has_grades": "За этот урок стоят оценки. Снимите их и сохраните, затем удалите урок.",
+		"error.stale_topics":
+			"Список изменили на другом устройстве. Если повторить, те изменения будут заменены.",
 		"error.slot_busy": "Этот урок уже занят. Выберите другой.",
 		"error.not_your_subject": "Вы не ведёте этот предмет в этом классе.",
 		"error.not_a_school_day": "В этот день класс не учится. Выберите другой.",
@@ -94,6 +100,9 @@ export const errors = inThreeLanguages({
 		"error.lesson_cancelled": "Maktab bu darsni bekor qilgan.",
 		"error.lesson_not_begun": "Davomat va baholarni dars kunidan oldin qo‘yib bo‘lmaydi.",
 		"error.grade_when_absent": "Kelmagan o‘quvchiga baho qo‘yib bo‘lmaydi.",
+		"error.lesson_has_grades": "Bu darsda baholar bor. Ularni olib tashlab saqlang, so‘ng darsni o‘chiring.",
+		"error.stale_topics":
+			"Ro‘yxat boshqa qurilmada o‘zgartirilgan. Takrorlasangiz, o‘sha o‘zgarishlar almashtiriladi.",
 		"error.slot_busy": "Bu soat band. Boshqasini tanlang.",
 		"error.not_your_subject": "Siz bu sinfda bu fandan dars bermaysiz.",
 		"error.not_a_school_day": "Bu kuni sinf o‘qimaydi. Boshqa kunni tanlang.",

@@ -48,11 +48,13 @@ function touchBothTeachers(db: Db, before: LessonRow, after: LessonRow): void {
 	for (const { teacherId, classGroupId } of [before, after]) {
 		touch(db, `user:${teacherId}`, "enrolments", classGroupId)
 		touch(db, `user:${teacherId}`, "displacedPlans", classGroupId)
+		touch(db, `user:${teacherId}`, "topics", classGroupId)
 	}
 }
 
 function touchSavedLog(db: Db, before: LessonRow, after: LessonRow): void {
 	touchDisplacedPlans(db, after.classGroupId)
+	touch(db, `staff:${after.classGroupId}`, "topics", after.classGroupId)
 	for (const lesson of [before, after]) {
 		touchLog(db, lesson)
 		touchKind(db, `user:${lesson.teacherId}`, "gradebook")

@@ -4,10 +4,13 @@ import {
 	lessonSchema,
 	logSaveSchema,
 	newLessonSchema,
+	okSchema,
 	savedLogSchema,
 	SECOND,
 	slotsSchema,
 	staleLogSchema,
+	topicListSaveSchema,
+	topicListsSchema,
 } from "@school-diary/core"
 import type { School } from "../../plumbing/context"
 import type { Api } from "../../plumbing/http/api"
@@ -17,7 +20,9 @@ import { readContextOf } from "../classes/readContext"
 import { taughtClassIds } from "../classes/teaching"
 import { addLesson, readSlots } from "./freePeriod"
 import { hasFutureStamps, lowerFutureStamps } from "./futureStamps"
+import { removeLesson } from "./removeLesson"
 import { saveLog } from "./saveLog"
+import { readTopicLists, saveTopicList } from "./topics"
 
 const CLOCK_CHECK_EVERY = 10 * SECOND
 
@@ -70,5 +75,40 @@ export function lessonRoutes(api: Api, school: School): void {
 			},
 		},
 		({ viewer, body }) => school.write(() => addLesson(readContextOf(school, viewer), body)),
+	)
+
+	api.delete(
+		"/lessons/:id",
+		{
+			config: { access: "teacher" },
+			schema: {
+				summary: "Remove a lesson that the teacher added, unless it has grades",
+				params: idParamsSchema,
+				response: { 200: okSchema },
+			},
+		},
+		async ({ viewer, params }) => {
+			await school.write(() => removeLesson(school, viewer, params.id))
+			return { ok: true as const }
+		},
+	)
+
+	api.put(
+		"/classes/:id/topics",
+		{
+			config: { access: "teacher" },
+			schema: {
+				summary: "Replace the topic list of one of the teacher's courses",
+				params: idParamsSchema,
+				body: topicListSaveSchema,
+				response: { 200: topicListsSchema },
+			},
+		},
+		({ viewer, params, body }) =>
+			school.write(() => {
+				const context = readContextOf(school, viewer)
+				saveTopicList(context, params.id, body)
+				return readTopicLists(context, params.id)
+			}),
 	)
 }

@@ -1,4 +1,4 @@
-import { ATTENDANCE, type Conflict, type SavedLog } from "@school-diary/core"
+import { ATTENDANCE, type Conflict, type SavedLog, type TopicLine } from "@school-diary/core"
 import { sql } from "drizzle-orm"
 import { index, integer, primaryKey, sqliteTable, text } from "drizzle-orm/sqlite-core"
 import { devices } from "../accounts/tables"
@@ -92,6 +92,25 @@ export const setAsidePlans = sqliteTable(
 		homeworkEditedAt: integer(),
 	},
 	(table) => [primaryKey({ columns: [table.lessonNo, table.subjectId] })],
+)
+
+/** Each course's plan. An emptied list keeps its row, so that its version never goes back. */
+export const topicLists = sqliteTable(
+	"topic_lists",
+	{
+		classGroupId: text()
+			.notNull()
+			.references(() => classGroups.id),
+		subjectId: text()
+			.notNull()
+			.references(() => subjects.id),
+		/** Empty for the whole class. */
+		group: text().notNull(),
+		version: integer().notNull(),
+		since: text().notNull(),
+		lines: text({ mode: "json" }).$type<TopicLine[]>().notNull(),
+	},
+	(table) => [primaryKey({ columns: [table.classGroupId, table.subjectId, table.group] })],
 )
 
 export const entries = sqliteTable(

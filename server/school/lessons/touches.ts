@@ -43,6 +43,12 @@ export function touchDisplacedPlans(db: Db, classGroupId: string): void {
 	touch(db, `staff:${classGroupId}`, "displacedPlans", classGroupId)
 }
 
+/** Tells the subject's other teachers, whose lists count this lesson's topic as used. */
+function touchTopicUse(db: Db, { classGroupId, subjectId, teacherId }: LessonRow): void {
+	for (const colleagueId of teachersOfSubject(db, classGroupId, subjectId))
+		if (colleagueId !== teacherId) touch(db, `user:${colleagueId}`, "topics", classGroupId)
+}
+
 /** Tells a class and its teachers that its grades or members changed. */
 export function touchStandings(db: Db, classGroupId: string): void {
 	touch(db, `class:${classGroupId}`, "finals")
@@ -124,5 +130,6 @@ export function touchSave(school: School, before: LessonRow, after: LessonRow, a
 	for (const { seat } of applied.changes)
 		if ((seat.until ?? after.date) < after.date) touch(db, `user:${seat.studentId}`, "day", after.date)
 	if (before.cancelledAt !== null) touchDisplacedPlans(db, after.classGroupId)
+	if (before.topic !== after.topic || before.cancelledAt !== after.cancelledAt) touchTopicUse(db, after)
 	followHomework(school, before, after)
 }

@@ -10,6 +10,7 @@ import { findLesson, readLog, readRoster, withRoster } from "./log"
 import { readDisplacedPlans } from "./plans"
 import { refuseSave } from "./saveRules"
 import { lessons } from "./tables"
+import { readTopicLists } from "./topics"
 
 const OF_TEACHER = and(
 	eq(lessons.teacherId, sql.placeholder("teacherId")),
@@ -32,7 +33,9 @@ export function rosterReadableClassIds(context: ReadContext): string[] {
 	return [...new Set([...taughtClassIds(context), ...met.map((row) => row.id)])]
 }
 
-export const lessonSources: ViewSources<"enrolments" | "attendance" | "displacedPlans" | "day" | "log"> = {
+export const lessonSources: ViewSources<
+	"enrolments" | "attendance" | "displacedPlans" | "topics" | "day" | "log"
+> = {
 	enrolments: {
 		summary: "Who is or was in a class, with dates and groups",
 		access: "teacher",
@@ -51,6 +54,13 @@ export const lessonSources: ViewSources<"enrolments" | "attendance" | "displaced
 		access: "teacher",
 		classes: rosterReadableClassIds,
 		read: (context, { id }) => readDisplacedPlans(context, id),
+		daily: true,
+	},
+	topics: {
+		summary: "The topic lists of the teacher's courses in a class",
+		access: "teacher",
+		classes: rosterReadableClassIds,
+		read: (context, { id }) => readTopicLists(context, id),
 		daily: true,
 	},
 	day: {

@@ -77,6 +77,7 @@ async function furnishedSchool() {
 /** Who may call each route, about the student's own things. Everyone else must be refused. */
 function rulesFor({ world, student, lesson, threadId, noticeId, invoiceId }) {
 	const { classGroupId, subjectId } = lesson
+	const addedId = randomUUID()
 	const text = () => ({ clientId: randomUUID(), title: "Title", subject: "Subject", body: "Text" })
 	const credentials = {
 		username: "s0706",
@@ -113,6 +114,12 @@ function rulesFor({ world, student, lesson, threadId, noticeId, invoiceId }) {
 		"GET /classes/:id/enrolments": [OF_THE_CLASS, classGroupId],
 		"GET /classes/:id/displaced-plans": [OF_THE_CLASS, classGroupId],
 		"GET /classes/:id/gradebook": [OF_THE_CLASS, classGroupId],
+		"GET /classes/:id/topics": [OF_THE_CLASS, classGroupId],
+		"PUT /classes/:id/topics": [
+			["teacher"],
+			classGroupId,
+			() => ({ subjectId, group: lesson.group, baseVersion: 0, lines: [{ topic: "Verbs", homework: null }] }),
+		],
 		"GET /classes/:id/slots": [OF_THE_CLASS, classGroupId],
 		"GET /classes/:id/finals": [OF_THE_CLASS, classGroupId],
 		"GET /classes/:id/totals": [OF_THE_CLASS, classGroupId],
@@ -123,8 +130,16 @@ function rulesFor({ world, student, lesson, threadId, noticeId, invoiceId }) {
 		"POST /lessons": [
 			["teacher"],
 			"",
-			() => ({ clientId: randomUUID(), classGroupId, subjectId, date: "2027-01-18", period: 5, room: "1" }),
+			(who) => ({
+				clientId: who === "teacher" ? addedId : randomUUID(),
+				classGroupId,
+				subjectId,
+				date: "2027-01-18",
+				period: 5,
+				room: "1",
+			}),
 		],
+		"DELETE /lessons/:id": [["teacher"], addedId],
 		"POST /threads": [OF_THE_CLASS, "", () => ({ ...text(), studentId: student.userId })],
 		"GET /threads/:id/messages": [["student", "teacher"], threadId],
 		"POST /threads/:id/messages": [["student", "teacher"], threadId, text],
@@ -148,7 +163,7 @@ test("every route admits exactly those whom its rule names, and shows a family n
 	for (const [route, [allowed, id, body]] of Object.entries(rules)) {
 		const [method, url] = route.split(" ")
 		for (const who of ANYONE) {
-			const reply = await (await school.as(who))[method.toLowerCase()](url.replace(":id", id), body?.())
+			const reply = await (await school.as(who))[method.toLowerCase()](url.replace(":id", id), body?.(who))
 			const about = `${route} as ${who}`
 			if (allowed.includes(who)) expect(reply.status, about).toBe(200)
 			else if (who in SIGNED_OUT)
