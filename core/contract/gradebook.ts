@@ -4,6 +4,12 @@ import { gradesQuerySchema } from "./grades"
 import { lessonSchema, markSchema } from "./lessons"
 import { defineView } from "./view"
 
+const entrySchema = markSchema.extend({
+	studentId: idSchema,
+	/** Given only where the class's enrolments may not name the student. */
+	displayName: z.string().optional(),
+})
+
 export const gradebookLessonSchema = lessonSchema
 	.pick({
 		id: true,
@@ -17,7 +23,7 @@ export const gradebookLessonSchema = lessonSchema
 		period: true,
 		topic: true,
 	})
-	.extend({ entries: z.array(markSchema.extend({ studentId: idSchema })) })
+	.extend({ entries: z.array(entrySchema) })
 
 /**
  * A quarter's marks of a teacher's students in the teacher's subjects, less the logs that their phone keeps:

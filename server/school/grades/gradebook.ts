@@ -17,6 +17,8 @@ import { offRosterLessonsOf } from "../lessons/offRoster"
 import { entries, lessons } from "../lessons/tables"
 import { users } from "../users/tables"
 
+type Entry = GradebookLesson["entries"][number]
+
 const loggedInSubject = prepared((db) =>
 	db
 		.select({
@@ -51,6 +53,7 @@ const marksOfLesson = prepared((db) =>
 	db
 		.select({
 			studentId: users.id,
+			displayName: users.displayName,
 			attendance: entries.attendance,
 			grade: entries.grade,
 			comment: entries.comment,
@@ -80,6 +83,9 @@ export function readGradebook(
 	const isKept = keptQuarters(quarters, today).includes(quarter)
 	const taught = classesTaught(context).find(({ id, year }) => id === classGroupId && year === quarter.year)
 	const enrolments = membersOf(db, classGroupId)
+	const listed = new Set(enrolments.map(({ studentId }) => studentId))
+	const namedIfUnlisted = ({ displayName, ...entry }: Entry): Entry =>
+		listed.has(entry.studentId) ? entry : { ...entry, displayName }
 
 	const all = [...groupBy(taught?.subjects ?? [], (course) => course.id)].flatMap(([subjectId, courses]) => {
 		const members = courses.flatMap(({ group }) => courseMembers(enrolments, group, quarter))
@@ -104,7 +110,9 @@ export function readGradebook(
 				const shown = marks.filter(
 					(mark) => isOnRecord(mark) && (isOwnCourse(lesson) || wasStillTheirs(mark.studentId, lesson.date)),
 				)
-				return (isOwnCourse(lesson) ? marks : shown).length > 0 ? { ...lesson, entries: shown } : []
+				return (isOwnCourse(lesson) ? marks : shown).length > 0
+					? { ...lesson, entries: shown.map(namedIfUnlisted) }
+					: []
 			})
 	})
 	return { lessons: all }

@@ -48,6 +48,9 @@ test(
 			counts.filter(({ drawn, applied }) => applied <= drawn / 2),
 			"kinds of step that mostly did nothing",
 		).toEqual([])
+		expect(new Set(years.flatMap(({ compared }) => compared))).toEqual(
+			new Set(["group", "moved", "substitute"]),
+		)
 		expect(grades).toBeGreaterThan(YEARS * 2)
 	},
 	60_000 + YEARS * 5000,

@@ -5,6 +5,7 @@ import { BellSchedule } from "../../school/classes/bells"
 import { membersOf } from "../../school/classes/enrolments"
 import { findClass } from "../../school/classes/lookups"
 import { textsOf } from "../phone"
+import { checkGradebooks } from "./gradebooks"
 import { checkExports, checkUnaltered, checkViews, checkWholeYear, storedGrades } from "./grades"
 import { gradeRecentLessons, typeSave } from "./saves"
 import { STEPS } from "./steps"
@@ -81,6 +82,7 @@ async function check(year: Year, gradesBefore, step) {
 	checkBookings(year)
 	await checkSync(year)
 	checkViews(year, grades)
+	await checkGradebooks(year)
 	checkExports(year, grades)
 	return grades
 }
@@ -98,5 +100,6 @@ export async function live(year: Year) {
 		taken.push(step)
 	}
 	await checkWholeYear(year, grades)
-	return { taken, grades: grades.length }
+	await checkGradebooks(year, { withOldQuarters: true })
+	return { taken, grades: grades.length, compared: [...year.gradesCompared] }
 }

@@ -28,6 +28,8 @@ export class Year {
 	readonly regraded = new Set<string>()
 	/** The subjects that this step merged away, and where their grades should now be. */
 	readonly mergedInto = new Map<string, string>()
+	/** The kinds of grade on which a gradebook and a family's Grades have been compared. */
+	readonly gradesCompared = new Set<string>()
 	/** Each has a `client` and, unless they have left, the `views` of a fresh sync. */
 	people = []
 	lessons = []

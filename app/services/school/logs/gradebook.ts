@@ -1,17 +1,38 @@
 import {
+	EMPTY_LOG,
 	gradebookId,
+	keptQuarters,
 	quarterId,
+	sameMark,
+	schoolDate,
 	type GradebookLesson,
 	type Lesson,
 	type QuarterSpan,
 } from "@school-diary/core"
-import { shownLog } from "./logBook"
+import { markIn, shownLog } from "./logBook"
 import { heldLessons, type LogEngine } from "./logEngine"
 
+export interface ShownLesson extends GradebookLesson {
+	/** The students whose marks the server does not have yet. */
+	unsent?: string[]
+}
+
 export interface SubjectMarks {
-	lessons: GradebookLesson[]
+	lessons: ShownLesson[]
 	/** False while some of them are not on this phone, so that no average can be given. */
 	isWhole: boolean
+}
+
+function withOwnLog(engine: LogEngine, lesson: Lesson): ShownLesson {
+	const held = engine.cache.get("log", lesson.id) ?? EMPTY_LOG
+	const log = shownLog(engine, lesson.id)
+	const changed =
+		log === held ? [] : log.entries.filter((entry) => !sameMark(entry, markIn(held, entry.studentId)))
+	const entries = log.entries.map((entry) => {
+		const former = log.formerStudents.find(({ studentId }) => studentId === entry.studentId)
+		return former ? { ...entry, ...former } : entry
+	})
+	return { ...lesson, topic: log.topic, entries, unsent: changed.map(({ studentId }) => studentId) }
 }
 
 /** A class's lessons in a subject and quarter, with their marks as the teacher sees them, unsent ones too. */
@@ -22,8 +43,12 @@ export function subjectMarks(
 ): SubjectMarks {
 	const { cache } = engine
 	const others = cache.get("gradebook", gradebookId(classGroupId, quarterId(quarter)))?.lessons
-	const lessons = new Map(
+	const lessons = new Map<string, ShownLesson>(
 		others?.filter((lesson) => lesson.subjectId === subjectId).map((lesson) => [lesson.id, lesson]),
+	)
+	// An older quarter's view holds the teacher's own marks too.
+	const isKept = keptQuarters(cache.get("calendar")?.quarters ?? [], schoolDate(engine.now())).some(
+		({ start }) => start === quarter.start,
 	)
 	let isWhole = others !== undefined
 	for (const lesson of heldLessons(cache)) {
@@ -35,9 +60,11 @@ export function subjectMarks(
 			date > quarter.end
 		)
 			continue
-		if (cache.get("log", id) || logVersion === 0)
-			lessons.set(id, { ...lesson, entries: shownLog(engine, id).entries })
-		else isWhole &&= lessons.has(id)
+		if (cache.get("log", id) || logVersion === 0) {
+			const shown = withOwnLog(engine, lesson)
+			// Unsent marks will revive a cancelled lesson.
+			if (!lesson.cancelled || shown.entries.length > 0) lessons.set(id, shown)
+		} else isWhole &&= lessons.has(id) || !isKept
 	}
 	return { lessons: [...lessons.values()], isWhole }
 }
