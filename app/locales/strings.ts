@@ -5,6 +5,7 @@ import { common } from "./areas/common"
 import { crashes } from "./areas/crashes"
 import { diary } from "./areas/diary"
 import { errors } from "./areas/errors"
+import { gradebook } from "./areas/gradebook"
 import { grades } from "./areas/grades"
 import { log } from "./areas/log"
 import { messages } from "./areas/messages"
@@ -18,6 +19,7 @@ export const AREAS = [
 	crashes,
 	diary,
 	errors,
+	gradebook,
 	grades,
 	log,
 	messages,

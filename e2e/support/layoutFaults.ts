@@ -23,6 +23,9 @@ export function layoutFaults(): string[] {
 			if (rects.length > 1) faults.push(`broken word: ${word[0]}`)
 			const [rect] = rects
 			if (!rect) continue
+			// A table's columns slide under its fixed ones.
+			const strip = node.parentElement.closest("[data-testid=sideways]")?.getBoundingClientRect()
+			if (strip && (rect.left < strip.left || rect.right > strip.right)) continue
 			if (rect.left < -1 || rect.right > innerWidth + 1) faults.push(`off screen: ${text}`)
 
 			let scroller = node.parentElement

@@ -35,6 +35,11 @@ export function useFont(
 	}
 }
 
+/** How much larger text is drawn than its nominal size, by the app's setting and the phone's together. */
+export function useTextZoom(): number {
+	return use(TextScale) * useWindowDimensions().fontScale
+}
+
 export function useIsWide(): boolean {
 	return useWindowDimensions().width >= TWO_PANE_WIDTH
 }

@@ -1,0 +1,214 @@
+import {
+	memo,
+	useDeferredValue,
+	useLayoutEffect,
+	useRef,
+	useState,
+	type ReactElement,
+	type ReactNode,
+} from "react"
+import {
+	Animated,
+	Platform,
+	ScrollView,
+	useWindowDimensions,
+	View,
+	type NativeScrollEvent,
+	type NativeSyntheticEvent,
+} from "react-native"
+import { SPACE, TARGET } from "../../helpers/theme"
+import { themedStyles, useIsWide, useTextZoom } from "../../hooks/ui/useTheme"
+import { useWords } from "../../hooks/ui/useWords"
+import { IconButton } from "./IconButton"
+
+export interface TableColumn<Item> {
+	key: string
+	header: ReactNode
+	cell: (item: Item) => ReactNode
+	isHighlighted?: boolean
+}
+
+/** Stays in view while the others scroll. */
+export interface FixedColumn<Item> extends TableColumn<Item> {
+	width: number
+}
+
+/** Memoize the columns and items: a cell is drawn again only when one of its two changes. */
+interface TableProps<Item> {
+	label: string
+	items: readonly Item[]
+	keyOf: (item: Item) => string
+	first: FixedColumn<Item>
+	columns: readonly TableColumn<Item>[]
+	last?: readonly FixedColumn<Item>[]
+	/** The least width of a column that scrolls. They widen to fill the table. */
+	columnWidth?: number
+	/** The column at the right edge as the table opens. */
+	openAt?: number
+	/** Follows the last row. */
+	footer?: ReactNode
+}
+
+/** Two lines of small text at the usual size. */
+const TEXT_HEIGHT = 39
+/** What is drawn moves on by this many rows or columns at a time. */
+const STEP = 3
+const SPARE = 2 * STEP
+
+function indexesFrom(start: number, end: number, count: number): number[] {
+	const from = Math.max(start, 0)
+	return Array.from({ length: Math.min(end, count) - from }, (_, index) => from + index)
+}
+
+function CellContent<Item>({ column, item }: { column: TableColumn<Item>; item: Item }): ReactNode {
+	return column.cell(item)
+}
+const Cell = memo(CellContent) as typeof CellContent
+
+/**
+ * Fills its parent, and keeps its header and outer columns in view. A row has room for two lines of small text.
+ * Only what shows is drawn at first, and a margin around it just after.
+ */
+export function Table<Item>({
+	label,
+	items,
+	keyOf,
+	first,
+	columns,
+	last = [],
+	columnWidth = TARGET,
+	openAt = 0,
+	footer,
+}: TableProps<Item>): ReactElement {
+	const { t } = useWords()
+	const styles = useStyles()
+	const screen = useWindowDimensions()
+	const isWide = useIsWide()
+	const [tableWidth, setTableWidth] = useState(screen.width)
+	const height = Math.max(TARGET + 1, Math.ceil(TEXT_HEIGHT * useTextZoom()) + SPACE.tight)
+	const room = tableWidth - [first, ...last].reduce((sum, column) => sum + column.width, 0)
+	const across = Math.max(1, Math.min(columns.length, Math.floor(room / columnWidth)))
+	const width = Math.max(columnWidth, room / across)
+	const stripWidth = width * columns.length
+
+	const strip = useRef<ScrollView>(null)
+	const [opening] = useState(() => ({ x: Math.max(0, openAt + 1 - across) * width, y: 0 }))
+	const [scrolled] = useState(() => new Animated.Value(opening.x))
+	const [leftmost, setLeftmost] = useState(Math.round(opening.x / width))
+	const [topmost, setTopmost] = useState(0)
+	// The web knows no `contentOffset`.
+	useLayoutEffect(() => strip.current?.scrollTo({ ...opening, animated: false }), [opening])
+	const follow = (index: number) => (held: number) =>
+		Math.abs(index - held) < STEP ? held : Math.round(index)
+	const onScrollAcross = Animated.event([{ nativeEvent: { contentOffset: { x: scrolled } } }], {
+		useNativeDriver: Platform.OS !== "web",
+		listener: ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) =>
+			setLeftmost(follow(nativeEvent.contentOffset.x / width)),
+	})
+	const turn = (pages: number): void =>
+		scrolled.stopAnimation((x) =>
+			strip.current?.scrollTo({ x: (Math.round(x / width) + pages * across) * width }),
+		)
+
+	const spare = useDeferredValue(SPARE, 0)
+	const down = Math.ceil(screen.height / height) - 2
+	const rowsDrawn = indexesFrom(topmost - spare, topmost + down + spare, items.length)
+	const columnsDrawn = indexesFrom(leftmost - spare, leftmost + across + spare, columns.length)
+	const scrolling = columnsDrawn.flatMap((index) => columns[index] ?? [])
+	const stripStyle = { width: stripWidth, paddingLeft: (columnsDrawn[0] ?? 0) * width }
+
+	const heading = (column: TableColumn<Item>, ownWidth: number): ReactElement => (
+		<View
+			key={column.key}
+			style={[styles.heading, column.isHighlighted && styles.highlighted, { width: ownWidth }]}
+		>
+			{column.header}
+		</View>
+	)
+	const body = (column: TableColumn<Item>, ownWidth: number): ReactElement => (
+		<View
+			key={column.key}
+			style={[
+				column.isHighlighted && styles.highlighted,
+				{ width: ownWidth, paddingTop: (rowsDrawn[0] ?? 0) * height },
+			]}
+		>
+			{rowsDrawn
+				.map((index) => items[index] as Item)
+				.map((item) => (
+					<View key={keyOf(item)} style={[styles.cell, { height }]}>
+						<Cell column={column} item={item} />
+					</View>
+				))}
+		</View>
+	)
+
+	return (
+		<View
+			role="group"
+			aria-label={label}
+			style={styles.table}
+			// A covered screen measures nothing on the web.
+			onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setTableWidth(layout.width)}
+		>
+			<View style={[styles.header, { minHeight: height }]}>
+				<View style={[styles.row, styles.first, { width: first.width }]}>
+					<View style={[styles.heading, styles.fill]}>{first.header}</View>
+					{isWide && across < columns.length && (
+						// A mouse cannot swipe.
+						<View style={[styles.row, styles.turns]}>
+							<IconButton icon="chevron-back" label={t("table.left")} onPress={() => turn(-1)} />
+							<IconButton icon="chevron-forward" label={t("table.right")} onPress={() => turn(1)} />
+						</View>
+					)}
+				</View>
+				<View testID="sideways" style={[styles.row, styles.fill, styles.clipped]}>
+					<Animated.View
+						style={[styles.row, stripStyle, { transform: [{ translateX: Animated.multiply(scrolled, -1) }] }]}
+					>
+						{scrolling.map((column) => heading(column, width))}
+					</Animated.View>
+				</View>
+				<View style={[styles.row, styles.last]}>{last.map((column) => heading(column, column.width))}</View>
+			</View>
+			<ScrollView
+				tabIndex={0}
+				scrollEventThrottle={16}
+				onScroll={({ nativeEvent }) => setTopmost(follow(nativeEvent.contentOffset.y / height))}
+			>
+				<View style={[styles.row, { height: items.length * height }]}>
+					<View style={[styles.row, styles.first]}>{body(first, first.width)}</View>
+					<Animated.ScrollView
+						ref={strip}
+						testID="sideways"
+						horizontal
+						tabIndex={0}
+						bounces={false}
+						contentOffset={opening}
+						scrollEventThrottle={1}
+						onScroll={onScrollAcross}
+						style={styles.fill}
+					>
+						<View style={[styles.row, stripStyle]}>{scrolling.map((column) => body(column, width))}</View>
+					</Animated.ScrollView>
+					<View style={[styles.row, styles.last]}>{last.map((column) => body(column, column.width))}</View>
+				</View>
+				{footer}
+			</ScrollView>
+		</View>
+	)
+}
+
+const useStyles = themedStyles((palette) => ({
+	table: { flex: 1, backgroundColor: palette.panel },
+	header: { flexDirection: "row", borderBottomWidth: 1, borderColor: palette.edge },
+	row: { flexDirection: "row" },
+	fill: { flex: 1, minWidth: 0 },
+	clipped: { overflow: "hidden" },
+	turns: { alignItems: "center" },
+	first: { zIndex: 1, boxShadow: `1px 0 0 ${palette.hairline}` },
+	last: { zIndex: 1, boxShadow: `-1px 0 0 ${palette.hairline}` },
+	heading: { justifyContent: "center" },
+	cell: { justifyContent: "center", borderBottomWidth: 1, borderColor: palette.hairline },
+	highlighted: { backgroundColor: palette.canvas },
+}))
