@@ -31,6 +31,7 @@ const APP_ORDER = [
 	"components/log",
 	"components/teacher",
 	"components/classes",
+	"components/gradebook",
 	"components/messages",
 	"components/tuition",
 	"screens/shared",

@@ -7,6 +7,7 @@ import "dayjs/locale/uz-latn.js"
 export interface Format {
 	weekday: (date: string) => string
 	shortWeekday: (date: string) => string
+	shortMonth: (date: string) => string
 	dayAndMonth: (date: string) => string
 	weekdayAndDate: (date: string) => string
 	fullDate: (date: string) => string
@@ -46,6 +47,7 @@ function formatFor(language: Locale): Format {
 		dayAndMonth,
 		weekday: (date) => capital(write(date, "dddd")),
 		shortWeekday: (date) => capital(write(date, "dd")),
+		shortMonth: (date) => write(date, "MMM").slice(0, 3),
 		weekdayAndDate: (date) => capital(write(date, `dddd, ${conventions.day}`)),
 		fullDate: (date) => write(date, conventions.full),
 		range: (from, until) =>

@@ -26,10 +26,12 @@ import { TuitionScreen } from "../screens/student/TuitionScreen"
 import { AddLessonScreen } from "../screens/teacher/AddLessonScreen"
 import { AnnouncementEditorScreen } from "../screens/teacher/AnnouncementEditorScreen"
 import { ClassFinalsScreen } from "../screens/teacher/ClassFinalsScreen"
+import { GradebookScreen } from "../screens/teacher/GradebookScreen"
 import { JournalsScreen } from "../screens/teacher/JournalsScreen"
 import { LogScreen } from "../screens/teacher/LogScreen"
 import { MyClassScreen } from "../screens/teacher/MyClassScreen"
 import { NewThreadScreen } from "../screens/teacher/NewThreadScreen"
+import { StudentScreen } from "../screens/teacher/StudentScreen"
 import { useLock } from "../stores/lock"
 import { changeSession, useSession, type Account } from "../stores/session"
 import { useTappedNews } from "../stores/tappedNews"
@@ -102,7 +104,9 @@ export const AccountNavigator = memo(function AccountNavigator({
 					<Stack.Screen name="AnnouncementEditor">
 						{({ route }) => <AnnouncementEditorScreen {...route.params} />}
 					</Stack.Screen>
-					<Stack.Screen name="NewThread" component={NewThreadScreen} />
+					<Stack.Screen name="Gradebook">{({ route }) => <GradebookScreen {...route.params} />}</Stack.Screen>
+					<Stack.Screen name="Student">{({ route }) => <StudentScreen {...route.params} />}</Stack.Screen>
+					<Stack.Screen name="NewThread">{({ route }) => <NewThreadScreen {...route.params} />}</Stack.Screen>
 					<Stack.Screen name="Thread">{({ route }) => <ThreadScreen {...route.params} />}</Stack.Screen>
 					<Stack.Screen name="Feed" component={FeedScreen} />
 					<Stack.Screen name="Board" component={BoardScreen} />

@@ -1,5 +1,5 @@
 import type { NavigatorScreenParams } from "@react-navigation/native"
-import type { AnnouncementText } from "@school-diary/core"
+import type { AnnouncementText, RosterMember } from "@school-diary/core"
 
 export type LessonRoute = { lessonId: string; date: string }
 /** With a student, the log opens at their row. */
@@ -14,6 +14,8 @@ export type GradebookRoute = {
 export type StudentRoute = GradebookRoute & { studentId: string }
 export type SubjectRoute = { subjectId: string; quarter: string }
 export type ClassRoute = { classGroupId: string }
+/** With nobody given, the teacher chooses a student. */
+export type NewThreadRoute = { to?: RosterMember }
 export type AnnouncementEditorRoute = ClassRoute & { editing?: AnnouncementText & { id: string } }
 
 /** A tab that shows a list and its detail: stacked on a phone, side by side on a wide screen. */
@@ -49,7 +51,7 @@ export type AppRoutes = {
 	ClassFinals: ClassRoute
 	MyClass: ClassRoute
 	AnnouncementEditor: AnnouncementEditorRoute
-	NewThread: undefined
+	NewThread: NewThreadRoute | undefined
 	Thread: { threadId: string }
 	Feed: undefined
 	Board: undefined

@@ -45,13 +45,21 @@ export async function teacherInDepth(phone, look, world) {
 	await phone.back()
 	await phone.tab(t("tab.Week"))
 	await look("week")
+	await phone.tab(t("tab.Classes"))
+	await phone.tap(/^7-A ./)
+	await look("gradebook")
+	await phone.choice(t("term.short.q2")).click()
+	await look("gradebook-past")
+	await phone.tap(/^Abdurahmonova/)
+	await look("student")
+	await phone.tap(t("common.back"), t("common.back"))
 }
 
 export async function teacherRest(phone, look) {
 	const { t } = phone
 	await phone.tab(t("tab.Classes"))
 	await look("classes")
-	await phone.tap(/^7-A/)
+	await phone.tap("7-A")
 	await phone.choice(t("term.short.q1")).click()
 	await look("class-finals")
 	await phone.tap(t("common.back"), starting(t("myClass.title")))

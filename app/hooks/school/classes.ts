@@ -1,6 +1,7 @@
-import { classDayId, type ViewData } from "@school-diary/core"
+import { classDayId, studentsTaught, type ViewData } from "@school-diary/core"
 import { useView } from "../engine/useView"
 import type { Query } from "../ui/query"
+import { useNow } from "./calendar"
 
 /** The teacher's own classes. */
 export function useClasses(): Query<ViewData<"classes">> {
@@ -25,4 +26,12 @@ export function useClassTimetable(classGroupId: string): Query<ViewData<"classTi
 
 export function useClassFinals(classGroupId: string): Query<ViewData<"classFinals">> {
 	return useView("classFinals", classGroupId)
+}
+
+/** Whether the teacher has this student today, and so may write to their family. */
+export function useIsOwnStudent(classGroupId: string, studentId: string): boolean {
+	const { today } = useNow()
+	const taught = useClasses().data?.classes.find(({ id }) => id === classGroupId)
+	const enrolments = useEnrolments(classGroupId).data?.enrolments ?? []
+	return !!taught && studentsTaught(taught, enrolments, today).some((one) => one.studentId === studentId)
 }

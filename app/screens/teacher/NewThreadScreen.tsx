@@ -1,4 +1,4 @@
-import { studentsTaught, type Enrolment } from "@school-diary/core"
+import { studentsTaught, type RosterMember } from "@school-diary/core"
 import { useState, type ReactElement } from "react"
 import { useClassChoice } from "../../components/classes/useClassChoice"
 import { TitledTextForm } from "../../components/messages/TitledTextForm"
@@ -13,8 +13,9 @@ import { useEnrolments } from "../../hooks/school/classes"
 import { useStartThread } from "../../hooks/school/messages"
 import { useRouter } from "../../hooks/ui/useRouter"
 import { useWords } from "../../hooks/ui/useWords"
+import type { NewThreadRoute } from "../../types/navigation"
 
-function FirstMessage({ student: { studentId, displayName } }: { student: Enrolment }): ReactElement {
+function FirstMessage({ student: { studentId, displayName } }: { student: RosterMember }): ReactElement {
 	const { t } = useWords()
 	const navigation = useRouter()
 	const startThread = useStartThread()
@@ -34,12 +35,12 @@ function FirstMessage({ student: { studentId, displayName } }: { student: Enrolm
 	)
 }
 
-export function NewThreadScreen(): ReactElement {
+export function NewThreadScreen({ to }: NewThreadRoute): ReactElement {
 	const { t, format } = useWords()
 	const { today } = useNow()
 	const { taught, choices } = useClassChoice()
 	const enrolments = useEnrolments(taught?.id ?? null).data?.enrolments ?? []
-	const [student, setStudent] = useState<Enrolment>()
+	const [student, setStudent] = useState(to)
 	if (student) return <FirstMessage student={student} />
 
 	return (
