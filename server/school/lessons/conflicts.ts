@@ -1,11 +1,18 @@
 import { randomUUID } from "node:crypto"
-import type { Conflict, Disagreement, FieldValue } from "@school-diary/core"
+import {
+	disagreements,
+	heldIn,
+	type Conflict,
+	type FieldValue,
+	type Log,
+	type LogEdit,
+} from "@school-diary/core"
 import { and, eq, sql } from "drizzle-orm"
 import type { Db } from "../../plumbing/database/open"
 import { prepared } from "../../plumbing/database/prepared"
 import { users } from "../users/tables"
 import type { LessonRow } from "./log"
-import type { SaveRow } from "./saves"
+import { savesSinceRestore, type SaveRow } from "./saves"
 import { entries } from "./tables"
 
 /** Enough for every field of a full class. The oldest give way. */
@@ -38,16 +45,21 @@ function saveThatWrote(
 export function withConflicts(
 	db: Db,
 	lesson: LessonRow,
-	found: Disagreement[],
-	deviceId: string,
+	{ held, edits, merged }: { held: Log; edits: readonly LogEdit[]; merged: Log },
+	{ deviceId, isResent }: Pick<SaveRow, "deviceId" | "isResent">,
 	ofOtherDevices: SaveRow[],
 ): Conflict[] {
-	const fresh = found.flatMap((disagreement): Conflict[] => {
-		const saveNo = saveThatWrote(db, lesson, disagreement.lost)
-		const other = ofOtherDevices.find((save) => save.no === saveNo)
-		return other
-			? [{ id: randomUUID(), deviceIds: other.isResent ? null : [other.deviceId, deviceId], ...disagreement }]
-			: []
+	// What a phone gives back after a restore may be another device's edit, and displace one that it has just sent.
+	const displaceable = isResent ? savesSinceRestore(db, { lessonNo: lesson.no, deviceId }) : []
+	const found = ofOtherDevices.length + displaceable.length > 0 ? disagreements(held, edits, merged) : []
+	const fresh = found.flatMap(({ kept, lost }): Conflict[] => {
+		const saveNo = saveThatWrote(db, lesson, lost)
+		const rivals =
+			heldIn(held, lost).value === lost.value ? [...ofOtherDevices, ...displaceable] : ofOtherDevices
+		const rival = rivals.find((save) => save.no === saveNo)
+		if (!rival) return []
+		const deviceIds = isResent || rival.isResent ? null : [rival.deviceId, deviceId]
+		return [{ id: randomUUID(), deviceIds, kept, lost }]
 	})
 	return [...(lesson.conflicts ?? []), ...fresh].slice(-CONFLICTS_KEPT)
 }

@@ -1,5 +1,4 @@
 import {
-	disagreements,
 	EMPTY_LOG,
 	heldIn,
 	isLogComplete,
@@ -89,8 +88,13 @@ export function saveLog(school: School, viewer: Viewer, lessonId: string, save: 
 	const update = narrowTo(roster, accepted.update)
 	const merged = mergeLog(held, update)
 	const leftOut = leftOutOf(accepted.update, roster, merged)
-	const found = ofOtherDevices.length > 0 ? disagreements(held, update.edits, merged) : []
-	const conflicts = withConflicts(db, lesson, found, viewer.deviceId, ofOtherDevices)
+	const conflicts = withConflicts(
+		db,
+		lesson,
+		{ held, edits: update.edits, merged },
+		{ deviceId: viewer.deviceId, isResent: !!save.isResent },
+		ofOtherDevices,
+	)
 	const changes = entryChanges(held, merged, roster)
 	const logStatus = isLogComplete(
 		merged,

@@ -1,4 +1,5 @@
-import { eq, getTableColumns, sql } from "drizzle-orm"
+import { and, eq, getTableColumns, gt, sql } from "drizzle-orm"
+import { readEpoch } from "../../plumbing/database/epoch"
 import type { Db } from "../../plumbing/database/open"
 import { placeholders, prepared } from "../../plumbing/database/prepared"
 import { devices } from "../accounts/tables"
@@ -46,6 +47,18 @@ export function earlierSaves(
 		repeated: rows.find((row) => row.clientId === save.clientId && row.teacherId === teacherId),
 		ofOtherDevices: rows.filter((row) => row.deviceId !== save.deviceId || row.isResent),
 	}
+}
+
+export function savesSinceRestore(
+	db: Db,
+	{ lessonNo, deviceId }: Pick<SaveRow, "lessonNo" | "deviceId">,
+): SaveRow[] {
+	const isLater = gt(saves.arrivedAt, readEpoch(db).restoredTo ?? 0)
+	return db
+		.select()
+		.from(saves)
+		.where(and(eq(saves.lessonNo, lessonNo), eq(saves.deviceId, deviceId), isLater))
+		.all()
 }
 
 /** Returns the save's number. */

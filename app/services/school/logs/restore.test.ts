@@ -30,6 +30,41 @@ test("a save's own reply reveals a restore before any sync does", async () => {
 	expect(await onServer()).toEqual([5, 4])
 })
 
+test("both are told when a phone gives back another device's grade over its own unsent one", async () => {
+	const { world, simulation, phone, grade, save, gradeAndSave, sync, onServer } = await phoneInClass()
+	const tablet = await simulation.phone("t.math")
+	const backup = world.backUp()
+	await grade(phone, "s0701", 3)
+	await simulation.wait(MINUTE)
+	await gradeAndSave(tablet, 5)
+	await sync(phone)
+	await world.restore(backup)
+	await save(phone)
+	await sync(phone, tablet)
+	expect(await onServer()).toEqual([5, null])
+	for (const { engine } of [phone, tablet])
+		expect(logNotices(engine)).toMatchObject([{ conflicts: [{ kept: { value: 5 }, lost: { value: 3 } }] }])
+})
+
+test("a phone's own corrections are no conflict after a restore", async () => {
+	const { world, simulation, phone, grade, gradeAndSave, sync, onServer } = await phoneInClass()
+	async function gradeBoth(value) {
+		await simulation.wait(MINUTE)
+		await grade(phone, "s0702", value)
+		await gradeAndSave(phone, value)
+		await sync(phone)
+	}
+	await gradeBoth(3)
+	const backup = world.backUp()
+	await gradeBoth(4)
+	await world.restore(backup)
+	await simulation.wait(MINUTE)
+	await gradeAndSave(phone, 5)
+	await sync(phone)
+	expect(await onServer()).toEqual([5, 4])
+	expect(logNotices(phone.engine)).toMatchObject([{ conflicts: [] }])
+})
+
 test("a restore that lost nothing queues and says nothing", async () => {
 	const { world, phone, gradeAndSave, sync, logOnServer } = await phoneInClass()
 	await gradeAndSave(phone, 5)
