@@ -48,7 +48,7 @@ export async function teacherInDepth(phone, look, world) {
 	await phone.tab(t("tab.Classes"))
 	await phone.tap(/^7-A ./)
 	await look("gradebook")
-	await phone.choice(t("term.short.q2")).click()
+	await phone.choice(t("term.short.q1")).click()
 	await look("gradebook-past")
 	await phone.tap(/^Abdurahmonova/)
 	await look("student")

@@ -24,7 +24,7 @@ interface GradebookTableProps extends ShownGradebook {
 }
 
 /** At the usual text size. A phone's names stop growing, so that some lessons always show. */
-const WIDTHS = { name: 112, largestName: 132, wideName: 200, lesson: 34, figure: 44 }
+const WIDTHS = { name: 112, largestName: 132, wideName: 220, lesson: 34, figure: 44 }
 
 function useLessonColumns(
 	route: GradebookRoute,

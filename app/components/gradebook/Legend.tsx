@@ -41,6 +41,6 @@ export function Legend(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-	legend: { padding: SPACE.snug, columnGap: SPACE.gutter },
-	entry: { maxWidth: "100%" },
+	legend: { padding: SPACE.snug },
+	entry: { maxWidth: "100%", paddingRight: SPACE.snug },
 })

@@ -45,7 +45,7 @@ export function ClassesScreen(): ReactElement {
 						.map(({ title, detail, course }) => (
 							<ListRow
 								key={dotted(title, detail)}
-								icon="grid-outline"
+								icon="journal-outline"
 								title={title}
 								detail={detail}
 								onPress={() => navigation.navigate("Gradebook", { ...course, quarter })}

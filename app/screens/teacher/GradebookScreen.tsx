@@ -34,7 +34,7 @@ export function GradebookScreen({ classGroupId, group, subjectId, quarter }: Gra
 	if (!names)
 		return (
 			<Screen header={<DetailHeader title={t("gradebook.title")} />}>
-				<Blank icon="grid-outline" title={t("gradebook.notYours")} text={t("gradebook.notYoursHelp")} />
+				<Blank icon="journal-outline" title={t("gradebook.notYours")} text={t("gradebook.notYoursHelp")} />
 			</Screen>
 		)
 	return (
