@@ -1,4 +1,5 @@
-import { classDayId, studentsTaught, type ViewData } from "@school-diary/core"
+import { classDayId, studentsTaught, withNamesakesApart, type ViewData } from "@school-diary/core"
+import { useMemo } from "react"
 import { useView } from "../engine/useView"
 import type { Query } from "../ui/query"
 import { useNow } from "./calendar"
@@ -12,8 +13,14 @@ export function useClassName(classGroupId: string): string | undefined {
 	return useClasses().data?.classes.find(({ id }) => id === classGroupId)?.name
 }
 
+/** A class's stays, with namesakes told apart. */
 export function useEnrolments(classGroupId: string | null): Query<ViewData<"enrolments">> {
-	return useView("enrolments", classGroupId)
+	const view = useView("enrolments", classGroupId)
+	const data = useMemo(
+		() => view.data && { enrolments: withNamesakesApart(view.data.enrolments) },
+		[view.data],
+	)
+	return { ...view, data }
 }
 
 export function useClassAttendance(classGroupId: string, date: string): Query<ViewData<"attendance">> {
