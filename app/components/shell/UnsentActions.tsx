@@ -8,7 +8,14 @@ import { ConfirmButton } from "../ui/Dialog"
 import { Column, Row } from "../ui/Flex"
 
 /** Why an item has not gone, with Retry and Discard. */
-export function UnsentActions({ item }: { item: UnsentItem }): ReactElement {
+export function UnsentActions({
+	item,
+	onDiscard,
+}: {
+	item: UnsentItem
+	/** For discarding more than this item. */
+	onDiscard?: () => void
+}): ReactElement {
 	const { t } = useWords()
 	const { retry, discard, mayHaveArrived } = useUnsentActions(item)
 	return (
@@ -22,7 +29,7 @@ export function UnsentActions({ item }: { item: UnsentItem }): ReactElement {
 					grow
 					label={t("unsent.discard")}
 					text={t(mayHaveArrived ? "unsent.discardMayHaveArrived" : "unsent.discardEffect")}
-					onPress={discard}
+					onPress={onDiscard ?? discard}
 				/>
 			</Row>
 		</Column>

@@ -4,6 +4,8 @@ export const unsent = inThreeLanguages({
 	en: {
 		"unsent.title": "Unsent work",
 		"unsent.none": "Everything has been sent",
+		"unsent.marked": "Students marked: {{number}}",
+		"unsent.loses": "Discard would lose: {{what}}",
 		"unsent.discard": "Discard",
 		"unsent.discardEffect": "These changes are only on this phone, and will be lost.",
 		"unsent.discardMayHaveArrived":
@@ -15,6 +17,8 @@ export const unsent = inThreeLanguages({
 	ru: {
 		"unsent.title": "Ждёт отправки",
 		"unsent.none": "Всё отправлено",
+		"unsent.marked": "Отмечено учеников: {{number}}",
+		"unsent.loses": "При удалении пропадёт: {{what}}",
 		"unsent.discard": "Удалить",
 		"unsent.discardEffect": "Эти изменения есть только на этом телефоне и будут потеряны.",
 		"unsent.discardMayHaveArrived":
@@ -26,6 +30,8 @@ export const unsent = inThreeLanguages({
 	uz: {
 		"unsent.title": "Yuborilmagan",
 		"unsent.none": "Hammasi yuborilgan",
+		"unsent.marked": "Belgilangan o‘quvchilar: {{number}}",
+		"unsent.loses": "O‘chirilsa, yo‘qoladi: {{what}}",
 		"unsent.discard": "O‘chirish",
 		"unsent.discardEffect": "Bu o‘zgarishlar faqat shu telefonda bor va yo‘qoladi.",
 		"unsent.discardMayHaveArrived":

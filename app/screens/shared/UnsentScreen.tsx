@@ -1,8 +1,9 @@
-import type { Lesson } from "@school-diary/core"
+import { LOG_TEXTS, type Lesson } from "@school-diary/core"
 import type { ReactElement } from "react"
 import { DetailHeader } from "../../components/shell/Headers"
 import { Screen } from "../../components/shell/Screen"
 import { UnsentActions } from "../../components/shell/UnsentActions"
+import { Hint } from "../../components/ui/AppText"
 import { Blank } from "../../components/ui/Blank"
 import { Button } from "../../components/ui/Button"
 import { Card } from "../../components/ui/Card"
@@ -11,7 +12,8 @@ import { Fact } from "../../components/ui/Fact"
 import { Row } from "../../components/ui/Flex"
 import { StateBadge } from "../../components/ui/StateBadge"
 import { classAndGroup, dotted } from "../../helpers/format"
-import { useUnsent, type UnsentSummary } from "../../hooks/school/unsent"
+import { useUnsentState } from "../../hooks/school/logs"
+import { useUnsent, useUnsentLog } from "../../hooks/school/unsent"
 import { useRouter } from "../../hooks/ui/useRouter"
 import { useWords } from "../../hooks/ui/useWords"
 
@@ -19,8 +21,16 @@ function UnsentLog({ lesson }: { lesson: Lesson }): ReactElement {
 	const { t, format } = useWords()
 	const navigation = useRouter()
 	const { id: lessonId, date, period } = lesson
+	const state = useUnsentState(lessonId)
+	const { first, edits, discard } = useUnsentLog(lessonId)
+	const marked = new Set(edits.flatMap((edit) => edit.studentId ?? [])).size
+	const what = dotted(
+		...LOG_TEXTS.map((field) => edits.some((edit) => edit.field === field) && t(`lesson.${field}`)),
+		marked > 0 && t("unsent.marked", { number: marked }),
+	)
 	return (
-		<>
+		<Card>
+			<Row>{state && <StateBadge state={state} />}</Row>
 			<Fact
 				label={t("log.title")}
 				text={dotted(
@@ -30,46 +40,33 @@ function UnsentLog({ lesson }: { lesson: Lesson }): ReactElement {
 					t("lesson.period", { period }),
 				)}
 			/>
+			{what !== "" && <Hint>{t("unsent.loses", { what })}</Hint>}
 			<Button label={t("common.open")} onPress={() => navigation.navigate("Log", { lessonId, date })} />
-		</>
-	)
-}
-
-function UnsentContent({ summary }: { summary: UnsentSummary }): ReactElement {
-	const { t } = useWords()
-	return "lesson" in summary ? (
-		<UnsentLog lesson={summary.lesson} />
-	) : (
-		<Fact label={t(summary.label)} text={summary.text} />
+			{first ? (
+				<UnsentActions item={first} onDiscard={discard} />
+			) : (
+				<ConfirmButton label={t("unsent.discard")} text={t("unsent.discardEffect")} onPress={discard} />
+			)}
+		</Card>
 	)
 }
 
 export function UnsentScreen(): ReactElement {
 	const { t } = useWords()
-	const { items, drafted, discardDraft } = useUnsent()
+	const { lessons, texts } = useUnsent()
 	return (
 		<Screen header={<DetailHeader title={t("unsent.title")} />}>
-			{items.length + drafted.length === 0 && <Blank icon="cloud-done-outline" title={t("unsent.none")} />}
-			{items.map((item) => (
+			{lessons.length + texts.length === 0 && <Blank icon="cloud-done-outline" title={t("unsent.none")} />}
+			{lessons.map((lesson) => (
+				<UnsentLog key={lesson.id} lesson={lesson} />
+			))}
+			{texts.map(({ item, label, text }) => (
 				<Card key={item.id}>
 					<Row>
 						<StateBadge state={item.state} />
 					</Row>
-					<UnsentContent summary={item.summary} />
+					<Fact label={t(label)} text={text} />
 					<UnsentActions item={item} />
-				</Card>
-			))}
-			{drafted.map((lesson) => (
-				<Card key={lesson.id}>
-					<Row>
-						<StateBadge state="unsaved" />
-					</Row>
-					<UnsentLog lesson={lesson} />
-					<ConfirmButton
-						label={t("unsent.discard")}
-						text={t("unsent.discardEffect")}
-						onPress={() => discardDraft(lesson.id)}
-					/>
 				</Card>
 			))}
 		</Screen>
