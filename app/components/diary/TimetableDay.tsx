@@ -23,7 +23,7 @@ export function TimetableDay({ date, isToday, onPress }: TimetableDayProps): Rea
 	return (
 		<Tappable onPress={onPress} style={[styles.cell, isToday && styles.today]}>
 			<View style={[styles.band, isToday && styles.todayBand]}>
-				<AppText size="small" bold centered color={isToday ? "onBright" : "brand"}>
+				<AppText size="small" bold centered color={isToday ? "brand" : "ink"}>
 					{dotted(`${format.shortWeekday(date)} ${Number(date.slice(-2))}`, isToday && t("diary.today"))}
 				</AppText>
 			</View>
@@ -60,7 +60,7 @@ const useStyles = themedStyles((palette) => ({
 		backgroundColor: palette.panel,
 	},
 	today: { borderColor: palette.brand },
-	band: { padding: SPACE.tight, backgroundColor: palette.brandWash },
-	todayBand: { backgroundColor: palette.blush },
+	band: { padding: SPACE.tight, borderBottomWidth: 1, borderColor: palette.hairline },
+	todayBand: { backgroundColor: palette.brandWash },
 	lessons: { padding: SPACE.snug },
 }))

@@ -11,13 +11,15 @@ interface CardProps {
 	onPress?: () => void
 	/** Outlined, as the one open beside the list or the one that matters now. */
 	isHighlighted?: boolean
+	/** For controls, whose targets bring their own room. */
+	isTight?: boolean
 }
 
 const ROWS_IN_VIEW = 7
 
-export function Card({ children, onPress, isHighlighted }: CardProps): ReactElement {
+export function Card({ children, onPress, isHighlighted, isTight }: CardProps): ReactElement {
 	const styles = useStyles()
-	const style = [styles.card, styles.padded, isHighlighted && styles.highlighted]
+	const style = [styles.card, styles.padded, isTight && styles.tight, isHighlighted && styles.highlighted]
 	return onPress ? (
 		<Tappable onPress={onPress} style={style}>
 			{children}
@@ -27,7 +29,7 @@ export function Card({ children, onPress, isHighlighted }: CardProps): ReactElem
 	)
 }
 
-/** Rows divided by lines, under a pink band when there is a title. */
+/** Rows divided by lines, under a pale band when there is a title. */
 export function RowsCard({ title, children }: { title?: string; children: ReactNode }): ReactElement {
 	const styles = useStyles()
 	const rows = useFirstThenAll(Children.toArray(children), ROWS_IN_VIEW)
@@ -35,7 +37,7 @@ export function RowsCard({ title, children }: { title?: string; children: ReactN
 		<View style={[styles.card, styles.clipped]}>
 			{title !== undefined && (
 				<View style={styles.band}>
-					<AppText role="heading" bold centered color="onBright">
+					<AppText role="heading" bold centered color="brand">
 						{title}
 					</AppText>
 				</View>
@@ -56,8 +58,9 @@ const useStyles = themedStyles((palette) => ({
 		boxShadow: `0 4px 12px ${palette.shadow}`,
 	},
 	padded: { padding: SPACE.gutter, gap: SPACE.snug },
+	tight: { paddingHorizontal: SPACE.tight, paddingTop: 2, paddingBottom: SPACE.tight, gap: 2 },
 	highlighted: { borderColor: palette.brand, borderWidth: 2, padding: SPACE.gutter - 1 },
 	clipped: { overflow: "hidden" },
-	band: { padding: SPACE.snug, backgroundColor: palette.blush },
+	band: { paddingHorizontal: SPACE.snug, paddingVertical: SPACE.tight, backgroundColor: palette.brandWash },
 	divided: { borderTopWidth: 1, borderTopColor: palette.hairline },
 }))
