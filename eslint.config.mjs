@@ -61,7 +61,7 @@ const SERVER_ORDER = [
 ]
 const NO_ENGINE = [
 	{ regex: "^(axios|swr|zustand)(/|$)|async-storage|^expo-(sqlite|secure-store)" },
-	{ regex: "/hooks/engine/|/services/(?!phone/(biometrics|errorLog|sharing)$)" },
+	{ regex: "/hooks/engine/|/services/(?!phone/(biometrics|errorLog|keyboard|sharing)$)" },
 	{ regex: "/stores/session$", importNames: ["engineOf"] },
 	{
 		regex: "^@school-diary/core$",

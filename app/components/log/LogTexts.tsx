@@ -7,15 +7,14 @@ import {
 	type Lesson,
 } from "@school-diary/core"
 import { useMemo, type ReactElement } from "react"
-import { dotted } from "../../helpers/format"
 import { useKeptLessons } from "../../hooks/school/diary"
 import type { LogEditor } from "../../hooks/school/logEditor"
 import { useShownLog } from "../../hooks/school/logs"
 import { useWords } from "../../hooks/ui/useWords"
 import { Card } from "../ui/Card"
-import { Fact } from "../ui/Fact"
 import { Field } from "../ui/Field"
 import { DisplacedPlans } from "./DisplacedPlans"
+import { LastLesson } from "./LastLesson"
 
 const LIMITS = { topic: TOPIC_LIMIT, homework: HOMEWORK_LIMIT }
 
@@ -37,24 +36,20 @@ export function LogTexts({ editor }: { editor: LogEditor }): ReactElement {
 		topic: log.topic ?? known?.topic,
 		homework: log.homework ?? known?.homework,
 	}))
-	const { t, format } = useWords()
+	const { t } = useWords()
 	const lessons = useKeptLessons()
 	const previous = useMemo(
 		() => lessons.filter((earlier) => precedes(earlier, lesson)).at(-1),
 		[lesson, lessons],
 	)
 	return (
-		<Card>
-			{previous && (
-				<Fact
-					label={dotted(t("log.previous"), format.dayAndMonth(previous.date))}
-					text={dotted(previous.topic, previous.homework)}
-				/>
-			)}
+		<Card isTight>
+			{previous && <LastLesson lesson={previous} />}
 			{LOG_TEXTS.map((field) => (
 				<Field
 					key={field}
 					label={t(`lesson.${field}`)}
+					labelOnEdge
 					multiline
 					readOnly={!isEditable}
 					maxLength={LIMITS[field]}

@@ -1,7 +1,7 @@
 import type { Mark } from "@school-diary/core"
 import { memo, type ReactElement } from "react"
-import { RADIUS } from "../../helpers/theme"
-import { themedStyles } from "../../hooks/ui/useTheme"
+import { RADIUS, toneOfGrade, TONES } from "../../helpers/theme"
+import { themedStyles, usePalette } from "../../hooks/ui/useTheme"
 import { useWords } from "../../hooks/ui/useWords"
 import { AppText } from "../ui/AppText"
 import { Icon } from "../ui/Icon"
@@ -32,9 +32,9 @@ export const AttendanceKey = memo(function AttendanceKey({
 			aria-checked={isOn}
 			disabled={!isEnabled}
 			onPress={() => onChange({ attendance: isOn ? "present" : value })}
-			style={[styles.key, !isEnabled && styles.off, isOn && styles[value]]}
+			style={[styles.key, isOn ? styles[value] : !isEnabled && styles.off]}
 		>
-			<Icon name={ICONS[value]} size={22} color={isOn ? "onBright" : "inkSoft"} />
+			<Icon name={ICONS[value]} size={20} color={isOn ? "onBright" : "inkSoft"} />
 		</Tappable>
 	)
 })
@@ -45,6 +45,8 @@ export const GradeKey = memo(function GradeKey({
 	isEnabled,
 	onChange,
 }: KeyProps<number>): ReactElement {
+	const palette = usePalette()
+	const { ink, wash } = TONES[toneOfGrade(value)]
 	const { t } = useWords()
 	const styles = useStyles()
 	return (
@@ -54,11 +56,46 @@ export const GradeKey = memo(function GradeKey({
 			aria-checked={isOn}
 			disabled={!isEnabled}
 			onPress={() => onChange({ grade: isOn ? null : value })}
-			style={[styles.key, !isEnabled && styles.off, isOn && styles.given]}
+			style={[
+				styles.key,
+				isOn ? { borderColor: palette[ink], backgroundColor: palette[wash] } : !isEnabled && styles.off,
+			]}
 		>
-			<AppText size="section" bold color={isOn ? "onBrand" : isEnabled ? "ink" : "inkSoft"}>
+			<AppText size={isOn ? "section" : "body"} bold={isOn} color={isOn ? ink : "inkSoft"}>
 				{value}
 			</AppText>
+		</Tappable>
+	)
+})
+
+interface CommentKeyProps {
+	hasComment: boolean
+	isOpen: boolean
+	isEnabled: boolean
+	onToggle: (isOpen: boolean) => void
+}
+
+export const CommentKey = memo(function CommentKey({
+	hasComment,
+	isOpen,
+	isEnabled,
+	onToggle,
+}: CommentKeyProps): ReactElement {
+	const { t } = useWords()
+	const styles = useStyles()
+	return (
+		<Tappable
+			aria-label={t("log.comment")}
+			aria-expanded={isOpen}
+			disabled={!isEnabled}
+			onPress={() => onToggle(!isOpen)}
+			style={[styles.key, !isEnabled && styles.off]}
+		>
+			<Icon
+				name={hasComment ? "chatbubble" : "chatbubble-outline"}
+				size={18}
+				color={hasComment ? "brand" : "inkSoft"}
+			/>
 		</Tappable>
 	)
 })
@@ -67,12 +104,12 @@ const useStyles = themedStyles((palette) => ({
 	key: {
 		flex: 1,
 		alignItems: "center",
-		borderRadius: RADIUS.chip,
-		borderWidth: 1.5,
-		borderColor: palette.edge,
+		borderRadius: RADIUS.tile,
+		borderWidth: 2,
+		borderColor: "transparent",
+		outlineOffset: -2,
 	},
 	absent: { borderColor: palette.alertInk, backgroundColor: palette.absentFill },
 	late: { borderColor: palette.cautionInk, backgroundColor: palette.lateFill },
-	given: { borderColor: palette.brand, backgroundColor: palette.brand },
-	off: { borderColor: palette.canvas, backgroundColor: palette.canvas },
+	off: { opacity: 0.35 },
 }))

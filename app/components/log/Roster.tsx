@@ -1,14 +1,19 @@
-import { ATTENDANCE, totalOf, type RosterMember } from "@school-diary/core"
-import { memo, useDeferredValue, type ReactElement } from "react"
-import { StyleSheet } from "react-native"
+import { ATTENDANCE, totalOf, type Lesson, type RosterMember } from "@school-diary/core"
+import { memo, useDeferredValue, useMemo, type ReactElement } from "react"
+import { StyleSheet, useWindowDimensions, View } from "react-native"
 import { SPACE } from "../../helpers/theme"
-import { useOtherGrades } from "../../hooks/school/gradebook"
+import { useGradebookRoute, useOtherGrades } from "../../hooks/school/gradebook"
 import type { LogEditor } from "../../hooks/school/logEditor"
 import { useHeadCounts } from "../../hooks/school/logs"
+import { useRouter } from "../../hooks/ui/useRouter"
+import { useWords } from "../../hooks/ui/useWords"
+import { HAS_KEYBOARD, keyPressProps } from "../../services/phone/keyboard"
+import { Hint } from "../ui/AppText"
 import { LoadingOrError } from "../ui/Blank"
 import { RowsCard } from "../ui/Card"
 import { Row } from "../ui/Flex"
 import { StateBadge } from "../ui/StateBadge"
+import { useRowFocus } from "./rosterKeys"
 import { RosterRow } from "./RosterRow"
 
 const NO_GRADES = totalOf([])
@@ -29,28 +34,68 @@ function HeadCounts({ lessonId, members }: { lessonId: string; members: RosterMe
 	return <Badges counts={useDeferredValue(counts)} />
 }
 
-export function Roster({ editor }: { editor: LogEditor }): ReactElement {
-	const { lesson, roster, access, changeMark } = editor
+/** From this width of the window, a name and its keys share a line, even beside the day's list. */
+const ONE_LINE_WIDTH = 960
+
+/** Stays the same function between draws, so that the rows do not draw again. */
+function useStudentOpener(lesson: Lesson): ((studentId: string) => void) | undefined {
+	const navigation = useRouter()
+	const { classGroupId, group, subjectId } = lesson
+	const quarter = useGradebookRoute(lesson)?.quarter
+	return useMemo(
+		() =>
+			quarter === undefined
+				? undefined
+				: (studentId: string): void =>
+						navigation.navigate("Student", { classGroupId, group, subjectId, quarter, studentId }),
+		[classGroupId, group, navigation, quarter, subjectId],
+	)
+}
+
+export function Roster({ editor, soughtId }: { editor: LogEditor; soughtId?: string }): ReactElement {
+	const { lesson, roster, access, changeMark, save } = editor
+	const { t } = useWords()
 	const totals = useOtherGrades(lesson)
+	const openStudent = useStudentOpener(lesson)
+	const { refs, focusRow } = useRowFocus(roster.data?.length ?? 0)
+	const isOneLine = useWindowDimensions().width >= ONE_LINE_WIDTH
+	const isEditable = access === "full"
 	if (!roster.data) return <LoadingOrError query={roster} />
+
+	function takeKey(key: string, isHeld: boolean): boolean {
+		if (key === "save" && isEditable && !isHeld) save()
+		return key === "save"
+	}
+
 	return (
-		<RowsCard>
-			{!editor.isMissing && <HeadCounts lessonId={lesson.id} members={roster.data} />}
-			{roster.data.map(({ studentId, displayName }) => (
-				<RosterRow
-					key={studentId}
-					lessonId={lesson.id}
-					studentId={studentId}
-					name={displayName}
-					ofQuarter={totals && (totals.get(studentId) ?? NO_GRADES)}
-					isEditable={access === "full"}
-					onChange={changeMark}
-				/>
-			))}
-		</RowsCard>
+		<View {...keyPressProps(takeKey)} style={!isOneLine && styles.edgeToEdge}>
+			<RowsCard>
+				{!editor.isMissing && <HeadCounts lessonId={lesson.id} members={roster.data} />}
+				{HAS_KEYBOARD && isOneLine && isEditable && <Hint style={styles.hint}>{t("log.keyboard")}</Hint>}
+				{roster.data.map(({ studentId, displayName }, index) => (
+					<RosterRow
+						key={studentId}
+						lessonId={lesson.id}
+						studentId={studentId}
+						index={index}
+						name={displayName}
+						nameRef={refs[index]}
+						ofQuarter={totals && (totals.get(studentId) ?? NO_GRADES)}
+						isEditable={isEditable}
+						isOneLine={isOneLine}
+						isSought={studentId === soughtId}
+						onChange={changeMark}
+						onOpen={openStudent}
+						focusRow={focusRow}
+					/>
+				))}
+			</RowsCard>
+		</View>
 	)
 }
 
 const styles = StyleSheet.create({
-	counts: { padding: SPACE.snug },
+	edgeToEdge: { marginHorizontal: -SPACE.snug },
+	counts: { paddingHorizontal: SPACE.snug, paddingVertical: 6, justifyContent: "center" },
+	hint: { paddingHorizontal: SPACE.gutter, paddingVertical: SPACE.tight },
 })

@@ -7,50 +7,59 @@ import {
 	type GradeTotal,
 	type Mark,
 } from "@school-diary/core"
-import { memo, useCallback, useState, type ReactElement } from "react"
-import { Platform, StyleSheet } from "react-native"
-import { SPACE, TARGET } from "../../helpers/theme"
+import { memo, useCallback, useState, type ReactElement, type Ref } from "react"
+import { Platform, View } from "react-native"
+import { RADIUS, SPACE, TARGET } from "../../helpers/theme"
 import { useShownMark } from "../../hooks/school/logs"
+import { themedStyles } from "../../hooks/ui/useTheme"
 import { useWords } from "../../hooks/ui/useWords"
+import { keyPressProps } from "../../services/phone/keyboard"
 import { AppText, Hint } from "../ui/AppText"
 import { Field } from "../ui/Field"
 import { Column, Row } from "../ui/Flex"
-import { Icon } from "../ui/Icon"
+import { Spotlight } from "../ui/Spotlight"
 import { Tappable } from "../ui/Tappable"
-import { AttendanceKey, GradeKey } from "./MarkKeys"
+import { AttendanceKey, CommentKey, GradeKey } from "./MarkKeys"
+import { effectOfKey } from "./rosterKeys"
 
-interface RosterRowProps {
-	lessonId: string
+interface StudentProps {
 	studentId: string
+	index: number
 	name: string
+	nameRef: Ref<View> | undefined
+	isOneLine: boolean
+	/** Opens the student's page. A substitute has none. */
+	onOpen: ((studentId: string) => void) | undefined
+}
+
+interface RosterRowProps extends StudentProps {
+	lessonId: string
 	/** The grades of the quarter's other lessons; null when they are not known. */
 	ofQuarter: GradeTotal | null
 	isEditable: boolean
+	/** The log was opened at this student. */
+	isSought: boolean
 	onChange: (studentId: string, change: Partial<Mark>) => void
+	focusRow: (index: number) => void
 }
 
 const GRADES = [2, 3, 4, 5]
 
-interface NameLineProps {
-	name: string
-	average: number | null | undefined
-	hasComment: boolean
-	isCommenting: boolean
-	isEditable: boolean
-	onCommenting: (isCommenting: boolean) => void
-}
-
 const NameLine = memo(function NameLine({
+	studentId,
+	index,
 	name,
+	nameRef,
+	isOneLine,
+	onOpen,
 	average,
-	hasComment,
-	isCommenting,
-	isEditable,
-	onCommenting,
-}: NameLineProps): ReactElement {
+}: StudentProps & { average: number | null | undefined }): ReactElement {
 	const { t } = useWords()
-	return (
-		<Row style={styles.person}>
+	const styles = useStyles()
+	const style = [styles.person, isOneLine ? styles.personBeside : styles.personAbove]
+	const line = (
+		<Row>
+			<Hint style={styles.number}>{index + 1}</Hint>
 			<Column fill>
 				<AppText bold>{name}</AppText>
 			</Column>
@@ -59,97 +68,110 @@ const NameLine = memo(function NameLine({
 					{formatAverage(average)}
 				</Hint>
 			)}
-			<Tappable
-				aria-label={t("log.comment")}
-				aria-expanded={isCommenting}
-				disabled={!isEditable}
-				onPress={() => onCommenting(!isCommenting)}
-				style={styles.comment}
-			>
-				<Icon
-					name={hasComment ? "chatbubble" : "chatbubble-outline"}
-					size={20}
-					color={hasComment ? "brand" : "inkSoft"}
-				/>
-			</Tappable>
 		</Row>
+	)
+	return onOpen ? (
+		<Tappable ref={nameRef} onPress={() => onOpen(studentId)} style={style}>
+			{line}
+		</Tappable>
+	) : (
+		<View ref={nameRef} tabIndex={0} style={style}>
+			{line}
+		</View>
 	)
 })
 
 export const RosterRow = memo(function RosterRow({
 	lessonId,
-	studentId,
-	name,
 	ofQuarter,
 	isEditable,
+	isSought,
 	onChange,
+	focusRow,
+	...student
 }: RosterRowProps): ReactElement {
+	const { studentId, index, name, isOneLine } = student
 	const { t } = useWords()
+	const styles = useStyles()
 	const [isCommenting, setCommenting] = useState(false)
 	const { attendance, grade, comment } = useShownMark(lessonId, studentId)
+	const isAbsent = attendance === "absent"
 	const average = ofQuarter ? averageOf(addTotals(ofQuarter, totalOf([grade]))) : undefined
 	const change = useCallback((part: Partial<Mark>) => onChange(studentId, part), [onChange, studentId])
 
+	function takeKey(key: string, isHeld: boolean): boolean {
+		const effect = isEditable ? effectOfKey(key, isAbsent) : undefined
+		// A digit held too long must not grade the rest of the class.
+		if (!effect || (isHeld && effect.change)) return false
+		if (effect.change) change(effect.change)
+		focusRow(index + effect.step)
+		return true
+	}
+
 	return (
-		<Column role="group" aria-label={name} gap="hair" style={styles.student}>
-			<Row wrap style={styles.parts}>
-				<NameLine
-					name={name}
-					average={average}
-					hasComment={!!comment}
-					isCommenting={isCommenting}
-					isEditable={isEditable}
-					onCommenting={setCommenting}
-				/>
-				<Row style={styles.keys}>
-					<AttendanceKey
-						value="absent"
-						isOn={attendance === "absent"}
-						isEnabled={isEditable}
-						onChange={change}
-					/>
+		<View role="group" aria-label={name} style={styles.student}>
+			{isSought && <Spotlight />}
+			<View {...keyPressProps(takeKey)} style={isOneLine ? styles.oneLine : styles.twoLines}>
+				<NameLine {...student} average={average} />
+				<View style={[styles.keys, !isOneLine && styles.keysBelow]}>
+					<AttendanceKey value="absent" isOn={isAbsent} isEnabled={isEditable} onChange={change} />
 					<AttendanceKey value="late" isOn={attendance === "late"} isEnabled={isEditable} onChange={change} />
 					{GRADES.map((value) => (
 						<GradeKey
 							key={value}
 							value={value}
 							isOn={grade === value}
-							isEnabled={isEditable && attendance !== "absent"}
+							isEnabled={isEditable && !isAbsent}
 							onChange={change}
 						/>
 					))}
-				</Row>
-			</Row>
+					<CommentKey
+						hasComment={!!comment}
+						isOpen={isCommenting}
+						isEnabled={isEditable}
+						onToggle={setCommenting}
+					/>
+				</View>
+			</View>
 			{isCommenting && isEditable ? (
-				<Field
-					label={t("log.comment")}
-					labelInside
-					autoFocus
-					multiline
-					maxLength={COMMENT_LIMIT}
-					value={comment ?? ""}
-					onChangeText={(text) => change({ comment: text })}
-				/>
+				<View style={styles.note}>
+					<Field
+						label={t("log.comment")}
+						labelInside
+						autoFocus
+						multiline
+						maxLength={COMMENT_LIMIT}
+						value={comment ?? ""}
+						onChangeText={(text) => change({ comment: text })}
+					/>
+				</View>
 			) : (
 				!!comment && <Hint style={styles.note}>{comment}</Hint>
 			)}
-		</Column>
+		</View>
 	)
 })
 
-const KEY_GAP = 3
+/** A browser would otherwise paint all forty rows again on each tap. */
+const paintedInView = (height: number): object | undefined =>
+	Platform.select<object>({ web: { contentVisibility: "auto", containIntrinsicHeight: `auto ${height}px` } })
 
-const styles = StyleSheet.create({
-	student: {
-		paddingHorizontal: 6,
-		paddingBottom: SPACE.tight,
-		paddingTop: SPACE.hair,
-		// A browser would otherwise paint all forty rows again on each tap.
-		...Platform.select<object>({ web: { contentVisibility: "auto", containIntrinsicHeight: "auto 88px" } }),
+const useStyles = themedStyles((palette) => ({
+	student: { paddingTop: 2, paddingBottom: SPACE.hair },
+	oneLine: { flexDirection: "row", alignItems: "center", ...paintedInView(TARGET) },
+	twoLines: { ...paintedInView(66) },
+	person: { paddingRight: SPACE.snug, borderRadius: RADIUS.tile, outlineOffset: -2 },
+	personBeside: { flex: 1, minHeight: TARGET, justifyContent: "center" },
+	// The name's target runs down beside the keys, which gives it a thumb's room without a line of that height.
+	personAbove: { paddingBottom: TARGET },
+	number: { minWidth: 36, textAlign: "right", flexShrink: 0 },
+	keys: {
+		flexDirection: "row",
+		minWidth: 7 * TARGET,
+		marginRight: SPACE.hair,
+		borderRadius: RADIUS.tile,
+		backgroundColor: palette.canvas,
 	},
-	parts: { rowGap: 0 },
-	person: { flexGrow: 20, flexShrink: 1, flexBasis: 260, paddingLeft: SPACE.tight },
-	comment: { alignItems: "center" },
-	note: { paddingHorizontal: SPACE.tight },
-	keys: { flexGrow: 1, flexBasis: 6 * TARGET + 5 * KEY_GAP, gap: KEY_GAP },
-})
+	keysBelow: { alignSelf: "flex-end", width: "86%", marginTop: -TARGET },
+	note: { paddingHorizontal: SPACE.snug, paddingTop: SPACE.hair },
+}))

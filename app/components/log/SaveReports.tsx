@@ -4,23 +4,25 @@ import { ScrollView, StyleSheet } from "react-native"
 import { SPACE } from "../../helpers/theme"
 import type { LogEditor } from "../../hooks/school/logEditor"
 import { useLogNotices } from "../../hooks/school/logNotices"
-import { useFailedSave } from "../../hooks/school/logs"
+import { useFailedSave, useIsDraftStranded } from "../../hooks/school/logs"
 import { useWords } from "../../hooks/ui/useWords"
 import { UnsentActions } from "../shell/UnsentActions"
 import { AppText } from "../ui/AppText"
 import { Button } from "../ui/Button"
 import { Column, Row } from "../ui/Flex"
-import { FailureNotice } from "../ui/Notice"
+import { FailureNotice, Notice } from "../ui/Notice"
 import { LogOutcome } from "./LogOutcome"
 import { MoveMarks } from "./MoveMarks"
 
 /** What the teacher must know of the log. It stands by Save, so that no row moves under a finger. */
 export function SaveReports({ editor }: { editor: LogEditor }): ReactElement | null {
-	const { lesson, cleared, failure, changeMark } = editor
+	const { lesson, roster, cleared, failure, changeMark } = editor
 	const { t } = useWords()
 	const notice = useLogNotices().find((one) => one.lesson.id === lesson.id)
 	const failed = useFailedSave(lesson.id)
-	if (!notice && !failed && !failure && !cleared) return null
+	const isStranded = useIsDraftStranded(lesson)
+	if (!notice && !failed && !failure && !cleared && !isStranded) return null
+	const name = roster.data?.find(({ studentId }) => studentId === cleared?.studentId)?.displayName ?? "—"
 	return (
 		<ScrollView
 			style={styles.reports}
@@ -28,10 +30,11 @@ export function SaveReports({ editor }: { editor: LogEditor }): ReactElement | n
 			keyboardShouldPersistTaps="handled"
 		>
 			<FailureNotice failure={failure} />
+			{isStranded && <Notice tone="caution" text={t("log.stranded")} />}
 			{cleared && (
 				<Row role="status" aria-live="polite">
 					<Column fill>
-						<AppText size="small">{t("log.gradeCleared", { grade: String(cleared.grade) })}</AppText>
+						<AppText size="small">{t("log.gradeCleared", { name, grade: String(cleared.grade) })}</AppText>
 					</Column>
 					<Button
 						look="soft"

@@ -3,7 +3,7 @@ import { use, type ReactElement, type ReactNode } from "react"
 import { KeyboardAvoidingView, ScrollView, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { COLUMN_WIDTH, SPACE } from "../../helpers/theme"
-import { ReportFocus, useFieldInView } from "../../hooks/ui/useFieldInView"
+import { ReportFocus, ScrollToPart, useFieldInView } from "../../hooks/ui/useFieldInView"
 import { themedStyles } from "../../hooks/ui/useTheme"
 import { PullToSync } from "./PullToSync"
 import { StatusStrip } from "./StatusStrip"
@@ -20,7 +20,7 @@ interface ScreenProps {
 /** The frame of every screen of an account. */
 export function Screen({ header, children, footer, isList }: ScreenProps): ReactElement {
 	const styles = useStyles()
-	const { reportFocus, scrollProps, contentRef } = useFieldInView()
+	const { reportFocus, scrollToPart, scrollProps, contentRef } = useFieldInView()
 	const insets = useSafeAreaInsets()
 	const bottomInset = use(BottomTabBarHeightContext) ? 0 : insets.bottom
 	return (
@@ -41,7 +41,9 @@ export function Screen({ header, children, footer, isList }: ScreenProps): React
 						collapsable={false}
 						style={[styles.column, !footer && { marginBottom: bottomInset }]}
 					>
-						<ReportFocus value={reportFocus}>{children}</ReportFocus>
+						<ReportFocus value={reportFocus}>
+							<ScrollToPart value={scrollToPart}>{children}</ScrollToPart>
+						</ReportFocus>
 					</View>
 				</ScrollView>
 			)}

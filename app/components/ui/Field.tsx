@@ -10,6 +10,8 @@ interface FieldProps extends TextInputProps {
 	label: string
 	/** Shows the label as the placeholder, where a line above would take too much room. */
 	labelInside?: boolean
+	/** Sets a small label into the top edge, where it takes half a line and stays in view. */
+	labelOnEdge?: boolean
 	value: string
 	end?: ReactNode
 	ref?: Ref<TextInput>
@@ -18,7 +20,7 @@ interface FieldProps extends TextInputProps {
 /** The count of characters appears from this share of the limit. */
 const NEAR_LIMIT = 0.8
 
-export function Field({ label, labelInside, end, ...input }: FieldProps): ReactElement {
+export function Field({ label, labelInside, labelOnEdge, end, ...input }: FieldProps): ReactElement {
 	const styles = useStyles()
 	const { fontFamily, fontSize } = useFont("body")
 	const { value, maxLength } = input
@@ -27,7 +29,7 @@ export function Field({ label, labelInside, end, ...input }: FieldProps): ReactE
 	return (
 		<View ref={frame} collapsable={false} style={styles.field}>
 			{!labelInside && (
-				<AppText size="small" bold>
+				<AppText size={labelOnEdge ? "badge" : "small"} bold style={labelOnEdge && styles.onEdge}>
 					{label}
 				</AppText>
 			)}
@@ -54,6 +56,15 @@ export function Field({ label, labelInside, end, ...input }: FieldProps): ReactE
 
 const useStyles = themedStyles((palette) => ({
 	field: { gap: SPACE.hair },
+	onEdge: {
+		zIndex: 1,
+		alignSelf: "flex-start",
+		marginLeft: SPACE.snug,
+		marginBottom: -SPACE.snug,
+		paddingHorizontal: SPACE.hair,
+		backgroundColor: palette.panel,
+		pointerEvents: "none",
+	},
 	box: {
 		borderRadius: RADIUS.chip,
 		borderWidth: 1,

@@ -1,9 +1,17 @@
-import type { ReactElement } from "react"
-import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from "react-native"
+import type { ReactElement, Ref } from "react"
+import {
+	Pressable,
+	StyleSheet,
+	type PressableProps,
+	type StyleProp,
+	type View,
+	type ViewStyle,
+} from "react-native"
 import { TARGET } from "../../helpers/theme"
 
 export interface TappableProps extends Omit<PressableProps, "style"> {
 	style?: StyleProp<ViewStyle>
+	ref?: Ref<View>
 }
 
 /** Large enough for a thumb, and dimmed while pressed. */

@@ -20,7 +20,7 @@ import { useEngine } from "../engine/useEngine"
 import { useQueued } from "../engine/useQueued"
 import { useView } from "../engine/useView"
 import { useCalendar, useNow } from "./calendar"
-import { useKeptLessons, useLesson } from "./diary"
+import { useDiaryDay, useKeptLessons, useLesson } from "./diary"
 
 /** A part of the log as the teacher sees it. Only a change of that part draws the caller again, so a tap draws one row. */
 export function useShownLog<Part>(lessonId: string, pick: (log: Log) => Part): Part {
@@ -68,6 +68,12 @@ export function useDisplacedPlans(lesson: Lesson): DisplacedPlan[] {
 
 export function useHasDraft(lessonId: string): boolean {
 	return useStore(useEngine().drafts.store, (drafts) => lessonId in drafts)
+}
+
+/** Whether the office took the lesson off this teacher's day while they had a draft of its log. */
+export function useIsDraftStranded({ id, date }: Lesson): boolean {
+	const day = useDiaryDay(date).data
+	return useHasDraft(id) && !!day && !day.lessons.some((lesson) => lesson.id === id)
 }
 
 export function useFailedSave(lessonId: string): OutboxItem<LogWork> | undefined {

@@ -7,11 +7,18 @@ type FocusedField = RefObject<View | null> | null
 /** A field tells its screen when it has the focus, and null when it loses it. */
 export const ReportFocus = createContext<(field: FocusedField) => void>(() => undefined)
 
+/** Scrolls the screen until a part of it stands near the top. */
+export const ScrollToPart = createContext<(part: View) => void>(() => undefined)
+
+/** What stays in view above a part that was scrolled to. */
+const LEAD_IN = 150
+
 /** A comment unfolds this far below the key that opens it, which may be just out of view. */
 const UNFOLD_REACH = 120
 
 interface FieldInView {
 	reportFocus: (field: FocusedField) => void
+	scrollToPart: (part: View) => void
 	scrollProps: Pick<
 		ScrollViewProps,
 		"onLayout" | "onContentSizeChange" | "onScroll" | "scrollEventThrottle"
@@ -25,6 +32,13 @@ export function useFieldInView(): FieldInView {
 	const contentRef = useRef<View>(null)
 	const state = useRef({ field: null as FocusedField, offset: 0, height: 0 })
 	const reportFocus = useCallback((field: FocusedField) => void (state.current.field = field), [])
+
+	const scrollToPart = useCallback((part: View) => {
+		if (!contentRef.current) return
+		part.measureLayout(contentRef.current, (_left, top) =>
+			ref.current?.scrollTo({ y: Math.max(0, top - LEAD_IN), animated: false }),
+		)
+	}, [])
 
 	function reveal(formerHeight: number): void {
 		const { field, offset, height } = state.current
@@ -48,5 +62,5 @@ export function useFieldInView(): FieldInView {
 			reveal(formerHeight)
 		},
 	}
-	return { reportFocus, scrollProps, contentRef }
+	return { reportFocus, scrollToPart, scrollProps, contentRef }
 }

@@ -6,7 +6,12 @@ export const log = inThreeLanguages({
 		"log.comment": "Comment",
 		"log.previous": "Last lesson",
 		"log.next": "Next journal",
-		"log.gradeCleared": "Marked absent, so the {{grade}} was cleared.",
+		"log.gradeCleared": "{{name}} is marked absent, so the {{grade}} was cleared.",
+		"log.noTopic": "Add a topic to complete this log.",
+		"log.stranded":
+			"This lesson is no longer in your timetable. If you save, only what its new teacher has not filled in will be taken.",
+		"log.keyboard":
+			"Tab to a student, then type 2–5 for a grade or minus for absent. 0 clears, the arrows move, and Ctrl+S saves.",
 		"log.undo": "Undo",
 		"log.updatedElsewhere": "Updated by another device",
 		"log.yoursKept": "All of your edits were kept.",
@@ -44,7 +49,12 @@ export const log = inThreeLanguages({
 		"log.comment": "Комментарий",
 		"log.previous": "Прошлый урок",
 		"log.next": "Следующий журнал",
-		"log.gradeCleared": "Отмечено отсутствие, оценка {{grade}} снята.",
+		"log.gradeCleared": "{{name}}: отмечено отсутствие, оценка {{grade}} снята.",
+		"log.noTopic": "Чтобы журнал был заполнен, укажите тему.",
+		"log.stranded":
+			"Этого урока больше нет в вашем расписании. При сохранении запишется только то, что не заполнил новый учитель.",
+		"log.keyboard":
+			"Выберите ученика клавишей Tab: 2–5 — оценка, минус или Н — отсутствие, 0 — стереть, стрелки — переход, Ctrl+S — сохранить.",
 		"log.undo": "Вернуть",
 		"log.updatedElsewhere": "Изменено на другом устройстве",
 		"log.yoursKept": "Все ваши правки сохранены.",
@@ -85,7 +95,12 @@ export const log = inThreeLanguages({
 		"log.comment": "Izoh",
 		"log.previous": "O‘tgan dars",
 		"log.next": "Keyingi jurnal",
-		"log.gradeCleared": "Kelmadi deb belgilandi, {{grade}} baho olib tashlandi.",
+		"log.gradeCleared": "{{name}} kelmadi deb belgilandi, {{grade}} baho olib tashlandi.",
+		"log.noTopic": "Jurnal to‘liq bo‘lishi uchun mavzuni kiriting.",
+		"log.stranded":
+			"Bu dars endi jadvalingizda yo‘q. Saqlasangiz, faqat yangi o‘qituvchi to‘ldirmagan joylar yoziladi.",
+		"log.keyboard":
+			"Tab bilan o‘quvchini tanlang: 2–5 — baho, minus — kelmadi, 0 — o‘chirish, strelkalar — o‘tish, Ctrl+S — saqlash.",
 		"log.undo": "Qaytarish",
 		"log.updatedElsewhere": "Boshqa qurilmada o‘zgartirilgan",
 		"log.yoursKept": "Barcha o‘zgarishlaringiz saqlandi.",

@@ -6,24 +6,38 @@ import { SaveBar } from "../../components/log/SaveBar"
 import { SaveReports } from "../../components/log/SaveReports"
 import { DetailHeader } from "../../components/shell/Headers"
 import { Screen } from "../../components/shell/Screen"
+import { IconButton } from "../../components/ui/IconButton"
 import { Notice } from "../../components/ui/Notice"
 import { classAndGroup, dotted } from "../../helpers/format"
+import { useGradebookRoute } from "../../hooks/school/gradebook"
 import { useLogEditor } from "../../hooks/school/logEditor"
 import { useLogLesson } from "../../hooks/school/logs"
+import { useRouter } from "../../hooks/ui/useRouter"
 import { useWords } from "../../hooks/ui/useWords"
-import type { LessonRoute } from "../../types/navigation"
+import type { LogRoute } from "../../types/navigation"
 import { MissingLessonScreen } from "../shared/MissingLessonScreen"
 
-function LessonLog({ lesson }: { lesson: Lesson }): ReactElement {
+function LessonLog({ lesson, studentId }: { lesson: Lesson; studentId?: string }): ReactElement {
 	const { t, format } = useWords()
 	const editor = useLogEditor(lesson)
 	const { access } = editor
+	const navigation = useRouter()
+	const gradebook = useGradebookRoute(lesson)
 	return (
 		<Screen
 			header={
 				<DetailHeader
 					title={dotted(classAndGroup(lesson), format.dayAndMonth(lesson.date))}
 					subtitle={dotted(t("lesson.period", { period: lesson.period }), lesson.subjectName)}
+					action={
+						gradebook && (
+							<IconButton
+								icon="reader-outline"
+								label={t("gradebook.title")}
+								onPress={() => navigation.navigate("Gradebook", gradebook)}
+							/>
+						)
+					}
 				/>
 			}
 			footer={
@@ -36,12 +50,16 @@ function LessonLog({ lesson }: { lesson: Lesson }): ReactElement {
 			{access !== "full" && <Notice tone="info" text={t(`log.access.${access}`)} />}
 			{editor.isMissing && <Notice tone="caution" text={t("log.notOnPhone")} />}
 			<LogTexts editor={editor} />
-			{access !== "planOnly" && <Roster editor={editor} />}
+			{access !== "planOnly" && <Roster editor={editor} soughtId={studentId} />}
 		</Screen>
 	)
 }
 
-export function LogScreen({ lessonId, date }: LessonRoute): ReactElement {
+export function LogScreen({ lessonId, date, studentId }: LogRoute): ReactElement {
 	const lesson = useLogLesson(lessonId, date)
-	return lesson ? <LessonLog key={lessonId} lesson={lesson} /> : <MissingLessonScreen date={date} />
+	return lesson ? (
+		<LessonLog key={lessonId} lesson={lesson} studentId={studentId} />
+	) : (
+		<MissingLessonScreen date={date} />
+	)
 }
