@@ -9,6 +9,7 @@ import { gradebook } from "./areas/gradebook"
 import { grades } from "./areas/grades"
 import { log } from "./areas/log"
 import { messages } from "./areas/messages"
+import { teacherWeek } from "./areas/teacherWeek"
 import { tuition } from "./areas/tuition"
 import { unsent } from "./areas/unsent"
 
@@ -23,6 +24,7 @@ export const AREAS = [
 	grades,
 	log,
 	messages,
+	teacherWeek,
 	tuition,
 	unsent,
 ] as const

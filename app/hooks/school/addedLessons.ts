@@ -1,8 +1,22 @@
-import { lessonSchema, slotsSchema, type NewLesson, type Slot } from "@school-diary/core"
-import { useClientId } from "../engine/useClientId"
-import { useEngine } from "../engine/useEngine"
+import {
+	lessonSchema,
+	okSchema,
+	slotsSchema,
+	type Lesson,
+	type NewLesson,
+	type Slot,
+} from "@school-diary/core"
+import { useEffect, useState } from "react"
+import { shownLog } from "../../services/school/logs/logBook"
+import { logWrite } from "../../services/school/logs/logWrite"
+import { Failure } from "../../services/sync/failure"
+import { useEngine, useIsOffline } from "../engine/useEngine"
 import { useRemoteQuery } from "../engine/useRemoteQuery"
 import type { Query } from "../ui/query"
+import { useAction, type Action } from "../ui/useAction"
+import { useKeptLessons } from "./diary"
+
+type LessonForm = Omit<NewLesson, "clientId">
 
 export function useFreePeriods(classGroupId: string | undefined, date: string): Query<Slot[]> {
 	const query = useRemoteQuery(
@@ -12,12 +26,53 @@ export function useFreePeriods(classGroupId: string | undefined, date: string): 
 	return { ...query, data: query.data?.slots.filter((slot) => slot.free) }
 }
 
-/** Needs the network. Resolves after the sync that brings the lesson. */
-export function useAddLesson(): (lesson: Omit<NewLesson, "clientId">) => Promise<void> {
-	const { connection, pull } = useEngine()
-	const withClientId = useClientId()
-	return async (lesson) => {
-		await connection.ask({ method: "POST", path: "/lessons", body: withClientId(lesson) }, lessonSchema)
-		await pull()
-	}
+/**
+ * Needs the network. Every try has one `clientId`, so however the form changes after a lost reply, one lesson
+ * is added. `added` is that lesson, once a later try or a sync tells of it. With no failure before it, `onAdded` is called.
+ */
+export function useAddLesson(
+	onAdded: () => void,
+	onFailed: () => void,
+): { add: Action<[LessonForm]>; added: Lesson | undefined } {
+	const engine = useEngine()
+	const [clientId] = useState(() => engine.newId())
+	const [isInDoubt, setInDoubt] = useState(false)
+	const [answered, setAnswered] = useState<Lesson>()
+	const synced = useKeptLessons().find(({ id }) => id === clientId)
+	const add = useAction(async (form: LessonForm) => {
+		try {
+			const lesson = await engine.connection
+				.ask({ method: "POST", path: "/lessons", body: { ...form, clientId } }, lessonSchema)
+				.finally(engine.pull)
+			if (isInDoubt) setAnswered(lesson)
+			else onAdded()
+		} catch (error) {
+			if (error instanceof Failure && !error.isFinal) setInDoubt(true)
+			onFailed()
+			throw error
+		}
+	})
+	const { forget } = add
+	const isOffline = useIsOffline()
+	useEffect(() => {
+		if (!isOffline) forget()
+	}, [forget, isOffline])
+	return { add, added: isInDoubt ? (synced ?? answered) : undefined }
+}
+
+/** Needs the network. The lesson's draft and unsent saves go with it, unless they hold a grade. */
+export function useRemoveLesson({ id }: Lesson, onRemoved: () => void): Action<[]> {
+	const engine = useEngine()
+	const { connection, outbox, drafts, notices } = engine
+	return useAction(async () => {
+		if (shownLog(engine, id).entries.some(({ grade }) => grade !== null))
+			throw new Failure("lesson_has_grades")
+		// A save that arrived after the removal would bring the lesson back.
+		await outbox.drain()
+		await connection.ask({ method: "DELETE", path: `/lessons/${id}` }, okSchema)
+		await outbox.discard(...outbox.itemsOf(logWrite, id))
+		await Promise.all([drafts.set(id, undefined), notices.set(id, undefined)])
+		onRemoved()
+		await engine.pull()
+	})
 }

@@ -1,4 +1,4 @@
-import { useRef, useState } from "react"
+import { useCallback, useRef, useState } from "react"
 import { logUnlessExpected } from "../../services/phone/errorLog"
 import { toFailure, type Failure } from "../../services/sync/failure"
 
@@ -7,13 +7,18 @@ export interface Action<Input extends unknown[]> {
 	run: (...input: Input) => void
 	isBusy: boolean
 	failure: Failure | undefined
+	/** Drops a failure that no longer holds. */
+	forget: () => void
 }
 
 export function useAction<Input extends unknown[]>(
 	work: (...input: Input) => Promise<unknown>,
 ): Action<Input> {
 	const isRunning = useRef(false)
-	const [state, setState] = useState<Omit<Action<Input>, "run">>({ isBusy: false, failure: undefined })
+	const [state, setState] = useState<Omit<Action<Input>, "run" | "forget">>({
+		isBusy: false,
+		failure: undefined,
+	})
 
 	async function run(...input: Input): Promise<void> {
 		if (isRunning.current) return
@@ -30,5 +35,9 @@ export function useAction<Input extends unknown[]>(
 		setState({ isBusy: false, failure })
 	}
 
-	return { ...state, run: (...input) => void run(...input) }
+	const forget = useCallback(
+		() => setState((last) => (last.failure ? { ...last, failure: undefined } : last)),
+		[],
+	)
+	return { ...state, forget, run: (...input) => void run(...input) }
 }

@@ -1,18 +1,18 @@
-import { newLessonSchema, ROOM_LIMIT, type NewLesson } from "@school-diary/core"
-import { useState, type ReactElement } from "react"
+import { newLessonSchema, ROOM_LIMIT } from "@school-diary/core"
+import { useEffect, useState, type ReactElement } from "react"
 import { useClassChoice } from "../../components/classes/useClassChoice"
 import { DetailHeader } from "../../components/shell/Headers"
 import { Screen } from "../../components/shell/Screen"
+import { JournalCard } from "../../components/teacher/JournalCard"
 import { Hint } from "../../components/ui/AppText"
 import { Button } from "../../components/ui/Button"
 import { Card } from "../../components/ui/Card"
 import { Choices } from "../../components/ui/Choices"
 import { Field } from "../../components/ui/Field"
-import { FailureNotice } from "../../components/ui/Notice"
+import { FailureNotice, Notice } from "../../components/ui/Notice"
 import { Pager } from "../../components/ui/Pager"
 import { dotted } from "../../helpers/format"
 import { useAddLesson, useFreePeriods } from "../../hooks/school/addedLessons"
-import { useAction } from "../../hooks/ui/useAction"
 import { useRouter } from "../../hooks/ui/useRouter"
 import { useWords } from "../../hooks/ui/useWords"
 
@@ -21,7 +21,6 @@ const formSchema = newLessonSchema.omit({ clientId: true })
 export function AddLessonScreen(route: { date: string }): ReactElement {
 	const { t } = useWords()
 	const navigation = useRouter()
-	const addLesson = useAddLesson()
 	const { taught, choices } = useClassChoice((candidate) => candidate.subjects.length > 0)
 	const [date, setDate] = useState(route.date)
 	const [subjectLabel, setSubjectLabel] = useState<string>()
@@ -46,14 +45,22 @@ export function AddLessonScreen(route: { date: string }): ReactElement {
 		room,
 	}).data
 
-	const add = useAction(async (lesson: Omit<NewLesson, "clientId">) => {
-		await addLesson(lesson).finally(slots.retry)
-		navigation.goBack()
-	})
+	const close = (): void => navigation.goBack()
+	const { add, added } = useAddLesson(close, slots.retry)
+	const { forget } = add
+	useEffect(forget, [forget, date, taught?.id, subjectLabel, chosenPeriod])
 
+	const header = <DetailHeader title={t("addLesson.title")} />
+	if (added)
+		return (
+			<Screen header={header} footer={<Button label={t("common.done")} onPress={close} />}>
+				<Notice tone="good" text={t("addedLesson.done")} />
+				<JournalCard lesson={added} showDate onOpen={(log) => navigation.replace("Log", log)} />
+			</Screen>
+		)
 	return (
 		<Screen
-			header={<DetailHeader title={t("addLesson.title")} />}
+			header={header}
 			footer={
 				<>
 					<FailureNotice failure={slots.failure ?? add.failure} />

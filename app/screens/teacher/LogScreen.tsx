@@ -6,6 +6,7 @@ import { SaveBar } from "../../components/log/SaveBar"
 import { SaveReports } from "../../components/log/SaveReports"
 import { DetailHeader } from "../../components/shell/Headers"
 import { Screen } from "../../components/shell/Screen"
+import { RemoveLessonButton } from "../../components/teacher/RemoveLessonButton"
 import { IconButton } from "../../components/ui/IconButton"
 import { Notice } from "../../components/ui/Notice"
 import { classAndGroup, dotted } from "../../helpers/format"
@@ -51,6 +52,7 @@ function LessonLog({ lesson, studentId }: { lesson: Lesson; studentId?: string }
 			{editor.isMissing && <Notice tone="caution" text={t("log.notOnPhone")} />}
 			<LogTexts editor={editor} />
 			{access !== "planOnly" && <Roster editor={editor} soughtId={studentId} />}
+			{lesson.addedInFreePeriod && editor.isEditable && <RemoveLessonButton lesson={lesson} />}
 		</Screen>
 	)
 }

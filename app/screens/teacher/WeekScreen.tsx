@@ -1,9 +1,10 @@
-import { schoolWeekOf } from "@school-diary/core"
+import { addDays, mondayOf, schoolWeekOf, weekdayOf } from "@school-diary/core"
 import { useState, type ReactElement } from "react"
 import { TabHeader } from "../../components/shell/Headers"
 import { Screen } from "../../components/shell/Screen"
 import { AddLessonButton } from "../../components/teacher/AddLessonButton"
 import { JournalCard } from "../../components/teacher/JournalCard"
+import { Button } from "../../components/ui/Button"
 import { RowsCard } from "../../components/ui/Card"
 import { ListRow } from "../../components/ui/ListRow"
 import { Pager } from "../../components/ui/Pager"
@@ -32,11 +33,16 @@ function WeekDay({ date }: { date: string }): ReactElement {
 export function WeekScreen(): ReactElement {
 	const { t } = useWords()
 	const { today } = useNow()
-	const [date = today, setDate] = useState<string>()
+	// By Sunday the school week has ended.
+	const home = weekdayOf(today) === 7 ? addDays(today, 1) : today
+	const [date = home, setDate] = useState<string>()
 	const days = useFirstThenAll(schoolWeekOf(date), 2)
 	return (
 		<Screen header={<TabHeader title={t("tab.Week")} action={<AddLessonButton date={date} />} />}>
 			<Pager step="week" date={date} onChange={setDate} />
+			{mondayOf(date) !== mondayOf(home) && (
+				<Button look="soft" label={t("week.back")} onPress={() => setDate(undefined)} />
+			)}
 			{days.map((day) => (
 				<WeekDay key={day} date={day} />
 			))}
