@@ -28,6 +28,7 @@ const APP_ORDER = [
 	"components/shell",
 	"components/diary",
 	"components/grades",
+	"components/topics",
 	"components/log",
 	"components/teacher",
 	"components/classes",

@@ -10,6 +10,7 @@ import { grades } from "./areas/grades"
 import { log } from "./areas/log"
 import { messages } from "./areas/messages"
 import { teacherWeek } from "./areas/teacherWeek"
+import { topics } from "./areas/topics"
 import { tuition } from "./areas/tuition"
 import { unsent } from "./areas/unsent"
 
@@ -25,6 +26,7 @@ export const AREAS = [
 	log,
 	messages,
 	teacherWeek,
+	topics,
 	tuition,
 	unsent,
 ] as const

@@ -32,6 +32,7 @@ import { LogScreen } from "../screens/teacher/LogScreen"
 import { MyClassScreen } from "../screens/teacher/MyClassScreen"
 import { NewThreadScreen } from "../screens/teacher/NewThreadScreen"
 import { StudentScreen } from "../screens/teacher/StudentScreen"
+import { TopicsScreen } from "../screens/teacher/TopicsScreen"
 import { useLock } from "../stores/lock"
 import { changeSession, useSession, type Account } from "../stores/session"
 import { useTappedNews } from "../stores/tappedNews"
@@ -97,6 +98,7 @@ export const AccountNavigator = memo(function AccountNavigator({
 					<Stack.Screen name="Log">{({ route }) => <LogScreen {...route.params} />}</Stack.Screen>
 					<Stack.Screen name="Journals" component={JournalsScreen} />
 					<Stack.Screen name="AddLesson">{({ route }) => <AddLessonScreen {...route.params} />}</Stack.Screen>
+					<Stack.Screen name="Topics">{({ route }) => <TopicsScreen {...route.params} />}</Stack.Screen>
 					<Stack.Screen name="ClassFinals">
 						{({ route }) => <ClassFinalsScreen {...route.params} />}
 					</Stack.Screen>

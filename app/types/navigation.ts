@@ -1,5 +1,5 @@
 import type { NavigatorScreenParams } from "@react-navigation/native"
-import type { AnnouncementText, RosterMember } from "@school-diary/core"
+import type { AnnouncementText, Lesson, NamedCourse, RosterMember } from "@school-diary/core"
 
 export type LessonRoute = { lessonId: string; date: string }
 /** With a student, the log opens at their row. */
@@ -13,6 +13,8 @@ export type GradebookRoute = {
 }
 export type StudentRoute = GradebookRoute & { studentId: string }
 export type SubjectRoute = { subjectId: string; quarter: string }
+/** With a lesson, a tap on a line fills its log. */
+export type TopicsRoute = { course: NamedCourse & { subjectName: string }; lesson?: Lesson }
 export type ClassRoute = { classGroupId: string }
 /** With nobody given, the teacher chooses a student. */
 export type NewThreadRoute = { to?: RosterMember }
@@ -46,6 +48,7 @@ export type AppRoutes = {
 	Log: LogRoute
 	Gradebook: GradebookRoute
 	Student: StudentRoute
+	Topics: TopicsRoute
 	Journals: undefined
 	AddLesson: { date: string }
 	ClassFinals: ClassRoute

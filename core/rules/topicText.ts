@@ -47,17 +47,17 @@ export function readTopicText(text: string): TopicLine[] {
 	return rowsOf(text).flatMap(lineOf)
 }
 
-/** The text to edit, which reads back as the same lines. */
+/** The text to edit, which reads back as the same lines. Its numbers show where a wrapped line begins. */
 export function writeTopicText(lines: readonly TopicLine[]): string {
 	return lines
-		.map(({ topic, homework }) => {
+		.map(({ topic, homework }, index) => {
 			const cells = homework === null ? [topic] : [topic, homework]
-			const [read] = readTopicText(cells.join(BAR))
-			const isPlain =
-				read?.topic === topic && read.homework === homework && !cells.some((cell) => cell.startsWith('"'))
-			return cells
-				.map((cell) => (isPlain ? cell : `"${cell.replace(/"/g, '""').replace(/\t/g, " ")}"`))
-				.join(BAR)
+			const plain = `${index + 1}. ${cells.join(BAR)}`
+			const [read] = readTopicText(plain)
+			if (read?.topic === topic && read.homework === homework && !plain.includes(`${BAR}"`)) return plain
+			return [index + 1, ...cells.map((cell) => `"${cell.replace(/"/g, '""').replace(/\t/g, " ")}"`)].join(
+				BAR,
+			)
 		})
 		.join("\n")
 }

@@ -11,6 +11,7 @@ import { useKeptLessons } from "../../hooks/school/diary"
 import type { LogEditor } from "../../hooks/school/logEditor"
 import { useShownLog } from "../../hooks/school/logs"
 import { useWords } from "../../hooks/ui/useWords"
+import { TopicOffer } from "../topics/TopicOffer"
 import { Card } from "../ui/Card"
 import { Field } from "../ui/Field"
 import { DisplacedPlans } from "./DisplacedPlans"
@@ -45,6 +46,7 @@ export function LogTexts({ editor }: { editor: LogEditor }): ReactElement {
 	return (
 		<Card isTight>
 			{previous && <LastLesson lesson={previous} />}
+			{isEditable && <TopicOffer lesson={lesson} />}
 			{LOG_TEXTS.map((field) => (
 				<Field
 					key={field}

@@ -12,6 +12,8 @@ interface FieldProps extends TextInputProps {
 	labelInside?: boolean
 	/** Sets a small label into the top edge, where it takes half a line and stays in view. */
 	labelOnEdge?: boolean
+	/** For a text of many lines. */
+	isTall?: boolean
 	value: string
 	end?: ReactNode
 	ref?: Ref<TextInput>
@@ -20,7 +22,7 @@ interface FieldProps extends TextInputProps {
 /** The count of characters appears from this share of the limit. */
 const NEAR_LIMIT = 0.8
 
-export function Field({ label, labelInside, labelOnEdge, end, ...input }: FieldProps): ReactElement {
+export function Field({ label, labelInside, labelOnEdge, isTall, end, ...input }: FieldProps): ReactElement {
 	const styles = useStyles()
 	const { fontFamily, fontSize } = useFont("body")
 	const { value, maxLength } = input
@@ -41,7 +43,7 @@ export function Field({ label, labelInside, labelOnEdge, end, ...input }: FieldP
 					{...input}
 					onFocus={() => reportFocus(frame)}
 					onBlur={() => reportFocus(null)}
-					style={[styles.input, { fontFamily, fontSize }]}
+					style={[styles.input, isTall && styles.tall, { fontFamily, fontSize }]}
 				/>
 				{end}
 			</Row>
@@ -82,5 +84,6 @@ const useStyles = themedStyles((palette) => ({
 		// A phone's field grows with its text by itself.
 		...Platform.select<object>({ web: { fieldSizing: "content" } }),
 	},
+	tall: { minHeight: 160, maxHeight: 240, textAlignVertical: "top" },
 	count: { textAlign: "right" },
 }))

@@ -3,6 +3,7 @@ import { useMemo, useState, type ReactElement } from "react"
 import { GradebookTable, type GradebookOrder } from "../../components/gradebook/GradebookTable"
 import { DetailHeader } from "../../components/shell/Headers"
 import { Screen } from "../../components/shell/Screen"
+import { TopicsButton } from "../../components/topics/TopicsButton"
 import { AppText } from "../../components/ui/AppText"
 import { Blank, LoadingOrError } from "../../components/ui/Blank"
 import { Choices } from "../../components/ui/Choices"
@@ -38,7 +39,16 @@ export function GradebookScreen({ classGroupId, group, subjectId, quarter }: Gra
 			</Screen>
 		)
 	return (
-		<Screen isList header={<DetailHeader title={names.className} subtitle={names.subjectName} />}>
+		<Screen
+			isList
+			header={
+				<DetailHeader
+					title={names.className}
+					subtitle={names.subjectName}
+					action={<TopicsButton {...route} />}
+				/>
+			}
+		>
 			<Row wrap style={styles.tools}>
 				<Choices
 					label={t("grades.term")}
