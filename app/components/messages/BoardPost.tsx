@@ -5,6 +5,7 @@ import { useWords } from "../../hooks/ui/useWords"
 import { AppText, Hint } from "../ui/AppText"
 import { Card } from "../ui/Card"
 import { Column } from "../ui/Flex"
+import { LinkedText } from "../ui/LinkedText"
 
 export function BoardPost({ post, children }: { post: Announcement; children?: ReactNode }): ReactElement {
 	const { t, format } = useWords()
@@ -16,7 +17,7 @@ export function BoardPost({ post, children }: { post: Announcement; children?: R
 				</AppText>
 				<Hint>{dotted(post.authorName ?? t("messages.office"), format.moment(post.publishedAt))}</Hint>
 			</Column>
-			<AppText selectable>{post.body}</AppText>
+			<LinkedText>{post.body}</LinkedText>
 			{children}
 		</Card>
 	)

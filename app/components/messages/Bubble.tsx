@@ -6,6 +6,7 @@ import { themedStyles } from "../../hooks/ui/useTheme"
 import { UnsentActions } from "../shell/UnsentActions"
 import { AppText } from "../ui/AppText"
 import { Column } from "../ui/Flex"
+import { LinkedText } from "../ui/LinkedText"
 import { StateBadge } from "../ui/StateBadge"
 
 interface BubbleProps {
@@ -21,9 +22,7 @@ export function Bubble({ body, isOwn, time, unsent }: BubbleProps): ReactElement
 	return (
 		<Column gap="hair" style={isOwn ? styles.right : styles.left}>
 			<View style={[styles.bubble, isOwn && styles.own]}>
-				<AppText selectable color={isOwn ? "onBright" : "ink"}>
-					{body}
-				</AppText>
+				<LinkedText color={isOwn ? "onBright" : "ink"}>{body}</LinkedText>
 				<AppText size="badge" color={isOwn ? "onBright" : "inkSoft"} style={styles.time}>
 					{time}
 				</AppText>
