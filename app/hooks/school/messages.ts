@@ -7,8 +7,10 @@ import {
 } from "@school-diary/core"
 import { messageWrite } from "../../services/school/messages"
 import type { ShownItem } from "../../services/sync/queuedWrite"
+import { engineOf, type Account } from "../../stores/session"
 import { useClientId } from "../engine/useClientId"
-import { useEngine } from "../engine/useEngine"
+import { useDerived } from "../engine/useDerived"
+import { useAccount, useEngine } from "../engine/useEngine"
 import { useKeptText, type KeptText } from "../engine/useLocalState"
 import { usePagedView } from "../engine/usePagedView"
 import { useReadReceipt } from "../engine/useReadReceipt"
@@ -19,8 +21,21 @@ export function useThreads(): PagedQuery<Thread> {
 	return usePagedView("threads")
 }
 
-export function useUnreadMessageCount(): number | undefined {
-	return useSavedView("threads").data?.threads.reduce((sum, thread) => sum + thread.unread, 0)
+/** The messages that this phone has not shown, in all the given accounts together. */
+export function useUnreadMessageCountOf(accounts: readonly Account[]): number {
+	const engines = accounts.map(({ user }) => engineOf(user.id))
+	return useDerived(
+		engines.flatMap((engine) => [engine.cache.views]),
+		engines.map(({ userId }) => userId).join(),
+		() =>
+			engines
+				.flatMap(({ cache }) => cache.get("threads")?.threads ?? [])
+				.reduce((sum, thread) => sum + thread.unread, 0),
+	)
+}
+
+export function useUnreadMessageCount(): number {
+	return useUnreadMessageCountOf([useAccount()])
 }
 
 /** A thread's messages, newest first. They count as read while the caller is in view. */
