@@ -9,6 +9,7 @@ import { logViewRules } from "./school/logs/logView"
 import { logWrite } from "./school/logs/logWrite"
 import { applyRestored } from "./school/logs/restore"
 import { messageWrite } from "./school/messages"
+import { ledgerSchema, upgradeSeenGrades, type Ledger, type MarksEngine } from "./school/newMarks"
 import type { SessionEnd } from "./sync/connection"
 import { checkedBy, type PersistedMap } from "./sync/persistedMap"
 import type { Ports } from "./sync/ports"
@@ -21,7 +22,7 @@ const SETUP: EngineSetup = {
 }
 
 /** The sync engine, wired to the school's subjects. */
-export class SchoolEngine extends SyncEngine implements LogEngine {
+export class SchoolEngine extends SyncEngine implements LogEngine, MarksEngine {
 	readonly drafts: PersistedMap<Draft> = this.addMap(
 		"draft",
 		checkedBy(z.preprocess(upgradeDraft, draftSchema)),
@@ -31,6 +32,9 @@ export class SchoolEngine extends SyncEngine implements LogEngine {
 		hasPriority: true,
 		isDispensable: true,
 	})
+	readonly ledgers: PersistedMap<Ledger> = this.addMap("ledger", checkedBy(ledgerSchema), {
+		hasPriority: true,
+	})
 
 	constructor(userId: string, ports: Ports, onSessionEnd: (reason: SessionEnd) => void) {
 		super(userId, ports, onSessionEnd, SETUP)
@@ -39,6 +43,7 @@ export class SchoolEngine extends SyncEngine implements LogEngine {
 	/** The app may have been killed between storing a save and clearing its draft. */
 	protected async afterLoad(): Promise<void> {
 		for (const item of this.outbox.itemsOf(logWrite)) await dropSavedEdits(this, item.payload)
+		await upgradeSeenGrades(this)
 	}
 
 	protected applyRestored(whole: SyncPage): Promise<void> {

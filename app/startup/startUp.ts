@@ -3,8 +3,8 @@ import { loadErrorLog } from "../services/phone/errorLog"
 import { onForeground } from "../services/phone/foreground"
 import { isLive, useTab, whenLive } from "../services/phone/liveTab"
 import { onNetworkChange } from "../services/phone/network"
+import { takeUnannounced } from "../services/school/newMarks"
 import { schoolChannel } from "../services/school/pushChannel"
-import { takeFirstGradesAsSeen } from "../services/school/seenGrades"
 import { followLanguage } from "../stores/language"
 import { loadLock, PASSCODE_TRIES, useLock } from "../stores/lock"
 import { engineOf, loadSession, useSession, type Account } from "../stores/session"
@@ -30,7 +30,7 @@ function runActiveAccounts(): void {
 		const engine = engineOf(account.user.id)
 		const name = (): string => (engine.cache.get("me") ?? account.user).displayName
 		running.set(account, [
-			takeFirstGradesAsSeen(engine),
+			engine.onSynced(() => void takeUnannounced(engine)),
 			showNewsAsBanners(schoolChannel(engine), name),
 			listenLive(engine),
 		])
