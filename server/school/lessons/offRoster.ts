@@ -1,11 +1,12 @@
-import { addDays, attends, isOnRecord } from "@school-diary/core"
+import { addDays, attends, isOnRecord, quarterOn } from "@school-diary/core"
 import { and, eq, getTableColumns, gt, gte, sql } from "drizzle-orm"
 import type { Db } from "../../plumbing/database/open"
 import { prepared } from "../../plumbing/database/prepared"
+import { listQuarters } from "../classes/calendar"
 import type { Stay } from "../classes/enrolments"
 import type { LessonRow } from "./log"
 import { entries, lessons } from "./tables"
-import { touchLog } from "./touches"
+import { touchGradebooks, touchLog } from "./touches"
 
 const MARKED = {
 	...getTableColumns(lessons),
@@ -42,6 +43,15 @@ const inClassSince = prepared((db) =>
 /** The lessons that a student is in only because they have a mark there. */
 export function offRosterLessonsOf(db: Db, studentNo: number): LessonRow[] {
 	return offRoster(db).all({ studentNo })
+}
+
+/** Touches the logs and gradebooks that name a student whom their class's list does not. */
+export function touchOffRoster(db: Db, studentNo: number): void {
+	for (const lesson of offRosterLessonsOf(db, studentNo)) {
+		const quarter = quarterOn(listQuarters(db), lesson.date)
+		touchLog(db, lesson)
+		if (quarter) touchGradebooks(db, lesson, quarter, [])
+	}
 }
 
 /** The first day of a stay that may no longer be part of one; null if all of it still stands. */

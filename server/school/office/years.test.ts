@@ -10,6 +10,8 @@ const YEARS = Number(process.env.YEARS ?? 20)
 const SEED = Number(process.env.SEED ?? 2027)
 /** Enough for each kind of step to be drawn many times. */
 const YEARS_TO_COUNT = 20
+/** A rare run of steps: a student moved off a graded lesson, which then gets a substitute, is renamed. */
+const RARE_SEEDS = [2380]
 const FIRST_WEDNESDAY = "2026-09-09T05:00:00Z"
 
 test(
@@ -20,7 +22,7 @@ test(
 		const opening = world.backUp()
 
 		const years = []
-		for (let seed = SEED; seed < SEED + YEARS; seed++) {
+		for (const seed of new Set([...Array.from({ length: YEARS }, (_, at) => SEED + at), ...RARE_SEEDS])) {
 			world.setTime(FIRST_WEDNESDAY)
 			await world.restore(opening)
 			const year = new Year(world, seed)

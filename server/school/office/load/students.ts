@@ -2,8 +2,7 @@ import { isDeepStrictEqual } from "node:util"
 import { groupBy } from "@school-diary/core"
 import type { Db } from "../../../plumbing/database/open"
 import { staysOf, type Stay } from "../../classes/enrolments"
-import { offRosterLessonsOf } from "../../lessons/offRoster"
-import { touchLog } from "../../lessons/touches"
+import { touchOffRoster } from "../../lessons/offRoster"
 import { touchThreadsWith } from "../../messages/threads"
 import type { UserRow } from "../../users/users"
 import type { NewAccounts } from "../newAccounts"
@@ -23,7 +22,7 @@ type StudentRow = Named<Row<"students">>
 /** The views outside the student's classes that show their name. */
 function touchMentions(db: Db, student: UserRow): void {
 	touchThreadsWith(db, student.id)
-	for (const lesson of offRosterLessonsOf(db, student.no)) touchLog(db, lesson)
+	touchOffRoster(db, student.no)
 }
 
 /** Loads one student's rows, and returns the stays whose classes must hear of it. */
