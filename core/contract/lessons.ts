@@ -43,7 +43,11 @@ export const lessonSchema = z.object({
 	/** The student's own entry. Always null for a teacher. */
 	entry: markSchema.nullable(),
 })
-export const diarySchema = z.object({ lessons: z.array(lessonSchema) })
+export const diarySchema = z.object({
+	lessons: z.array(lessonSchema),
+	/** On a student's first day in a class: its earlier lessons whose homework is not yet due. */
+	beforeJoining: z.array(lessonSchema).optional(),
+})
 
 export const newLessonSchema = z.object({
 	clientId: idSchema,
@@ -65,6 +69,7 @@ export const slotsSchema = z.object({
 
 export type Mark = z.infer<typeof markSchema>
 export type Lesson = z.infer<typeof lessonSchema>
+export type Diary = z.infer<typeof diarySchema>
 export type Slot = z.infer<typeof slotsSchema>["slots"][number]
 export type NewLesson = z.infer<typeof newLessonSchema>
 

@@ -1,13 +1,14 @@
-import { asFamiliesSee, attends, type Lesson } from "@school-diary/core"
-import { and, eq, sql, type SQL } from "drizzle-orm"
+import { addDays, asFamiliesSee, assignmentsIn, attends, type Diary, type Lesson } from "@school-diary/core"
+import { and, between, eq, sql, type SQL } from "drizzle-orm"
 import { alias } from "drizzle-orm/sqlite-core"
 import type { Viewer } from "../../plumbing/context"
 import { flatRows } from "../../plumbing/database/flatRows"
 import type { Db } from "../../plumbing/database/open"
 import { prepared } from "../../plumbing/database/prepared"
-import { stayOn } from "../classes/enrolments"
+import { stayOn, type Stay } from "../classes/enrolments"
 import { classGroups, subjects } from "../classes/tables"
 import { users } from "../users/tables"
+import { CATCH_UP_DAYS } from "./joining"
 import { entries, lessons } from "./tables"
 
 type LessonQuery = (values: Record<string, unknown> & { studentNo: number | null }) => Lesson[]
@@ -102,6 +103,9 @@ const onDate = and(eq(lessons.date, sql.placeholder("date")), eq(lessons.retired
 const ofClass = prepared((db) =>
 	lessonQuery(db, and(eq(lessons.classGroupId, sql.placeholder("id")), onDate)),
 )
+const ofClassBetween = prepared((db) =>
+	lessonQuery(db, and(eq(lessons.classGroupId, sql.placeholder("id")), between(lessons.date, sql.placeholder("from"), sql.placeholder("until")), eq(lessons.retired, false))),
+)
 const ofTeacher = prepared((db) => lessonQuery(db, and(eq(lessons.teacherId, sql.placeholder("id")), onDate)))
 const withId = prepared((db) => lessonQuery(db, eq(lessons.id, sql.placeholder("id"))))
 
@@ -128,13 +132,25 @@ export function readTeacherDay(db: Db, teacherId: string, date: string): Lesson[
 	return ofTeacher(db)({ id: teacherId, date, studentNo: null })
 }
 
+/** The lessons before a stay whose homework is still to be handed in as it begins. */
+function readBeforeJoining(db: Db, stay: Stay): Lesson[] {
+	const span = { from: addDays(stay.from, -CATCH_UP_DAYS), until: addDays(stay.from, -1) }
+	const earlier = ofClassBetween(db)({ id: stay.classGroupId, ...span, studentNo: null })
+		.filter((lesson) => attends({ ...stay, ...span }, lesson))
+		.map(asFamiliesSee)
+		.sort((one, other) => one.date.localeCompare(other.date))
+	return assignmentsIn(earlier).flatMap(({ set, due }) => (due ? [] : [set]))
+}
+
 /** The viewer's own lessons on a date, in order of time. */
-export function readDay(db: Db, viewer: Viewer, date: string): Lesson[] {
-	if (viewer.role === "teacher") return readTeacherDay(db, viewer.id, date)
+export function readDay(db: Db, viewer: Viewer, date: string): Diary {
+	if (viewer.role === "teacher") return { lessons: readTeacherDay(db, viewer.id, date) }
 	const stay = stayOn(db, viewer.id, date)
 	const asked = { id: stay?.classGroupId, date, studentNo: viewer.no }
 	const enrolled = stay ? ofClass(db)(asked).filter((lesson) => attends(stay, lesson)) : []
-	return [...enrolled, ...offRoster(db)(asked)]
+	const own = [...enrolled, ...offRoster(db)(asked)]
 		.map(asFamiliesSee)
 		.sort((one, other) => Number(one.start > other.start) - Number(one.start < other.start))
+	const beforeJoining = stay?.from === date ? readBeforeJoining(db, stay) : []
+	return beforeJoining.length > 0 ? { lessons: own, beforeJoining } : { lessons: own }
 }

@@ -28,7 +28,7 @@ export function readSlots({ db, viewer, now }: ReadContext, classGroupId: string
 	if (!takesNewLessons(logLocksAt(quarters, date), readEpoch(db), now))
 		throw new Refusal(422, "log_locked", "The quarter of this date has ended.")
 
-	const taken = [...readClassDay(db, classGroupId, date), ...readDay(db, viewer, date)].filter(
+	const taken = [...readClassDay(db, classGroupId, date), ...readDay(db, viewer, date).lessons].filter(
 		(lesson) => !lesson.cancelled,
 	)
 	return new BellSchedule(db).ofClass(classGroup, date).map(({ period, start, end }) => ({

@@ -15,6 +15,7 @@ import { staysOf } from "../classes/enrolments"
 import { findClass, findSubject } from "../classes/lookups"
 import { teachersOfSubject } from "../classes/timetable"
 import { notify, previewOf, reviseNotifications } from "../notifications/notify"
+import { joinersAfter } from "./joining"
 import type { LessonRow, Seat } from "./log"
 import type { EntryChange } from "./storeLog"
 
@@ -31,6 +32,7 @@ export function touchLesson(
 ): void {
 	touch(db, `class:${classGroupId}`, "day", date)
 	touch(db, `user:${teacherId}`, "day", date)
+	for (const { studentId, from } of joinersAfter(db, classGroupId, date)) touch(db, `user:${studentId}`, "day", from)
 	const { homeroomId } = findClass(db, classGroupId)
 	if (homeroomId) touch(db, `user:${homeroomId}`, "attendance", classDayId(classGroupId, date))
 }

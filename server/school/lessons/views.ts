@@ -67,7 +67,7 @@ export const lessonSources: ViewSources<
 		summary: "The account's own lessons on a date",
 		access: "account",
 		kept: ({ range }) => datesBetween(range.from, range.until),
-		read: ({ db, viewer, today }, { date = today }) => ({ lessons: readDay(db, viewer, date) }),
+		read: ({ db, viewer, today }, { date = today }) => readDay(db, viewer, date),
 	},
 	log: {
 		summary: "A lesson's log and roster",
