@@ -2,6 +2,7 @@ import { schoolDate, schoolTime, toSom, type Locale } from "@school-diary/core"
 import dayjs from "dayjs"
 import "dayjs/locale/ru.js"
 import "dayjs/locale/uz-latn.js"
+import type { TFunction } from "i18next"
 
 /** Dates, money and name order in one language. Dates are school dates, and times are school time. */
 export interface Format {
@@ -92,4 +93,16 @@ export function classAndGroup({ className, group }: { className: string; group: 
 /** The surname and given name, without the father's name that follows them. */
 export function briefName(name: string): string {
 	return name.split(" ").slice(0, 2).join(" ")
+}
+
+/** "Room 204" for a number such as 204 or B-12, and the name alone for a room that has a word in it. */
+export function roomName(room: string, t: TFunction): string {
+	return /\d/.test(room) && !/[a-zа-яё]{3}/i.test(room) ? t("lesson.room", { room }) : room
+}
+
+const CLASS_NAME = /\b(\d{1,2}-[A-ZА-ЯЁ])(?![A-Za-zА-Яа-яЁё])/
+
+/** The pieces of a text, of which every second is a class's name, such as 7-B. */
+export function splitAtClassNames(text: string): string[] {
+	return text.split(CLASS_NAME)
 }

@@ -1,6 +1,7 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs"
-import { createNativeStackNavigator } from "@react-navigation/native-stack"
-import { use, type ComponentType, type ReactElement } from "react"
+import { useNavigation } from "@react-navigation/native"
+import { createNativeStackNavigator, type NativeStackNavigationProp } from "@react-navigation/native-stack"
+import { use, useEffect, type ComponentType, type ReactElement } from "react"
 import { View } from "react-native"
 import { containCrash } from "../components/shell/Boundaries"
 import { IsBesideList } from "../components/shell/StatusStrip"
@@ -11,6 +12,25 @@ import type { ListPaneProps, PaneRoutes } from "../types/navigation"
 
 const Stack = createNativeStackNavigator<PaneRoutes>()
 
+/** A hook that gives the detail which belongs beside the list as it now stands: the one opened, another, or none. */
+type Following<Params> = (opened: Params) => Params | null
+
+function Follower<Params extends object>({
+	opened,
+	useFollowed,
+}: {
+	opened: Params
+	useFollowed: Following<Params>
+}): null {
+	const navigation = useNavigation<NativeStackNavigationProp<PaneRoutes, "Detail">>()
+	const followed = useFollowed(opened)
+	useEffect(() => {
+		if (followed === null) navigation.popToTop()
+		else if (followed !== opened) navigation.setParams(followed)
+	}, [followed, opened, navigation])
+	return null
+}
+
 /**
  * A tab with a list and its detail. On a wide screen the list moves out beside the stack, while the detail
  * stays mounted where it is, so folding and unfolding keep its place and its input.
@@ -19,6 +39,7 @@ export function withPanes<Params extends object>(
 	List: ComponentType<ListPaneProps<Params>>,
 	Detail: ComponentType<Params>,
 	prompt: "pane.lesson" | "pane.subject",
+	following?: Following<Params>,
 ): () => ReactElement {
 	return function Panes(): ReactElement {
 		const { t } = useWords()
@@ -65,6 +86,7 @@ export function withPanes<Params extends object>(
 						// On a phone the detail hides the tab bar, and so must clear the home bar itself.
 						<BottomTabBarHeightContext value={isWide ? tabBarHeight : 0}>
 							<Detail {...(route.params as Params)} />
+							{isWide && following && <Follower opened={route.params as Params} useFollowed={following} />}
 						</BottomTabBarHeightContext>
 					)}
 				</Stack.Screen>

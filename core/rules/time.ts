@@ -41,6 +41,11 @@ export function mondayOf(date: string): string {
 	return addDays(date, 1 - weekdayOf(date))
 }
 
+/** The date itself, or Monday for a Sunday, by when the school week has ended. */
+export function skipSunday(date: string): string {
+	return weekdayOf(date) === 7 ? addDays(date, 1) : date
+}
+
 /** Both ends are included. */
 export function datesBetween(from: string, until: string): string[] {
 	const length = Math.max(0, (momentOf(until) - momentOf(from)) / DAY + 1)

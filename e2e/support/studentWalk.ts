@@ -5,7 +5,7 @@ export async function studentInDepth(phone, look) {
 	await look("diary")
 	await phone.tap(/Изобразительное искусство/)
 	await look("lesson")
-	await phone.tap(t("common.back"), t("homework.title"))
+	await phone.tap(t("common.back"), starting(t("homework.title")))
 	await look("homework")
 	await phone.back()
 	await phone.tab(t("tab.Timetable"))

@@ -1,6 +1,6 @@
 import { addDays, groupBy, mondayOf } from "@school-diary/core"
 import type { ReactElement } from "react"
-import { clockSpan, dotted } from "../../helpers/format"
+import { clockSpan, dotted, roomName } from "../../helpers/format"
 import { useNow } from "../../hooks/school/calendar"
 import { useClassTimetable } from "../../hooks/school/classes"
 import { useWords } from "../../hooks/ui/useWords"
@@ -24,7 +24,7 @@ export function ClassWeek({ classGroupId }: ClassRoute): ReactElement {
 						<ListRow
 							key={`${period} ${group}`}
 							title={`${period}. ${dotted(slot.subjectName, group)}`}
-							detail={dotted(clockSpan(slot), slot.teacherName, room && t("lesson.room", { room }))}
+							detail={dotted(clockSpan(slot), slot.teacherName, roomName(room, t))}
 						/>
 					))}
 				</RowsCard>

@@ -1,14 +1,13 @@
-import { isUnderWay, type Lesson } from "@school-diary/core"
+import type { Lesson } from "@school-diary/core"
 import type { ReactElement, ReactNode } from "react"
 import { StyleSheet } from "react-native"
-import { clockSpan, dotted } from "../../helpers/format"
+import { clockSpan, dotted, roomName } from "../../helpers/format"
 import { useNow } from "../../hooks/school/calendar"
 import { useWords } from "../../hooks/ui/useWords"
 import { AppText, Hint } from "../ui/AppText"
-import { Badge } from "../ui/Badge"
 import { Column, Row } from "../ui/Flex"
 import { GradeChip } from "../ui/GradeChip"
-import { StateBadge } from "../ui/StateBadge"
+import { LessonBadges } from "./LessonBadges"
 
 interface LessonSummaryProps {
 	lesson: Lesson
@@ -25,25 +24,23 @@ export function LessonSummary({ lesson, title, detail, badge }: LessonSummaryPro
 	const { entry, cancelled, room, period } = lesson
 	return (
 		<Column gap="hair">
-			<Row wrap gap="hair">
-				<Hint bold color="brand">
-					{dotted(t("lesson.period", { period }), clockSpan(lesson))}{" "}
-				</Hint>
-				{!cancelled && isUnderWay(lesson, now) && <Badge tone="brand" icon="play" label={t("lesson.now")} />}
-				{cancelled && <Badge tone="alert" icon="ban" label={t("lesson.cancelled")} />}
-				{lesson.isSubstitution && (
-					<Badge tone="info" icon="swap-horizontal" label={t("lesson.substitution")} />
-				)}
-				{lesson.addedInFreePeriod && <Badge tone="info" icon="add" label={t("lesson.added")} />}
-				{entry && entry.attendance !== "present" && <StateBadge state={entry.attendance} />}
+			{/* The grade stands by the time, since a subject's longest word may need the whole width. */}
+			<Row>
+				<Row fill wrap gap="hair">
+					<Hint bold color="brand">
+						{dotted(t("lesson.period", { period }), clockSpan(lesson))}{" "}
+					</Hint>
+					<LessonBadges lesson={lesson} now={now} />
+				</Row>
+				{!!entry?.grade && <GradeChip value={entry.grade} />}
 			</Row>
-			<Row wrap={!!badge} style={styles.heading}>
+			<Row wrap style={styles.heading}>
 				<AppText size="section" bold color={cancelled ? "inkSoft" : "ink"}>
 					{title}
 				</AppText>
-				{entry?.grade ? <GradeChip value={entry.grade} /> : badge}
+				{badge}
 			</Row>
-			<Hint>{dotted(detail, room && t("lesson.room", { room }))}</Hint>
+			<Hint>{dotted(detail, roomName(room, t))}</Hint>
 		</Column>
 	)
 }

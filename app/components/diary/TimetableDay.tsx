@@ -1,6 +1,6 @@
 import type { ReactElement } from "react"
 import { View } from "react-native"
-import { dotted } from "../../helpers/format"
+import { dotted, roomName } from "../../helpers/format"
 import { RADIUS, SPACE } from "../../helpers/theme"
 import { useDiaryDay } from "../../hooks/school/diary"
 import { themedStyles } from "../../hooks/ui/useTheme"
@@ -32,7 +32,7 @@ export function TimetableDay({ date, isToday, onPress }: TimetableDayProps): Rea
 				{data?.lessons.length === 0 && <Hint centered>{t("diary.noLessons")}</Hint>}
 				{data?.lessons.map(({ id, period, start, room, subjectName, cancelled, isSubstitution }) => (
 					<View key={id}>
-						<Hint size="badge">{dotted(String(period), start, room && t("lesson.room", { room }))}</Hint>
+						<Hint size="badge">{dotted(String(period), start, roomName(room, t))}</Hint>
 						<AppText size="small" bold color={cancelled ? "inkSoft" : "ink"}>
 							{subjectName}
 						</AppText>

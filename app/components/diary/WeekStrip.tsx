@@ -1,71 +1,52 @@
-import { schoolWeekOf } from "@school-diary/core"
-import type { ReactElement } from "react"
-import { RADIUS, SPACE, type ColorName } from "../../helpers/theme"
-import { themedStyles } from "../../hooks/ui/useTheme"
+import { schoolWeekOf, skipSunday } from "@school-diary/core"
+import type { ReactElement, ReactNode } from "react"
+import { StyleSheet, View } from "react-native"
+import { SPACE } from "../../helpers/theme"
 import { useWords } from "../../hooks/ui/useWords"
 import { AppText, Hint } from "../ui/AppText"
-import { Card } from "../ui/Card"
-import { Column, Row } from "../ui/Flex"
+import { RowsCard } from "../ui/Card"
 import { Pager } from "../ui/Pager"
-import { Tappable } from "../ui/Tappable"
+import { WeekDay } from "./WeekDay"
 
 interface WeekStripProps {
 	date: string
 	today: string
 	onChange: (date: string) => void
+	/** A row under the days. */
+	children: ReactNode
 }
 
-export function WeekStrip({ date, today, onChange }: WeekStripProps): ReactElement {
+export function WeekStrip({ date, today, onChange, children }: WeekStripProps): ReactElement {
 	const { format } = useWords()
-	const styles = useStyles()
-	const inkOf = (day: string): ColorName => (day === date ? "onBrand" : day === today ? "infoInk" : "ink")
+	const inWeek = skipSunday(date)
 	return (
-		<Card>
-			<Column gap="tight" style={styles.strip}>
-				<Pager step="week" date={date} onChange={onChange}>
-					<AppText size="section" bold centered color="brand">
+		<RowsCard>
+			<View>
+				<Pager step="week" date={inWeek} onChange={onChange}>
+					<AppText bold centered color="brand">
 						{format.weekday(date)}
 					</AppText>
-					<Hint centered>{format.fullDate(date)}</Hint>
+					<Hint size="badge" centered>
+						{format.fullDate(date)}
+					</Hint>
 				</Pager>
-				<Row style={styles.days} role="radiogroup">
-					{schoolWeekOf(date).map((day) => {
-						const color = inkOf(day)
-						return (
-							<Tappable
-								key={day}
-								role="radio"
-								aria-checked={day === date}
-								aria-label={format.weekdayAndDate(day)}
-								testID={day === today ? "today" : undefined}
-								onPress={() => onChange(day)}
-								style={[styles.day, day === today && styles.today, day === date && styles.chosen]}
-							>
-								<AppText size="small" centered color={color}>
-									{format.shortWeekday(day)}
-								</AppText>
-								<AppText bold centered color={color}>
-									{Number(day.slice(-2))}
-								</AppText>
-							</Tappable>
-						)
-					})}
-				</Row>
-			</Column>
-		</Card>
+				<View style={styles.days} role="radiogroup">
+					{schoolWeekOf(inWeek).map((day, place) => (
+						<WeekDay
+							key={place}
+							date={day}
+							isToday={day === today}
+							isChosen={day === date}
+							onPress={() => onChange(day)}
+						/>
+					))}
+				</View>
+			</View>
+			{children}
+		</RowsCard>
 	)
 }
 
-const useStyles = themedStyles((palette) => ({
-	strip: { margin: -SPACE.tight },
-	days: { gap: 2 },
-	day: {
-		flex: 1,
-		paddingVertical: SPACE.hair,
-		borderRadius: RADIUS.chip,
-		borderWidth: 1,
-		borderColor: palette.panel,
-	},
-	today: { borderColor: palette.infoInk, backgroundColor: palette.infoWash },
-	chosen: { borderColor: palette.brand, backgroundColor: palette.brand },
-}))
+const styles = StyleSheet.create({
+	days: { flexDirection: "row", paddingHorizontal: SPACE.hair, paddingBottom: SPACE.hair },
+})

@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs"
-import { use, type ReactElement, type ReactNode } from "react"
+import { use, useEffect, type ReactElement, type ReactNode } from "react"
 import { KeyboardAvoidingView, ScrollView, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { COLUMN_WIDTH, SPACE } from "../../helpers/theme"
@@ -15,12 +15,18 @@ interface ScreenProps {
 	footer?: ReactNode
 	/** The children are a list that scrolls by itself. */
 	isList?: boolean
+	/** When this changes, the screen goes back to its top. */
+	page?: unknown
 }
 
 /** The frame of every screen of an account. */
-export function Screen({ header, children, footer, isList }: ScreenProps): ReactElement {
+export function Screen({ header, children, footer, isList, page }: ScreenProps): ReactElement {
 	const styles = useStyles()
 	const { reportFocus, scrollToPart, scrollProps, contentRef } = useFieldInView()
+	const scroller = scrollProps.ref
+	useEffect(() => {
+		if (page !== undefined) scroller.current?.scrollTo({ y: 0, animated: false })
+	}, [page, scroller])
 	const insets = useSafeAreaInsets()
 	const bottomInset = use(BottomTabBarHeightContext) ? 0 : insets.bottom
 	return (

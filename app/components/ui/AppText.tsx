@@ -2,6 +2,7 @@ import type { ReactElement } from "react"
 import { Text, type TextProps } from "react-native"
 import type { ColorName, TEXT_SIZES } from "../../helpers/theme"
 import { useFont, usePalette } from "../../hooks/ui/useTheme"
+import { unbroken } from "./unbroken"
 
 interface AppTextProps extends TextProps {
 	size?: keyof typeof TEXT_SIZES
@@ -16,9 +17,12 @@ export function AppText({
 	bold,
 	centered,
 	style,
+	children,
 	...rest
 }: AppTextProps): ReactElement {
 	const font = useFont(size, bold)
+	// What can be copied stays exactly as it was written.
+	const mayWrapNames = typeof children === "string" && !rest.selectable && rest.numberOfLines === undefined
 	return (
 		<Text
 			{...rest}
@@ -28,7 +32,9 @@ export function AppText({
 				centered && { textAlign: "center" },
 				style,
 			]}
-		/>
+		>
+			{mayWrapNames ? unbroken(children) : children}
+		</Text>
 	)
 }
 

@@ -11,11 +11,17 @@ export interface BadgeLook {
 	icon?: IconName
 }
 
-export function Badge({ label, tone, icon }: BadgeLook & { label: string }): ReactElement {
+interface BadgeProps extends BadgeLook {
+	label: string
+	/** No taller than the line of text that it stands in. */
+	isSlim?: boolean
+}
+
+export function Badge({ label, tone, icon, isSlim }: BadgeProps): ReactElement {
 	const { ink, wash } = TONES[tone]
 	return (
-		<Row gap="hair" style={[styles.badge, { backgroundColor: usePalette()[wash] }]}>
-			{icon && <Icon name={icon} size={16} color={ink} />}
+		<Row gap="hair" style={[styles.badge, isSlim && styles.slim, { backgroundColor: usePalette()[wash] }]}>
+			{icon && <Icon name={icon} size={isSlim ? 12 : 16} color={ink} />}
 			<AppText size="badge" bold color={ink}>
 				{label}
 			</AppText>
@@ -30,4 +36,5 @@ const styles = StyleSheet.create({
 		paddingVertical: SPACE.hair,
 		borderRadius: RADIUS.tile,
 	},
+	slim: { paddingHorizontal: SPACE.hair + 2, paddingVertical: 1 },
 })

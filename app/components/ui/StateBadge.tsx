@@ -19,10 +19,13 @@ interface StateBadgeProps {
 	state: keyof typeof LOOKS
 	/** Follows the state's name. */
 	detail?: string
+	isSlim?: boolean
 }
 
 /** The state of a log, of unsent work, or of a student's attendance. */
-export function StateBadge({ state, detail }: StateBadgeProps): ReactElement {
+export function StateBadge({ state, detail, isSlim }: StateBadgeProps): ReactElement {
 	const name = useWords().t(`state.${state}`)
-	return <Badge {...LOOKS[state]} label={detail === undefined ? name : `${name}: ${detail}`} />
+	return (
+		<Badge {...LOOKS[state]} isSlim={isSlim} label={detail === undefined ? name : `${name}: ${detail}`} />
+	)
 }

@@ -1,10 +1,9 @@
-import { assignmentsIn, type Assignment, type Lesson, type ViewData } from "@school-diary/core"
+import { type Lesson, type Mark, type ViewData } from "@school-diary/core"
 import { useMemo } from "react"
-import { useLocalState } from "../engine/useLocalState"
+import { usePlace } from "../../stores/place"
 import { useKeptViews, useView } from "../engine/useView"
 import type { Query } from "../ui/query"
-
-const TICKS_KEPT = 100
+import { useNow } from "./calendar"
 
 /** A student's or a teacher's lessons on a date. */
 export function useDiaryDay(date: string): Query<ViewData<"day">> {
@@ -21,18 +20,18 @@ export function useKeptLessons(): Lesson[] {
 	return useMemo(() => days.flatMap((day) => day.lessons), [days])
 }
 
-export function useAssignments(): Assignment[] {
-	const lessons = useKeptLessons()
-	return useMemo(() => assignmentsIn(lessons), [lessons])
+/** What teachers recorded for the student on a date. */
+export function useDayMarks(date: string): Mark[] {
+	return useDiaryDay(date).data?.lessons.flatMap(({ entry }) => entry ?? []) ?? []
 }
 
-/** Homework that the teacher rewrites is no longer done. */
-export function useDoneTick({ set, text }: Assignment): [boolean, () => void] {
-	const [ticks = [], keep] = useLocalState("doneHomework")
-	const tick = `${set.id}:${text}`
-	const isDone = ticks.includes(tick)
-	return [
-		isDone,
-		(): void => keep(isDone ? ticks.filter((held) => held !== tick) : [...ticks, tick].slice(-TICKS_KEPT)),
-	]
+/** The day that the diary stands on. `visit` changes with each choice, of the same day too. */
+export function useDiaryDate(): { date: string; visit: unknown; goTo: (date: string) => void } {
+	const { today } = useNow()
+	const choice = usePlace(({ diaryDay }) => (diaryDay?.chosenOn === today ? diaryDay : null))
+	return {
+		date: choice?.date ?? today,
+		visit: choice ?? today,
+		goTo: (date) => usePlace.setState({ diaryDay: { date, chosenOn: today } }),
+	}
 }

@@ -1,22 +1,22 @@
-import { groupBy, hasBegun } from "@school-diary/core"
+import { assignmentsAhead, groupBy } from "@school-diary/core"
 import type { ReactElement } from "react"
 import { HomeworkRow } from "../../components/diary/HomeworkRow"
 import { DetailHeader } from "../../components/shell/Headers"
 import { Screen } from "../../components/shell/Screen"
 import { Blank, LoadingOrError } from "../../components/ui/Blank"
 import { RowsCard } from "../../components/ui/Card"
+import { useUser } from "../../hooks/school/account"
 import { useNow } from "../../hooks/school/calendar"
-import { useAssignments, useDiaryDay } from "../../hooks/school/diary"
+import { useDiaryDay } from "../../hooks/school/diary"
+import { useAssignments } from "../../hooks/school/homework"
 import { useWords } from "../../hooks/ui/useWords"
 
-/** What is due at the lessons still to come, by day. */
+/** What is due at the lessons still to come, by day, and then what has no next lesson. */
 export function HomeworkScreen(): ReactElement {
 	const { t, format } = useWords()
 	const { now, today } = useNow()
 	const saved = useDiaryDay(today)
-	const coming = useAssignments()
-		.flatMap(({ due, ...assignment }) => (due && !hasBegun(due, now) ? [{ ...assignment, due }] : []))
-		.sort((one, other) => (one.due.date + one.due.start).localeCompare(other.due.date + other.due.start))
+	const coming = assignmentsAhead(useAssignments(), now, useUser().classGroupId)
 	return (
 		<Screen header={<DetailHeader title={t("homework.title")} />}>
 			{!saved.data ? (
@@ -24,10 +24,17 @@ export function HomeworkScreen(): ReactElement {
 			) : (
 				coming.length === 0 && <Blank icon="happy-outline" title={t("homework.none")} />
 			)}
-			{[...groupBy(coming, ({ due }) => due.date)].map(([date, assignments]) => (
-				<RowsCard key={date} title={format.weekdayAndDate(date)}>
+			{[...groupBy(coming, ({ due }) => due?.date ?? "")].map(([date, assignments]) => (
+				<RowsCard key={date} title={date ? format.weekdayAndDate(date) : t("homework.undated")}>
 					{assignments.map((assignment) => (
-						<HomeworkRow key={assignment.set.id} assignment={assignment} />
+						<HomeworkRow
+							key={assignment.set.id}
+							assignment={assignment}
+							title={assignment.set.subjectName}
+							detail={
+								date ? undefined : t("homework.setOn", { date: format.dayAndMonth(assignment.set.date) })
+							}
+						/>
 					))}
 				</RowsCard>
 			))}

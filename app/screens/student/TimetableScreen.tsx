@@ -1,4 +1,4 @@
-import { groupBy, schoolWeekOf, weekdayOf } from "@school-diary/core"
+import { groupBy, schoolWeekOf, skipSunday, weekdayOf } from "@school-diary/core"
 import { useState, type ReactElement } from "react"
 import { useWindowDimensions } from "react-native"
 import { TimetableDay } from "../../components/diary/TimetableDay"
@@ -8,10 +8,10 @@ import { Row } from "../../components/ui/Flex"
 import { Pager } from "../../components/ui/Pager"
 import { COLUMN_WIDTH } from "../../helpers/theme"
 import { useNow } from "../../hooks/school/calendar"
+import { useDiaryDate } from "../../hooks/school/diary"
 import { useRouter } from "../../hooks/ui/useRouter"
 import { useFont } from "../../hooks/ui/useTheme"
 import { useWords } from "../../hooks/ui/useWords"
-import { usePlace } from "../../stores/place"
 
 /** A cell is this many letters' heights wide at least, which fits the longest word of a subject's name. */
 const CELL_EMS = 12
@@ -22,19 +22,21 @@ export function TimetableScreen(): ReactElement {
 	const navigation = useRouter()
 	const { today } = useNow()
 	const [chosen, setChosen] = useState<string>()
+	const inWeek = chosen ?? skipSunday(today)
+	const { goTo } = useDiaryDate()
 	const { width, fontScale } = useWindowDimensions()
 	const cellWidth = CELL_EMS * useFont("small").fontSize * fontScale
 	const across = Math.max(1, Math.min(MOST_ACROSS, Math.floor(Math.min(width, COLUMN_WIDTH) / cellWidth)))
-	const rows = groupBy(schoolWeekOf(chosen ?? today), (date) => Math.ceil(weekdayOf(date) / across))
+	const rows = groupBy(schoolWeekOf(inWeek), (date) => Math.ceil(weekdayOf(date) / across))
 
-	function openDay(diaryDate: string): void {
-		usePlace.setState({ diaryDate })
+	function openDay(date: string): void {
+		goTo(date)
 		navigation.navigate("Tabs", { screen: "Diary", params: { screen: "List", pop: true } })
 	}
 
 	return (
 		<Screen header={<TabHeader title={t("tab.Timetable")} />}>
-			<Pager step="week" date={chosen ?? today} onChange={setChosen} />
+			<Pager step="week" date={inWeek} onChange={setChosen} />
 			{[...rows].map(([row, dates]) => (
 				<Row key={row}>
 					{dates.map((date) => (

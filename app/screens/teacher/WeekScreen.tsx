@@ -1,4 +1,4 @@
-import { addDays, mondayOf, schoolWeekOf, weekdayOf } from "@school-diary/core"
+import { mondayOf, schoolWeekOf, skipSunday } from "@school-diary/core"
 import { useState, type ReactElement } from "react"
 import { TabHeader } from "../../components/shell/Headers"
 import { Screen } from "../../components/shell/Screen"
@@ -33,8 +33,7 @@ function WeekDay({ date }: { date: string }): ReactElement {
 export function WeekScreen(): ReactElement {
 	const { t } = useWords()
 	const { today } = useNow()
-	// By Sunday the school week has ended.
-	const home = weekdayOf(today) === 7 ? addDays(today, 1) : today
+	const home = skipSunday(today)
 	const [date = home, setDate] = useState<string>()
 	const days = useFirstThenAll(schoolWeekOf(date), 2)
 	return (

@@ -104,7 +104,14 @@ const ofClass = prepared((db) =>
 	lessonQuery(db, and(eq(lessons.classGroupId, sql.placeholder("id")), onDate)),
 )
 const ofClassBetween = prepared((db) =>
-	lessonQuery(db, and(eq(lessons.classGroupId, sql.placeholder("id")), between(lessons.date, sql.placeholder("from"), sql.placeholder("until")), eq(lessons.retired, false))),
+	lessonQuery(
+		db,
+		and(
+			eq(lessons.classGroupId, sql.placeholder("id")),
+			between(lessons.date, sql.placeholder("from"), sql.placeholder("until")),
+			eq(lessons.retired, false),
+		),
+	),
 )
 const ofTeacher = prepared((db) => lessonQuery(db, and(eq(lessons.teacherId, sql.placeholder("id")), onDate)))
 const withId = prepared((db) => lessonQuery(db, eq(lessons.id, sql.placeholder("id"))))

@@ -21,6 +21,10 @@ const beginning = prepared((db) =>
 )
 
 /** The students whose first day in a class may show its homework of `date`. */
-export function joinersAfter(db: Db, classGroupId: string, date: string): { studentId: string; from: string }[] {
+export function joinersAfter(
+	db: Db,
+	classGroupId: string,
+	date: string,
+): { studentId: string; from: string }[] {
 	return beginning(db).all({ classGroupId, from: addDays(date, 1), until: addDays(date, CATCH_UP_DAYS) })
 }

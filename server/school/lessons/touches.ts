@@ -32,7 +32,8 @@ export function touchLesson(
 ): void {
 	touch(db, `class:${classGroupId}`, "day", date)
 	touch(db, `user:${teacherId}`, "day", date)
-	for (const { studentId, from } of joinersAfter(db, classGroupId, date)) touch(db, `user:${studentId}`, "day", from)
+	for (const { studentId, from } of joinersAfter(db, classGroupId, date))
+		touch(db, `user:${studentId}`, "day", from)
 	const { homeroomId } = findClass(db, classGroupId)
 	if (homeroomId) touch(db, `user:${homeroomId}`, "attendance", classDayId(classGroupId, date))
 }

@@ -1,0 +1,23 @@
+import { quarterId } from "@school-diary/core"
+import { useCalendar } from "../hooks/school/calendar"
+import { useDiaryDate, useDiaryDay, useLesson } from "../hooks/school/diary"
+import { usePlace } from "../stores/place"
+import type { LessonRoute, SubjectRoute } from "../types/navigation"
+
+/** On another day: the same subject's lesson, or else the first. */
+export function useFollowedLesson(opened: LessonRoute): LessonRoute | null {
+	const { date } = useDiaryDate()
+	const lessons = useDiaryDay(date).data?.lessons ?? []
+	const before = useLesson(opened.lessonId, opened.date)
+	if (opened.date === date) return opened
+	const lesson = lessons.find(({ subjectId }) => subjectId === before?.subjectId) ?? lessons[0]
+	return lesson ? { lessonId: lesson.id, date } : null
+}
+
+/** In another quarter: the same subject. */
+export function useFollowedSubject(opened: SubjectRoute): SubjectRoute | null {
+	const { quarters } = useCalendar()
+	const tab = usePlace((place) => place.gradesTab)
+	if (tab === null || tab === opened.quarter) return opened
+	return quarters.some((quarter) => quarterId(quarter) === tab) ? { ...opened, quarter: tab } : null
+}
