@@ -50,7 +50,7 @@ describe.each([1, 2])("what release 0.1.0 stored opens whole, offline, at launch
 	test("a family's diary and homework ticks", async () => {
 		await open("family")
 		expect(missing("Matematika", "English", "O‘zbek tili", /p\. 12/)).toEqual([])
-		expect(screen().getAllByLabelText(/grade 5$/i)).toHaveLength(1)
+		expect(screen().getAllByLabelText(/^(New g|G)rade 5$/)).toHaveLength(1)
 		await tap("Homework due")
 		expect(screen().getAllByRole("checkbox", { checked: true, name: /Learn ten verbs/ })).toHaveLength(1)
 	})

@@ -53,7 +53,7 @@ test("five full lessons are in view at 360 × 740, and the week strip sums up th
 	await expect(lessons.nth(0)).toContainText("каб. 204")
 	await expect(lessons.nth(5)).toContainText("· Актовый зал")
 	await expect(phone.choice(/^Понедельник/)).toHaveAccessibleName(
-		`Понедельник, 18 января · Оценка 5, 2, 4 · ${phone.t("state.absent")} · Комментарий учителя`,
+		`Понедельник, 18 января · Оценка 5, 2, 3, 4 · ${phone.t("state.absent")} · Комментарий учителя`,
 	)
 })
 
