@@ -15,7 +15,7 @@ const LIGHT = {
 	ink: "#1F2937",
 	inkSoft: "#586780",
 	edge: "#78869E",
-	brand: "#C92361",
+	brand: "#BC1F5A",
 	brandWash: "#FFEAF2",
 	onBrand: "#FFFFFF",
 	goodInk: "#0B6E66",
