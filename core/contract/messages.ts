@@ -15,10 +15,28 @@ export const threadSchema = z.object({
 	withName: z.string().nullable(),
 	subject: z.string(),
 	preview: z.string(),
+	/** By the account, on any of its devices. */
 	unread: z.int(),
+	/** How many messages the other side has written. */
+	received: z.int().optional(),
 	updatedAt: instantSchema,
 })
-export const threadsSchema = pageSchema.extend({ threads: z.array(threadSchema) })
+/** The other side's messages in one thread, from which a device works out its own unread count. */
+const threadTallySchema = z.object({
+	id: idSchema,
+	received: z.int(),
+	lastSeq: z.int(),
+	unread: z.int(),
+	readUpTo: z.int(),
+})
+export const threadsSchema = pageSchema.extend({
+	threads: z.array(threadSchema),
+	/** On the first page, for the threads of every page. */
+	tallies: z.array(threadTallySchema).optional(),
+})
+
+export const homeroomTeacherSchema = z.object({ id: idSchema, displayName: z.string() })
+export const homeroomSchema = z.object({ teacher: homeroomTeacherSchema.nullable() })
 
 export const messageSchema = z.object({
 	id: idSchema,
@@ -39,6 +57,8 @@ export const threadPageSchema = pageSchema.extend({
 export const newMessageSchema = z.object({ clientId: idSchema, body: bodySchema })
 export const threadTextSchema = z.object({ subject: titleSchema, body: bodySchema })
 export const newThreadSchema = threadTextSchema.extend({ clientId: idSchema, studentId: idSchema })
+/** It names the teacher, so that a message which waited offline never goes to someone it was not written for. */
+export const newHomeroomThreadSchema = threadTextSchema.extend({ clientId: idSchema, teacherId: idSchema })
 /** Marks everything up to a `seq` as read. */
 export const readUpToSchema = z.object({ seq: z.int().min(0) })
 
@@ -48,10 +68,15 @@ export type Message = z.infer<typeof messageSchema>
 export type ThreadPage = z.infer<typeof threadPageSchema>
 export type NewMessage = z.infer<typeof newMessageSchema>
 export type NewThread = z.infer<typeof newThreadSchema>
+export type ThreadTally = z.infer<typeof threadTallySchema>
+export type HomeroomTeacher = z.infer<typeof homeroomTeacherSchema>
+export type Homeroom = z.infer<typeof homeroomSchema>
+export type NewHomeroomThread = z.infer<typeof newHomeroomThreadSchema>
 
-export type MessageErrorCode = "not_your_student"
+export type MessageErrorCode = "not_your_student" | "not_your_homeroom_teacher"
 
 export const messageViews = {
+	homeroom: defineView("/homeroom", homeroomSchema),
 	threads: defineView("/threads", threadsSchema, { query: pageQuerySchema }),
 	thread: defineView("/threads/:id/messages", threadPageSchema, { query: pageQuerySchema }),
 }

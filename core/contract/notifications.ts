@@ -33,7 +33,15 @@ export const notificationSchema = z.object({
 	read: z.boolean(),
 })
 export const feedQuerySchema = pageQuerySchema.extend({ type: z.enum(NOTIFICATION_TYPES).optional() })
-export const feedSchema = pageSchema.extend({ notifications: z.array(notificationSchema) })
+/** A badge says "99+" from here on, so a device need count no further. */
+export const FEED_COUNT_LIMIT = 100
+export const feedSchema = pageSchema.extend({
+	notifications: z.array(notificationSchema),
+	/** How far the account has read, on any of its devices. */
+	readUpTo: z.int().optional(),
+	/** On the whole feed's first page: the `seq` of the items that follow it, to `FEED_COUNT_LIMIT` in all. */
+	earlier: z.array(z.int()).optional(),
+})
 
 export type News = z.infer<typeof newsSchema>
 export type NotificationType = News["type"]

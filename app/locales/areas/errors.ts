@@ -35,6 +35,7 @@ export const errors = inThreeLanguages({
 		"error.invoice_not_payable": "This invoice is already paid, being paid or withdrawn.",
 		"error.provider_unavailable": "The school does not take payments this way.",
 		"error.not_your_student": "You do not teach this student.",
+		"error.not_your_homeroom_teacher": "This is no longer your homeroom teacher.",
 		"error.subject_changed":
 			"This lesson is now another subject. Move the marks to another lesson, or try again once the office takes the change back.",
 	},
@@ -71,6 +72,7 @@ export const errors = inThreeLanguages({
 		"error.invoice_not_payable": "Счёт уже оплачен, оплачивается или отозван.",
 		"error.provider_unavailable": "Школа не принимает оплату этим способом.",
 		"error.not_your_student": "Вы не ведёте уроки у этого ученика.",
+		"error.not_your_homeroom_teacher": "Этот учитель больше не ваш классный руководитель.",
 		"error.subject_changed":
 			"На этом уроке теперь другой предмет. Перенесите отметки в другой урок или повторите, когда замену отменят.",
 	},
@@ -109,6 +111,7 @@ export const errors = inThreeLanguages({
 		"error.invoice_not_payable": "Hisob to‘langan, to‘lanmoqda yoki bekor qilingan.",
 		"error.provider_unavailable": "Maktab bu usulda to‘lov qabul qilmaydi.",
 		"error.not_your_student": "Siz bu o‘quvchiga dars bermaysiz.",
+		"error.not_your_homeroom_teacher": "Bu o‘qituvchi endi sinf rahbaringiz emas.",
 		"error.subject_changed":
 			"Bu darsda endi boshqa fan. Belgilarni boshqa darsga ko‘chiring yoki almashtirish bekor qilingach, qayta urinib ko‘ring.",
 	},

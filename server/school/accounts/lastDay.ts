@@ -10,6 +10,7 @@ import { hasLeft } from "./sessions"
 export function setLastDay({ db, clock }: School, user: UserRow, activeUntil: string | null): void {
 	db.update(users).set({ activeUntil }).where(eq(users.no, user.no)).run()
 	touch(db, `user:${user.id}`, "me")
+	if (user.role === "teacher") touch(db, "school", "homeroom")
 	// Nothing runs when a last day passes: only the date shuts those tokens out, so they must not outlive it.
 	if (hasLeft(user, clock()) || hasLeft({ activeUntil }, clock())) revokeDevices(db, user.id)
 }

@@ -1,6 +1,7 @@
 import {
 	idParamsSchema,
 	messageSchema,
+	newHomeroomThreadSchema,
 	newMessageSchema,
 	newThreadSchema,
 	okSchema,
@@ -9,7 +10,7 @@ import {
 } from "@school-diary/core"
 import type { School } from "../../plumbing/context"
 import { OK, type Api } from "../../plumbing/http/api"
-import { markThreadRead, postMessage, startThread } from "./send"
+import { markThreadRead, postMessage, startHomeroomThread, startThread } from "./send"
 import { findThread } from "./threads"
 
 export function messageRoutes(api: Api, school: School): void {
@@ -26,6 +27,19 @@ export function messageRoutes(api: Api, school: School): void {
 			},
 		},
 		({ viewer, body }) => school.write(() => startThread(school, viewer, body)),
+	)
+
+	api.post(
+		"/homeroom/threads",
+		{
+			config: { access: "student" },
+			schema: {
+				summary: "Start a thread with the homeroom teacher",
+				body: newHomeroomThreadSchema,
+				response: { 200: threadSchema },
+			},
+		},
+		({ viewer, body }) => school.write(() => startHomeroomThread(school, viewer, body)),
 	)
 
 	api.post(

@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto"
 import {
 	studentsTaught,
 	type Message,
+	type NewHomeroomThread,
 	type NewMessage,
 	type NewThread,
 	type Thread,
@@ -16,6 +17,7 @@ import { readContextOf } from "../classes/readContext"
 import { classesTaught } from "../classes/teaching"
 import { notify, previewOf } from "../notifications/notify"
 import { findUser } from "../users/users"
+import { readHomeroom } from "./homeroom"
 import { messages, threadMembers, threads } from "./tables"
 import { findThread, toMessage, touchThread } from "./threads"
 
@@ -60,27 +62,47 @@ export function createThread(db: Db, id: string, subject: string, userIds: strin
 		.run()
 }
 
-/** Starts a teacher's thread with a student of theirs. It takes `clientId` as its id, so a repeat finds it. */
-export function startThread(school: School, teacher: Viewer, request: NewThread): Thread {
+/** The thread takes `clientId` as its id, so a repeat finds it, even if `addressee` would refuse by then. */
+function startOnce(
+	school: School,
+	authorId: string,
+	first: NewMessage & { subject: string },
+	addressee: () => string,
+): Thread {
 	const { db } = school
-	const { clientId: id, studentId, subject } = request
-	const context = readContextOf(school, teacher)
-	const stays = staysOf(db, studentId)
-	const isOwn = classesTaught(context).some(
-		(taught) =>
-			studentsTaught(
-				taught,
-				stays.filter((stay) => stay.classGroupId === taught.id),
-				context.today,
-			).length > 0,
-	)
-	if (!isOwn) throw new Refusal(403, "not_your_student", "You do not teach this student.")
-
+	const id = first.clientId
 	if (!db.select().from(threads).where(eq(threads.id, id)).get()) {
-		createThread(db, id, subject, [teacher.id, studentId])
-		postMessage(school, id, teacher.id, request)
+		createThread(db, id, first.subject, [authorId, addressee()])
+		postMessage(school, id, authorId, first)
 	}
-	return findThread(db, teacher.id, id)
+	return findThread(db, authorId, id)
+}
+
+/** Starts a teacher's thread with a student of theirs. */
+export function startThread(school: School, teacher: Viewer, request: NewThread): Thread {
+	return startOnce(school, teacher.id, request, () => {
+		const context = readContextOf(school, teacher)
+		const stays = staysOf(school.db, request.studentId)
+		const isOwn = classesTaught(context).some(
+			(taught) =>
+				studentsTaught(
+					taught,
+					stays.filter((stay) => stay.classGroupId === taught.id),
+					context.today,
+				).length > 0,
+		)
+		if (!isOwn) throw new Refusal(403, "not_your_student", "You do not teach this student.")
+		return request.studentId
+	})
+}
+
+/** Starts a family's thread with their homeroom teacher. */
+export function startHomeroomThread(school: School, student: Viewer, request: NewHomeroomThread): Thread {
+	return startOnce(school, student.id, request, () => {
+		if (readHomeroom(readContextOf(school, student)).teacher?.id !== request.teacherId)
+			throw new Refusal(403, "not_your_homeroom_teacher", "This is not your homeroom teacher.")
+		return request.teacherId
+	})
 }
 
 export function markThreadRead(db: Db, userId: string, threadId: string, seq: number): void {

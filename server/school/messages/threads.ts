@@ -1,5 +1,5 @@
 import { toInstant, type Message, type Thread, type ThreadPage, type Threads } from "@school-diary/core"
-import { and, desc, eq, lt, ne, sql, type SQL } from "drizzle-orm"
+import { and, count, desc, eq, lt, ne, sql, type SQL } from "drizzle-orm"
 import { alias } from "drizzle-orm/sqlite-core"
 import type { Db } from "../../plumbing/database/open"
 import { NEWEST, PAGE_PROBE, pageOf } from "../../plumbing/database/paging"
@@ -28,6 +28,10 @@ function threadQuery(db: Db, which: SQL): ThreadQuery {
 				select count(*) from ${messages} later
 				where later.thread_id = ${threads.id} and later.seq > ${threadMembers.readUpTo} and later.author_id is not ${threadMembers.userId}
 			)`,
+			received: sql<number>`(
+				select count(*) from ${messages} theirs
+				where theirs.thread_id = ${threads.id} and theirs.author_id is not ${threadMembers.userId}
+			)`,
 		})
 		.from(threadMembers)
 		.innerJoin(threads, eq(threads.id, threadMembers.threadId))
@@ -54,6 +58,26 @@ const threadsBefore = prepared((db) => threadQuery(db, lt(messages.seq, sql.plac
 const threadWithId = prepared((db) =>
 	threadQuery(db, eq(threadMembers.threadId, sql.placeholder("threadId"))),
 )
+const talliesOf = prepared((db) =>
+	db
+		.select({
+			id: threadMembers.threadId,
+			received: count(),
+			lastSeq: sql<number>`max(${messages.seq})`,
+			unread: sql<number>`sum(${messages.seq} > ${threadMembers.readUpTo})`,
+			readUpTo: threadMembers.readUpTo,
+		})
+		.from(threadMembers)
+		.innerJoin(messages, eq(messages.threadId, threadMembers.threadId))
+		.where(
+			and(
+				eq(threadMembers.userId, sql.placeholder("userId")),
+				sql`${messages.authorId} is not ${threadMembers.userId}`,
+			),
+		)
+		.groupBy(threadMembers.threadId)
+		.prepare(),
+)
 const messagesBefore = prepared((db) =>
 	db
 		.select()
@@ -72,7 +96,7 @@ export function toMessage(row: typeof messages.$inferSelect): Message {
 
 export function listThreads(db: Db, userId: string, before: number = NEWEST): Threads {
 	const { rows, next } = pageOf(threadsBefore(db)({ userId, before }), (row) => row.seq)
-	return { threads: rows, next }
+	return { threads: rows, next, ...(before === NEWEST && { tallies: talliesOf(db).all({ userId }) }) }
 }
 
 /** A thread that the user is not in does not exist for them. */

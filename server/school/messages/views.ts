@@ -1,7 +1,9 @@
 import type { ViewSources } from "../../plumbing/sync/source"
+import { readHomeroom } from "./homeroom"
 import { listThreads, readThread } from "./threads"
 
-export const messageSources: ViewSources<"threads" | "thread"> = {
+export const messageSources: ViewSources<"homeroom" | "threads" | "thread"> = {
+	homeroom: { summary: "The student's homeroom teacher", access: "student", read: readHomeroom, daily: true },
 	threads: {
 		summary: "The account's threads, with unread counts",
 		access: "account",

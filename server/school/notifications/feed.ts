@@ -1,4 +1,11 @@
-import { momentOf, NOTIFICATION_TYPES, toInstant, type Feed, type FeedQuery } from "@school-diary/core"
+import {
+	FEED_COUNT_LIMIT,
+	momentOf,
+	NOTIFICATION_TYPES,
+	toInstant,
+	type Feed,
+	type FeedQuery,
+} from "@school-diary/core"
 import { and, desc, eq, gte, lt, max, sql, type SQL } from "drizzle-orm"
 import type { Db } from "../../plumbing/database/open"
 import { NEWEST, PAGE_PROBE, pageOf } from "../../plumbing/database/paging"
@@ -18,20 +25,19 @@ interface Membership {
 
 type FeedRows = (values: Record<string, unknown>) => (typeof notifications.$inferSelect)[]
 
+const OF_MEMBERSHIP = and(
+	eq(notifications.scope, sql.placeholder("scope")),
+	lt(notifications.no, sql.placeholder("before")),
+	gte(notifications.createdAt, sql.placeholder("since")),
+	lt(notifications.createdAt, sql.placeholder("till")),
+	sql`(${notifications.group} is null or ${notifications.group} in (select value from json_each(${sql.placeholder("groups")})))`,
+)
+
 function feedRows(db: Db, ofType: SQL | undefined): FeedRows {
 	const query = db
 		.select()
 		.from(notifications)
-		.where(
-			and(
-				eq(notifications.scope, sql.placeholder("scope")),
-				ofType,
-				lt(notifications.no, sql.placeholder("before")),
-				gte(notifications.createdAt, sql.placeholder("since")),
-				lt(notifications.createdAt, sql.placeholder("till")),
-				sql`(${notifications.group} is null or ${notifications.group} in (select value from json_each(${sql.placeholder("groups")})))`,
-			),
-		)
+		.where(and(OF_MEMBERSHIP, ofType))
 		.orderBy(desc(notifications.no))
 		.limit(PAGE_PROBE)
 		.prepare()
@@ -40,6 +46,15 @@ function feedRows(db: Db, ofType: SQL | undefined): FeedRows {
 
 const ofAnyType = prepared((db) => feedRows(db, undefined))
 const ofOneType = prepared((db) => feedRows(db, eq(notifications.type, sql.placeholder("type"))))
+const numbersOnly = prepared((db) =>
+	db
+		.select({ no: notifications.no })
+		.from(notifications)
+		.where(OF_MEMBERSHIP)
+		.orderBy(desc(notifications.no))
+		.limit(sql.placeholder("limit"))
+		.prepare(),
+)
 const readPositionOf = prepared((db) =>
 	db
 		.select()
@@ -66,12 +81,19 @@ function readUpToOf(db: Db, userId: string): number {
 	return readPositionOf(db).get({ userId })?.readUpTo ?? 0
 }
 
+function numbersBefore(db: Db, memberships: object[], before: number, limit: number): number[] {
+	return memberships
+		.flatMap((membership) => numbersOnly(db).all({ ...membership, before, limit }))
+		.map(({ no }) => no)
+		.sort((one, other) => other - one)
+		.slice(0, limit)
+}
+
 export function readFeed(db: Db, userId: string, { type, before = NEWEST }: FeedQuery): Feed {
 	const query = type ? ofOneType(db) : ofAnyType(db)
-	const probed = membershipsOf(db, userId)
-		.flatMap((membership) =>
-			query({ ...membership, groups: JSON.stringify(membership.groups), type, before }),
-		)
+	const memberships = membershipsOf(db, userId).map((one) => ({ ...one, groups: JSON.stringify(one.groups) }))
+	const probed = memberships
+		.flatMap((membership) => query({ ...membership, type, before }))
 		.sort((one, other) => other.no - one.no)
 	const { rows, next } = pageOf(probed, (row) => row.no)
 	const readUpTo = readUpToOf(db, userId)
@@ -84,6 +106,10 @@ export function readFeed(db: Db, userId: string, { type, before = NEWEST }: Feed
 			read: row.no <= readUpTo,
 		})),
 		next,
+		readUpTo,
+		...(!type &&
+			before === NEWEST &&
+			next !== null && { earlier: numbersBefore(db, memberships, next, FEED_COUNT_LIMIT - rows.length) }),
 	}
 }
 

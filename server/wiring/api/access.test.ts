@@ -141,6 +141,12 @@ function rulesFor({ world, student, lesson, threadId, noticeId, invoiceId }) {
 		],
 		"DELETE /lessons/:id": [["teacher"], addedId],
 		"POST /threads": [OF_THE_CLASS, "", () => ({ ...text(), studentId: student.userId })],
+		"GET /homeroom": [STUDENTS],
+		"POST /homeroom/threads": [
+			["student", "classmate"],
+			"",
+			() => ({ ...text(), teacherId: world.user("t.math").id }),
+		],
 		"GET /threads/:id/messages": [["student", "teacher"], threadId],
 		"POST /threads/:id/messages": [["student", "teacher"], threadId, text],
 		"POST /threads/:id/read": [["student", "teacher"], threadId, () => ({ seq: 1 })],

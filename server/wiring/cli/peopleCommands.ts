@@ -24,7 +24,9 @@ export function addPeopleCommands(program: Command): void {
 
 	program
 		.command("message <username...>")
-		.description("write to accounts as the school office; the same subject again continues the thread")
+		.description(
+			"write to accounts as the school office (a child and their parents share one); the same subject again continues the thread",
+		)
 		.addOption(dataOption())
 		.requiredOption("--subject <text>", "the thread's subject")
 		.requiredOption("--body <text>", "the message")

@@ -1,5 +1,5 @@
 import type { Db } from "../../../plumbing/database/open"
-import { touchEverything } from "../../../plumbing/sync/changes"
+import { touch, touchEverything } from "../../../plumbing/sync/changes"
 import { readCalendar } from "../../classes/calendar"
 import type { ClassRow } from "../../classes/lookups"
 import { classGroups } from "../../classes/tables"
@@ -54,6 +54,7 @@ export function loadClasses(
 			.run()
 		for (const teacherId of [held?.homeroomId, homeroomId])
 			if (teacherId) touchEverything(db, `user:${teacherId}`)
+		if (held && held.homeroomId !== homeroomId) touch(db, `class:${id}`, "homeroom")
 		if (held && held.shift !== shift) possibleClashes.push(changeShift(context, held, shift, place))
 	})
 	return possibleClashes
