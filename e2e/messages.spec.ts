@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto"
 import { sendOfficeMessage } from "../server/school/office/mail"
-import { logLesson } from "../server/testing/actions"
+import { loadFiles, logLesson } from "../server/testing/actions"
 import { expect, test } from "./support/fixtures"
 
 /** Stands in for the browser's own notifications, which a headless one does not show. */
@@ -180,4 +180,56 @@ test("posts under Show earlier follow edits and deletes, and none repeats or is 
 	for (const phone of [teacher, student]) await phone.tap("Show earlier")
 	await expectShown(67)
 	await expect(student.button("Show earlier")).toBeHidden()
+})
+
+test("what the child reads first stays unread for the parent, who reads and answers it offline", async ({
+	world,
+	newPhone,
+}) => {
+	const [child, parent] = [await newPhone("s0701"), await newPhone("s0701")]
+	const url = new URL("/health", parent.page.url()).href
+	await sendOfficeMessage(world.school, ["s0701"], {
+		subject: "Form",
+		body: `See «${url}», <b>today</b> javascript:alert(1)`,
+	})
+	await child.tab("Messages, 1")
+	await child.tap(/School office/)
+	const account = await world.as("s0701")
+	await expect.poll(async () => (await account.get("/threads")).body.threads[0].unread).toBe(0)
+
+	const links = child.text(/<b>today<\/b>/).getByRole("link")
+	await expect(links).toHaveText([url])
+	const [opened] = await Promise.all([child.page.context().waitForEvent("page"), links.click()])
+	await expect(opened).toHaveURL(url)
+
+	await parent.tab("Messages, 1")
+	await parent.goOffline()
+	await parent.tap(/School office/)
+	await parent.field("Message").fill("Done")
+	await parent.tap("Send", "Back", /^Notifications.*1/, "Back")
+	await expect(parent.page.getByRole("tab", { name: "Messages", exact: true })).toBeVisible()
+	await expect(parent.button(/^Notifications$/)).toBeVisible()
+})
+
+test("a family writes first while offline, and chooses to send it to a new homeroom teacher", async ({
+	world,
+	newPhone,
+}) => {
+	const family = await newPhone("s0701")
+	await family.goOffline()
+	await family.tab("Messages")
+	await family.tap("New message")
+	await family.field("Subject").fill("Ill")
+	await family.field("Message").fill("Jasur stays at home")
+	await family.tap("Send")
+	await expect(family.text("Pending")).toBeVisible()
+	await loadFiles(world, { "classes.csv": "year,class,shift,homeroom\n2026,7-A,1,t.eng1" })
+	await family.goOnline()
+	await expect(family.text("This is no longer your homeroom teacher.")).toBeVisible()
+	await family.tap(/^Send to /)
+
+	const teacher = await newPhone("t.eng1")
+	await teacher.tab("Messages, 1")
+	await teacher.tap(/Jasur stays at home/)
+	await expect(teacher.text(/share one account/)).toBeVisible()
 })

@@ -23,6 +23,7 @@ import { UnsentScreen } from "../screens/shared/UnsentScreen"
 import { HomeworkScreen } from "../screens/student/HomeworkScreen"
 import { LessonScreen } from "../screens/student/LessonScreen"
 import { TuitionScreen } from "../screens/student/TuitionScreen"
+import { WriteToHomeroomScreen } from "../screens/student/WriteToHomeroomScreen"
 import { AddLessonScreen } from "../screens/teacher/AddLessonScreen"
 import { AnnouncementEditorScreen } from "../screens/teacher/AnnouncementEditorScreen"
 import { ClassFinalsScreen } from "../screens/teacher/ClassFinalsScreen"
@@ -109,6 +110,7 @@ export const AccountNavigator = memo(function AccountNavigator({
 					<Stack.Screen name="Gradebook">{({ route }) => <GradebookScreen {...route.params} />}</Stack.Screen>
 					<Stack.Screen name="Student">{({ route }) => <StudentScreen {...route.params} />}</Stack.Screen>
 					<Stack.Screen name="NewThread">{({ route }) => <NewThreadScreen {...route.params} />}</Stack.Screen>
+					<Stack.Screen name="WriteToHomeroom" component={WriteToHomeroomScreen} />
 					<Stack.Screen name="Thread">{({ route }) => <ThreadScreen {...route.params} />}</Stack.Screen>
 					<Stack.Screen name="Feed" component={FeedScreen} />
 					<Stack.Screen name="Board" component={BoardScreen} />

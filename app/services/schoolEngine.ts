@@ -8,7 +8,8 @@ import { logNoticeSchema, type LogNotice } from "./school/logs/logNotices"
 import { logViewRules } from "./school/logs/logView"
 import { logWrite } from "./school/logs/logWrite"
 import { applyRestored } from "./school/logs/restore"
-import { messageWrite } from "./school/messages"
+import { homeroomThreadWrite, messageWrite } from "./school/messages"
+import { readingSchema, settleReading, type Reading } from "./school/reading"
 import { ledgerSchema, upgradeSeenGrades, type Ledger, type MarksEngine } from "./school/newMarks"
 import type { SessionEnd } from "./sync/connection"
 import { checkedBy, type PersistedMap } from "./sync/persistedMap"
@@ -16,7 +17,7 @@ import type { Ports } from "./sync/ports"
 import { SyncEngine, UNSENT_WORK, type EngineSetup } from "./sync/syncEngine"
 
 const SETUP: EngineSetup = {
-	writes: [logWrite, messageWrite, announcementWrite],
+	writes: [logWrite, messageWrite, homeroomThreadWrite, announcementWrite],
 	rules: { log: logViewRules },
 	evictFirst: ["log", "day"],
 }
@@ -35,9 +36,13 @@ export class SchoolEngine extends SyncEngine implements LogEngine, MarksEngine {
 	readonly ledgers: PersistedMap<Ledger> = this.addMap("ledger", checkedBy(ledgerSchema), {
 		hasPriority: true,
 	})
+	readonly reading: PersistedMap<Reading> = this.addMap("read", checkedBy(readingSchema), {
+		isDispensable: true,
+	})
 
 	constructor(userId: string, ports: Ports, onSessionEnd: (reason: SessionEnd) => void) {
 		super(userId, ports, onSessionEnd, SETUP)
+		this.onSynced(() => settleReading(this))
 	}
 
 	/** The app may have been killed between storing a save and clearing its draft. */

@@ -55,6 +55,7 @@ export type AppRoutes = {
 	MyClass: ClassRoute
 	AnnouncementEditor: AnnouncementEditorRoute
 	NewThread: NewThreadRoute | undefined
+	WriteToHomeroom: undefined
 	Thread: { threadId: string }
 	Feed: undefined
 	Board: undefined

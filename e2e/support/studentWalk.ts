@@ -26,6 +26,9 @@ export async function studentRest(phone, look) {
 	const { t } = phone
 	await phone.tab(t("tab.Messages"))
 	await look("threads")
+	await phone.tap(t("messages.new"))
+	await look("write-to-homeroom")
+	await phone.tap(t("common.back"))
 	await phone.tap(/olimpiadasi/)
 	await look("thread")
 	await phone.tap(t("common.back"), starting(t("feed.title")))

@@ -7,6 +7,7 @@ import { Button } from "../ui/Button"
 import { Card } from "../ui/Card"
 import { Field } from "../ui/Field"
 import { FailureNotice } from "../ui/Notice"
+import { SharedAccountHint } from "./SharedAccountHint"
 
 interface TitledTextFormProps {
 	header: ReactNode
@@ -47,6 +48,7 @@ export function TitledTextForm({
 			}
 		>
 			<FailureNotice failure={submit.failure} />
+			<SharedAccountHint />
 			<Card>
 				<Field label={labels.title} maxLength={TITLE_LIMIT} value={title} onChangeText={setTitle} />
 				<Field label={labels.body} multiline maxLength={MESSAGE_LIMIT} value={body} onChangeText={setBody} />

@@ -1,23 +1,32 @@
 import type { FeedItem } from "@school-diary/core"
-import { useState } from "react"
+import { useEffect, useState } from "react"
+import { countUnreadFeed, feedShownUpTo, markFeedShown } from "../../services/school/reading"
+import { useDerived } from "../engine/useDerived"
+import { useEngine } from "../engine/useEngine"
 import { usePagedView } from "../engine/usePagedView"
-import { useReadReceipt } from "../engine/useReadReceipt"
 import { useSavedView } from "../engine/useView"
 import type { PagedQuery } from "../ui/query"
+import { useIsOnScreen } from "../ui/useVisibility"
 
 /** The notifications of one type or, given "", of all. */
 export function useFeed(type: string): PagedQuery<FeedItem> {
 	return usePagedView("feed", type)
 }
 
-export function useUnreadFeedCount(): number | undefined {
-	return useSavedView("feed").data?.notifications.filter((item) => !item.read).length
+/** The notifications that this phone has not shown. */
+export function useUnreadFeedCount(): number {
+	const engine = useEngine()
+	return useDerived([engine.cache.views, engine.reading], engine, () => countUnreadFeed(engine))
 }
 
 /** The whole feed counts as read while the caller is in view. Returns whether an item was new as it opened, or came since. */
 export function useReadFeed(): (item: FeedItem) => boolean {
-	const latest = useSavedView("feed").data?.notifications ?? []
-	const [readBefore] = useState(latest.find((item) => item.read)?.seq ?? (latest.at(-1)?.seq ?? 1) - 1)
-	useReadReceipt("/notifications/read", latest.find((item) => !item.read)?.seq)
-	return (item) => item.seq > readBefore
+	const engine = useEngine()
+	const isOnScreen = useIsOnScreen()
+	const newest = useSavedView("feed").data?.notifications[0]?.seq
+	const [readBefore] = useState(() => feedShownUpTo(engine))
+	useEffect(() => {
+		if (isOnScreen && newest !== undefined) markFeedShown(engine, newest)
+	}, [engine, isOnScreen, newest])
+	return (item) => (readBefore === undefined ? !item.read : item.seq > readBefore)
 }

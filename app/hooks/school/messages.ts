@@ -1,11 +1,15 @@
 import {
 	threadSchema,
 	type AnnouncementText,
+	type Homeroom,
+	type HomeroomTeacher,
 	type NewThread,
 	type Thread,
 	type ThreadPage,
 } from "@school-diary/core"
-import { messageWrite } from "../../services/school/messages"
+import { useEffect } from "react"
+import { homeroomThreadWrite, messageWrite, type FirstMessage } from "../../services/school/messages"
+import { markThreadShown, unreadByThread } from "../../services/school/reading"
 import type { ShownItem } from "../../services/sync/queuedWrite"
 import { engineOf, type Account } from "../../stores/session"
 import { useClientId } from "../engine/useClientId"
@@ -13,24 +17,28 @@ import { useDerived } from "../engine/useDerived"
 import { useAccount, useEngine } from "../engine/useEngine"
 import { useKeptText, type KeptText } from "../engine/useLocalState"
 import { usePagedView } from "../engine/usePagedView"
-import { useReadReceipt } from "../engine/useReadReceipt"
 import { useSavedView } from "../engine/useView"
-import type { PagedQuery } from "../ui/query"
+import type { PagedQuery, Query } from "../ui/query"
+import { useIsOnScreen } from "../ui/useVisibility"
 
-export function useThreads(): PagedQuery<Thread> {
-	return usePagedView("threads")
+/** Each thread's `unread` is this phone's. */
+export function useThreads(): PagedQuery<ShownItem<"threads">> {
+	const engine = useEngine()
+	const query = usePagedView("threads")
+	const unread = useDerived([engine.cache.views, engine.reading], engine, () => unreadByThread(engine))
+	return { ...query, data: query.data?.map((thread) => ({ ...thread, unread: unread[thread.id] ?? 0 })) }
 }
 
 /** The messages that this phone has not shown, in all the given accounts together. */
 export function useUnreadMessageCountOf(accounts: readonly Account[]): number {
 	const engines = accounts.map(({ user }) => engineOf(user.id))
 	return useDerived(
-		engines.flatMap((engine) => [engine.cache.views]),
+		engines.flatMap((engine) => [engine.cache.views, engine.reading]),
 		engines.map(({ userId }) => userId).join(),
 		() =>
 			engines
-				.flatMap(({ cache }) => cache.get("threads")?.threads ?? [])
-				.reduce((sum, thread) => sum + thread.unread, 0),
+				.flatMap((engine) => Object.values(unreadByThread(engine)))
+				.reduce((sum, unread) => sum + unread, 0),
 	)
 }
 
@@ -42,10 +50,34 @@ export function useUnreadMessageCount(): number {
 export function useThread(
 	threadId: string,
 ): PagedQuery<ShownItem<"thread">> & { thread: ThreadPage["thread"] | undefined } {
-	const { userId } = useEngine()
-	const messages = usePagedView("thread", threadId)
-	useReadReceipt(`/threads/${threadId}/read`, messages.data?.find(({ authorId }) => authorId !== userId)?.seq)
-	return { ...messages, thread: useSavedView("thread", threadId).data?.thread }
+	const engine = useEngine()
+	const isOnScreen = useIsOnScreen()
+	const page = useSavedView("thread", threadId).data
+	useEffect(() => {
+		if (isOnScreen && page) markThreadShown(engine, page)
+	}, [engine, isOnScreen, page])
+	return { ...usePagedView("thread", threadId), thread: page?.thread }
+}
+
+export function useHomeroom(): Query<Homeroom> {
+	return useSavedView("homeroom")
+}
+
+export function useWriteToHomeroom(): (first: Omit<FirstMessage, "threadId">) => Promise<void> {
+	const engine = useEngine()
+	return (first) => engine.queue(homeroomThreadWrite, { ...first, threadId: engine.newId() })
+}
+
+/** Sends a refused first message to the class's new homeroom teacher. */
+export function useReaddress(threadId: string): (teacher: HomeroomTeacher) => Promise<void> {
+	const engine = useEngine()
+	return async (teacher) => {
+		const [refused] = engine.outbox.itemsOf(homeroomThreadWrite, threadId)
+		if (refused)
+			await engine.queue(homeroomThreadWrite, { ...refused.payload, teacher }, () =>
+				engine.outbox.discard(refused),
+			)
+	}
 }
 
 export function useSendMessage(threadId: string): (body: string) => Promise<void> {

@@ -2,6 +2,7 @@ import type { ReactElement } from "react"
 import { FlatList, StyleSheet } from "react-native"
 import { Bubble } from "../../components/messages/Bubble"
 import { Composer } from "../../components/messages/Composer"
+import { SharedAccountHint } from "../../components/messages/SharedAccountHint"
 import { DetailHeader } from "../../components/shell/Headers"
 import { Screen } from "../../components/shell/Screen"
 import { LoadingOrError } from "../../components/ui/Blank"
@@ -18,6 +19,7 @@ export function ThreadScreen({ threadId }: { threadId: string }): ReactElement {
 	const user = useUser()
 	const messages = useThread(threadId)
 	const { thread } = messages
+	const isWithFamily = user.role === "teacher" && !!thread?.withName
 	const bubbles = messages.data?.map(({ clientId, body, authorId, sentAt, unsent }) => ({
 		id: clientId,
 		body,
@@ -35,7 +37,14 @@ export function ThreadScreen({ threadId }: { threadId: string }): ReactElement {
 					subtitle={thread?.subject}
 				/>
 			}
-			footer={useCanWrite() && <Composer threadId={threadId} />}
+			footer={
+				useCanWrite() && (
+					<>
+						{isWithFamily && <SharedAccountHint />}
+						<Composer threadId={threadId} />
+					</>
+				)
+			}
 		>
 			<FlatList
 				inverted

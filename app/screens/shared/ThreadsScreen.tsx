@@ -1,4 +1,5 @@
 import type { ReactElement } from "react"
+import { UnsentThread } from "../../components/messages/UnsentThread"
 import { TabHeader } from "../../components/shell/Headers"
 import { Screen } from "../../components/shell/Screen"
 import { AppText } from "../../components/ui/AppText"
@@ -22,7 +23,7 @@ export function ThreadsScreen(): ReactElement {
 	const navigation = useRouter()
 	const { today } = useNow()
 	const { role } = useUser()
-	const canStart = useCanWrite() && role === "teacher"
+	const canStart = useCanWrite()
 	const query = useThreads()
 	const threads = query.data
 	return (
@@ -35,7 +36,7 @@ export function ThreadsScreen(): ReactElement {
 							<IconButton
 								icon="create-outline"
 								label={t("messages.new")}
-								onPress={() => navigation.navigate("NewThread")}
+								onPress={() => navigation.navigate(role === "teacher" ? "NewThread" : "WriteToHomeroom")}
 							/>
 						)
 					}
@@ -48,7 +49,9 @@ export function ThreadsScreen(): ReactElement {
 				<Blank icon="chatbubbles-outline" title={t("messages.none")} text={t(`messages.noneHelp.${role}`)} />
 			) : (
 				<RowsCard>
-					{threads.map(({ id, withName, subject, preview, unread, updatedAt }) => {
+					{threads.map((thread) => {
+						const { id, withName, subject, preview, unread, updatedAt, unsent } = thread
+						if (unsent) return <UnsentThread key={id} thread={thread} unsent={unsent} />
 						const name = withName ?? t("messages.office")
 						return (
 							<ListRow

@@ -1,4 +1,4 @@
-import { messageSchema, toInstant } from "@school-diary/core"
+import { homeroomTeacherSchema, messageSchema, threadSchema, toInstant } from "@school-diary/core"
 import { z } from "zod"
 import type { QueuedWrite } from "../sync/queuedWrite"
 
@@ -26,6 +26,45 @@ export const messageWrite: QueuedWrite<z.infer<typeof schema>, "thread"> = {
 		)
 		await cache.changeList("thread", threadId, (messages) =>
 			sent.seq > (messages[0]?.seq ?? 0) ? [sent, ...messages] : messages,
+		)
+	},
+}
+
+const firstMessageSchema = schema.extend({ teacher: homeroomTeacherSchema, subject: z.string() })
+export type FirstMessage = z.infer<typeof firstMessageSchema>
+
+export const homeroomThreadWrite: QueuedWrite<FirstMessage, "threads"> = {
+	kind: "homeroomThread",
+	schema: firstMessageSchema,
+	lane: ({ threadId }) => threadId,
+	view: () => ["threads"],
+	overlay(threads, unsent, { userId }) {
+		const { threadId: id, teacher, subject, body } = unsent.payload
+		if (threads.some((thread) => thread.id === id)) return threads
+		const participants = [userId, teacher.id]
+		const updatedAt = toInstant(unsent.createdAt)
+		return [
+			{
+				id,
+				participants,
+				withName: teacher.displayName,
+				subject,
+				preview: body,
+				unread: 0,
+				updatedAt,
+				unsent,
+			},
+			...threads,
+		]
+	},
+	summary: ({ body }) => ({ label: "messages.text", text: body }),
+	async deliver({ cache, connection }, { payload: { threadId: clientId, teacher, subject, body } }) {
+		const thread = await connection.ask(
+			{ method: "POST", path: "/homeroom/threads", body: { clientId, teacherId: teacher.id, subject, body } },
+			threadSchema,
+		)
+		await cache.changeList("threads", "", (threads) =>
+			threads.some(({ id }) => id === thread.id) ? threads : [thread, ...threads],
 		)
 	},
 }
