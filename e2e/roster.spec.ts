@@ -22,12 +22,12 @@ test("a log opens on 5 names under a long last homework, shows 7 further down, a
 	for (const name of names.slice(0, 5)) await expect(teacher.text(name)).toBeInViewport({ ratio: 1 })
 	await teacher.text(names[8]).evaluate((name) => name.scrollIntoView())
 	for (const name of names.slice(9, 16)) await expect(teacher.text(name)).toBeInViewport({ ratio: 1 })
-	await expect(teacher.page.getByText(/^Kim Anna/)).toHaveText(["Kim Anna (1)", "Kim Anna (2)"])
+	await expect(teacher.page.getByText(/^Kim Anna/)).toHaveText(["Kim Anna (x18)", "Kim Anna (x19)"])
 
-	await teacher.tap("Gradebook", /Kim Anna \(1\).*18 January/)
-	await expect(teacher.key("Kim Anna (1)", "Grade 5")).toBeInViewport({ ratio: 1 })
-	await teacher.text("Kim Anna (1)").click()
-	await expect(teacher.page.getByRole("heading", { name: "Kim Anna (1)" })).toBeVisible()
+	await teacher.tap("Gradebook", /Kim Anna \(x18\).*18 January/)
+	await expect(teacher.key("Kim Anna (x18)", "Grade 5")).toBeInViewport({ ratio: 1 })
+	await teacher.text("Kim Anna (x18)").click()
+	await expect(teacher.page.getByRole("heading", { name: "Kim Anna (x18)" })).toBeVisible()
 })
 
 test("a written test is entered and saved from the keyboard alone", async ({ world, newPhone }) => {

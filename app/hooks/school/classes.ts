@@ -1,5 +1,4 @@
-import { classDayId, studentsTaught, withNamesakesApart, type ViewData } from "@school-diary/core"
-import { useMemo } from "react"
+import { classDayId, studentsTaught, type ViewData } from "@school-diary/core"
 import { useView } from "../engine/useView"
 import type { Query } from "../ui/query"
 import { useNow } from "./calendar"
@@ -15,12 +14,7 @@ export function useClassName(classGroupId: string): string | undefined {
 
 /** A class's stays, with namesakes told apart. */
 export function useEnrolments(classGroupId: string | null): Query<ViewData<"enrolments">> {
-	const view = useView("enrolments", classGroupId)
-	const data = useMemo(
-		() => view.data && { enrolments: withNamesakesApart(view.data.enrolments) },
-		[view.data],
-	)
-	return { ...view, data }
+	return useView("enrolments", classGroupId)
 }
 
 export function useClassAttendance(classGroupId: string, date: string): Query<ViewData<"attendance">> {

@@ -1,9 +1,10 @@
-import { addDays, momentOf, type Enrolment } from "@school-diary/core"
+import { addDays, groupBy, momentOf, type Enrolment } from "@school-diary/core"
 import { eq, getTableColumns, sql } from "drizzle-orm"
 import { flatRows } from "../../plumbing/database/flatRows"
 import type { Db } from "../../plumbing/database/open"
 import { prepared } from "../../plumbing/database/prepared"
 import { users } from "../users/tables"
+import { findUser, fullTitle } from "../users/users"
 import { classGroups, enrolments } from "./tables"
 
 export type Stay = typeof enrolments.$inferSelect & { className: string; year: number }
@@ -53,6 +54,17 @@ export function stayOn(db: Db, studentId: string, date: string): Stay | undefine
 /** Every stay in a class, past and coming. `rosterOf` narrows them to a date. */
 export function membersOf(db: Db, classGroupId: string): ClassMember[] {
 	return byClass(db)({ classGroupId })
+}
+
+/** As `membersOf`, with the username after a name that two students share, since the child can say which is theirs. */
+export function membersToldApart(db: Db, classGroupId: string): ClassMember[] {
+	const members = membersOf(db, classGroupId)
+	const byName = groupBy(members, (member) => member.displayName)
+	return members.map((member) =>
+		byName.get(member.displayName)?.some((other) => other.studentId !== member.studentId)
+			? { ...member, displayName: fullTitle(findUser(db, member.studentId)) }
+			: member,
+	)
 }
 
 /** The moment at which a stay's last day ends. */

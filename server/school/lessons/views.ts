@@ -2,7 +2,7 @@ import { datesBetween, logReplySchema, mondayOf } from "@school-diary/core"
 import { and, between, eq, gt, sql } from "drizzle-orm"
 import { prepared } from "../../plumbing/database/prepared"
 import type { ReadContext, ViewSources } from "../../plumbing/sync/source"
-import { membersOf } from "../classes/enrolments"
+import { membersToldApart } from "../classes/enrolments"
 import { homeroomClassIds, taughtClassIds } from "../classes/teaching"
 import { readAttendance } from "./attendance"
 import { readDay } from "./diary"
@@ -40,7 +40,7 @@ export const lessonSources: ViewSources<
 		summary: "Who is or was in a class, with dates and groups",
 		access: "teacher",
 		classes: rosterReadableClassIds,
-		read: ({ db }, { id }) => ({ enrolments: membersOf(db, id) }),
+		read: ({ db }, { id }) => ({ enrolments: membersToldApart(db, id) }),
 	},
 	attendance: {
 		summary: "A class's attendance on a date, for its homeroom teacher",

@@ -2,6 +2,7 @@ import { eq } from "drizzle-orm"
 import { distance } from "fastest-levenshtein"
 import type { Db } from "../../../plumbing/database/open"
 import { touchEverything } from "../../../plumbing/sync/changes"
+import { staysOf } from "../../classes/enrolments"
 import { listSubjects } from "../../classes/lookups"
 import { classGroups, subjects } from "../../classes/tables"
 import { users } from "../../users/tables"
@@ -12,6 +13,7 @@ import { appearance, fold } from "../sheets/words"
 import { renames } from "../tables"
 import { say } from "../texts/renames"
 import type { ImportContext } from "./context"
+import { touchMembers } from "./stays"
 
 export type KindName = (typeof renames.$inferSelect)["kind"]
 
@@ -66,7 +68,10 @@ export const KINDS: Record<KindName, Kind> = {
 		read: username,
 		keyOf: asItIs,
 		lookOf: asItIs,
-		setName: (db, id, name) => changeUsername(db, findUser(db, id), name),
+		setName(db, id, name) {
+			changeUsername(db, findUser(db, id), name)
+			for (const stay of staysOf(db, id)) touchMembers(db, stay.classGroupId)
+		},
 	},
 }
 
