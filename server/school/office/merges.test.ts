@@ -110,5 +110,6 @@ test("a merge knows every table that names a subject", async () => {
 		"merged_subjects",
 		"set_aside_plans",
 		"timetable_slots",
+		"topic_lists",
 	])
 })

@@ -7,6 +7,7 @@ import { sampleSchool } from "../../testing/eachTest"
 import { TEST_PROVIDERS } from "../../testing/sampleSchool"
 import { callAsProviderA, callAsProviderB } from "../../wiring/demo/providerCalls"
 import { paymentsGrid } from "../office/exports"
+import { word } from "../office/phrases"
 
 /** Past 2^31 tiyin. */
 const SOM = "45000000.50"
@@ -221,7 +222,7 @@ describe("provider B", () => {
 		const fields = await prepared(paymentId)
 		world.advance(30 * MINUTE)
 		expect([(await b("1", paymentId, fields)).error, await status()]).toEqual([-9, "open"])
-		expect(paymentsGrid(world.school).map((row) => row.at(-1))).toEqual(["refund due", "yes"])
+		expect(paymentsGrid(world.school).map((row) => word(row.at(-1), "en"))).toEqual(["refund due", "yes"])
 	})
 })
 
