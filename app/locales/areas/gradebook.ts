@@ -38,9 +38,9 @@ export const gradebook = inThreeLanguages({
 	ru: {
 		"gradebook.title": "Журнал оценок",
 		"gradebook.all": "Журналы оценок",
-		"gradebook.count": "Оценок",
-		"gradebook.absences": "Пропусков",
-		"gradebook.lates": "Опозданий",
+		"gradebook.count": "Оценки",
+		"gradebook.absences": "Пропуски",
+		"gradebook.lates": "Опоздания",
 		"gradebook.final": "Четвертная оценка",
 		"gradebook.short.name": "Ученик",
 		"gradebook.short.average": "Ср.",
