@@ -1,20 +1,8 @@
 import { randomUUID } from "node:crypto"
 import { sendOfficeMessage } from "../server/school/office/mail"
 import { loadFiles, logLesson } from "../server/testing/actions"
+import { bannersOn, recordBanners } from "./support/banners"
 import { expect, test } from "./support/fixtures"
-
-/** Stands in for the browser's own notifications, which a headless one does not show. */
-const recordBanners = (permission) => (page) =>
-	page.addInitScript((permission) => {
-		window.banners = []
-		window.Notification = Object.assign(
-			function (title, { body }) {
-				window.banners.push(Object.assign(this, { text: `${title}: ${body}` }))
-			},
-			{ permission },
-		)
-	}, permission)
-const bannersOn = (phone) => phone.page.evaluate(() => window.banners.map((banner) => banner.text))
 
 test("check 12: an announcement written offline reaches the class as a notification and a feed item", async ({
 	newPhone,

@@ -1,7 +1,10 @@
-import type { FeedItem, News, Role } from "@school-diary/core"
+import { MARK_FIELDS, type Mark, type News, type Role } from "@school-diary/core"
 import type { TFunction } from "i18next"
 import type { AppRoutes } from "../types/navigation"
+import type { BannerItem, MarkNews } from "../types/news"
 import { dotted, type Format } from "./format"
+
+const BANNER_LINES = 5
 
 type Destination = { [Name in keyof AppRoutes]: [Name, AppRoutes[Name]] }[keyof AppRoutes]
 
@@ -34,7 +37,44 @@ export function wordNews(news: News, t: TFunction, format: Format): { title: str
 	}
 }
 
-export function destinationOf({ news, targetId }: FeedItem, role: Role): Destination {
+/** A comment is named and not quoted, since a banner shows on a locked phone. */
+function wordMark(mark: Mark, t: TFunction, fields: readonly (keyof Mark)[] = MARK_FIELDS): string {
+	const words = {
+		attendance: mark.attendance !== "present" && t(`state.${mark.attendance}`),
+		grade: mark.grade !== null && `${t("grades.grade")} ${mark.grade}`,
+		comment: mark.comment !== null && t("lesson.comment"),
+	}
+	return fields.flatMap((field) => words[field] || []).join(", ")
+}
+
+/** What a correction took the place of, or "" if the mark only adds to what was known. */
+export function wordReplaced({ lesson: { entry }, was }: MarkNews, t: TFunction): string {
+	const value = wordMark(
+		was,
+		t,
+		MARK_FIELDS.filter((field) =>
+			field === "comment" ? entry.comment === null : entry[field] !== was[field],
+		),
+	)
+	return value && t("lesson.was", { value })
+}
+
+export function wordMarkNews(
+	news: MarkNews[],
+	t: TFunction,
+	format: Format,
+): { title: string; body: string } {
+	const lines = news.slice(0, BANNER_LINES).map((item) => {
+		const { date, subjectName, entry } = item.lesson
+		const mark = wordMark(entry, t) || t("whatsNew.withdrawn")
+		return dotted(format.dayAndMonth(date), subjectName, mark, wordReplaced(item, t))
+	})
+	return { title: t("whatsNew.count", { total: news.length }), body: lines.join("\n") }
+}
+
+export function destinationOf(item: BannerItem, role: Role): Destination {
+	if (item.type === "marks") return ["News", undefined]
+	const { news, targetId } = item
 	switch (news.type) {
 		case "homework":
 		case "substitution":

@@ -11,6 +11,7 @@ import { log } from "./areas/log"
 import { messages } from "./areas/messages"
 import { teacherWeek } from "./areas/teacherWeek"
 import { topics } from "./areas/topics"
+import { news } from "./areas/news"
 import { tuition } from "./areas/tuition"
 import { unsent } from "./areas/unsent"
 
@@ -27,6 +28,7 @@ export const AREAS = [
 	messages,
 	teacherWeek,
 	topics,
+	news,
 	tuition,
 	unsent,
 ] as const

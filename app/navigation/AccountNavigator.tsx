@@ -22,6 +22,7 @@ import { ThreadScreen } from "../screens/shared/ThreadScreen"
 import { UnsentScreen } from "../screens/shared/UnsentScreen"
 import { HomeworkScreen } from "../screens/student/HomeworkScreen"
 import { LessonScreen } from "../screens/student/LessonScreen"
+import { NewsScreen } from "../screens/student/NewsScreen"
 import { TuitionScreen } from "../screens/student/TuitionScreen"
 import { WriteToHomeroomScreen } from "../screens/student/WriteToHomeroomScreen"
 import { AddLessonScreen } from "../screens/teacher/AddLessonScreen"
@@ -113,6 +114,7 @@ export const AccountNavigator = memo(function AccountNavigator({
 					<Stack.Screen name="WriteToHomeroom" component={WriteToHomeroomScreen} />
 					<Stack.Screen name="Thread">{({ route }) => <ThreadScreen {...route.params} />}</Stack.Screen>
 					<Stack.Screen name="Feed" component={FeedScreen} />
+					<Stack.Screen name="News" component={NewsScreen} />
 					<Stack.Screen name="Board" component={BoardScreen} />
 					<Stack.Screen name="Announcement">
 						{({ route }) => <BoardPostScreen {...route.params} />}

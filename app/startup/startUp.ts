@@ -3,7 +3,6 @@ import { loadErrorLog } from "../services/phone/errorLog"
 import { onForeground } from "../services/phone/foreground"
 import { isLive, useTab, whenLive } from "../services/phone/liveTab"
 import { onNetworkChange } from "../services/phone/network"
-import { takeUnannounced } from "../services/school/newMarks"
 import { schoolChannel } from "../services/school/pushChannel"
 import { followLanguage } from "../stores/language"
 import { loadLock, PASSCODE_TRIES, useLock } from "../stores/lock"
@@ -13,7 +12,7 @@ import { signOutEveryAccount } from "../stores/signIn"
 import { noteBannerTap } from "../stores/tappedNews"
 import { lockWhenLongAway } from "./autoLock"
 import { listenLive } from "./liveUpdates"
-import { showNewsAsBanners } from "./newsBanners"
+import { bannersRaised, showMarksAsBanners, showNewsAsBanners } from "./newsBanners"
 
 const running = new Map<Account, (() => void)[]>()
 let started: Promise<void> | null = null
@@ -29,9 +28,10 @@ function runActiveAccounts(): void {
 	for (const account of active.filter((candidate) => !running.has(candidate))) {
 		const engine = engineOf(account.user.id)
 		const name = (): string => (engine.cache.get("me") ?? account.user).displayName
+		const channel = schoolChannel(engine)
 		running.set(account, [
-			engine.onSynced(() => void takeUnannounced(engine)),
-			showNewsAsBanners(schoolChannel(engine), name),
+			showMarksAsBanners(engine, channel, name),
+			showNewsAsBanners(channel, name),
 			listenLive(engine),
 		])
 		void engine.sync()
@@ -78,4 +78,5 @@ export function startUp(): Promise<void> {
 export async function syncInBackground(): Promise<void> {
 	await startUp()
 	await syncActiveAccounts()
+	await bannersRaised()
 }

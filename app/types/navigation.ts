@@ -58,6 +58,7 @@ export type AppRoutes = {
 	WriteToHomeroom: undefined
 	Thread: { threadId: string }
 	Feed: undefined
+	News: undefined
 	Board: undefined
 	Announcement: { announcementId: string }
 	Unsent: undefined

@@ -1,12 +1,16 @@
 import type { ReactElement } from "react"
 import { dotted } from "../../helpers/format"
 import { useAccount, useUserOf } from "../../hooks/school/account"
+import { useUnreadMessageCountOf } from "../../hooks/school/messages"
+import { useNewMarkCountOf } from "../../hooks/school/news"
 import { useRouter } from "../../hooks/ui/useRouter"
 import { useWords } from "../../hooks/ui/useWords"
 import { changeSession, useSession, type Account } from "../../stores/session"
+import { Badge } from "../ui/Badge"
 import { Button } from "../ui/Button"
 import { RowsCard } from "../ui/Card"
 import { Dialog } from "../ui/Dialog"
+import { Row } from "../ui/Flex"
 import { Icon } from "../ui/Icon"
 import { ListRow } from "../ui/ListRow"
 
@@ -18,6 +22,8 @@ function ChildRow({ account, onClose }: ChildSwitcherProps & { account: Account 
 	const { t } = useWords()
 	const user = useUserOf(account)
 	const isShown = useAccount() === account
+	const marks = useNewMarkCountOf([account])
+	const unread = useUnreadMessageCountOf([account])
 	function show(): void {
 		onClose()
 		void changeSession({ currentId: user.id })
@@ -28,7 +34,14 @@ function ChildRow({ account, onClose }: ChildSwitcherProps & { account: Account 
 			detail={dotted(user.className, account.status !== "active" && t("signIn.again"))}
 			end={isShown && <Icon name="checkmark-circle" />}
 			onPress={show}
-		/>
+		>
+			{marks + unread > 0 && (
+				<Row wrap gap="hair">
+					{marks > 0 && <Badge tone="brand" label={t("whatsNew.count", { total: marks })} />}
+					{unread > 0 && <Badge tone="brand" label={t("whatsNew.unread", { total: unread })} />}
+				</Row>
+			)}
+		</ListRow>
 	)
 }
 

@@ -2,12 +2,16 @@ import { useState, type ReactElement, type ReactNode } from "react"
 import { StyleSheet } from "react-native"
 import { briefName, dotted } from "../../helpers/format"
 import { SPACE } from "../../helpers/theme"
-import { useUser } from "../../hooks/school/account"
+import { useAccount, useUser } from "../../hooks/school/account"
 import { useUnreadFeedCount } from "../../hooks/school/feed"
+import { useUnreadMessageCountOf } from "../../hooks/school/messages"
+import { useNewMarkCountOf } from "../../hooks/school/news"
 import { useRouter } from "../../hooks/ui/useRouter"
 import { useWords } from "../../hooks/ui/useWords"
+import { useSession } from "../../stores/session"
 import { ChildSwitcher } from "../account/ChildSwitcher"
 import { AppText, Hint } from "../ui/AppText"
+import { Count } from "../ui/Count"
 import { Column, Row } from "../ui/Flex"
 import { Icon } from "../ui/Icon"
 import { IconButton } from "../ui/IconButton"
@@ -19,6 +23,21 @@ interface HeaderProps {
 	action?: ReactNode
 }
 
+/** For the header of the family's home tab, where a parent meets its count as the app opens. */
+export function NewsButton(): ReactElement {
+	const { t } = useWords()
+	const navigation = useRouter()
+	const count = useNewMarkCountOf([useAccount()])
+	return (
+		<IconButton
+			icon="sparkles-outline"
+			label={t("whatsNew.title")}
+			count={count}
+			onPress={() => navigation.navigate("News")}
+		/>
+	)
+}
+
 /** A tab's title over whose account it is. For a family, a tap on it switches child. */
 export function TabHeader({ title, action }: HeaderProps): ReactElement {
 	const { t } = useWords()
@@ -27,6 +46,8 @@ export function TabHeader({ title, action }: HeaderProps): ReactElement {
 	const [isSwitching, setSwitching] = useState(false)
 	const unread = useUnreadFeedCount()
 	const isFamily = user.role === "student"
+	const others = useSession((session) => session.accounts).filter((account) => account.user.id !== user.id)
+	const ofOthers = useNewMarkCountOf(others) + useUnreadMessageCountOf(others)
 
 	const heading = (
 		<Column fill>
@@ -36,6 +57,7 @@ export function TabHeader({ title, action }: HeaderProps): ReactElement {
 			<Row gap="hair">
 				<Hint>{dotted(briefName(user.displayName), user.className)}</Hint>
 				{isFamily && <Icon name="chevron-down" size={16} color="inkSoft" />}
+				<Count value={ofOthers} />
 			</Row>
 		</Column>
 	)
@@ -43,7 +65,12 @@ export function TabHeader({ title, action }: HeaderProps): ReactElement {
 		<Row gap="hair" style={[styles.bar, styles.tab]}>
 			{isFamily ? (
 				<Tappable
-					aria-label={dotted(title, user.displayName, t("children.switch"))}
+					aria-label={dotted(
+						title,
+						user.displayName,
+						t("children.switch"),
+						ofOthers > 0 && t("whatsNew.others", { total: ofOthers }),
+					)}
 					onPress={() => setSwitching(true)}
 					style={styles.switcher}
 				>

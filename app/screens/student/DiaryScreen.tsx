@@ -5,7 +5,7 @@ import { HomeworkCount } from "../../components/diary/HomeworkCount"
 import { NoLessons } from "../../components/diary/NoLessons"
 import { Swipe } from "../../components/diary/Swipe"
 import { WeekStrip } from "../../components/diary/WeekStrip"
-import { TabHeader } from "../../components/shell/Headers"
+import { NewsButton, TabHeader } from "../../components/shell/Headers"
 import { Screen } from "../../components/shell/Screen"
 import { LoadingOrError } from "../../components/ui/Blank"
 import { Button } from "../../components/ui/Button"
@@ -30,7 +30,7 @@ export function DiaryScreen({ opened, onOpen }: ListPaneProps<LessonRoute>): Rea
 		goTo(addDays(date, weekdayOf(addDays(date, direction)) === 7 ? 2 * direction : direction))
 
 	return (
-		<Screen header={<TabHeader title={t("tab.Diary")} />} page={visit}>
+		<Screen header={<TabHeader title={t("tab.Diary")} action={<NewsButton />} />} page={visit}>
 			<WeekStrip date={date} today={today} onChange={goTo}>
 				<Row gap="hair">
 					<HomeworkCount assignments={assignments} today={today} />

@@ -8,6 +8,7 @@ import {
 	type Mark,
 } from "@school-diary/core"
 import { z } from "zod"
+import type { MarkedLesson, MarkNews } from "../../types/news"
 import type { PersistedMap } from "../sync/persistedMap"
 import type { SyncEngine } from "../sync/syncEngine"
 import { keptViewsIn } from "../sync/viewCache"
@@ -27,27 +28,27 @@ export interface MarksEngine extends SyncEngine {
 	readonly ledgers: PersistedMap<Ledger>
 }
 
-export type MarkedLesson = Lesson & { entry: Mark }
-export interface MarkNews {
-	lesson: MarkedLesson
-	was: Mark
-}
-
 /** In order of time. */
-export function markedLessons({ cache }: SyncEngine): MarkedLesson[] {
+function markedLessons({ cache }: SyncEngine): MarkedLesson[] {
 	return keptViewsIn(cache.views.store.getState(), "day").flatMap((day) =>
 		day.lessons.filter((lesson): lesson is MarkedLesson => lesson.entry !== null),
 	)
 }
 
-/** The marks that differ from a ledger, latest first. There are none before the first whole sync. */
-export function newMarks(engine: MarksEngine, name: LedgerName = "shown"): MarkNews[] {
-	const ledger = engine.ledgers.get(name)
+/** Each mark beside a ledger's, latest first. There is no ledger before the first whole sync. */
+export function marksBeside(engine: SyncEngine, ledger: Ledger | undefined): MarkNews[] {
 	if (!ledger) return []
 	return markedLessons(engine)
 		.map((lesson) => ({ lesson, was: ledger[lesson.id] ?? UNTOUCHED_MARK }))
-		.filter(({ lesson, was }) => !sameMark(lesson.entry, was))
 		.reverse()
+}
+
+export function isChanged({ lesson, was }: MarkNews): boolean {
+	return !sameMark(lesson.entry, was)
+}
+
+export function newMarks(engine: MarksEngine, name: LedgerName = "shown"): MarkNews[] {
+	return marksBeside(engine, engine.ledgers.get(name)).filter(isChanged)
 }
 
 function enter({ ledgers }: MarksEngine, name: LedgerName, lessons: MarkedLesson[]): Promise<boolean> {
