@@ -1,3 +1,4 @@
+import { sendOfficeMessage } from "../server/school/office/mail"
 import { logLesson } from "../server/testing/actions"
 import { bannersOn, recordBanners } from "./support/banners"
 import { expect, test } from "./support/fixtures"
@@ -33,4 +34,18 @@ test("a 2, an absence and a bare comment raise one banner, a count, and a list t
 	await expect(phone.text("New on this phone")).toBeVisible()
 	await phone.relaunch()
 	await expect(phone.button("What's new")).toBeVisible()
+})
+
+test("the switcher shows which other child has news or unread messages", async ({ world, newPhone }) => {
+	const phone = await newPhone("s0701")
+	await phone.tap(/Switch child/, "Add a child")
+	await phone.unlock()
+	await phone.submitCredentials("s0705", world.passwordOf("s0705"))
+	await phone.synced(2)
+	await logLesson(world, await world.as("t.math"), "2027-01-15", { s0701: 2 })
+	await sendOfficeMessage(world.school, ["s0701"], { subject: "Photo", body: "Bring one" })
+
+	await phone.tap(/New for your other children: 2/, /^Aliyev Jasur.*New in the diary: 1.*Unread messages: 1/)
+	await expect(phone.button("What's new, 1")).toBeVisible()
+	await expect(phone.button(/Switch child$/)).toBeVisible()
 })
