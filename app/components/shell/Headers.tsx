@@ -57,7 +57,6 @@ export function TabHeader({ title, action }: HeaderProps): ReactElement {
 			<Row gap="hair">
 				<Hint>{dotted(briefName(user.displayName), user.className)}</Hint>
 				{isFamily && <Icon name="chevron-down" size={16} color="inkSoft" />}
-				<Count value={ofOthers} />
 			</Row>
 		</Column>
 	)
@@ -74,7 +73,10 @@ export function TabHeader({ title, action }: HeaderProps): ReactElement {
 					onPress={() => setSwitching(true)}
 					style={styles.switcher}
 				>
-					<Initial name={user.displayName.split(" ")[1] ?? user.displayName} />
+					<Column>
+						<Initial name={user.displayName.split(" ")[1] ?? user.displayName} />
+						<Count value={ofOthers} style={styles.ofOthers} />
+					</Column>
 					{heading}
 				</Tappable>
 			) : (
@@ -115,5 +117,6 @@ export function DetailHeader({ title, subtitle, action }: HeaderProps & { subtit
 const styles = StyleSheet.create({
 	bar: { minHeight: 66, paddingVertical: SPACE.tight, paddingRight: SPACE.tight },
 	tab: { paddingLeft: SPACE.gutter },
+	ofOthers: { position: "absolute", top: -SPACE.tight, right: -SPACE.tight },
 	switcher: { flex: 1, flexDirection: "row", alignItems: "center", gap: SPACE.snug },
 })
