@@ -1,4 +1,5 @@
 import type { z } from "zod"
+import { absenceViews } from "./absences"
 import { accountViews } from "./accounts"
 import { announcementViews } from "./announcements"
 import { classViews } from "./classes"
@@ -21,6 +22,7 @@ export const VIEWS = {
 	...topicViews,
 	...gradebookViews,
 	...gradeViews,
+	...absenceViews,
 	...classViews,
 	...messageViews,
 	...announcementViews,

@@ -1,7 +1,16 @@
-import { keptQuarters, quarterId, quarterOn, schoolYearOn, type QuarterSpan } from "@school-diary/core"
+import {
+	absencesIn,
+	datesSoFar,
+	keptQuarters,
+	quarterId,
+	quarterOn,
+	schoolYearOn,
+	type QuarterSpan,
+} from "@school-diary/core"
 import { found } from "../../plumbing/http/refusal"
 import type { ReadContext, ViewSources } from "../../plumbing/sync/source"
 import { taughtClassIds } from "../classes/teaching"
+import { readDay } from "../lessons/diary"
 import { readClassFinals } from "./classResults"
 import { readFinals } from "./finals"
 import { readGradebook } from "./gradebook"
@@ -17,7 +26,18 @@ function quarterAsked({ quarters, today }: ReadContext, id: string | undefined):
 		: quarterOn(quarters, today)
 }
 
-export const gradeSources: ViewSources<"grades" | "finals" | "classFinals" | "gradebook"> = {
+export const gradeSources: ViewSources<"absences" | "grades" | "finals" | "classFinals" | "gradebook"> = {
+	absences: {
+		summary: "A quarter's absences and lateness",
+		access: "student",
+		// A phone works the kept quarters out from their days.
+		kept: () => [],
+		read(context, { quarter }) {
+			const span = quarterAsked(context, quarter)
+			const dates = span ? datesSoFar(span, context.today) : []
+			return absencesIn(dates.map((date) => readDay(context.db, context.viewer, date)))
+		},
+	},
 	grades: {
 		summary: "A quarter's grades and averages by subject",
 		access: "student",

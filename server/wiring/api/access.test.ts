@@ -103,6 +103,7 @@ function rulesFor({ world, student, lesson, threadId, noticeId, invoiceId }) {
 		"GET /announcements": [ACCOUNTS],
 		"GET /notifications": [ACCOUNTS],
 		"POST /notifications/read": [ACCOUNTS, "", () => ({ seq: 1 })],
+		"GET /absences": [STUDENTS],
 		"GET /grades": [STUDENTS],
 		"GET /finals": [STUDENTS],
 		"GET /invoices": [STUDENTS],
