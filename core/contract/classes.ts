@@ -9,6 +9,8 @@ const standingRowSchema = z.object({
 	displayName: z.string(),
 	rank: z.int().nullable(),
 	average: z.number().nullable(),
+	/** Unrounded, as the rank takes it. What release 0.1.0 saved on a phone has none. */
+	exactAverage: z.number().nullish(),
 	/** In the order of `subjects`. */
 	finals: z.array(gradeSchema.nullable()),
 })

@@ -1,7 +1,7 @@
 import fc from "fast-check"
 import { describe, expect, test } from "vitest"
 import { averageHundredths, averageOf, fivesNeeded, formatAverage, totalOf } from "./average"
-import { rankStudents } from "./rank"
+import { decidingAverage, formatExactAverage, overallAverage, rankStudents } from "./rank"
 
 const SEEDED = { seed: 2027, numRuns: 500 }
 const someGrades = fc.array(fc.integer({ min: 2, max: 5 }), { maxLength: 60, size: "max" })
@@ -56,7 +56,7 @@ describe("a rank", () => {
 				[[5, 4], []],
 				[[], []],
 			]),
-		).toEqual([{ rank: 1, average: 4.5 }, null])
+		).toEqual([{ rank: 1, average: 4.5, exactAverage: 4.5 }, null])
 	})
 
 	test("is shared on a tie: 1, 2, 2, 4", () => {
@@ -65,9 +65,38 @@ describe("a rank", () => {
 
 	test("tells apart means that round to the same two decimals", () => {
 		expect(rank([[[5], [4], [4]], [[5, 4, 4]]])).toEqual([
-			{ rank: 1, average: 4.33 },
-			{ rank: 2, average: 4.33 },
+			{ rank: 1, average: 4.33, exactAverage: 13 / 3 },
+			{ rank: 2, average: 4.33, exactAverage: 4.33 },
 		])
+	})
+
+	test("shows the decimals that part three students at 4.47, and none for a true tie", () => {
+		const averaging = (...subjects) => subjects.map((sum) => ({ sum, count: 100 }))
+		const students = [
+			averaging(447, 447, 448),
+			averaging(447),
+			averaging(447, 447, 446),
+			averaging(400, 400, 500),
+			averaging(500, 400, 400),
+		]
+		const ranking = rankStudents(students)
+		expect(students.map(overallAverage)).toEqual([4.47, 4.47, 4.47, 4.33, 4.33])
+		expect(ranking.map((own) => own.rank)).toEqual([1, 2, 3, 4, 4])
+		expect(ranking.map((own) => decidingAverage(own, ranking))).toEqual([
+			"4.473",
+			"4.470",
+			"4.467",
+			null,
+			null,
+		])
+		expect(ranking.slice(0, 3).map((own) => formatExactAverage(own.exactAverage))).toEqual([
+			"4.47333",
+			"4.47",
+			"4.46667",
+		])
+
+		const close = rankStudents([16, 17].map((others) => averaging(448, ...Array(others).fill(447))))
+		expect(close.map((own) => decidingAverage(own, close))).toEqual(["4.47059", "4.47056"])
 	})
 
 	test("is the place in a sort by exact fractions", () => {

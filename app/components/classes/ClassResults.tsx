@@ -1,4 +1,4 @@
-import type { Term } from "@school-diary/core"
+import { decidingAverage, type Term } from "@school-diary/core"
 import { useState, type ReactElement } from "react"
 import { StyleSheet } from "react-native"
 import { dotted } from "../../helpers/format"
@@ -62,11 +62,17 @@ export function ClassResults({
 				onChoose={setChosen}
 			/>
 			<RowsCard title={dotted(t("finals.ranking"), t(`term.${shown.term}`))}>
-				{students.map(({ studentId, displayName, rank, average, finals }) => (
+				{students.map(({ studentId, displayName, rank, average, exactAverage, finals }) => (
 					<Column key={studentId}>
 						<ListRow
 							title={rank ? `${rank}. ${displayName}` : displayName}
-							end={<GradeChip value={average} isAverage />}
+							end={
+								<GradeChip
+									value={average}
+									isAverage
+									inFull={decidingAverage({ average, exactAverage }, students)}
+								/>
+							}
 						/>
 						{withFinals && <FinalsByGrade subjects={subjects} finals={finals} />}
 					</Column>

@@ -10,13 +10,15 @@ interface GradeChipProps {
 	value: number | null
 	isAverage?: boolean
 	isNew?: boolean
+	/** Stands for the value, where two decimals are too few. */
+	inFull?: string | null
 }
 
-export function GradeChip({ value, isAverage, isNew }: GradeChipProps): ReactElement {
+export function GradeChip({ value, isAverage, isNew, inFull }: GradeChipProps): ReactElement {
 	const { t } = useWords()
 	const styles = useStyles()
 	const { ink, wash } = TONES[toneOfGrade(value)]
-	const shown = isAverage || value === null ? formatAverage(value) : String(value)
+	const shown = inFull ?? (isAverage || value === null ? formatAverage(value) : String(value))
 	const meaning = isAverage ? t("grades.average") : t(isNew ? "grades.newGrade" : "grades.grade")
 	return (
 		<View

@@ -27,6 +27,7 @@ export function readClassFinals(context: ReadContext, classGroupId: string): Cla
 				displayName,
 				rank: standing?.rank ?? null,
 				average: standing?.average ?? null,
+				exactAverage: standing?.exactAverage ?? null,
 				finals: shown.map(
 					({ id }) =>
 						finals.get(studentId)?.find((final) => final.term === term && final.subjectId === id)?.grade ??
