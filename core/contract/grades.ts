@@ -46,8 +46,24 @@ export const rankingSchema = z.object({
 	rank: z.int(),
 	classSize: z.int(),
 	average: z.number(),
+	/** Unrounded, as the rank takes it. What release 0.1.0 saved on a phone has none. */
+	exactAverage: z.number().optional(),
 })
-export const finalsSchema = z.object({ finals: z.array(finalGradeSchema), rankings: z.array(rankingSchema) })
+export const finalsQuerySchema = z.object({
+	/** `2026` for 2026/2027. The current school year by default. */
+	year: z
+		.string()
+		.regex(/^\d{4}$/)
+		.optional(),
+})
+/** What release 0.1.0 saved on a phone names no years, and a school with no quarters has no `year`. */
+export const finalsSchema = z.object({
+	year: z.int().optional(),
+	/** The student's years at the school before this one, earliest first. */
+	earlierYears: z.array(z.int()).optional(),
+	finals: z.array(finalGradeSchema),
+	rankings: z.array(rankingSchema),
+})
 
 export type GivenGrade = z.infer<typeof givenGradeSchema>
 export type SubjectGrades = z.infer<typeof subjectGradesSchema>
@@ -58,5 +74,5 @@ export type Finals = z.infer<typeof finalsSchema>
 
 export const gradeViews = {
 	grades: defineView("/grades", gradesSchema, { query: gradesQuerySchema, keyedBy: "quarter" }),
-	finals: defineView("/finals", finalsSchema),
+	finals: defineView("/finals", finalsSchema, { query: finalsQuerySchema, keyedBy: "year" }),
 }

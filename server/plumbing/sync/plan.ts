@@ -28,6 +28,11 @@ function keptViews(sources: ViewSources, context: ReadContext, kinds?: ReadonlyS
 	})
 }
 
+function isDaily(sources: ViewSources, { kind, id }: ViewName): boolean {
+	const { daily = false } = sources[kind]
+	return typeof daily === "function" ? daily(id) : daily
+}
+
 function hadItsTurn(key: string, since: string, today: string): boolean {
 	const round = (date: string): number => Math.floor((Date.parse(date) / DAY + crc32(key)) / REFRESH_DAYS)
 	return round(since) !== round(today)
@@ -57,7 +62,7 @@ export function planSync(
 		const keptThen = new Set(keptViews(sources, then).map((view) => view.key))
 		return pruning(
 			(view) =>
-				sources[view.kind].daily ||
+				isDaily(sources, view) ||
 				hasChanged(view) ||
 				!keptThen.has(view.key) ||
 				hadItsTurn(view.key, base.date, context.today),

@@ -1,4 +1,4 @@
-import { schoolYearOn, TERMS, type FinalGrade, type Finals, type Ranking } from "@school-diary/core"
+import { TERMS, type FinalGrade, type Finals, type Ranking } from "@school-diary/core"
 import { and, eq, sql } from "drizzle-orm"
 import type { Db } from "../../plumbing/database/open"
 import { prepared } from "../../plumbing/database/prepared"
@@ -28,9 +28,16 @@ export function finalGradesOf(db: Db, studentId: string, year: number): FinalGra
 	return ofStudent(db).all({ studentId, year })
 }
 
-/** A student's finals and own ranks in the current school year. */
-export function readFinals({ db, viewer, quarters, today }: ReadContext): Finals {
-	const year = schoolYearOn(quarters, today) ?? 0
+/** The years before `year` in which the student was in a class, earliest first. */
+export function yearsBefore({ db, viewer }: ReadContext, year: number): number[] {
+	const years = new Set(staysOf(db, viewer.id).map((stay) => stay.year))
+	return [...years].filter((one) => one < year).sort((one, other) => one - other)
+}
+
+/** A student's finals and own ranks in a school year. */
+export function readFinals(context: ReadContext, year: number | undefined): Finals {
+	if (year === undefined) return { earlierYears: [], finals: [], rankings: [] }
+	const { db, viewer, today } = context
 	const classIds = new Set(
 		staysOf(db, viewer.id)
 			.filter((stay) => stay.year === year)
@@ -45,5 +52,10 @@ export function readFinals({ db, viewer, quarters, today }: ReadContext): Finals
 		}),
 	)
 	rankings.sort((one, other) => TERMS.indexOf(one.term) - TERMS.indexOf(other.term))
-	return { finals: finalGradesOf(db, viewer.id, year), rankings }
+	return {
+		year,
+		earlierYears: yearsBefore(context, year),
+		finals: finalGradesOf(db, viewer.id, year),
+		rankings,
+	}
 }

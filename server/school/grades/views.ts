@@ -12,7 +12,7 @@ import type { ReadContext, ViewSources } from "../../plumbing/sync/source"
 import { taughtClassIds } from "../classes/teaching"
 import { readDay } from "../lessons/diary"
 import { readClassFinals } from "./classResults"
-import { readFinals } from "./finals"
+import { readFinals, yearsBefore } from "./finals"
 import { readGradebook } from "./gradebook"
 import { readGrades } from "./quarterGrades"
 
@@ -45,10 +45,16 @@ export const gradeSources: ViewSources<"absences" | "grades" | "finals" | "class
 		read: (context, { quarter }) => readGrades(context.db, context.viewer, quarterAsked(context, quarter)),
 	},
 	finals: {
-		summary: "This year's final grades and the student's own ranks",
+		summary: "A year's final grades and the student's own ranks",
 		access: "student",
-		read: readFinals,
-		daily: true,
+		// The current year's has no id.
+		kept: (context) => [
+			"",
+			...yearsBefore(context, schoolYearOn(context.quarters, context.today) ?? 0).map(String),
+		],
+		read: (context, { year }) =>
+			readFinals(context, year ? Number(year) : schoolYearOn(context.quarters, context.today)),
+		daily: (id) => id === "",
 	},
 	classFinals: {
 		summary: "A class's finals and ranking, by term",

@@ -55,6 +55,10 @@ function touchTopicUse(db: Db, { classGroupId, subjectId, teacherId }: LessonRow
 /** Tells a class and its teachers that its grades or members changed. */
 export function touchStandings(db: Db, classGroupId: string): void {
 	touch(db, `class:${classGroupId}`, "finals")
+	// Once a later year begins, families keep this class's ranks under its year.
+	const { year } = findClass(db, classGroupId)
+	if (listQuarters(db).some((quarter) => quarter.year > year))
+		touch(db, `class:${classGroupId}`, "finals", String(year))
 	touch(db, `staff:${classGroupId}`, "classFinals", classGroupId)
 }
 

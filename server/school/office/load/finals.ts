@@ -59,7 +59,7 @@ export function loadFinals(context: ImportContext, rows: Row<"finals">[]): void 
 				hasChanged = true
 			})
 			if (!hasChanged) return
-			touch(db, `user:${studentId}`, "finals")
+			touch(db, `user:${studentId}`, "finals", year < yearOfFinals(context) ? String(year) : "")
 			for (const { classGroupId } of stays) touch(db, `staff:${classGroupId}`, "classFinals", classGroupId)
 		})
 	}
