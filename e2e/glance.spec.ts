@@ -132,7 +132,7 @@ test("at 700 wide the right pane follows the day and the quarter", async ({ worl
 	await phone.tab("Grades")
 	await phone.tap(/Matematika/)
 	await expect(phone.text("Powers")).toBeVisible()
-	await phone.choice("Quarter 2").click()
+	await phone.choice("Q2").click()
 	await expect(phone.text("Powers")).toBeHidden()
 	await expect(phone.page.getByRole("heading", { name: "Matematika" })).toBeVisible()
 })

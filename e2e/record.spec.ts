@@ -136,7 +136,7 @@ test("an older quarter that a sync drops while it is open stays, and is fetched 
 	await gradeInOctober("2026-10-12", 5)
 	const student = await newPhone("s0701")
 	await student.tab("Grades")
-	await student.choice("Quarter 1").click()
+	await student.choice("Q1").click()
 	await expect(student.chip("Average 5.00")).toBeVisible()
 	await gradeInOctober("2026-10-13", 4)
 	await expect(student.chip("Average 4.50")).toBeVisible()

@@ -106,3 +106,7 @@ const CLASS_NAME = /\b(\d{1,2}-[A-ZА-ЯЁ])(?![A-Za-zА-Яа-яЁё])/
 export function splitAtClassNames(text: string): string[] {
 	return text.split(CLASS_NAME)
 }
+
+export function schoolYearName(year: number): string {
+	return `${year}/${year + 1}`
+}

@@ -1,5 +1,3 @@
-import { quarterId } from "@school-diary/core"
-import { useCalendar } from "../hooks/school/calendar"
 import { useDiaryDate, useDiaryDay, useLesson } from "../hooks/school/diary"
 import { usePlace } from "../stores/place"
 import type { LessonRoute, SubjectRoute } from "../types/navigation"
@@ -16,8 +14,8 @@ export function useFollowedLesson(opened: LessonRoute): LessonRoute | null {
 
 /** In another quarter: the same subject. */
 export function useFollowedSubject(opened: SubjectRoute): SubjectRoute | null {
-	const { quarters } = useCalendar()
-	const tab = usePlace((place) => place.gradesTab)
-	if (tab === null || tab === opened.quarter) return opened
-	return quarters.some((quarter) => quarterId(quarter) === tab) ? { ...opened, quarter: tab } : null
+	const section = usePlace((place) => place.gradesSection)
+	const quarter = usePlace((place) => place.gradesQuarter)
+	if (section !== "grades") return null
+	return quarter === null || quarter === opened.quarter ? opened : { ...opened, quarter }
 }

@@ -3,9 +3,14 @@ import { create } from "zustand"
 interface Place {
 	/** Null follows today, and so does a choice made on an earlier day. */
 	diaryDay: { date: string; chosenOn: string } | null
-	/** A quarter's id, or "finals". Null follows the current quarter. */
-	gradesTab: string | null
+	gradesSection: "grades" | "finals"
+	/** A quarter's id. Null follows the current quarter. */
+	gradesQuarter: string | null
 }
 
 /** Where the lists stand. It lives outside them, so that it outlasts folding the phone and switching child. */
-export const usePlace = create<Place>(() => ({ diaryDay: null, gradesTab: null }))
+export const usePlace = create<Place>(() => ({
+	diaryDay: null,
+	gradesSection: "grades",
+	gradesQuarter: null,
+}))

@@ -17,18 +17,18 @@ export function SubjectCard({ subject, isNew, ...card }: SubjectCardProps): Reac
 	const { t } = useWords()
 	return (
 		<Card {...card}>
-			<Row>
-				<Column fill>
-					<AppText bold>{subject.name}</AppText>
-				</Column>
-				<GradeChip value={subject.average} isAverage />
-			</Row>
-			<Row wrap gap="hair">
-				{subject.grades.length === 0 && <Hint>{t("grades.none")}</Hint>}
-				{subject.grades.map((given) => (
-					<GradeChip key={given.lessonId} value={given.grade} isNew={isNew(given)} />
-				))}
-			</Row>
+			<Column gap="hair">
+				<AppText bold>{subject.name}</AppText>
+				<Row gap="gutter">
+					<Row fill wrap gap="hair">
+						{subject.grades.length === 0 && <Hint>{t("grades.none")}</Hint>}
+						{subject.grades.map((given) => (
+							<GradeChip key={given.lessonId} value={given.grade} isNew={isNew(given)} />
+						))}
+					</Row>
+					<GradeChip value={subject.average} isAverage />
+				</Row>
+			</Column>
 		</Card>
 	)
 }

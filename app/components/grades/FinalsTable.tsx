@@ -1,0 +1,94 @@
+import { groupBy, TERMS, type FinalGrade } from "@school-diary/core"
+import { useMemo, useState, type ReactElement, type ReactNode } from "react"
+import { StyleSheet, useWindowDimensions } from "react-native"
+import { SPACE, toneOfGrade, TONES } from "../../helpers/theme"
+import { useTextZoom } from "../../hooks/ui/useTheme"
+import { useWords } from "../../hooks/ui/useWords"
+import { AppText, Hint } from "../ui/AppText"
+import { Column } from "../ui/Flex"
+import { Table, type FixedColumn, type TableColumn } from "../ui/Table"
+
+type SubjectFinals = [name: string, finals: FinalGrade[]]
+
+/** At the usual text size. The terms narrow first, so that all five show beside the names on a small phone. */
+const WIDTHS = { name: 160, leastName: 140, leastTerm: 22, mostTerm: 52 }
+
+function useTermColumns(): TableColumn<SubjectFinals>[] {
+	const { t } = useWords()
+	return useMemo(
+		() =>
+			TERMS.map((term) => ({
+				key: term,
+				isHighlighted: term === "year",
+				header: (
+					<Hint size="badge" bold centered numberOfLines={1}>
+						{t(`term.short.${term}`)}
+					</Hint>
+				),
+				cell: ([name, finals]) => {
+					const grade = finals.find((final) => final.term === term)?.grade
+					return (
+						grade && (
+							<AppText
+								role="img"
+								aria-label={`${name}, ${t(`term.${term}`)}: ${grade}`}
+								size="section"
+								bold
+								centered
+								color={TONES[toneOfGrade(grade)].ink}
+							>
+								{grade}
+							</AppText>
+						)
+					)
+				},
+			})),
+		[t],
+	)
+}
+
+/** Subjects down, and the quarters and the year across. */
+export function FinalsTable({ finals, footer }: { finals: FinalGrade[]; footer: ReactNode }): ReactElement {
+	const { t, format } = useWords()
+	const zoom = useTextZoom()
+	const terms = useTermColumns()
+	const [width, setWidth] = useState(useWindowDimensions().width)
+	const subjects = useMemo(
+		() => format.sorted([...groupBy(finals, (final) => final.subjectName)], ([name]) => name),
+		[finals, format],
+	)
+	const share = (width - WIDTHS.name * zoom) / TERMS.length
+	const termWidth = Math.ceil(Math.max(WIDTHS.leastTerm * zoom, Math.min(share, WIDTHS.mostTerm)))
+	const names: FixedColumn<SubjectFinals> = {
+		key: "subject",
+		width: Math.max(WIDTHS.leastName, Math.floor(width) - termWidth * TERMS.length),
+		header: (
+			<Hint size="badge" bold style={styles.name}>
+				{t("finals.subject")}
+			</Hint>
+		),
+		cell: ([name]) => (
+			<AppText size="small" numberOfLines={2} style={styles.name}>
+				{name}
+			</AppText>
+		),
+	}
+	return (
+		// A covered screen measures nothing on the web.
+		<Column fill onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}>
+			<Table
+				label={t("finals.title")}
+				items={subjects}
+				keyOf={([name]) => name}
+				first={names}
+				columns={terms}
+				columnWidth={termWidth}
+				footer={footer}
+			/>
+		</Column>
+	)
+}
+
+const styles = StyleSheet.create({
+	name: { paddingLeft: SPACE.snug },
+})

@@ -1,0 +1,41 @@
+import type { ReactElement } from "react"
+import { useGrades, useIsNewGrade } from "../../hooks/school/grades"
+import { useFirstThenAll } from "../../hooks/ui/useFirstThenAll"
+import { useWords } from "../../hooks/ui/useWords"
+import type { ListPaneProps, SubjectRoute } from "../../types/navigation"
+import { Blank, LoadingOrError } from "../ui/Blank"
+import { QuarterFigures } from "./QuarterFigures"
+import { SubjectCard } from "./SubjectCard"
+
+const CARDS_IN_VIEW = 5
+
+export function GradesOfQuarter({
+	quarter,
+	opened,
+	onOpen,
+}: ListPaneProps<SubjectRoute> & { quarter: string }): ReactElement {
+	const { t, format } = useWords()
+	const query = useGrades(quarter)
+	const isNew = useIsNewGrade()
+	const subjects = format.sorted(query.data?.subjects ?? [], (subject) => subject.name)
+	const drawn = useFirstThenAll(subjects, CARDS_IN_VIEW)
+	if (!query.data) return <LoadingOrError query={query} />
+	return (
+		<>
+			{subjects.every((subject) => subject.average === null) ? (
+				<Blank icon="star-outline" title={t("grades.none")} text={t("grades.noneHelp")} />
+			) : (
+				<QuarterFigures grades={query.data} />
+			)}
+			{drawn.map((subject) => (
+				<SubjectCard
+					key={subject.subjectId}
+					subject={subject}
+					isNew={isNew}
+					isHighlighted={opened?.subjectId === subject.subjectId && opened.quarter === quarter}
+					onPress={() => onOpen({ subjectId: subject.subjectId, quarter })}
+				/>
+			))}
+		</>
+	)
+}
