@@ -74,7 +74,7 @@ test("a parent adds a second child behind the passcode, and switches in two taps
 	await phone.submitCredentials("t.math", world.passwordOf("t.math"))
 	await expect(phone.text(/cannot share a phone/)).toBeVisible()
 	await phone.submitCredentials("s0705", world.passwordOf("s0705"))
-	await expect(phone.text("O‘rinov Bekzod · 7-B")).toBeVisible()
+	await expect(phone.text("Bekzod · 7-B")).toBeVisible()
 	await phone.synced(2)
 
 	await phone.goOffline()

@@ -49,7 +49,7 @@ for (const [name, sourceIn] of Object.entries(SOURCES)) {
 					return phone
 				}),
 			)
-			const [child] = (await student.text(/ · 7-A$/).textContent()).split(" · ")
+			const [, child] = (await student.button(/Switch child/).getAttribute("aria-label")).split(" · ")
 			await student.tab("Grades")
 			await teacher.tab("Week")
 			await teacher.tap("Previous week", /7-A/)

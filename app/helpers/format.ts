@@ -95,6 +95,11 @@ export function briefName(name: string): string {
 	return name.split(" ").slice(0, 2).join(" ")
 }
 
+/** What a family calls the child. */
+export function givenName(name: string): string {
+	return name.split(" ")[1] ?? name
+}
+
 /** "Room 204" for a number such as 204 or B-12, and the name alone for a room that has a word in it. */
 export function roomName(room: string, t: TFunction): string {
 	return /\d/.test(room) && !/[a-zа-яё]{3}/i.test(room) ? t("lesson.room", { room }) : room

@@ -1,6 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from "react"
 import { StyleSheet } from "react-native"
-import { briefName, dotted } from "../../helpers/format"
+import { briefName, dotted, givenName } from "../../helpers/format"
 import { SPACE } from "../../helpers/theme"
 import { useAccount, useUser } from "../../hooks/school/account"
 import { useUnreadFeedCount } from "../../hooks/school/feed"
@@ -46,6 +46,7 @@ export function TabHeader({ title, action }: HeaderProps): ReactElement {
 	const [isSwitching, setSwitching] = useState(false)
 	const unread = useUnreadFeedCount()
 	const isFamily = user.role === "student"
+	const name = isFamily ? givenName(user.displayName) : briefName(user.displayName)
 	const others = useSession((session) => session.accounts).filter((account) => account.user.id !== user.id)
 	const ofOthers = useNewMarkCountOf(others) + useUnreadMessageCountOf(others)
 
@@ -55,7 +56,7 @@ export function TabHeader({ title, action }: HeaderProps): ReactElement {
 				{title}
 			</AppText>
 			<Row gap="hair">
-				<Hint>{dotted(briefName(user.displayName), user.className)}</Hint>
+				<Hint>{dotted(name, user.className)}</Hint>
 				{isFamily && <Icon name="chevron-down" size={16} color="inkSoft" />}
 			</Row>
 		</Column>
@@ -74,7 +75,7 @@ export function TabHeader({ title, action }: HeaderProps): ReactElement {
 					style={styles.switcher}
 				>
 					<Column>
-						<Initial name={user.displayName.split(" ")[1] ?? user.displayName} />
+						<Initial name={name} />
 						<Count value={ofOthers} style={styles.ofOthers} />
 					</Column>
 					{heading}
