@@ -1,10 +1,9 @@
 import type { Ranking } from "@school-diary/core"
 import { useState, type ReactElement } from "react"
-import { ScrollView, View } from "react-native"
+import { ScrollView, StyleSheet, View } from "react-native"
 import { schoolYearName } from "../../helpers/format"
 import { SPACE } from "../../helpers/theme"
 import { useFinals, useFinalsYears } from "../../hooks/school/grades"
-import { themedStyles } from "../../hooks/ui/useTheme"
 import { useWords } from "../../hooks/ui/useWords"
 import { AppText } from "../ui/AppText"
 import { Blank, LoadingOrError } from "../ui/Blank"
@@ -18,7 +17,6 @@ import { RankedBy } from "./RankedBy"
 
 function Ranks({ rankings }: { rankings: Ranking[] }): ReactElement | null {
 	const { t } = useWords()
-	const styles = useStyles()
 	if (rankings.length === 0) return null
 	return (
 		<View style={styles.ranks}>
@@ -55,7 +53,6 @@ function FinalsOfYear({ year }: { year: number | undefined }): ReactElement {
 /** A school year's finals over its ranks. It fills its parent, and opens on the latest year. */
 export function FinalsByYear(): ReactElement {
 	const { t } = useWords()
-	const styles = useStyles()
 	const years = useFinalsYears()
 	const [chosen, setChosen] = useState<number>()
 	const at = chosen !== undefined && years.includes(chosen) ? years.indexOf(chosen) : years.length - 1
@@ -88,9 +85,9 @@ export function FinalsByYear(): ReactElement {
 	)
 }
 
-const useStyles = themedStyles((palette) => ({
+const styles = StyleSheet.create({
 	years: { justifyContent: "space-between", paddingHorizontal: SPACE.tight },
 	year: { paddingVertical: SPACE.tight },
 	turn: { minWidth: 48 },
-	ranks: { padding: SPACE.snug, backgroundColor: palette.canvas },
-}))
+	ranks: { padding: SPACE.snug },
+})

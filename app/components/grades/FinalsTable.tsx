@@ -11,7 +11,7 @@ import { Table, type FixedColumn, type TableColumn } from "../ui/Table"
 type SubjectFinals = [name: string, finals: FinalGrade[]]
 
 /** At the usual text size. The terms narrow first, so that all five show beside the names on a small phone. */
-const WIDTHS = { name: 160, leastName: 140, leastTerm: 22, mostTerm: 52 }
+const WIDTHS = { name: 170, leastName: 140, leastTerm: 20, mostTerm: 44, leastYear: 30 }
 
 function useTermColumns(): TableColumn<SubjectFinals>[] {
 	const { t } = useWords()
@@ -59,9 +59,11 @@ export function FinalsTable({ finals, footer }: { finals: FinalGrade[]; footer: 
 	)
 	const share = (width - WIDTHS.name * zoom) / TERMS.length
 	const termWidth = Math.ceil(Math.max(WIDTHS.leastTerm * zoom, Math.min(share, WIDTHS.mostTerm)))
+	const yearWidth = Math.max(termWidth, Math.ceil(WIDTHS.leastYear * zoom))
+	const quarters = terms.slice(0, -1)
 	const names: FixedColumn<SubjectFinals> = {
 		key: "subject",
-		width: Math.max(WIDTHS.leastName, Math.floor(width) - termWidth * TERMS.length),
+		width: Math.max(WIDTHS.leastName, Math.floor(width) - termWidth * quarters.length - yearWidth),
 		header: (
 			<Hint size="badge" bold style={styles.name}>
 				{t("finals.subject")}
@@ -81,7 +83,8 @@ export function FinalsTable({ finals, footer }: { finals: FinalGrade[]; footer: 
 				items={subjects}
 				keyOf={([name]) => name}
 				first={names}
-				columns={terms}
+				columns={quarters}
+				last={terms.slice(-1).map((year) => ({ ...year, width: yearWidth }))}
 				columnWidth={termWidth}
 				footer={footer}
 			/>
