@@ -1,5 +1,5 @@
 import { expect, test } from "vitest"
-import { loadFiles, logLesson } from "../../testing/actions"
+import { loadFiles, logLesson, syncAll } from "../../testing/actions"
 import { sampleSchool } from "../../testing/eachTest"
 
 const averages = ({ body }) =>
@@ -55,6 +55,43 @@ test("a rank follows each new grade, and a student with none has no rank", async
 	await logLesson(world, teacher, "2027-01-12", { s0702: 3 })
 	expect((await student.get("/finals")).body.rankings[0].rank).toBe(1)
 	expect((await (await world.as("s0703")).get("/finals")).body.rankings).toEqual([])
+})
+
+test("a family's ranking holds its own unrounded average, whatever a classmate's is", async () => {
+	const world = await sampleSchool()
+	const [teacher, student] = [await world.as("t.math"), await world.as("s0701")]
+	await logLesson(world, teacher, "2027-01-11", { s0701: 4, s0702: 2 })
+	const before = (await student.get("/finals")).body
+	expect(before.rankings[0]).toMatchObject({ rank: 1, exactAverage: 4 })
+	await logLesson(world, teacher, "2027-01-11", { s0702: 4 })
+	expect((await student.get("/finals")).body).toEqual(before)
+})
+
+test("on 2 September a phone keeps last year's finals and ranks, and hears of a correction", async () => {
+	const world = await sampleSchool()
+	const student = await world.as("s0701")
+	await logLesson(world, await world.as("t.math"), "2027-01-11", { s0701: 4, s0702: 5 })
+	await loadFiles(world, {
+		"terms.csv": "year,term,start,end\n2027,1,02.09.2027,03.11.2027",
+		"classes.csv": "class,shift\n8-A,1",
+		"students.csv": "username,name,class\ns0701,Aliyev Jasur,8-A",
+	})
+	const winter = await syncAll(student)
+	expect(winter.views["finals:"]).toMatchObject({ year: 2026, earlierYears: [] })
+
+	world.setTime("2027-09-02T04:00:00Z")
+	const phone = await world.as("s0701")
+	const { views, cursor } = await syncAll(phone, winter.cursor)
+	expect(views["finals:"]).toEqual({ year: 2027, earlierYears: [2026], finals: [], rankings: [] })
+	expect(views["finals:2026"]).toMatchObject({
+		finals: [{ term: "q1", grade: 5 }],
+		rankings: ["q3", "year"].map((term) => ({ term, rank: 2, classSize: 4 })),
+	})
+
+	await loadFiles(world, { "finals.csv": "year,term,username,subject,grade\n2026,1,s0701,Matematika,4" })
+	expect((await syncAll(phone, cursor)).views["finals:2026"].finals).toMatchObject([{ grade: 4 }])
+	expect((await phone.get("/finals?year=2019")).body).toMatchObject({ finals: [], rankings: [] })
+	expect((await phone.get("/finals?year=last")).status).toBe(400)
 })
 
 test("grades follow a student to a new class, also one given after the move", async () => {
