@@ -16,7 +16,7 @@ test("check 1: a fresh install signs in, sets a passcode and shows today's lesso
 		{ topic: "Fractions", homework: "p. 14" },
 	)
 	const phone = await newPhone("s0701")
-	await expect(phone.button(/^Lesson \d/)).toHaveCount(3)
+	await expect(phone.button(/^\d \d\d:\d\d /)).toHaveCount(3)
 	await expect(phone.button(/Matematika/)).toContainText(/Rahimova Dilnoza · Room\s204.*Fractions.*p\. 14/)
 })
 
