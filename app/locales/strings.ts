@@ -1,5 +1,6 @@
 import type { Locale } from "@school-diary/core"
 import { account } from "./areas/account"
+import { attendance } from "./areas/attendance"
 import { classes } from "./areas/classes"
 import { common } from "./areas/common"
 import { crashes } from "./areas/crashes"
@@ -17,6 +18,7 @@ import { unsent } from "./areas/unsent"
 
 export const AREAS = [
 	account,
+	attendance,
 	classes,
 	common,
 	crashes,

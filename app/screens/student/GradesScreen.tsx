@@ -1,5 +1,6 @@
 import { keptQuarters, quarterId, quarterOn } from "@school-diary/core"
 import type { ReactElement } from "react"
+import { AttendanceOfQuarter, NothingMarked } from "../../components/attendance/AttendanceOfQuarter"
 import { FinalsByYear } from "../../components/grades/FinalsByYear"
 import { GradesOfQuarter } from "../../components/grades/GradesOfQuarter"
 import { TabHeader } from "../../components/shell/Headers"
@@ -38,6 +39,7 @@ export function GradesScreen(pane: ListPaneProps<SubjectRoute>): ReactElement {
 				options={[
 					{ value: "grades", label: t("grades.current") },
 					{ value: "finals", label: t("finals.title") },
+					{ value: "attendance", label: t("attendance.title") },
 				]}
 				chosen={section}
 				onChoose={(gradesSection) => usePlace.setState({ gradesSection })}
@@ -48,6 +50,8 @@ export function GradesScreen(pane: ListPaneProps<SubjectRoute>): ReactElement {
 		<Screen header={header} isList={section === "finals"} page={section}>
 			{section === "finals" ? (
 				<FinalsByYear />
+			) : quarter === undefined && section === "attendance" ? (
+				<NothingMarked />
 			) : quarter === undefined ? (
 				<Blank icon="star-outline" title={t("grades.none")} text={t("grades.noneHelp")} />
 			) : (
@@ -64,6 +68,7 @@ export function GradesScreen(pane: ListPaneProps<SubjectRoute>): ReactElement {
 						</Column>
 					</Row>
 					{section === "grades" && <GradesOfQuarter {...pane} quarter={quarter} />}
+					{section === "attendance" && <AttendanceOfQuarter quarter={quarter} />}
 				</>
 			)}
 		</Screen>
