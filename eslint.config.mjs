@@ -32,6 +32,7 @@ const APP_ORDER = [
 	"components/log",
 	"components/teacher",
 	"components/classes",
+	"components/attendance",
 	"components/gradebook",
 	"components/messages",
 	"components/tuition",
