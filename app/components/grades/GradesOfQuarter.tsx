@@ -1,5 +1,6 @@
 import type { ReactElement } from "react"
-import { useGrades, useIsNewGrade } from "../../hooks/school/grades"
+import { useGrades } from "../../hooks/school/grades"
+import { useIsNewGrade } from "../../hooks/school/news"
 import { useFirstThenAll } from "../../hooks/ui/useFirstThenAll"
 import { useWords } from "../../hooks/ui/useWords"
 import type { ListPaneProps, SubjectRoute } from "../../types/navigation"

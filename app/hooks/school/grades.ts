@@ -3,8 +3,6 @@ import { useView } from "../engine/useView"
 import type { Query } from "../ui/query"
 import { useCalendar, useNow } from "./calendar"
 
-export { useGradesSeenOnLeaving, useIsNewGrade, useNewGradeCount } from "./news"
-
 export function useGrades(quarter: string): Query<ViewData<"grades">> {
 	return useView("grades", quarter)
 }
