@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from "react"
-import { StyleSheet } from "react-native"
+import { StyleSheet, useWindowDimensions } from "react-native"
 import { briefName, dotted, givenName } from "../../helpers/format"
 import { SPACE } from "../../helpers/theme"
 import { useAccount, useUser } from "../../hooks/school/account"
@@ -7,6 +7,7 @@ import { useUnreadFeedCount } from "../../hooks/school/feed"
 import { useUnreadMessageCountOf } from "../../hooks/school/messages"
 import { useNewMarkCountOf } from "../../hooks/school/news"
 import { useRouter } from "../../hooks/ui/useRouter"
+import { useTextZoom } from "../../hooks/ui/useTheme"
 import { useWords } from "../../hooks/ui/useWords"
 import { useSession } from "../../stores/session"
 import { ChildSwitcher } from "../account/ChildSwitcher"
@@ -17,6 +18,9 @@ import { Icon } from "../ui/Icon"
 import { IconButton } from "../ui/IconButton"
 import { Initial } from "../ui/Initial"
 import { Tappable } from "../ui/Tappable"
+
+/** At the usual text size, what the longest title needs between an initial and two buttons. */
+const ROOMY_WIDTH = 270
 
 interface HeaderProps {
 	title: string
@@ -49,10 +53,11 @@ export function TabHeader({ title, action }: HeaderProps): ReactElement {
 	const name = isFamily ? givenName(user.displayName) : briefName(user.displayName)
 	const others = useSession((session) => session.accounts).filter((account) => account.user.id !== user.id)
 	const ofOthers = useNewMarkCountOf(others) + useUnreadMessageCountOf(others)
+	const isCramped = useWindowDimensions().width < ROOMY_WIDTH * useTextZoom()
 
 	const heading = (
 		<Column fill>
-			<AppText role="heading" size="title" bold color="brand">
+			<AppText role="heading" size={isCramped ? "section" : "title"} bold color="brand">
 				{title}
 			</AppText>
 			<Row gap="hair">
