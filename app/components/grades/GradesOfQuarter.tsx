@@ -1,3 +1,4 @@
+import type { SubjectGrades } from "@school-diary/core"
 import type { ReactElement } from "react"
 import { useGrades } from "../../hooks/school/grades"
 import { useIsNewGrade } from "../../hooks/school/news"
@@ -8,7 +9,14 @@ import { Blank, LoadingOrError } from "../ui/Blank"
 import { QuarterFigures } from "./QuarterFigures"
 import { SubjectCard } from "./SubjectCard"
 
-const CARDS_IN_VIEW = 5
+const IN_VIEW = { cards: 5, grades: 45 }
+
+/** Late in a quarter, a card or two fill the screen. */
+function countInView(subjects: SubjectGrades[]): number {
+	const gradesAbove = (index: number): number =>
+		subjects.slice(0, index).flatMap(({ grades }) => grades).length
+	return subjects.slice(0, IN_VIEW.cards).filter((_, index) => gradesAbove(index) < IN_VIEW.grades).length
+}
 
 export function GradesOfQuarter({
 	quarter,
@@ -19,7 +27,7 @@ export function GradesOfQuarter({
 	const query = useGrades(quarter)
 	const isNew = useIsNewGrade()
 	const subjects = format.sorted(query.data?.subjects ?? [], (subject) => subject.name)
-	const drawn = useFirstThenAll(subjects, CARDS_IN_VIEW)
+	const drawn = useFirstThenAll(subjects, countInView(subjects))
 	if (!query.data) return <LoadingOrError query={query} />
 	return (
 		<>
