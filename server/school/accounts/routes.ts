@@ -12,13 +12,12 @@ import type { School } from "../../plumbing/context"
 import { OK, type Api } from "../../plumbing/http/api"
 import { found, Refusal } from "../../plumbing/http/refusal"
 import { repeatWhileOpen } from "../../plumbing/http/repeat"
+import { checkCredentials } from "./credentials"
 import { activeDevices, revokeDevices, storePushToken, toDevice } from "./devices"
 import { storeLastSeenTimes } from "./sessions"
 import { signIn } from "./signIn"
-import { PasswordThrottle } from "./throttle"
 
 export function accountRoutes(api: Api, school: School): void {
-	const throttle = new PasswordThrottle(school.clock)
 	repeatWhileOpen(api, 5 * SECOND, () => storeLastSeenTimes(school))
 
 	api.post(
@@ -31,7 +30,7 @@ export function accountRoutes(api: Api, school: School): void {
 				response: { 200: signedInSchema, 409: deviceLimitSchema },
 			},
 		},
-		({ body }) => signIn(school, throttle, body),
+		async ({ body, ip }) => signIn(school, await checkCredentials(school, { ...body, address: ip }), body),
 	)
 
 	api.post(

@@ -2,20 +2,14 @@ import { DEVICE_LIMIT, type SignedIn, type SignIn } from "@school-diary/core"
 import type { School } from "../../plumbing/context"
 import { Refusal } from "../../plumbing/http/refusal"
 import { readContextOf } from "../classes/readContext"
-import { findUser, normalizeUsername, userNamed, type UserRow } from "../users/users"
+import type { UserRow } from "../users/users"
+import { refuseIfReset } from "./credentials"
 import { activeDevices, revokeDevices, toDevice } from "./devices"
-import { hashPassword, passwordMatches } from "./passwords"
 import { readProfile } from "./profile"
-import { hasLeft, openSession } from "./sessions"
-import type { PasswordThrottle } from "./throttle"
-
-function wrongCredentials(): Refusal {
-	return new Refusal(401, "wrong_credentials", "The username or the password is wrong.")
-}
+import { openSession } from "./sessions"
 
 function takeSlot(school: School, user: UserRow, request: SignIn): SignedIn {
-	// The office may have reset the password while it was being checked.
-	if (findUser(school.db, user.id).passwordHash !== user.passwordHash) throw wrongCredentials()
+	refuseIfReset(school, user)
 	if (request.revokeDeviceId) revokeDevices(school.db, user.id, request.revokeDeviceId)
 
 	const active = activeDevices(school, user.id)
@@ -38,16 +32,7 @@ function takeSlot(school: School, user: UserRow, request: SignIn): SignedIn {
 	}
 }
 
-export async function signIn(school: School, throttle: PasswordThrottle, request: SignIn): Promise<SignedIn> {
-	const user = userNamed(school.db, request.username)
-	const isRight = await throttle.check(normalizeUsername(request.username), () =>
-		// An unknown name costs as much as a known one, so the time taken does not tell them apart.
-		user
-			? passwordMatches(user.passwordHash, request.password)
-			: hashPassword(request.password).then(() => false),
-	)
-	if (!user || !isRight) throw wrongCredentials()
-	if (hasLeft(user, school.clock()))
-		throw new Refusal(401, "account_closed", "This account is closed. Ask the school office.")
+/** Registers the device of a user whom `checkCredentials` has let in. */
+export function signIn(school: School, user: UserRow, request: SignIn): Promise<SignedIn> {
 	return school.write(() => takeSlot(school, user, request))
 }

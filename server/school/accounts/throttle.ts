@@ -1,5 +1,6 @@
 import { DAY, MINUTE, SECOND, type Clock } from "@school-diary/core"
 import { LRUCache } from "lru-cache"
+import type { School } from "../../plumbing/context"
 import { Refusal } from "../../plumbing/http/refusal"
 
 interface Tries {
@@ -14,7 +15,7 @@ const FIRST_WAIT = 30 * SECOND
 const LONGEST_WAIT = 15 * MINUTE
 
 /** Slows wrong passwords by username, since a whole school shares one address. */
-export class PasswordThrottle {
+class PasswordThrottle {
 	private readonly byUsername = new LRUCache<string, Tries>({ max: 200_000 })
 
 	constructor(private readonly clock: Clock) {}
@@ -43,4 +44,13 @@ export class PasswordThrottle {
 		if (!right) tries.lastWrongAt = this.clock()
 		return right
 	}
+}
+
+const throttles = new WeakMap<School, PasswordThrottle>()
+
+/** One for each school, whichever route takes the password. */
+export function throttleOf(school: School): PasswordThrottle {
+	const throttle = throttles.get(school) ?? new PasswordThrottle(school.clock)
+	throttles.set(school, throttle)
+	return throttle
 }
