@@ -14,3 +14,11 @@ export const imports = sqliteTable("imports", {
 	id: text().primaryKey(),
 	storedAt: integer().notNull(),
 })
+
+/** The one row of the school sheet. A school that has not loaded it has none. */
+export const nameplates = sqliteTable("nameplate", {
+	no: integer().primaryKey(),
+	name: text().notNull(),
+	/** The server's public origin, such as `https://diary.example.uz`. */
+	address: text(),
+})
