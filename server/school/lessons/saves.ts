@@ -21,8 +21,9 @@ const ofLesson = prepared((db) =>
 const insert = prepared((db) =>
 	db
 		.insert(saves)
-		.values(
-			placeholders(
+		.values({
+			deviceName: sql`(select ${devices.name} from ${devices} where ${devices.id} = ${sql.placeholder("deviceId")})`,
+			...placeholders(
 				"lessonNo",
 				"clientId",
 				"deviceId",
@@ -32,7 +33,7 @@ const insert = prepared((db) =>
 				"isResent",
 				"leftOut",
 			),
-		)
+		})
 		.prepare(),
 )
 
@@ -62,7 +63,7 @@ export function savesSinceRestore(
 }
 
 /** Returns the save's number. */
-export function recordSave(db: Db, save: Omit<SaveRow, "no">): number {
+export function recordSave(db: Db, save: Omit<SaveRow, "no" | "deviceName">): number {
 	const values = {
 		...save,
 		isFromFormerTeacher: Number(save.isFromFormerTeacher),

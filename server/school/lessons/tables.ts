@@ -174,6 +174,8 @@ export const saves = sqliteTable(
 		deviceId: text()
 			.notNull()
 			.references(() => devices.id),
+		/** As it was then, so that renaming a device does not rewrite the history. */
+		deviceName: text().notNull().default(""),
 		arrivedAt: integer().notNull(),
 		/** The version that this save made, or 0 if it changed nothing. */
 		version: integer().notNull(),

@@ -92,7 +92,7 @@ export function historyGrid(db: Db, classGroupId: string): Grid {
 			attendance: entryHistory.attendance,
 			grade: entryHistory.grade,
 			teacher: teachers.displayName,
-			device: devices.name,
+			device: saves.deviceName,
 			editedAt: entryHistory.editedAt,
 			arrivedAt: saves.arrivedAt,
 		})
