@@ -6,7 +6,7 @@ import { staysOf } from "../../classes/enrolments"
 import { listSubjects } from "../../classes/lookups"
 import { classGroups, subjects } from "../../classes/tables"
 import { users } from "../../users/tables"
-import { changeUsername, findUser } from "../../users/users"
+import { changeUsername, findUser, lookOfUsername } from "../../users/users"
 import type { What } from "../report/report"
 import { className, username } from "../sheets/cells"
 import { appearance, fold } from "../sheets/words"
@@ -67,7 +67,7 @@ export const KINDS: Record<KindName, Kind> = {
 		list: (db) => db.select({ id: users.id, name: users.username }).from(users).all(),
 		read: username,
 		keyOf: asItIs,
-		lookOf: asItIs,
+		lookOf: lookOfUsername,
 		setName(db, id, name) {
 			changeUsername(db, findUser(db, id), name)
 			for (const stay of staysOf(db, id)) touchMembers(db, stay.classGroupId)
