@@ -30,7 +30,7 @@ test("no network, a wrong password and too many tries each say what to do", asyn
 	for (let tries = 0; tries < 6; tries++) {
 		await phone.tap("Sign in")
 		await expect(phone.button("Sign in")).toHaveAttribute("aria-busy", "false")
-		await expect(phone.text(tries < 5 ? /ask the school office/ : /Wait a few minutes/)).toBeVisible()
+		await expect(phone.text(tries < 5 ? /ask the school office/ : /Try again in \d+ seconds/)).toBeVisible()
 	}
 })
 

@@ -21,6 +21,8 @@ export const idParamsSchema = z.object({ id: idSchema })
 export const dateQuerySchema = z.object({ date: dateSchema.optional() })
 export const okSchema = z.object({ ok: z.literal(true) })
 export const errorSchema = z.object({ code: z.string(), message: z.string() })
+/** A refusal that says in how many seconds to try again. */
+export const waitSchema = errorSchema.extend({ retryAfter: z.int().positive() })
 
 /** A long list comes newest first. `next` is the `before` that gives its following page, or null at the end. */
 export const pageQuerySchema = z.object({ before: z.coerce.number().int().positive().optional() })

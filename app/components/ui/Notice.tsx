@@ -30,9 +30,13 @@ export function Notice({ tone, text, children }: NoticeProps): ReactElement {
 	)
 }
 
-export function FailureNotice({ failure }: { failure: { code: string } | undefined }): ReactElement | null {
+export function FailureNotice({
+	failure,
+}: {
+	failure: { code: string; body?: unknown } | undefined
+}): ReactElement | null {
 	const { t } = useWords()
-	return failure ? <Notice tone="alert" text={wordFailure(failure.code, t)} /> : null
+	return failure ? <Notice tone="alert" text={wordFailure(failure.code, t, failure.body)} /> : null
 }
 
 const styles = StyleSheet.create({

@@ -19,6 +19,10 @@ export const errors = inThreeLanguages({
 			"Wrong username or password. Check your slip, or ask the school office for a new password.",
 		"error.account_closed": "This account is closed. Ask the school office.",
 		"error.too_many_attempts": "Too many wrong passwords. Wait a few minutes, then try again.",
+		"tooManyTries.seconds_one": "Too many wrong passwords. Try again in {{count}} second.",
+		"tooManyTries.seconds_other": "Too many wrong passwords. Try again in {{count}} seconds.",
+		"tooManyTries.minutes_one": "Too many wrong passwords. Try again in {{count}} minute.",
+		"tooManyTries.minutes_other": "Too many wrong passwords. Try again in {{count}} minutes.",
 		"error.device_limit": "Device limit reached",
 		"error.stale_log": "Another device is saving this log. It will be sent again shortly.",
 		"error.not_your_lesson": "This lesson now belongs to another teacher.",
@@ -56,6 +60,14 @@ export const errors = inThreeLanguages({
 		"error.wrong_credentials": "Неверный логин или пароль. Проверьте их или попросите в школе новый пароль.",
 		"error.account_closed": "Аккаунт закрыт. Обратитесь в администрацию школы.",
 		"error.too_many_attempts": "Слишком много неверных паролей. Подождите несколько минут и повторите.",
+		"tooManyTries.seconds_one": "Слишком много неверных паролей. Повторите через {{count}} секунду.",
+		"tooManyTries.seconds_few": "Слишком много неверных паролей. Повторите через {{count}} секунды.",
+		"tooManyTries.seconds_many": "Слишком много неверных паролей. Повторите через {{count}} секунд.",
+		"tooManyTries.seconds_other": "Слишком много неверных паролей. Повторите через {{count}} секунды.",
+		"tooManyTries.minutes_one": "Слишком много неверных паролей. Повторите через {{count}} минуту.",
+		"tooManyTries.minutes_few": "Слишком много неверных паролей. Повторите через {{count}} минуты.",
+		"tooManyTries.minutes_many": "Слишком много неверных паролей. Повторите через {{count}} минут.",
+		"tooManyTries.minutes_other": "Слишком много неверных паролей. Повторите через {{count}} минуты.",
 		"error.device_limit": "Достигнут лимит устройств",
 		"error.stale_log": "Журнал сохраняется с другого устройства. Отправка скоро повторится.",
 		"error.not_your_lesson": "Этот урок передан другому учителю.",
@@ -95,6 +107,14 @@ export const errors = inThreeLanguages({
 		"error.account_closed": "Akkaunt yopilgan. Maktab ma’muriyatiga murojaat qiling.",
 		"error.too_many_attempts":
 			"Parol ko‘p marta noto‘g‘ri kiritildi. Bir necha daqiqadan so‘ng qayta urining.",
+		"tooManyTries.seconds_one":
+			"Parol ko‘p marta noto‘g‘ri kiritildi. {{count}} soniyadan so‘ng qayta urining.",
+		"tooManyTries.seconds_other":
+			"Parol ko‘p marta noto‘g‘ri kiritildi. {{count}} soniyadan so‘ng qayta urining.",
+		"tooManyTries.minutes_one":
+			"Parol ko‘p marta noto‘g‘ri kiritildi. {{count}} daqiqadan so‘ng qayta urining.",
+		"tooManyTries.minutes_other":
+			"Parol ko‘p marta noto‘g‘ri kiritildi. {{count}} daqiqadan so‘ng qayta urining.",
 		"error.device_limit": "Qurilmalar soni chegaraga yetdi",
 		"error.stale_log": "Jurnal boshqa qurilmadan saqlanmoqda. Tez orada qayta yuboriladi.",
 		"error.not_your_lesson": "Bu dars boshqa o‘qituvchiga berilgan.",

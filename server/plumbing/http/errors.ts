@@ -14,5 +14,6 @@ function toRefusal(error: FastifyError | Refusal): Refusal {
 export function sendError(error: FastifyError | Refusal, request: FastifyRequest, reply: FastifyReply): void {
 	const { status, code, message, extra } = toRefusal(error)
 	if (status >= 500) request.log.error(error)
+	if ("retryAfter" in extra) void reply.header("retry-after", extra.retryAfter)
 	void reply.code(status).send({ code, message, ...extra })
 }

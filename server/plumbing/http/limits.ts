@@ -1,4 +1,5 @@
-import rateLimit from "@fastify/rate-limit"
+import { isIP } from "node:net"
+import rateLimit, { normalizeIP } from "@fastify/rate-limit"
 import { MINUTE } from "@school-diary/core"
 import type { FastifyRequest } from "fastify"
 import type { Api } from "./api"
@@ -9,6 +10,15 @@ export const REQUEST_TIME_LIMIT = MINUTE
 export const DEFAULT_RATE_LIMIT = 600
 /** Calls with no token are counted by address, and a whole school may share one. */
 const DEVICES_PER_ADDRESS = 20
+/** A home is commonly given a whole /56, and may call from any address in it. */
+const IPV6_PREFIX = 56
+
+/** What a caller is counted by: an IPv4 address or an IPv6 prefix. Anything else counts as one caller. */
+export function networkOf(address: string): string {
+	// Some proxies add the caller's port, and a link-local address comes with its zone.
+	const bare = address.replace(/^\[(.+)\](?::\d+)?$|^([\d.]+):\d+$/, "$1$2").replace(/%.*/, "")
+	return isIP(bare) ? normalizeIP(bare, IPV6_PREFIX) : "unknown"
+}
 
 function isPublic(request: FastifyRequest): boolean {
 	return request.routeOptions.config.access === "public"
@@ -19,7 +29,7 @@ export async function limitRate(api: Api, perDevice: number = DEFAULT_RATE_LIMIT
 		timeWindow: MINUTE,
 		cache: 50_000,
 		keyGenerator: (request) =>
-			isPublic(request) ? `${request.ip} ${request.routeOptions.url}` : request.viewer.deviceId,
+			isPublic(request) ? `${networkOf(request.ip)} ${request.routeOptions.url}` : request.viewer.deviceId,
 		max: (request) => (isPublic(request) ? perDevice * DEVICES_PER_ADDRESS : perDevice),
 		addHeadersOnExceeding: {
 			"x-ratelimit-limit": false,
