@@ -11,6 +11,7 @@ const NO_APP = { regex: "(^|/)app/", message: "The app and the server share only
 
 /** The app's folders, lowest first. Each imports only itself and those before it. */
 const APP_ORDER = [
+	"plugins",
 	"assets",
 	"types",
 	"locales",
