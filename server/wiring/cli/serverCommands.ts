@@ -1,3 +1,4 @@
+import type { AddressInfo } from "node:net"
 import { setFlagsFromString } from "node:v8"
 import type { Command } from "commander"
 import { backUp, restore } from "../../plumbing/folder/backup"
@@ -7,6 +8,7 @@ import { accountNamed } from "../../school/office/accounts"
 import { wholeNumber } from "../../school/office/sheets/cells"
 import { startCheckoutPages } from "../demo/checkoutPages"
 import { DEMO_PASSWORD, DEMO_SIGN_INS, openDemoSchool } from "../demo/demoSchool"
+import { urlForOthers } from "../demo/networkAddress"
 import { scheduleBackups } from "./backupSchedule"
 import { listen, serverWithWebApp, type Address } from "./listen"
 import { dataOption, readAs, requireSchool, type WithData } from "./options"
@@ -21,6 +23,7 @@ async function demo(address: Address): Promise<void> {
 	const pages = await startCheckoutPages(
 		() => url,
 		() => Date.now(),
+		address.host,
 	)
 	const school = await openDemoSchool(pages.settings)
 	const server = serverWithWebApp(school).addHook("onClose", pages.close)
@@ -32,6 +35,8 @@ async function demo(address: Address): Promise<void> {
 		console.log(
 			`  ${username.padEnd(7)} / ${DEMO_PASSWORD}   ${accountNamed(school.db, username).displayName}, ${who}`,
 		)
+	const forOthers = urlForOthers(server.server.address() as AddressInfo)
+	if (forOthers !== url) console.log(`\nOn a phone in the same network: ${forOthers}`)
 }
 
 async function serve(options: WithData & Address & { rateLimit: number }): Promise<void> {
