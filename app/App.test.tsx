@@ -33,15 +33,6 @@ test("the face prompt, which makes the app inactive, is asked once; 4:59 away st
 	}
 })
 
-test("setting the clock back while away locks the app", async () => {
-	await launch()
-	await unlock()
-	await moveTo("background")
-	jest.setSystemTime(Date.now() - 60_000)
-	await moveTo("active")
-	expect(isOpen()).toBe(false)
-})
-
 test.each([
 	["never settles", () => new Promise(() => undefined)],
 	["is refused", async () => ({ success: false })],

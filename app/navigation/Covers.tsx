@@ -1,12 +1,17 @@
 import { useEffect, type PropsWithChildren, type ReactElement } from "react"
-import { Keyboard, View } from "react-native"
+import { BackHandler, Keyboard, Platform, View, type ViewStyle } from "react-native"
 import { Logo } from "../components/account/Logo"
 import { themedStyles } from "../hooks/ui/useTheme"
-import { useIsInFront } from "../hooks/ui/useVisibility"
+import { IsUnderLock, useIsInFront } from "../hooks/ui/useVisibility"
 import { LockScreen } from "../screens/account/LockScreen"
 import { useLock } from "../stores/lock"
 
-/** Keeps its screens under the lock, so that unlocking returns to the same place. */
+function leaveApp(): boolean {
+	BackHandler.exitApp()
+	return true
+}
+
+/** While the app is locked its screens stay in place, unseen, unheard and out of reach. */
 export function UnderLock({ children }: PropsWithChildren): ReactElement {
 	const styles = useStyles()
 	const isLocked = useLock((state) => state.isLocked)
@@ -16,14 +21,30 @@ export function UnderLock({ children }: PropsWithChildren): ReactElement {
 		() => useLock.subscribe((state, before) => state.isLocked && !before.isLocked && Keyboard.dismiss()),
 		[],
 	)
+	// Android asks the newest handler first, so this one is added again after any navigator that mounts below.
+	useEffect(() => {
+		if (!isLocked || Platform.OS !== "android") return
+		const subscription = BackHandler.addEventListener("hardwareBackPress", leaveApp)
+		return () => subscription.remove()
+	}, [children, isLocked])
 
 	return (
-		<>
-			<View testID={isLocked ? "locked" : "unlocked"} style={isLocked ? styles.hidden : styles.ground}>
-				{children}
+		<View style={styles.ground}>
+			<View
+				testID={isLocked ? "locked" : "unlocked"}
+				// Otherwise it would become a native view only on locking, and the screens would be moved into it.
+				collapsable={false}
+				aria-hidden={isLocked}
+				style={[styles.ground, isLocked && styles.hidden]}
+			>
+				<IsUnderLock value={isLocked}>{children}</IsUnderLock>
 			</View>
-			{isLocked && <LockScreen />}
-		</>
+			{isLocked && (
+				<View style={styles.cover}>
+					<LockScreen />
+				</View>
+			)}
+		</View>
 	)
 }
 
@@ -40,6 +61,10 @@ export function SwitcherCover(): ReactElement | null {
 
 const useStyles = themedStyles((palette) => ({
 	ground: { flex: 1, backgroundColor: palette.canvas },
-	hidden: { display: "none" },
+	hidden: Platform.select<ViewStyle>({
+		web: { display: "none" },
+		// A phone destroys the views under `display: none`, and their gestures and scroll positions with them.
+		default: { opacity: 0, pointerEvents: "none" },
+	}),
 	cover: { position: "absolute", inset: 0, justifyContent: "center", backgroundColor: palette.canvas },
 }))

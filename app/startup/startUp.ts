@@ -10,7 +10,7 @@ import { engineOf, loadSession, useSession, type Account } from "../stores/sessi
 import { loadSettings } from "../stores/settings"
 import { signOutEveryAccount } from "../stores/signIn"
 import { noteBannerTap } from "../stores/tappedNews"
-import { lockWhenLongAway } from "./autoLock"
+import { lockWhenLongAway, noteServerTime } from "./autoLock"
 import { listenLive } from "./liveUpdates"
 import { bannersRaised, showMarksAsBanners, showNewsAsBanners } from "./newsBanners"
 
@@ -33,6 +33,7 @@ function runActiveAccounts(): void {
 			showMarksAsBanners(engine, channel, name),
 			showNewsAsBanners(channel, name),
 			listenLive(engine),
+			engine.onServerTime(noteServerTime),
 		])
 		void engine.sync()
 	}
@@ -40,6 +41,11 @@ function runActiveAccounts(): void {
 
 async function syncActiveAccounts(): Promise<void> {
 	await Promise.all([...running.keys()].map(({ user }) => engineOf(user.id).sync()))
+}
+
+function schoolClock(): number {
+	const [account] = useSession.getState().accounts
+	return account ? engineOf(account.user.id).now() : Date.now()
 }
 
 async function start(): Promise<void> {
@@ -58,7 +64,7 @@ async function start(): Promise<void> {
 	runActiveAccounts()
 	useSession.subscribe(runActiveAccounts)
 	useTab.subscribe(runActiveAccounts)
-	lockWhenLongAway()
+	lockWhenLongAway(schoolClock)
 	onForeground(() => void syncActiveAccounts())
 	onNetworkChange(() => void syncActiveAccounts())
 	onBannerTap(noteBannerTap)

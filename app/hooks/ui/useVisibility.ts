@@ -1,7 +1,10 @@
 import { useIsFocused } from "@react-navigation/native"
-import { useSyncExternalStore } from "react"
+import { createContext, useSyncExternalStore } from "react"
 import { AppState } from "react-native"
 import { useLock } from "../../stores/lock"
+
+/** True in the screens that the lock covers, and false on the lock's own. */
+export const IsUnderLock = createContext(false)
 
 function onAppState(onChange: () => void): () => void {
 	const subscription = AppState.addEventListener("change", onChange)

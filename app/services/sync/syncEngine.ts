@@ -55,7 +55,7 @@ export abstract class SyncEngine {
 	/** Brings what changed on the server. It never rejects: a failure is retried. */
 	readonly pull: () => Promise<void> = coalesce(() => this.pullOrRetry())
 
-	private readonly events = createNanoEvents<{ synced: () => void }>()
+	private readonly events = createNanoEvents<{ synced: () => void; serverTime: (time: number) => void }>()
 	private readonly parts: (MapOptions & {
 		part: Pick<PersistedMap<unknown>, "load" | "clear"> | ViewCache
 	})[] = []
@@ -115,6 +115,11 @@ export abstract class SyncEngine {
 	/** Calls back after each whole sync. Returns what stops that. */
 	onSynced(listener: () => void): () => void {
 		return this.events.on("synced", listener)
+	}
+
+	/** Calls back with each fresh reading of the server's clock. Returns what stops that. */
+	onServerTime(listener: (time: number) => void): () => void {
+		return this.events.on("serverTime", listener)
 	}
 
 	async queue<Payload>(
@@ -189,8 +194,10 @@ export abstract class SyncEngine {
 		const page = await this.connection.ask({ method: "GET", path: `/sync?since=${cursor}` }, syncPageSchema)
 		const roundTrip = this.ports.clock() - sentAt
 		const serverTime = Date.parse(page.serverTime)
-		if (roundTrip >= 0 && roundTrip < TRUSTED_ROUND_TRIP)
+		if (roundTrip >= 0 && roundTrip < TRUSTED_ROUND_TRIP) {
 			void this.times.set("offset", Math.round(serverTime - sentAt - roundTrip / 2))
+			this.events.emit("serverTime", serverTime)
+		}
 		return page
 	}
 
