@@ -17,7 +17,10 @@ jest.mock("expo-font", () => ({
 }))
 jest.mock("expo-crypto", () => ({ getRandomValues: (bytes) => require("node:crypto").randomFillSync(bytes) }))
 jest.mock("expo-localization", () => ({ getLocales: () => [{ languageCode: globalThis.phone.language }] }))
-jest.mock("expo-screen-capture", () => ({ enableAppSwitcherProtectionAsync: jest.fn() }))
+jest.mock("expo-screen-capture", () => ({
+	enableAppSwitcherProtectionAsync: jest.fn(),
+	preventScreenCaptureAsync: jest.fn(),
+}))
 jest.mock("expo-web-browser", () => ({ openBrowserAsync: async () => ({ type: "dismiss" }) }))
 jest.mock("expo-task-manager", () => ({
 	defineTask: (_name, task) => (globalThis.phone.backgroundTask = task),
@@ -41,6 +44,10 @@ jest.mock("expo-local-authentication", () => ({
 }))
 
 jest.mock("expo-notifications", () => ({
+	AndroidImportance: { NONE: 2, DEFAULT: 5, HIGH: 6 },
+	getNotificationChannelAsync: jest.fn(),
+	setNotificationChannelAsync: jest.fn(),
+	deleteNotificationChannelAsync: jest.fn(),
 	setNotificationHandler: jest.fn(),
 	addNotificationResponseReceivedListener: jest.fn(),
 	getLastNotificationResponse: () => null,

@@ -79,3 +79,33 @@ test.each([
 		),
 	).toEqual(expected)
 })
+
+test("on Android each new activity is hidden from the switcher under a key that the library has not seen", async () => {
+	jest.replaceProperty(require("react-native").Platform, "OS", "android")
+	await require("./appSwitcher").hideFromAppSwitcher()
+	await require("./appSwitcher").hideFromAppSwitcher()
+	expect(new Set(require("expo-screen-capture").preventScreenCaptureAsync.mock.calls.flat()).size).toBe(2)
+})
+
+test.each([
+	[null, "HIGH"],
+	["DEFAULT", "HIGH"],
+	["NONE", "NONE"],
+])(
+	"on Android with the first release's channel at %s, a banner sounds on one at %s",
+	async (former, expected) => {
+		jest.replaceProperty(require("react-native").Platform, "OS", "android")
+		const system = require("expo-notifications")
+		system.getNotificationChannelAsync.mockResolvedValue(
+			former && { importance: system.AndroidImportance[former] },
+		)
+		await require("./banners").showBanner({ title: "Jasur", body: "5", item: { userId: "a", id: "b" } })
+
+		const [channelId, { importance }] = system.setNotificationChannelAsync.mock.lastCall
+		expect(importance).toBe(system.AndroidImportance[expected])
+		expect(system.scheduleNotificationAsync.mock.lastCall[0].trigger).toEqual({ channelId })
+		expect(system.deleteNotificationChannelAsync.mock.calls).toEqual(former ? [["school"]] : [])
+		const [{ handleNotification }] = system.setNotificationHandler.mock.lastCall
+		expect(await handleNotification()).toMatchObject({ shouldShowBanner: true, shouldPlaySound: true })
+	},
+)
