@@ -22,7 +22,8 @@ export function BiometricsSwitch({ isOn, onChange }: BiometricsSwitchProps): Rea
 				detail={t("passcode.biometricsHelp")}
 				end={
 					<Switch
-						aria-label={t("passcode.biometrics")}
+						// A native control gets its props as they are, and knows no `aria-label`.
+						accessibilityLabel={t("passcode.biometrics")}
 						value={isOn}
 						onValueChange={onChange}
 						trackColor={{ true: palette.brand, false: palette.edge }}

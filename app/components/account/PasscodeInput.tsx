@@ -25,6 +25,7 @@ export function PasscodeInput({ label, ...input }: PasscodeInputProps): ReactEle
 				focusColor={usePalette().brand}
 				// It is not a code from a text message, and no keyboard should offer one.
 				textInputProps={{ "aria-label": label, autoComplete: "off", textContentType: "none" }}
+				textProps={{ allowFontScaling: false }}
 				theme={{
 					containerStyle: styles.cells,
 					pinCodeContainerStyle: styles.cell,

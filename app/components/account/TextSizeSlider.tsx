@@ -1,11 +1,11 @@
 import Slider from "@react-native-community/slider"
-import type { ReactElement } from "react"
+import { useRef, type ReactElement } from "react"
 import { StyleSheet } from "react-native"
-import { TARGET } from "../../helpers/theme"
-import { usePalette } from "../../hooks/ui/useTheme"
+import { TARGET, TEXT_ZOOM } from "../../helpers/theme"
+import { usePalette, useTextZoom } from "../../hooks/ui/useTheme"
 import { useWords } from "../../hooks/ui/useWords"
 import { changeSettings, TEXT_PERCENT, useSettings } from "../../stores/settings"
-import { AppText } from "../ui/AppText"
+import { AppText, Hint } from "../ui/AppText"
 import { Column, Row } from "../ui/Flex"
 import { IconButton } from "../ui/IconButton"
 
@@ -19,6 +19,14 @@ export function TextSizeSlider(): ReactElement {
 	const { t } = useWords()
 	const { brand, edge } = usePalette()
 	const percent = Math.round(100 * useSettings((settings) => settings.textScale))
+	const isAtLargest = useTextZoom() === TEXT_ZOOM.most
+	const isDragged = useRef(false)
+
+	function endDrag(chosen: number): void {
+		isDragged.current = false
+		setPercent(chosen)
+	}
+
 	return (
 		<Column>
 			<AppText bold>
@@ -33,11 +41,17 @@ export function TextSizeSlider(): ReactElement {
 				<Slider
 					aria-label={t("settings.textSize")}
 					aria-valuenow={percent}
+					// A native control gets its props as they are, and knows no `aria-` ones.
+					accessibilityLabel={t("settings.textSize")}
+					accessibilityValue={{ text: `${percent}%` }}
 					value={percent}
 					minimumValue={least}
 					maximumValue={most}
 					step={step}
-					onSlidingComplete={setPercent}
+					onSlidingStart={() => (isDragged.current = true)}
+					// A screen reader changes the value with no drag. During one, text that grew would move the slider.
+					onValueChange={(chosen) => isDragged.current || setPercent(chosen)}
+					onSlidingComplete={endDrag}
 					minimumTrackTintColor={brand}
 					maximumTrackTintColor={edge}
 					thumbTintColor={brand}
@@ -49,6 +63,7 @@ export function TextSizeSlider(): ReactElement {
 					onPress={() => setPercent(percent + step)}
 				/>
 			</Row>
+			{isAtLargest && <Hint>{t("settings.textAtLargest")}</Hint>}
 		</Column>
 	)
 }

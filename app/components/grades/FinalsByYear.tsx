@@ -5,6 +5,7 @@ import { schoolYearName } from "../../helpers/format"
 import { SPACE } from "../../helpers/theme"
 import { useFinals, useFinalsYears } from "../../hooks/school/grades"
 import { useWords } from "../../hooks/ui/useWords"
+import { Announced } from "../ui/Announced"
 import { AppText } from "../ui/AppText"
 import { Blank, LoadingOrError } from "../ui/Blank"
 import { RowsCard } from "../ui/Card"
@@ -70,9 +71,11 @@ export function FinalsByYear(): ReactElement {
 							/>
 						)}
 					</View>
-					<AppText role="heading" aria-live="polite" bold style={styles.year}>
-						{schoolYearName(year)}
-					</AppText>
+					<Announced text={schoolYearName(year)} onlyChanges style={styles.year}>
+						<AppText role="heading" bold>
+							{schoolYearName(year)}
+						</AppText>
+					</Announced>
 					<View style={styles.turn}>
 						{later !== undefined && (
 							<IconButton icon="chevron-forward" label={t("finals.later")} onPress={() => setChosen(later)} />

@@ -1,6 +1,7 @@
 import { fivesNeeded, formatAverage, type GradeTotal } from "@school-diary/core"
 import { useState, type ReactElement } from "react"
 import { useWords } from "../../hooks/ui/useWords"
+import { Announced } from "../ui/Announced"
 import { AppText } from "../ui/AppText"
 import { Card } from "../ui/Card"
 import { Choices } from "../ui/Choices"
@@ -14,12 +15,13 @@ export function GoalCard({ total }: { total: GradeTotal }): ReactElement {
 	const [chosen, setChosen] = useState<number>()
 	const goal = chosen ?? GOALS.find((candidate) => fivesNeeded(total, candidate) > 0) ?? Math.max(...GOALS)
 	const count = fivesNeeded(total, goal)
+	const answer = count === 0 ? t("grades.goalReached") : t("grades.fivesNeeded", { count })
 	return (
 		<Card>
 			<Choices label={t("grades.goal")} showLabel options={OPTIONS} chosen={goal} onChoose={setChosen} />
-			<AppText aria-live="polite">
-				{count === 0 ? t("grades.goalReached") : t("grades.fivesNeeded", { count })}
-			</AppText>
+			<Announced text={answer} onlyChanges>
+				<AppText>{answer}</AppText>
+			</Announced>
 		</Card>
 	)
 }

@@ -4,6 +4,7 @@ import type { LogEditor } from "../../hooks/school/logEditor"
 import { useHasDraft, useJournals, useShownLog, useUnsentState } from "../../hooks/school/logs"
 import { useRouter } from "../../hooks/ui/useRouter"
 import { useWords } from "../../hooks/ui/useWords"
+import { Announced } from "../ui/Announced"
 import { Hint } from "../ui/AppText"
 import { Button } from "../ui/Button"
 import { Row } from "../ui/Flex"
@@ -51,15 +52,17 @@ export function SaveBar({
 	return (
 		<>
 			{lacksTopic && (
-				<Hint color="cautionInk" aria-live="polite">
-					{t("log.noTopic")}
-				</Hint>
+				<Announced text={t("log.noTopic")}>
+					<Hint color="cautionInk">{t("log.noTopic")}</Hint>
+				</Announced>
 			)}
 			<Row wrap>
 				{state && (
-					<Row role="status" aria-live="polite">
-						<StateBadge state={state} />
-					</Row>
+					<Announced role="status" text={t(`state.${state}`)}>
+						<Row>
+							<StateBadge state={state} />
+						</Row>
+					</Announced>
 				)}
 				{needsSaving ? (
 					<Button grow icon="checkmark" label={t("common.save")} onPress={saveAndHold} />

@@ -7,6 +7,7 @@ import { useLogNotices } from "../../hooks/school/logNotices"
 import { useFailedSave, useIsDraftStranded } from "../../hooks/school/logs"
 import { useWords } from "../../hooks/ui/useWords"
 import { UnsentActions } from "../shell/UnsentActions"
+import { Announced } from "../ui/Announced"
 import { AppText } from "../ui/AppText"
 import { Button } from "../ui/Button"
 import { Column, Row } from "../ui/Flex"
@@ -23,6 +24,7 @@ export function SaveReports({ editor }: { editor: LogEditor }): ReactElement | n
 	const isStranded = useIsDraftStranded(lesson)
 	if (!notice && !failed && !failure && !cleared && !isStranded) return null
 	const name = roster.data?.find(({ studentId }) => studentId === cleared?.studentId)?.displayName ?? "—"
+	const clearedText = t("log.gradeCleared", { name, grade: String(cleared?.grade) })
 	return (
 		<ScrollView
 			style={styles.reports}
@@ -32,18 +34,20 @@ export function SaveReports({ editor }: { editor: LogEditor }): ReactElement | n
 			<FailureNotice failure={failure} />
 			{isStranded && <Notice tone="caution" text={t("log.stranded")} />}
 			{cleared && (
-				<Row role="status" aria-live="polite">
-					<Column fill>
-						<AppText size="small">{t("log.gradeCleared", { name, grade: String(cleared.grade) })}</AppText>
-					</Column>
-					<Button
-						look="soft"
-						label={t("log.undo")}
-						onPress={() =>
-							changeMark(cleared.studentId, { attendance: cleared.attendance, grade: cleared.grade })
-						}
-					/>
-				</Row>
+				<Announced role="status" text={clearedText}>
+					<Row>
+						<Column fill>
+							<AppText size="small">{clearedText}</AppText>
+						</Column>
+						<Button
+							look="soft"
+							label={t("log.undo")}
+							onPress={() =>
+								changeMark(cleared.studentId, { attendance: cleared.attendance, grade: cleared.grade })
+							}
+						/>
+					</Row>
+				</Announced>
 			)}
 			{failed && <UnsentActions item={failed} />}
 			{failed && hasMarks(failed.payload) && <MoveMarks from={lesson} />}

@@ -8,6 +8,7 @@ import { useRouter } from "../../hooks/ui/useRouter"
 import { themedStyles } from "../../hooks/ui/useTheme"
 import { useWords } from "../../hooks/ui/useWords"
 import { logError } from "../../services/phone/errorLog"
+import { Announced } from "../ui/Announced"
 import { Blank } from "../ui/Blank"
 import { Button } from "../ui/Button"
 
@@ -17,11 +18,13 @@ function Crash({ resetErrorBoundary, children }: FallbackProps & { children?: Re
 	const styles = useStyles()
 	return (
 		<ScrollView style={styles.page} contentContainerStyle={styles.centered}>
-			<SafeAreaView role="alert" edges={["top", "bottom"]}>
-				<Blank icon="warning-outline" title={t("crash.title")} text={t("crash.help")}>
-					<Button label={t("common.retry")} onPress={resetErrorBoundary} />
-					{children}
-				</Blank>
+			<SafeAreaView edges={["top", "bottom"]}>
+				<Announced role="alert" text={t("crash.title")}>
+					<Blank icon="warning-outline" title={t("crash.title")} text={t("crash.help")}>
+						<Button label={t("common.retry")} onPress={resetErrorBoundary} />
+						{children}
+					</Blank>
+				</Announced>
 			</SafeAreaView>
 		</ScrollView>
 	)

@@ -5,7 +5,8 @@ import { useEffect, useMemo, type ReactElement, type ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 import { useColorScheme } from "react-native"
 import { FORMATS } from "../../helpers/format"
-import { PALETTES } from "../../helpers/theme"
+import { PALETTES, TEXT_ZOOM } from "../../helpers/theme"
+import { useSystemTextScale } from "../../hooks/ui/useSystemTextScale"
 import { Scheme, TextScale } from "../../hooks/ui/useTheme"
 import { Words } from "../../hooks/ui/useWords"
 import { useSettings } from "../../stores/settings"
@@ -13,6 +14,7 @@ import { useSettings } from "../../stores/settings"
 /** Gives every screen its theme, text size and language. They are watched here once, not by each of thousands of texts. */
 export function Presentation({ children }: { children: ReactNode }): ReactElement {
 	const { theme, textScale } = useSettings()
+	const zoom = Math.min(TEXT_ZOOM.most, Math.max(TEXT_ZOOM.least, textScale * useSystemTextScale()))
 	const isSystemDark = useColorScheme() === "dark"
 	const scheme = theme === "system" ? (isSystemDark ? "dark" : "light") : theme
 	useEffect(() => void setBackgroundColorAsync(PALETTES[scheme].canvas), [scheme])
@@ -24,7 +26,7 @@ export function Presentation({ children }: { children: ReactNode }): ReactElemen
 	return (
 		<Scheme value={scheme}>
 			<StatusBar style={scheme === "dark" ? "light" : "dark"} />
-			<TextScale value={textScale}>
+			<TextScale value={zoom}>
 				<Words value={words}>{children}</Words>
 			</TextScale>
 		</Scheme>

@@ -4,9 +4,9 @@ import { useCanWrite, useSyncStatus } from "../../hooks/school/account"
 import { useRouter } from "../../hooks/ui/useRouter"
 import { themedStyles } from "../../hooks/ui/useTheme"
 import { useWords } from "../../hooks/ui/useWords"
+import { Announced } from "../ui/Announced"
 import { AppText } from "../ui/AppText"
 import { Button } from "../ui/Button"
-import { Column } from "../ui/Flex"
 
 /** True in a detail that stands beside its list, which shows the strip for both. */
 export const IsBesideList = createContext(false)
@@ -24,13 +24,14 @@ export function StatusStrip(): ReactElement | null {
 		syncedAt === undefined
 			? t("status.nothingSaved")
 			: t("status.offline", { time: format.moment(syncedAt, today) })
+	const text = isSignedIn ? offline : t("status.signedOut")
 	return (
-		<Column gap="hair" role="status" aria-live="polite" style={styles.strip}>
+		<Announced text={text} gap="hair" role="status" style={styles.strip}>
 			<AppText size="badge" bold centered color="cautionInk">
-				{isSignedIn ? offline : t("status.signedOut")}
+				{text}
 			</AppText>
 			{!isSignedIn && <Button label={t("signIn.again")} onPress={() => navigation.navigate("SignInAgain")} />}
-		</Column>
+		</Announced>
 	)
 }
 

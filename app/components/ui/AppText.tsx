@@ -25,6 +25,7 @@ export function AppText({
 	const mayWrapNames = typeof children === "string" && !rest.selectable && rest.numberOfLines === undefined
 	return (
 		<Text
+			allowFontScaling={false}
 			{...rest}
 			style={[
 				font,

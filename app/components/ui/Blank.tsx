@@ -41,7 +41,13 @@ export function LoadingOrError({ query: { failure, retry } }: { query: Query<unk
 	const { brand } = usePalette()
 	if (!failure)
 		return (
-			<ActivityIndicator size="large" color={brand} aria-label={t("common.loading")} style={styles.blank} />
+			<ActivityIndicator
+				size="large"
+				color={brand}
+				accessible
+				accessibilityLabel={t("common.loading")}
+				style={styles.blank}
+			/>
 		)
 	return (
 		<Blank icon="cloud-offline-outline" title={t("common.notDownloaded")} text={wordFailure(failure.code, t)}>

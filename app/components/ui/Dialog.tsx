@@ -1,5 +1,5 @@
 import { useState, type ComponentProps, type ReactElement, type ReactNode } from "react"
-import { Modal, ScrollView, View } from "react-native"
+import { KeyboardAvoidingView, Modal, ScrollView, View } from "react-native"
 import { RADIUS, SPACE } from "../../helpers/theme"
 import { themedStyles } from "../../hooks/ui/useTheme"
 import { useIsUncovered } from "../../hooks/ui/useVisibility"
@@ -19,16 +19,31 @@ export function Dialog({ title, onClose, children }: DialogProps): ReactElement 
 	// A modal is drawn above everything, the lock included.
 	const isVisible = useIsUncovered()
 	return (
-		<Modal transparent statusBarTranslucent visible={isVisible} onRequestClose={onClose} aria-label={title}>
-			<View style={styles.scrim}>
-				<ScrollView style={styles.dialog} contentContainerStyle={styles.content}>
-					<AppText role="heading" size="section" bold centered>
-						{title}
-					</AppText>
-					{children}
-					<Button look="bare" label={t("common.cancel")} onPress={onClose} />
-				</ScrollView>
-			</View>
+		<Modal
+			transparent
+			statusBarTranslucent
+			navigationBarTranslucent
+			// An iPhone would otherwise turn to portrait for it.
+			supportedOrientations={["portrait", "portrait-upside-down", "landscape"]}
+			visible={isVisible}
+			onRequestClose={onClose}
+			aria-label={title}
+		>
+			<KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+				<View style={styles.room} onAccessibilityEscape={onClose}>
+					<ScrollView
+						keyboardShouldPersistTaps="handled"
+						style={styles.dialog}
+						contentContainerStyle={styles.content}
+					>
+						<AppText role="heading" size="section" bold centered>
+							{title}
+						</AppText>
+						{children}
+						<Button look="bare" label={t("common.cancel")} onPress={onClose} />
+					</ScrollView>
+				</View>
+			</KeyboardAvoidingView>
 		</Modal>
 	)
 }
@@ -58,13 +73,13 @@ export function ConfirmButton({
 }
 
 const useStyles = themedStyles((palette) => ({
-	scrim: {
+	scrim: { flex: 1, backgroundColor: palette.scrim },
+	room: {
 		flex: 1,
 		alignItems: "center",
 		justifyContent: "center",
 		paddingHorizontal: SPACE.gutter,
 		paddingVertical: 56,
-		backgroundColor: palette.scrim,
 	},
 	dialog: {
 		flexGrow: 0,

@@ -38,6 +38,7 @@ export function Field({ label, labelInside, labelOnEdge, isTall, end, ...input }
 			<Row style={styles.box}>
 				<TextInput
 					aria-label={label}
+					allowFontScaling={false}
 					placeholder={labelInside ? label : undefined}
 					placeholderTextColor={usePalette().inkSoft}
 					{...input}

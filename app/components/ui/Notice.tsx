@@ -4,8 +4,8 @@ import { wordFailure } from "../../helpers/failures"
 import { RADIUS, SPACE, TONES, type Tone } from "../../helpers/theme"
 import { usePalette } from "../../hooks/ui/useTheme"
 import { useWords } from "../../hooks/ui/useWords"
+import { Announced } from "./Announced"
 import { AppText } from "./AppText"
-import { Column } from "./Flex"
 
 interface NoticeProps {
 	tone: Tone
@@ -16,17 +16,17 @@ interface NoticeProps {
 export function Notice({ tone, text, children }: NoticeProps): ReactElement {
 	const { ink, wash } = TONES[tone]
 	return (
-		<Column
+		<Announced
 			gap="tight"
 			role="alert"
-			aria-live="polite"
+			text={text}
 			style={[styles.notice, { backgroundColor: usePalette()[wash] }]}
 		>
 			<AppText size="small" bold color={ink}>
 				{text}
 			</AppText>
 			{children}
-		</Column>
+		</Announced>
 	)
 }
 

@@ -2,6 +2,7 @@ import {
 	memo,
 	useDeferredValue,
 	useLayoutEffect,
+	useMemo,
 	useRef,
 	useState,
 	type ReactElement,
@@ -60,6 +61,10 @@ function indexesFrom(start: number, end: number, count: number): number[] {
 	return Array.from({ length: Math.min(end, count) - from }, (_, index) => from + index)
 }
 
+function follow(index: number): (held: number) => number {
+	return (held) => (Math.abs(index - held) < STEP ? held : Math.round(index))
+}
+
 function CellContent<Item>({ column, item }: { column: TableColumn<Item>; item: Item }): ReactNode {
 	return column.cell(item)
 }
@@ -98,13 +103,17 @@ export function Table<Item>({
 	const [topmost, setTopmost] = useState(0)
 	// The web knows no `contentOffset`.
 	useLayoutEffect(() => strip.current?.scrollTo({ ...opening, animated: false }), [opening])
-	const follow = (index: number) => (held: number) =>
-		Math.abs(index - held) < STEP ? held : Math.round(index)
-	const onScrollAcross = Animated.event([{ nativeEvent: { contentOffset: { x: scrolled } } }], {
-		useNativeDriver: Platform.OS !== "web",
-		listener: ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) =>
-			setLeftmost(follow(nativeEvent.contentOffset.x / width)),
-	})
+	// A phone moves the header on its own thread. New nodes at each draw would be unhooked and hooked up in mid-scroll.
+	const [headerShift] = useState(() => Animated.multiply(scrolled, -1))
+	const onScrollAcross = useMemo(
+		() =>
+			Animated.event([{ nativeEvent: { contentOffset: { x: scrolled } } }], {
+				useNativeDriver: Platform.OS !== "web",
+				listener: ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) =>
+					setLeftmost(follow(nativeEvent.contentOffset.x / width)),
+			}),
+		[scrolled, width],
+	)
 	const turn = (pages: number): void =>
 		scrolled.stopAnimation((x) =>
 			strip.current?.scrollTo({ x: (Math.round(x / width) + pages * across) * width }),
@@ -163,9 +172,7 @@ export function Table<Item>({
 					)}
 				</View>
 				<View testID="sideways" style={[styles.row, styles.fill, styles.clipped]}>
-					<Animated.View
-						style={[styles.row, stripStyle, { transform: [{ translateX: Animated.multiply(scrolled, -1) }] }]}
-					>
+					<Animated.View style={[styles.row, stripStyle, { transform: [{ translateX: headerShift }] }]}>
 						{scrolling.map((column) => heading(column, width))}
 					</Animated.View>
 				</View>

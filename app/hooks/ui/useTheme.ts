@@ -22,7 +22,7 @@ export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
 	}
 }
 
-/** A font at the user's text size. */
+/** A font at the user's text size. The phone's own is part of it, so draw it with `allowFontScaling` off. */
 export function useFont(
 	size: keyof typeof TEXT_SIZES,
 	isBold: boolean = false,
@@ -37,7 +37,7 @@ export function useFont(
 
 /** How much larger text is drawn than its nominal size, by the app's setting and the phone's together. */
 export function useTextZoom(): number {
-	return use(TextScale) * useWindowDimensions().fontScale
+	return use(TextScale)
 }
 
 export function useIsWide(): boolean {

@@ -52,6 +52,8 @@ export const account = inThreeLanguages({
 		"settings.theme.light": "Light",
 		"settings.theme.dark": "Dark",
 		"settings.textSize": "Text size",
+		"settings.textAtLargest":
+			"Together with this device’s own text size, that is as large as the diary goes.",
 		"settings.smaller": "Smaller text",
 		"settings.larger": "Larger text",
 		"settings.bannersDenied": "Notifications are turned off for this app. News still arrives under the bell.",
@@ -114,6 +116,7 @@ export const account = inThreeLanguages({
 		"settings.theme.light": "Светлое",
 		"settings.theme.dark": "Тёмное",
 		"settings.textSize": "Размер текста",
+		"settings.textAtLargest": "С учётом размера шрифта на устройстве это самый крупный текст в дневнике.",
 		"settings.smaller": "Уменьшить текст",
 		"settings.larger": "Увеличить текст",
 		"settings.bannersDenied":
@@ -172,6 +175,7 @@ export const account = inThreeLanguages({
 		"settings.theme.light": "Yorug‘",
 		"settings.theme.dark": "Qorong‘i",
 		"settings.textSize": "Matn o‘lchami",
+		"settings.textAtLargest": "Qurilmadagi shrift o‘lchami bilan birga bu kundalikdagi eng katta matn.",
 		"settings.smaller": "Matnni kichraytirish",
 		"settings.larger": "Matnni kattalashtirish",
 		"settings.bannersDenied":

@@ -24,8 +24,8 @@ export function TimetableScreen(): ReactElement {
 	const [chosen, setChosen] = useState<string>()
 	const inWeek = chosen ?? skipSunday(today)
 	const { goTo } = useDiaryDate()
-	const { width, fontScale } = useWindowDimensions()
-	const cellWidth = CELL_EMS * useFont("small").fontSize * fontScale
+	const { width } = useWindowDimensions()
+	const cellWidth = CELL_EMS * useFont("small").fontSize
 	const across = Math.max(1, Math.min(MOST_ACROSS, Math.floor(Math.min(width, COLUMN_WIDTH) / cellWidth)))
 	const rows = groupBy(schoolWeekOf(inWeek), (date) => Math.ceil(weekdayOf(date) / across))
 
