@@ -26,7 +26,10 @@ function startServer() {
 		const epoch = JSON.parse(await phone.storage.getItem(key))
 		const serverTime = new Date(Date.now() + server.ahead).toISOString()
 		server.answers++
-		return { status: 200, data: { views: {}, format: VIEW_FORMAT, gone: [], keep: null, cursor, epoch, more: false, serverTime } }
+		return {
+			status: 200,
+			data: { views: {}, format: VIEW_FORMAT, gone: [], keep: null, cursor, epoch, more: false, serverTime },
+		}
 	})
 	return server
 }

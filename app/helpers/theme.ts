@@ -74,8 +74,10 @@ export const SPACE = { hair: 4, tight: 8, snug: 12, gutter: 16, roomy: 24, wide:
 export const RADIUS = { tile: 12, chip: 18, card: 24, dialog: 32, pill: 999 }
 export const FONT = { regular: "Nunito_400Regular", bold: "Nunito_700Bold" }
 export const TEXT_SIZES = { badge: 12, small: 14, body: 16, section: 18, title: 22, hero: 28 }
-/** The bounds of the app's text size times the phone's. The layout tests run at both. */
-export const TEXT_ZOOM = { least: 0.9, most: 1.5 }
+/** The bounds of the app's text size times the phone's. The layout tests run at each. */
+export const TEXT_ZOOM = { least: 0.9, most: 1.5, mostIfNarrow: 1.3 }
+/** Under this width a long surname at the largest text no longer fits its row. */
+export const NARROW_WIDTH = 360
 export const LINE_HEIGHT = 1.375
 /** The least size of anything that can be tapped. */
 export const TARGET = 44

@@ -1,8 +1,8 @@
 import Slider from "@react-native-community/slider"
 import { useRef, type ReactElement } from "react"
 import { StyleSheet } from "react-native"
-import { TARGET, TEXT_ZOOM } from "../../helpers/theme"
-import { usePalette, useTextZoom } from "../../hooks/ui/useTheme"
+import { TARGET } from "../../helpers/theme"
+import { useLargestTextZoom, usePalette, useTextZoom } from "../../hooks/ui/useTheme"
 import { useWords } from "../../hooks/ui/useWords"
 import { changeSettings, TEXT_PERCENT, useSettings } from "../../stores/settings"
 import { AppText, Hint } from "../ui/AppText"
@@ -19,7 +19,8 @@ export function TextSizeSlider(): ReactElement {
 	const { t } = useWords()
 	const { brand, edge } = usePalette()
 	const percent = Math.round(100 * useSettings((settings) => settings.textScale))
-	const isAtLargest = useTextZoom() === TEXT_ZOOM.most
+	const zoom = useTextZoom()
+	const isAtLargest = zoom === useLargestTextZoom() && zoom > percent / 100
 	const isDragged = useRef(false)
 
 	function endDrag(chosen: number): void {

@@ -7,14 +7,14 @@ import { useColorScheme } from "react-native"
 import { FORMATS } from "../../helpers/format"
 import { PALETTES, TEXT_ZOOM } from "../../helpers/theme"
 import { useSystemTextScale } from "../../hooks/ui/useSystemTextScale"
-import { Scheme, TextScale } from "../../hooks/ui/useTheme"
+import { Scheme, TextScale, useLargestTextZoom } from "../../hooks/ui/useTheme"
 import { Words } from "../../hooks/ui/useWords"
 import { useSettings } from "../../stores/settings"
 
 /** Gives every screen its theme, text size and language. They are watched here once, not by each of thousands of texts. */
 export function Presentation({ children }: { children: ReactNode }): ReactElement {
 	const { theme, textScale } = useSettings()
-	const zoom = Math.min(TEXT_ZOOM.most, Math.max(TEXT_ZOOM.least, textScale * useSystemTextScale()))
+	const zoom = Math.min(useLargestTextZoom(), Math.max(TEXT_ZOOM.least, textScale * useSystemTextScale()))
 	const isSystemDark = useColorScheme() === "dark"
 	const scheme = theme === "system" ? (isSystemDark ? "dark" : "light") : theme
 	useEffect(() => void setBackgroundColorAsync(PALETTES[scheme].canvas), [scheme])

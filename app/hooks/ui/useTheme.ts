@@ -1,6 +1,15 @@
 import { createContext, use } from "react"
 import { StyleSheet, useWindowDimensions, type TextStyle } from "react-native"
-import { FONT, LINE_HEIGHT, PALETTES, TEXT_SIZES, TWO_PANE_WIDTH, type Palette } from "../../helpers/theme"
+import {
+	FONT,
+	LINE_HEIGHT,
+	NARROW_WIDTH,
+	PALETTES,
+	TEXT_SIZES,
+	TEXT_ZOOM,
+	TWO_PANE_WIDTH,
+	type Palette,
+} from "../../helpers/theme"
 
 export const Scheme = createContext<keyof typeof PALETTES>("light")
 export const TextScale = createContext(1)
@@ -38,6 +47,10 @@ export function useFont(
 /** How much larger text is drawn than its nominal size, by the app's setting and the phone's together. */
 export function useTextZoom(): number {
 	return use(TextScale)
+}
+
+export function useLargestTextZoom(): number {
+	return useWindowDimensions().width < NARROW_WIDTH ? TEXT_ZOOM.mostIfNarrow : TEXT_ZOOM.most
 }
 
 export function useIsWide(): boolean {
