@@ -9,6 +9,7 @@ import { memo, use, useEffect, useMemo, useState, type ReactElement } from "reac
 import { containCrash } from "../components/shell/Boundaries"
 import { destinationOf } from "../helpers/news"
 import { ShownAccount } from "../hooks/school/account"
+import { useBrowserBack } from "../hooks/ui/useBrowserBack"
 import { Scheme, usePalette } from "../hooks/ui/useTheme"
 import { useWords } from "../hooks/ui/useWords"
 import { DevicesScreen } from "../screens/account/DevicesScreen"
@@ -39,6 +40,7 @@ import { useLock } from "../stores/lock"
 import { changeSession, useSession, type Account } from "../stores/session"
 import { useTappedNews } from "../stores/tappedNews"
 import type { AppRoutes } from "../types/navigation"
+import { backDepth } from "./backDepth"
 import { RoleTabs } from "./RoleTabs"
 
 const Stack = createNativeStackNavigator<AppRoutes>()
@@ -74,6 +76,10 @@ export const AccountNavigator = memo(function AccountNavigator({
 	const [isReady, setReady] = useState(false)
 	const tapped = useTappedNews((state) => state.item)
 	const canOpenTapped = useLock((state) => tapped !== null && !state.isLocked) && isReady
+	const onStateChange = useBrowserBack(
+		() => navigation.goBack(),
+		() => (navigation.isReady() ? backDepth(navigation.getRootState()) : 0),
+	)
 
 	// A tapped notification opens its target once the app is unlocked, under the child that it is about.
 	useEffect(() => {
@@ -90,6 +96,7 @@ export const AccountNavigator = memo(function AccountNavigator({
 				ref={navigation}
 				theme={useNavigationTheme()}
 				onReady={() => setReady(true)}
+				onStateChange={onStateChange}
 				documentTitle={{ formatter: () => t("app.name") }}
 			>
 				<Stack.Navigator screenLayout={containCrash} screenOptions={{ headerShown: false }}>

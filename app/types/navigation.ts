@@ -69,3 +69,10 @@ export type AppRoutes = {
 	AddAccount: undefined
 	SignInAgain: undefined
 }
+
+/** Something that Back steps out of: an account's screens, or a dialog over them. */
+export interface BackLayer {
+	/** How many times Back can be pressed in it now. */
+	depth: () => number
+	goBack: () => void
+}

@@ -1,6 +1,7 @@
 import { useState, type ComponentProps, type ReactElement, type ReactNode } from "react"
 import { KeyboardAvoidingView, Modal, ScrollView, View } from "react-native"
 import { RADIUS, SPACE } from "../../helpers/theme"
+import { useBrowserBack } from "../../hooks/ui/useBrowserBack"
 import { themedStyles } from "../../hooks/ui/useTheme"
 import { useIsUncovered } from "../../hooks/ui/useVisibility"
 import { useWords } from "../../hooks/ui/useWords"
@@ -18,6 +19,7 @@ export function Dialog({ title, onClose, children }: DialogProps): ReactElement 
 	const styles = useStyles()
 	// A modal is drawn above everything, the lock included.
 	const isVisible = useIsUncovered()
+	useBrowserBack(onClose)
 	return (
 		<Modal
 			transparent

@@ -11,6 +11,7 @@ import { shownLog } from "../../services/school/logs/logBook"
 import { logWrite } from "../../services/school/logs/logWrite"
 import { Failure } from "../../services/sync/failure"
 import { useEngine, useIsOffline } from "../engine/useEngine"
+import { useKeptText, type KeptText } from "../engine/useLocalState"
 import { useRemoteQuery } from "../engine/useRemoteQuery"
 import type { Query } from "../ui/query"
 import { useAction, type Action } from "../ui/useAction"
@@ -24,6 +25,11 @@ export function useFreePeriods(classGroupId: string | undefined, date: string): 
 		slotsSchema,
 	)
 	return { ...query, data: query.data?.slots.filter((slot) => slot.free) }
+}
+
+/** The room of a lesson that is yet to be added. */
+export function useTypedRoom(): KeptText {
+	return useKeptText("addLesson/room")
 }
 
 /**

@@ -12,7 +12,7 @@ import { Field } from "../../components/ui/Field"
 import { FailureNotice, Notice } from "../../components/ui/Notice"
 import { Pager } from "../../components/ui/Pager"
 import { dotted } from "../../helpers/format"
-import { useAddLesson, useFreePeriods } from "../../hooks/school/addedLessons"
+import { useAddLesson, useFreePeriods, useTypedRoom } from "../../hooks/school/addedLessons"
 import { useRouter } from "../../hooks/ui/useRouter"
 import { useWords } from "../../hooks/ui/useWords"
 
@@ -25,7 +25,7 @@ export function AddLessonScreen(route: { date: string }): ReactElement {
 	const [date, setDate] = useState(route.date)
 	const [subjectLabel, setSubjectLabel] = useState<string>()
 	const [chosenPeriod, setPeriod] = useState<number>()
-	const [room, setRoom] = useState("")
+	const [room, setRoom] = useTypedRoom()
 
 	const subjects = (taught?.subjects ?? []).map((one) => ({
 		...one,
@@ -45,7 +45,10 @@ export function AddLessonScreen(route: { date: string }): ReactElement {
 		room,
 	}).data
 
-	const close = (): void => navigation.goBack()
+	function close(): void {
+		setRoom(undefined)
+		navigation.goBack()
+	}
 	const { add, added } = useAddLesson(close, slots.retry)
 	const { forget } = add
 	useEffect(forget, [forget, date, taught?.id, subjectLabel, chosenPeriod])
@@ -55,7 +58,14 @@ export function AddLessonScreen(route: { date: string }): ReactElement {
 		return (
 			<Screen header={header} footer={<Button label={t("common.done")} onPress={close} />}>
 				<Notice tone="good" text={t("addedLesson.done")} />
-				<JournalCard lesson={added} showDate onOpen={(log) => navigation.replace("Log", log)} />
+				<JournalCard
+					lesson={added}
+					showDate
+					onOpen={(log) => {
+						setRoom(undefined)
+						navigation.replace("Log", log)
+					}}
+				/>
 			</Screen>
 		)
 	return (
