@@ -48,6 +48,12 @@ test("on plain HTTP one tab is live, and grades given in two tabs in turn are al
 	expect(entries.map((entry) => entry.grade)).toEqual([5, 3, 4])
 })
 
+test("on plain HTTP the app says that installing needs HTTPS", async ({ newPhone }) => {
+	const phone = await newPhone()
+	await expect(phone.text(phone.t("install.needsHttps"))).toBeVisible()
+	await expect(phone.button(/Install the app/)).toBeHidden()
+})
+
 test("a reload makes no second live tab, and closing the live one frees one other", async ({ newPhone }) => {
 	const first = await newPhone("t.math")
 	await grade(first, "Aliyev Jasur", "Grade 5")

@@ -102,10 +102,12 @@ export function buildServer() {
 
 /** @returns {Promise<void>} */
 export function buildWebApp() {
-	return whenChanged("dist/.web", ["package-lock.json", "core", "app"], () =>
+	return whenChanged("dist/.web", ["package-lock.json", "core", "app", "scripts"], async () => {
 		run("npx expo export --platform web --output-dir ../dist/web", "app", {
 			EXPO_NO_TELEMETRY: "1",
 			EXPO_OFFLINE: "1",
-		}),
-	)
+		})
+		const { writeServiceWorker } = await import("./serviceWorker.mjs")
+		await writeServiceWorker(join(ROOT, "dist/web"))
+	})
 }

@@ -8,6 +8,7 @@ import { diary } from "./areas/diary"
 import { errors } from "./areas/errors"
 import { gradebook } from "./areas/gradebook"
 import { grades } from "./areas/grades"
+import { install } from "./areas/install"
 import { log } from "./areas/log"
 import { messages } from "./areas/messages"
 import { teacherWeek } from "./areas/teacherWeek"
@@ -26,6 +27,7 @@ export const AREAS = [
 	errors,
 	gradebook,
 	grades,
+	install,
 	log,
 	messages,
 	teacherWeek,

@@ -3,6 +3,7 @@ import { loadErrorLog } from "../services/phone/errorLog"
 import { onForeground } from "../services/phone/foreground"
 import { isLive, useTab, whenLive } from "../services/phone/liveTab"
 import { onNetworkChange } from "../services/phone/network"
+import { askToKeepStorage } from "../services/phone/offlineStart"
 import { schoolChannel } from "../services/school/pushChannel"
 import { followLanguage } from "../stores/language"
 import { loadLock, PASSCODE_TRIES, useLock } from "../stores/lock"
@@ -36,6 +37,7 @@ function runActiveAccounts(): void {
 			engine.onServerTime(noteServerTime),
 		])
 		void engine.sync()
+		void askToKeepStorage()
 	}
 }
 

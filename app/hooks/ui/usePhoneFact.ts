@@ -2,6 +2,8 @@ import useSWR from "swr"
 import { bannerPermission } from "../../services/phone/banners"
 import { hasBiometrics } from "../../services/phone/biometrics"
 
+export { useInstallState } from "../../services/phone/installState"
+
 // Both can change in the phone's settings, and SWR asks again each time that the app comes to the front.
 
 export function useHasBiometrics(): boolean {

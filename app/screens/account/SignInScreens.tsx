@@ -3,6 +3,7 @@ import { LanguageChoices } from "../../components/account/LanguageChoices"
 import { SignInForm } from "../../components/account/SignInForm"
 import { WelcomePage } from "../../components/account/WelcomePage"
 import { DetailHeader } from "../../components/shell/Headers"
+import { WithInstallOffer } from "../../components/shell/InstallHint"
 import { Screen } from "../../components/shell/Screen"
 import { Button } from "../../components/ui/Button"
 import { Notice } from "../../components/ui/Notice"
@@ -22,7 +23,9 @@ export function SignInScreen({ onReadSaved }: SignInScreenProps): ReactElement {
 		<WelcomePage>
 			<LanguageChoices />
 			{onReadSaved && <Notice tone="caution" text={t("error.revoked")} />}
-			<SignInForm />
+			<WithInstallOffer>
+				<SignInForm />
+			</WithInstallOffer>
 			{onReadSaved && <Button look="soft" label={t("signIn.readSaved")} onPress={onReadSaved} />}
 		</WelcomePage>
 	)

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react"
 import { TabHeader } from "../../components/shell/Headers"
+import { InstallHint } from "../../components/shell/InstallHint"
 import { Screen } from "../../components/shell/Screen"
 import { RowsCard } from "../../components/ui/Card"
 import { Count } from "../../components/ui/Count"
@@ -43,6 +44,7 @@ export function MoreScreen(): ReactElement {
 					onPress={() => navigation.navigate("Settings")}
 				/>
 			</RowsCard>
+			<InstallHint />
 		</Screen>
 	)
 }
