@@ -53,6 +53,8 @@ for (const [name, sourceIn] of Object.entries(SOURCES)) {
 			await student.tab("Grades")
 			await teacher.tab("Week")
 			await teacher.tap("Previous week", /7-A/)
+			// It installs only if the package holds every file of the build.
+			await teacher.page.waitForFunction(() => navigator.serviceWorker.controller)
 			await teacher.page.context().setOffline(true)
 			await teacher.key(child, "Late").first().click()
 			await teacher.key(child, "Grade").and(teacher.page.locator("[aria-checked=false]")).first().click()
