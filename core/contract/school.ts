@@ -2,6 +2,9 @@ import { z } from "zod"
 import { clockTimeSchema, dateSchema, idSchema, quarterSchema } from "./common"
 import { defineView } from "./view"
 
+/** What anyone may know of the school. Both are null until the office loads them. */
+export const nameplateSchema = z.object({ name: z.string().nullable(), address: z.string().nullable() })
+
 export const quarterSpanSchema = z.object({
 	year: z.int(),
 	term: quarterSchema,
@@ -57,6 +60,7 @@ export const timetableSlotSchema = z.object({
 })
 export const timetableSchema = z.object({ slots: z.array(timetableSlotSchema) })
 
+export type Nameplate = z.infer<typeof nameplateSchema>
 export type QuarterSpan = z.infer<typeof quarterSpanSchema>
 export type Bell = z.infer<typeof bellSchema>
 export type Calendar = z.infer<typeof calendarSchema>

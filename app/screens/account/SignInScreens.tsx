@@ -1,5 +1,6 @@
 import type { ReactElement } from "react"
 import { LanguageChoices } from "../../components/account/LanguageChoices"
+import { SchoolName } from "../../components/account/SchoolName"
 import { SignInForm } from "../../components/account/SignInForm"
 import { WelcomePage } from "../../components/account/WelcomePage"
 import { DetailHeader } from "../../components/shell/Headers"
@@ -21,6 +22,7 @@ export function SignInScreen({ onReadSaved }: SignInScreenProps): ReactElement {
 	const { t } = useWords()
 	return (
 		<WelcomePage>
+			<SchoolName />
 			<LanguageChoices />
 			{onReadSaved && <Notice tone="caution" text={t("error.revoked")} />}
 			<WithInstallOffer>

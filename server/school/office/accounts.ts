@@ -17,8 +17,16 @@ export function accountNamed(db: Db, username: string): UserRow {
 	return user
 }
 
+/** What an account's slip says today. */
+export function credentialsOf({ db, clock }: School, user: UserRow, password: string): Credentials {
+	const { username, displayName: name, role, locale } = user
+	const className = stayOn(db, user.id, schoolDate(clock()))?.className ?? null
+	return { username, name, role, locale, className, password }
+}
+
 /** Gives an account a new password, and signs out all of its devices. */
-export async function resetPassword({ db, clock, write }: School, username: string): Promise<Credentials> {
+export async function resetPassword(school: School, username: string): Promise<Credentials> {
+	const { db, write } = school
 	const user = accountNamed(db, username)
 	const password = generatePassword()
 	const passwordHash = await hashPassword(password)
@@ -26,10 +34,5 @@ export async function resetPassword({ db, clock, write }: School, username: stri
 		db.update(users).set({ passwordHash }).where(eq(users.no, user.no)).run()
 		revokeDevices(db, user.id)
 	})
-	return {
-		username: user.username,
-		name: user.displayName,
-		className: stayOn(db, user.id, schoolDate(clock()))?.className ?? null,
-		password,
-	}
+	return credentialsOf(school, user, password)
 }

@@ -6,7 +6,7 @@ import { lessonsOn, loadFiles, logLesson, syncAll } from "../../testing/actions"
 import { sampleSchool, scratchFolder } from "../../testing/eachTest"
 import { createPayment, reserve } from "../tuition/ledger"
 import { invoices } from "../tuition/tables"
-import { holdPasswordFiles, settlePasswordFiles } from "./slips"
+import { holdPasswordFiles, settlePasswordFiles } from "./slips/files"
 
 const NEW_TEACHER = { "teachers.csv": "username,name\nt.new,Yangi Ustoz" }
 const bill = (amount: number) => ({
@@ -113,7 +113,7 @@ test("slips that a dead run left come out if it had committed, and go if it had 
 	const world = await sampleSchool()
 	const folder = scratchFolder()
 	let promised
-	const hold = (issued, id) => (promised = holdPasswordFiles(folder, 0, issued, id))
+	const hold = (issued, id) => (promised = holdPasswordFiles(world.school, folder, issued, id))
 	const die = (issued, id) => {
 		hold(issued, id)
 		throw new Error("Killed")

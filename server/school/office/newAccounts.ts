@@ -1,10 +1,13 @@
+import type { Locale, Role } from "@school-diary/core"
 import { generatePassword, hashPassword } from "../accounts/passwords"
 import type { Place } from "./problems"
 
 export interface Credentials {
 	username: string
 	name: string
-	/** Null for a teacher. */
+	role: Role
+	locale: Locale
+	/** Null for a teacher, and for a student in no class. */
 	className: string | null
 	password: string
 }
@@ -14,6 +17,8 @@ interface Opening {
 	place: Place
 	username: string
 	name: string
+	role: Role
+	locale: Locale
 	class?: string
 	password?: string | null
 }
@@ -44,6 +49,11 @@ export class NewAccounts {
 		return this.opened.every((row) => this.secrets.has(row.place))
 	}
 
+	/** Whether the last load opened an account whose password is ours to generate. */
+	get needSlips(): boolean {
+		return this.opened.some((row) => !row.password)
+	}
+
 	async secure(onProgress: (done: number, all: number) => void): Promise<void> {
 		const rows = this.opened.filter((row) => !this.secrets.has(row.place))
 		for (let done = 0; done < rows.length; done += HASH_BATCH) {
@@ -59,9 +69,11 @@ export class NewAccounts {
 
 	/** The passwords generated for the accounts that the last load opened. */
 	get generated(): Credentials[] {
-		return this.opened.flatMap(({ place, username, name, class: className = null, password: given }) => {
-			const password = this.secrets.get(place)?.password
-			return password && !given ? [{ username, name, className, password }] : []
-		})
+		return this.opened.flatMap(
+			({ place, username, name, role, locale, class: className = null, password: given }) => {
+				const password = this.secrets.get(place)?.password
+				return password && !given ? [{ username, name, role, locale, className, password }] : []
+			},
+		)
 	}
 }

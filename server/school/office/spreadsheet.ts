@@ -15,9 +15,8 @@ export type TabName = keyof typeof sheetNames
 type Tab = readonly [name: TabName, cells: Cell[][]]
 
 /** Unless these are formatted as text, a spreadsheet turns 007 into 7 and 1-2 into a date. */
-const TEXT_COLUMNS = "username password teacher homeroom class group groups room number title old new".split(
-	" ",
-)
+const TEXT_COLUMNS =
+	"username password teacher homeroom class group groups room number title old new schoolName".split(" ")
 const DATE_COLUMNS = ["date", "start", "end", "from", "until", "due"]
 const BOLD = { fontWeight: "bold" } as const
 

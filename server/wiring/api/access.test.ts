@@ -88,6 +88,7 @@ function rulesFor({ world, student, lesson, threadId, noticeId, invoiceId }) {
 	}
 	return {
 		"GET /health": [ANYONE],
+		"GET /school": [ANYONE],
 		"GET /openapi.json": [ANYONE],
 		"POST /auth/login": [ANYONE, "", () => credentials],
 		"POST /payments/providerA": [ANYONE],

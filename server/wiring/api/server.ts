@@ -22,6 +22,7 @@ import { gradeRoutes } from "../../school/grades/routes"
 import { lessonRoutes } from "../../school/lessons/routes"
 import { messageRoutes } from "../../school/messages/routes"
 import { notificationRoutes } from "../../school/notifications/routes"
+import { nameplateRoutes } from "../../school/office/routes"
 import { callbackRoutes } from "../../school/tuition/callbackRoutes"
 import { tuitionRoutes } from "../../school/tuition/routes"
 import { SYNC_WIRING } from "./views"
@@ -45,6 +46,7 @@ async function registerApi(api: Api, school: School, options: ServerOptions): Pr
 	api.get("/openapi.json", { config: { access: "public" }, schema: { hide: true } }, () => api.swagger())
 	for (const routes of [
 		healthRoutes,
+		nameplateRoutes,
 		accountRoutes,
 		classRoutes,
 		lessonRoutes,

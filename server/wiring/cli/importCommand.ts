@@ -7,7 +7,7 @@ import { importPaths } from "../../school/office/import"
 import { word, type Wordable } from "../../school/office/phrases"
 import type { ImportReport } from "../../school/office/report/report"
 import { wordReport, type WordedReport } from "../../school/office/report/wordReport"
-import { holdPasswordFiles, settlePasswordFiles } from "../../school/office/slips"
+import { holdPasswordFiles, settlePasswordFiles } from "../../school/office/slips/files"
 import { say } from "../../school/office/texts/running"
 import { dataOption, langOption, printable, type WithData } from "./options"
 
@@ -59,8 +59,7 @@ async function importInto(
 			confirm,
 			fingerprint,
 			onProgress: json ? undefined : (step): void => console.error(word(step, lang)),
-			keepPasswords: (issued, id) =>
-				passwordFiles.push(...holdPasswordFiles(data, school.clock(), issued, id)),
+			keepPasswords: (issued, id) => passwordFiles.push(...holdPasswordFiles(school, data, issued, id)),
 		})
 	} finally {
 		if (!dryRun) passwordFiles.push(...(await settlePasswordFiles(school, data)))

@@ -1,13 +1,29 @@
+import { readFile, stat } from "node:fs/promises"
 import { addDays, announcementTextSchema, schoolDate, threadTextSchema } from "@school-diary/core"
 import type { Command } from "commander"
-import { resetPassword } from "../../school/office/accounts"
+import type { School } from "../../plumbing/context"
+import { hasLeft } from "../../school/accounts/sessions"
+import { accountNamed, resetPassword } from "../../school/office/accounts"
 import { schoolMoment } from "../../school/office/exports"
 import { repliesToOffice, sendOfficeAnnouncement, sendOfficeMessage } from "../../school/office/mail"
+import { readNameplate } from "../../school/office/nameplate"
+import type { Credentials } from "../../school/office/newAccounts"
+import { word } from "../../school/office/phrases"
 import { parseDate } from "../../school/office/sheets/dates"
-import { writePasswordFiles } from "../../school/office/slips"
+import { checkFileSize } from "../../school/office/sheets/limits"
+import { writePasswordFiles } from "../../school/office/slips/files"
+import { missingFromSlips } from "../../school/office/slips/page"
+import { checkPasswordList } from "../../school/office/slips/reprint"
 import { dataOption, printable, readAs, withSchool, type WithData } from "./options"
 
 const REPLY_DAYS = 30
+
+function printSlips(school: School, { data }: WithData, issued: Credentials[]): void {
+	const page = writePasswordFiles(school, data, issued).at(-1)
+	console.log(`${issued.length === 1 ? "Slip" : `${issued.length} slips`} to print: ${page}`)
+	const missing = missingFromSlips(readNameplate(school.db))
+	if (missing) console.error(word(missing, "en"))
+}
 
 export function addPeopleCommands(program: Command): void {
 	program
@@ -18,7 +34,25 @@ export function addPeopleCommands(program: Command): void {
 			withSchool(options, async (school) => {
 				const issued = await resetPassword(school, username)
 				console.log(`The new password of ${issued.username} is ${issued.password}`)
-				console.log(`Slip to print: ${writePasswordFiles(options.data, school.clock(), [issued]).at(-1)}`)
+				printSlips(school, options, [issued])
+				const user = accountNamed(school.db, username)
+				if (hasLeft(user, school.clock()))
+					console.error(`It will not sign in: this account's last day was ${user.activeUntil}.`)
+			}),
+		)
+
+	program
+		.command("reprint-slips <file>")
+		.description("make the slips of a passwords-*.csv file again, with today's school, names and languages")
+		.addOption(dataOption())
+		.action((file: string, options: WithData) =>
+			withSchool(options, async (school) => {
+				checkFileSize((await stat(file)).size)
+				const { working, dead } = await checkPasswordList(school, await readFile(file))
+				if (dead.length > 0)
+					console.error(printable(`Left out, as they no longer sign in: ${dead.join(", ")}`))
+				if (working.length === 0) throw new Error("There is no slip to make. Use reset-password.")
+				printSlips(school, options, working)
 			}),
 		)
 

@@ -69,7 +69,8 @@ export function loadPerson(
 		return { user: { ...held, ...wanted }, hasChanged: true, wasRenamed }
 	}
 	const id = unusedId(db, "user", username)
-	const user = insertUser(db).get({ id, username, role, passwordHash: accounts.open(row), ...wanted })
+	const passwordHash = accounts.open({ ...row, role, locale: wanted.locale })
+	const user = insertUser(db).get({ id, username, role, passwordHash, ...wanted })
 	return { user, hasChanged: true, wasRenamed }
 }
 

@@ -9,6 +9,7 @@ import { loadFinals } from "./finals"
 import { noteUngrouped } from "./groups"
 import { loadInvoices } from "./invoices"
 import { idsOfNamedThings, noteDoubtfulNames } from "./namedThings"
+import { loadNameplate, noteBareSlips } from "./nameplate"
 import { loadTeachers } from "./people"
 import { planLessons } from "./planLessons"
 import { loadRenames } from "./renames"
@@ -24,6 +25,7 @@ import { RowYears } from "./years"
 /** Applies every sheet, each after those that it refers to. */
 export function loadSheets(context: ImportContext, sheets: Sheets, accounts: NewAccounts): void {
 	accounts.beginLoad()
+	loadNameplate(context, sheets.school)
 	const lengthened = loadTerms(context, sheets.terms)
 	loadRenames(context, sheets)
 	const heldIds = idsOfNamedThings(context.db)
@@ -45,4 +47,5 @@ export function loadSheets(context: ImportContext, sheets: Sheets, accounts: New
 	noteDoubtfulNames(context, heldIds)
 	noteLeaversWork(context)
 	noteRemovedTerms(context, sheets.terms)
+	noteBareSlips(context, accounts)
 }

@@ -67,6 +67,18 @@ export function password(text: string): string {
 	return identifier(200)(text)
 }
 
+const BARE_DOMAIN = /^([a-z\d-]+\.)+[a-z]{2,}(\/|$)/i
+
+/** An origin. A bare domain means HTTPS; anything else must say which, since a port or an IP address may be either. */
+export function webAddress(text: string): string {
+	const typed = plainText(120)(text)
+	const url = URL.parse(BARE_DOMAIN.test(typed) ? `https://${typed}` : typed)
+	if (!url || /\s/.test(typed) || !/^https?:\/\/(([\w-]+\.)*[\w-]+|\[.+\])(:\d+)?\//.test(url.href))
+		return refuse(cellTexts.notAWebAddress({ text }))
+	const { origin, href } = url
+	return href.replace(/[/#]+$/, "") === origin ? origin : refuse(cellTexts.notAtTheRoot({ text, origin }))
+}
+
 /** A number, bare or with a word: `3`, `3.`, `3-й урок`, `3-dars`. */
 function numberIn(text: string, least: number, most: number): number | undefined {
 	const value = Number(/^(\d+)(\.|[.,]0+|[\s-]*\p{L}[\p{L}\s.]*)?$/u.exec(text)?.[1])

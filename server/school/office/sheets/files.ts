@@ -5,6 +5,7 @@ import { fileTexts } from "../texts/files"
 import { sheetNames } from "../texts/headings"
 import { classesIn, isClassName } from "./classTitles"
 import { findHeader } from "./header"
+import { labelledLines } from "./labelled"
 import { SHEET_NAMES, type SheetName } from "./layouts"
 import { checkFileSize } from "./limits"
 import { readSeparated } from "./separated"
@@ -33,7 +34,8 @@ async function tabsOf({ name, bytes }: OfficeFile, stem: string): Promise<Tab[]>
 	if (!SEPARATED.test(name)) throw new BadValue(fileTexts.unknownFormat())
 	function fit(top: string[][]): number {
 		const sheet: SheetName = sheetOf("", stem, top) ?? "students"
-		return findHeader(sheet, top).known + Math.max(0, ...top.map((row) => row.filter(isClassName).length))
+		const classes = Math.max(0, ...top.map((row) => row.filter(isClassName).length))
+		return findHeader(sheet, top).known + classes + labelledLines(sheet, top).length
 	}
 	return [{ name: "", rows: await readSeparated(bytes, fit) }]
 }

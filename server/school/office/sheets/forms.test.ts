@@ -24,7 +24,7 @@ const dates = (pattern) => asCsv(eachCell((text) => text.replace(/^(\d{4})-(\d\d
 const same = (rows) => rows
 
 const UZBEK = Object.fromEntries(
-	`terms=Choraklar bells=Qo'ng'iroqlar teachers=O‘qituvchilar classes=Sinflar days-off=Dam_olish_kunlari students=Oʻquvchilar timetable=Dars_jadvali
+	`school=Maktab terms=Choraklar bells=Qo'ng'iroqlar teachers=O‘qituvchilar classes=Sinflar days-off=Dam_olish_kunlari students=Oʻquvchilar timetable=Dars_jadvali
 	substitutions=Almashtirishlar finals=Yakuniy_baholar invoices=Hisoblar year=Yil term=Chorak start=Boshlanishi end=Tugashi shift=Smena period=Dars
 	username=Login name=F.I.Sh. locale=Til password=Parol class=Sinf homeroom=Sinf_rahbari date=Sana groups=Guruhlar group=Guruh from=Dan until=Gacha
 	weekday=Hafta_kuni subject=Fan teacher=O'qituvchi room=Xona cancelled=Bekor_qilingan grade=Baho number=Raqam title=Nomi amount=Summa
@@ -95,7 +95,12 @@ describe("the same school comes of", () => {
 			"backticks for apostrophes": () => asCsv(eachCell((text) => text.replace(/[‘’]/g, "`"))),
 			"one workbook in Uzbek, with real date, time and number cells": async () => ({
 				"maktab.xlsx": await writeWorkbook(
-					CLEAN.map(([name, rows]) => ({ sheet: UZBEK[name], data: rows.map((row) => row.map(typedCell)) })),
+					CLEAN.map(([name, rows]) => ({
+						sheet: UZBEK[name],
+						data: (name === "school" ? rows.with(0, ["Nomi", "Manzil"]) : rows).map((row) =>
+							row.map(typedCell),
+						),
+					})),
 				).toBuffer(),
 			}),
 		}),

@@ -63,6 +63,21 @@ const account = {
 
 /** The sheets that `import` knows. */
 export const LAYOUTS = {
+	school: {
+		names: "о школе|мактаб",
+		key: ["schoolName", "address"],
+		columns: {
+			// Its heading is "name", but that key is a person's, which may stand in three columns.
+			schoolName: required(
+				"school|school name|title|школа|наименование|название школы|наименование школы|maktab|maktab nomi|nom|номи|мактаб номи",
+				cell.name(120),
+			),
+			address: optional(
+				"url|link|site|website|web address|адрес|сайт|ссылка|адрес дневника|адрес сервера|manzil|manzili|sayt|havola|манзил",
+				cell.webAddress,
+			),
+		},
+	},
 	terms: {
 		names: "quarters|четверти|choraklar|чораклар",
 		key: ["year", "term"],

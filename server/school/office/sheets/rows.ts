@@ -6,6 +6,7 @@ import { listTexts } from "../texts/lists"
 import { yesOrNo } from "./cells"
 import { slashOrderOf, type SlashOrder } from "./dates"
 import { findHeader } from "./header"
+import { labelledEntries } from "./labelled"
 import { LAYOUTS, SHEET_NAMES, type Column, type Layout, type SheetName } from "./layouts"
 import { listEntries, type Entry } from "./list"
 import { tidyCell, type Table } from "./table"
@@ -44,7 +45,9 @@ function readRows(table: Table, dateOrder: SlashOrder, problems: Problems): Loos
 	const header = findHeader(table.sheet, table.rows)
 	const classRow = findClassRow(table, header)
 	const entries =
-		classRow === undefined ? listEntries(table, header, problems) : wallEntries(table, classRow, problems)
+		classRow === undefined
+			? (labelledEntries(table, header) ?? listEntries(table, header, problems))
+			: wallEntries(table, classRow, problems)
 	return entries.flatMap((entry) => readEntry(LAYOUTS[table.sheet], entry, dateOrder, problems))
 }
 

@@ -1,14 +1,18 @@
 import { sheetNames, spellingsOf } from "../texts/headings"
 import { classesIn, isClassName } from "./classTitles"
-import { HEADER_DEPTH } from "./header"
+import { findHeader, HEADER_DEPTH } from "./header"
 import { LAYOUTS, SHEET_NAMES, type SheetName } from "./layouts"
 import { fold, vocabulary } from "./words"
 
-const SHEETS_BY_NAME = [
-	...vocabulary(
-		SHEET_NAMES.map((sheet) => [sheet, `${spellingsOf(sheetNames[sheet]())}|${LAYOUTS[sheet].names}`]),
-	),
-]
+function byName(sheets: SheetName[]): Map<string, SheetName> {
+	return vocabulary(
+		sheets.map((sheet) => [sheet, `${spellingsOf(sheetNames[sheet]())}|${LAYOUTS[sheet].names}`]),
+	)
+}
+
+/** Any of a school's files may have "school" in its name, so that word alone decides nothing. */
+const SCHOOL_WORDS = byName(["school"])
+const SHEETS_BY_NAME = [...byName(SHEET_NAMES.filter((sheet) => sheet !== "school"))]
 const EXAMPLES = vocabulary([[true, spellingsOf(sheetNames.examples())]])
 
 function sheetsCalled(name: string): SheetName[] {
@@ -32,8 +36,7 @@ export function isExamplesTab(name: string): boolean {
 	return EXAMPLES.has(fold(name))
 }
 
-/** Which sheet a table is: by its tab's name, or else its file's, or else the titles above it. */
-export function sheetOf(tab: string, file: string, rows: readonly string[][]): SheetName | undefined {
+function otherSheetOf(tab: string, file: string, rows: readonly string[][]): SheetName | undefined {
 	const named = sheetCalled(tab) ?? sheetCalled(file)
 	if (named) return named === "classes" && isClassName(tab) ? "students" : named
 
@@ -45,4 +48,18 @@ export function sheetOf(tab: string, file: string, rows: readonly string[][]): S
 	if (sheet) return another ? undefined : sheet
 	// What is named only for a class is that class's list.
 	return names.some((name) => classesIn(name).length > 0) ? "students" : undefined
+}
+
+/** Whether the name speaks of the school, and the headings are the school sheet's as much as any other's. */
+function isAboutSchool(name: string, rows: readonly string[][]): boolean {
+	if (![...SCHOOL_WORDS.keys()].some((spelling) => fold(name).includes(spelling))) return false
+	const { known } = findHeader("school", rows)
+	return known > 0 && SHEET_NAMES.every((sheet) => findHeader(sheet, rows).known <= known)
+}
+
+/** Which sheet a table is: by its tab's name, or else its file's, or else the titles above it. */
+export function sheetOf(tab: string, file: string, rows: readonly string[][]): SheetName | undefined {
+	if (isAboutSchool(tab, rows)) return otherSheetOf(tab, "", rows) ?? "school"
+	const mayBeSchool = isAboutSchool(file, rows) || SCHOOL_WORDS.has(fold(tab || file))
+	return otherSheetOf(tab, file, rows) ?? (mayBeSchool ? "school" : undefined)
 }

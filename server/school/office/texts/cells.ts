@@ -27,6 +27,16 @@ export const cellTexts = phrases({
 		ru: "В пароле должно быть не меньше {least} знаков.",
 		uz: "Parol kamida {least} ta belgidan iborat bo‘lishi kerak.",
 	},
+	notAWebAddress: {
+		en: '"{text}" is not a web address. Give the one at which families open the diary, such as https://diary.example.uz.',
+		ru: "«{text}» — не адрес сайта. Укажите адрес, по которому семьи открывают дневник, например https://diary.example.uz.",
+		uz: "«{text}» sayt manzili emas. Oilalar kundalikni ochadigan manzilni yozing, masalan https://diary.example.uz.",
+	},
+	notAtTheRoot: {
+		en: '"{text}" goes on after {origin}. The diary works only at the root of its address, so remove the rest or give it a subdomain.',
+		ru: "В «{text}» есть продолжение после {origin}. Дневник работает только в корне адреса: уберите остальное или выделите ему поддомен.",
+		uz: "«{text}» manzili {origin} dan keyin ham davom etadi. Kundalik faqat manzil ildizida ishlaydi: qolganini olib tashlang yoki unga subdomen ajrating.",
+	},
 	notAUsername: {
 		en: '"{text}" is not a username, which has no spaces.',
 		ru: "«{text}» — не логин: в логине нет пробелов.",

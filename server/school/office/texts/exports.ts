@@ -52,6 +52,7 @@ export const exampleTexts = phrases({
 		ru: "Примеры вымышлены, и этот лист не загружается. Заполните остальные листы; ненужные оставьте пустыми.",
 		uz: "Namunalar to‘qima, bu varaq yuklanmaydi. Qolgan varaqlarni to‘ldiring; keraksizlarini bo‘sh qoldiring.",
 	},
+	school: { en: "Example School", ru: "Школа «Пример»", uz: "«Namuna» maktabi" },
 	className: { en: "7-A", ru: "7-А", uz: "7-A" },
 	teacher: { en: "Rahimova Dilnoza", ru: "Рахимова Дильноза", uz: "Rahimova Dilnoza" },
 	otherTeacher: { en: "Kim Anton", ru: "Ким Антон", uz: "Kim Anton" },

@@ -2,6 +2,7 @@ import { phrases, type Phrase } from "../phrases"
 
 /** The tabs of the workbooks that we write. */
 export const sheetNames = phrases({
+	school: { en: "school", ru: "Школа", uz: "Maktab" },
 	terms: { en: "terms", ru: "Четверти", uz: "Choraklar" },
 	bells: { en: "bells", ru: "Звонки", uz: "Qo‘ng‘iroqlar" },
 	teachers: { en: "teachers", ru: "Учителя", uz: "O‘qituvchilar" },
@@ -19,6 +20,8 @@ export const sheetNames = phrases({
 })
 
 const headings: Partial<Record<string, () => Phrase>> = phrases({
+	schoolName: { en: "name", ru: "Название", uz: "Nomi" },
+	address: { en: "address", ru: "Адрес сайта", uz: "Sayt manzili" },
 	year: { en: "year", ru: "Год", uz: "Yil" },
 	term: { en: "term", ru: "Четверть", uz: "Chorak" },
 	start: { en: "start", ru: "Начало", uz: "Boshlanishi" },

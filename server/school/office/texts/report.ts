@@ -1,6 +1,7 @@
 import { phrases } from "../phrases"
 
 export const changedThings = phrases({
+	school: { en: "school", ru: "школа", uz: "maktab" },
 	quarters: { en: "quarters", ru: "четверти", uz: "choraklar" },
 	"bell times": { en: "bell times", ru: "звонки", uz: "qo‘ng‘iroqlar" },
 	teachers: { en: "teachers", ru: "учителя", uz: "o‘qituvchilar" },

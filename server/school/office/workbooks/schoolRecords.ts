@@ -10,6 +10,7 @@ import { invoices } from "../../tuition/tables"
 import { users } from "../../users/tables"
 import { timetableOn, timetablesOf } from "../load/timetables"
 import type { Value } from "../spreadsheet"
+import { nameplates } from "../tables"
 import { cellWords } from "../texts/exports"
 import type { Records } from "./records"
 
@@ -75,6 +76,7 @@ export function schoolRecords(db: Db): Records {
 	const person = { username: users.username, name: users.displayName, locale: users.locale }
 
 	return {
+		school: db.select({ schoolName: nameplates.name, address: nameplates.address }).from(nameplates).all(),
 		terms: db
 			.select()
 			.from(quarters)

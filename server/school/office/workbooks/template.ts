@@ -10,6 +10,7 @@ const ofClass = { class: example.className() }
 const monday = { ...ofClass, weekday: cellWords.monday() }
 
 const EXAMPLES: Records = {
+	school: [{ schoolName: example.school(), address: "https://diary.example.uz" }],
 	terms: [
 		{ year: 2026, term: 1, start: "2026-09-02", end: "2026-11-03" },
 		{ year: 2026, term: 2, start: "2026-11-10", end: "2026-12-27" },

@@ -20,6 +20,7 @@ import { templateWorkbook } from "./template"
 
 const STORED = [
 	...[
+		"nameplate",
 		"quarters",
 		"bells",
 		"class_groups",
