@@ -2,7 +2,7 @@ import { errorSchema, type ErrorCode } from "@school-diary/core"
 import type { z } from "zod"
 import type { Call, Transport } from "./ports"
 
-export type FailureCode = ErrorCode | "offline" | "storage_refused" | "teacher_alone" | "unknown"
+export type FailureCode = ErrorCode | "offline" | "storage_refused" | "unknown"
 
 /** Something that did not work, with a code that the app can put into words. */
 export class Failure extends Error {

@@ -6,8 +6,19 @@ import { touch } from "../../plumbing/sync/changes"
 import { TOKEN_LIFE, type DeviceRow } from "./sessions"
 import { devices } from "./tables"
 
-export function toDevice({ id, userId, name, platform, lastSeenAt, revoked }: DeviceRow): Device {
-	return { id, userId, name, platform, lastSeenAt: toInstant(lastSeenAt), revoked }
+export function toDevice(row: DeviceRow): Device {
+	const { id, userId, name, isNameChosen, platform, revoked } = row
+	const signedInAt = row.signedInAt === null ? null : toInstant(row.signedInAt)
+	return {
+		id,
+		userId,
+		name,
+		isNameChosen,
+		platform,
+		signedInAt,
+		lastSeenAt: toInstant(row.lastSeenAt),
+		revoked,
+	}
 }
 
 /** The devices that hold one of the account's slots, last seen first. */

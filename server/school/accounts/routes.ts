@@ -1,9 +1,11 @@
 import {
 	deviceLimitSchema,
+	deviceSchema,
 	devicesSchema,
 	idParamsSchema,
 	okSchema,
 	pushTokenSchema,
+	renameDeviceSchema,
 	SECOND,
 	signedInSchema,
 	signInSchema,
@@ -13,6 +15,7 @@ import { OK, type Api } from "../../plumbing/http/api"
 import { found, Refusal } from "../../plumbing/http/refusal"
 import { repeatWhileOpen } from "../../plumbing/http/repeat"
 import { checkCredentials } from "./credentials"
+import { renameDevice } from "./deviceNames"
 import { activeDevices, revokeDevices, storePushToken, toDevice } from "./devices"
 import { storeLastSeenTimes } from "./sessions"
 import { signIn } from "./signIn"
@@ -67,6 +70,21 @@ export function accountRoutes(api: Api, school: School): void {
 			await school.write(() => found(revokeDevices(school.db, viewer.id, params.id)[0], "device"))
 			return OK
 		},
+	)
+
+	api.put(
+		"/devices/:id/name",
+		{
+			config: { access: "account" },
+			schema: {
+				summary: "Rename one of the account's devices",
+				params: idParamsSchema,
+				body: renameDeviceSchema,
+				response: { 200: deviceSchema },
+			},
+		},
+		({ viewer, params, body }) =>
+			school.write(() => toDevice(renameDevice(school, viewer.id, params.id, body.name))),
 	)
 
 	api.put(

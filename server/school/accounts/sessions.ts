@@ -8,7 +8,10 @@ import { users } from "../users/tables"
 import { devices } from "./tables"
 
 export type DeviceRow = typeof devices.$inferSelect
-type NewDevice = Pick<typeof devices.$inferInsert, "userId" | "installationId" | "name" | "platform">
+type NewDevice = Pick<
+	typeof devices.$inferInsert,
+	"userId" | "installationId" | "name" | "isNameChosen" | "platform"
+>
 
 export const TOKEN_LIFE = 120 * DAY
 /** "Last seen" is this coarse so that reads do not each cost a write. */
@@ -52,7 +55,8 @@ export function openSession(
 	id: string = randomUUID(),
 ): { token: string; device: DeviceRow } {
 	const token = randomBytes(32).toString("base64url")
-	const values = { ...described, id, tokenHash: hashToken(token), lastSeenAt: clock() }
+	const now = clock()
+	const values = { ...described, id, tokenHash: hashToken(token), signedInAt: now, lastSeenAt: now }
 	const device = db
 		.insert(devices)
 		.values(values)

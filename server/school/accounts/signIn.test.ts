@@ -29,7 +29,7 @@ test("of ten racing sign-ins three get in, and signing one out lets a fourth fin
 	expect(replies.map((reply) => reply.status).sort()).toEqual([200, 200, 200, ...Array(7).fill(409)])
 	expect(replies.find((reply) => reply.status === 409).body).toMatchObject({
 		code: "device_limit",
-		devices: Array(3).fill({ name: "Phone", platform: "ios" }),
+		devices: Array(3).fill({ name: expect.stringMatching(/^Phone/), platform: "ios" }),
 	})
 
 	const { device, token } = replies.find((reply) => reply.status === 200).body

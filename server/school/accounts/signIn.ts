@@ -4,12 +4,20 @@ import { Refusal } from "../../plumbing/http/refusal"
 import { readContextOf } from "../classes/readContext"
 import type { UserRow } from "../users/users"
 import { refuseIfReset } from "./credentials"
+import { nameAtSignIn } from "./deviceNames"
 import { activeDevices, revokeDevices, toDevice } from "./devices"
 import { readProfile } from "./profile"
 import { openSession } from "./sessions"
 
+function refuseTeacherInCompany(user: UserRow, alongside: SignIn["alongside"] = []): void {
+	const others = alongside.filter(({ id }) => id !== user.id)
+	if (others.length > 0 && [user, ...others].some(({ role }) => role === "teacher"))
+		throw new Refusal(403, "teacher_alone", "A teacher's account cannot share a phone with another.")
+}
+
 function takeSlot(school: School, user: UserRow, request: SignIn): SignedIn {
 	refuseIfReset(school, user)
+	refuseTeacherInCompany(user, request.alongside)
 	if (request.revokeDeviceId) revokeDevices(school.db, user.id, request.revokeDeviceId)
 
 	const active = activeDevices(school, user.id)
@@ -19,10 +27,11 @@ function takeSlot(school: School, user: UserRow, request: SignIn): SignedIn {
 			devices: active.map(toDevice),
 		})
 	}
-	const { installationId, deviceName: name, platform } = request
+	const { installationId, platform } = request
+	const others = active.filter((device) => device !== ownSlot)
 	const { token, device } = openSession(
 		school,
-		{ userId: user.id, installationId, name, platform },
+		{ userId: user.id, installationId, platform, ...nameAtSignIn(school.db, user.id, request, others) },
 		ownSlot?.id,
 	)
 	return {

@@ -158,6 +158,7 @@ function rulesFor({ world, student, lesson, threadId, noticeId, invoiceId }) {
 		"DELETE /announcements/:id": [["homeroom"], noticeId],
 		// Not even another device of the same account.
 		"PUT /devices/:id/push": [[], student.deviceId, () => ({ pushToken: "socket" })],
+		"PUT /devices/:id/name": [["student"], student.deviceId, () => ({ name: "Tablet" })],
 		"DELETE /devices/:id": [["student"], student.deviceId],
 		"POST /auth/logout-all": [ACCOUNTS],
 	}
