@@ -5,33 +5,21 @@ import { useFonts } from "expo-font"
 import { useEffect, type ReactElement } from "react"
 import { GestureHandlerRootView } from "react-native-gesture-handler"
 import { SafeAreaProvider } from "react-native-safe-area-context"
-import { SWRConfig, type SWRConfiguration } from "swr"
 import useSWRImmutable from "swr/immutable"
 import { WelcomePage } from "./components/account/WelcomePage"
 import { AppBoundary } from "./components/shell/Boundaries"
 import { Presentation } from "./components/shell/Presentation"
 import { Button } from "./components/ui/Button"
 import { Notice } from "./components/ui/Notice"
+import { OwnReads } from "./hooks/engine/OwnReads"
 import { useWords } from "./hooks/ui/useWords"
 import { Gate } from "./navigation/Gate"
 import { hideFromAppSwitcher } from "./services/phone/appSwitcher"
 import { logUnlessExpected } from "./services/phone/errorLog"
-import { onForeground } from "./services/phone/foreground"
 import { useTab } from "./services/phone/liveTab"
-import { onNetworkChange } from "./services/phone/network"
 import { serverAddress } from "./services/phone/serverAddress"
 import { takeOverFromLiveTab } from "./services/phone/tabs"
 import { startUp } from "./startup/startUp"
-
-const READS: SWRConfiguration = {
-	provider: () => new Map(),
-	initFocus: onForeground,
-	initReconnect: onNetworkChange,
-	isOnline: () => true,
-	isVisible: () => true,
-	errorRetryCount: 1,
-	onError: logUnlessExpected,
-}
 
 function Launch(): ReactElement | null {
 	const { t } = useWords()
@@ -78,9 +66,9 @@ export function App(): ReactElement {
 				<AppBoundary>
 					<Presentation>
 						<AppBoundary>
-							<SWRConfig value={READS}>
+							<OwnReads>
 								<Launch />
-							</SWRConfig>
+							</OwnReads>
 						</AppBoundary>
 					</Presentation>
 				</AppBoundary>

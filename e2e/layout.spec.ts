@@ -1,5 +1,6 @@
 import { AxeBuilder } from "@axe-core/playwright"
 import { eq } from "drizzle-orm"
+import { revokeDevices } from "../server/school/accounts/devices"
 import { openSession } from "../server/school/accounts/sessions"
 import { closeSchool } from "../server/plumbing/context"
 import { DEMO_PASSWORD, openDemoSchool } from "../server/wiring/demo/demoSchool"
@@ -10,7 +11,7 @@ import { loadFiles } from "../server/testing/actions"
 import { TEST_PROVIDERS } from "../server/testing/sampleSchool"
 import { test as base, expect } from "./support/fixtures"
 import { layoutFaults } from "./support/layoutFaults"
-import { WEB_ROOT } from "./support/phone"
+import { starting, WEB_ROOT } from "./support/phone"
 import { studentInDepth, studentRest } from "./support/studentWalk"
 import { teacherInDepth, teacherRest } from "./support/teacherWalk"
 
@@ -106,13 +107,21 @@ for (const { width, everyScreen, ...settings } of LOOKS) {
 			await phone.submitCredentials(username, DEMO_PASSWORD)
 			await look("device-limit", t("error.device_limit"))
 			await phone.tap(t("devices.signOutOne"))
+			await look("device-limit-asking", t("devices.keep"))
+			await phone.tap(t("devices.giveWay"))
 			await look("passcode", t("passcode.choose"))
+			await phone.tap(starting(t("devices.renameOne", { name: "" })))
+			await look("device-name", t("devices.name"))
+			await phone.tap(t("common.cancel"))
 			await phone.choosePasscode()
 			await page.reload()
 			await look("lock", t("passcode.enter"))
 			await phone.unlock()
 			await inDepth(phone, look, world)
 			if (everyScreen) await rest(phone, look)
+			await phone.goOnline()
+			await world.school.write(() => revokeDevices(world.school.db, userId))
+			await look("revoked", t("signIn.readSaved"))
 		})
 	}
 }

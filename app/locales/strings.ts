@@ -4,6 +4,7 @@ import { attendance } from "./areas/attendance"
 import { classes } from "./areas/classes"
 import { common } from "./areas/common"
 import { crashes } from "./areas/crashes"
+import { devices } from "./areas/devices"
 import { diary } from "./areas/diary"
 import { errors } from "./areas/errors"
 import { gradebook } from "./areas/gradebook"
@@ -23,6 +24,7 @@ export const AREAS = [
 	classes,
 	common,
 	crashes,
+	devices,
 	diary,
 	errors,
 	gradebook,

@@ -1,8 +1,9 @@
 import { useState, type ReactElement } from "react"
 import { SafeAreaView } from "react-native-safe-area-context"
+import { OwnReads } from "../hooks/school/account"
 import { themedStyles } from "../hooks/ui/useTheme"
 import { FirstPasscodeScreen } from "../screens/account/PasscodeScreens"
-import { SignInScreen } from "../screens/account/SignInScreens"
+import { RevokedScreen, SignInScreen } from "../screens/account/SignInScreens"
 import { lock, useLock } from "../stores/lock"
 import { currentAccount, useSession, type Account } from "../stores/session"
 import { AccountNavigator } from "./AccountNavigator"
@@ -22,12 +23,14 @@ export function Gate(): ReactElement {
 
 	function front(): ReactElement {
 		if (!account) return <SignInScreen />
-		if (!hasPasscode) return <FirstPasscodeScreen />
+		if (!hasPasscode) return <FirstPasscodeScreen account={account} />
 		if (account.status === "revoked" && readOnly !== account)
-			return <SignInScreen onReadSaved={readSavedData} />
+			return <RevokedScreen key={account.user.id} account={account} onReadSaved={readSavedData} />
 		return (
 			<UnderLock>
-				<AccountNavigator key={account.user.id} account={account} />
+				<OwnReads key={account.user.id}>
+					<AccountNavigator account={account} />
+				</OwnReads>
 			</UnderLock>
 		)
 	}

@@ -16,3 +16,7 @@ export const usePlace = create<Place>(() => ({
 	gradesQuarter: null,
 	absencesOrder: "byDay",
 }))
+
+export function resetPlace(): void {
+	usePlace.setState(usePlace.getInitialState())
+}

@@ -1,4 +1,4 @@
-import { userSchema } from "@school-diary/core"
+import { deviceSchema, userSchema } from "@school-diary/core"
 import { z } from "zod"
 import { create } from "zustand"
 import { logError } from "../services/phone/errorLog"
@@ -24,6 +24,10 @@ const sessionSchema = z.object({
 	installationId: z.string(),
 	accounts: z.array(accountSchema),
 	currentId: z.string().nullable(),
+	/** What the server last called this phone. A chosen name passes to a child who is added. */
+	device: deviceSchema.pick({ name: true, isNameChosen: true }).optional(),
+	/** What Sign-in tells of the last accounts to leave, until someone signs in. */
+	lastSignOut: z.object({ isForWrongPasscodes: z.boolean(), unsent: z.int() }).optional(),
 })
 const tokensSchema = z.record(z.string(), z.string().nullable())
 

@@ -66,6 +66,8 @@ export async function studentRest(phone, look) {
 	await look("error-log", /A made-up fault/)
 	await phone.tap(t("common.back"), t("devices.title"))
 	await look("devices", t("devices.thisOne"))
-	await phone.tap(t("signOut.everywhere"))
+	await phone.tap(starting(t("devices.renameOne", { name: "Samsung" })))
+	await look("devices-renaming", t("devices.name"))
+	await phone.tap(t("common.cancel"), t("signOut.everywhere"))
 	await look("sign-out")
 }

@@ -4,14 +4,13 @@ import type { TextInput } from "react-native"
 import { useAction } from "../../hooks/ui/useAction"
 import { useWords } from "../../hooks/ui/useWords"
 import { signIn } from "../../stores/signIn"
-import { AppText, Hint } from "../ui/AppText"
+import { Hint } from "../ui/AppText"
 import { Button } from "../ui/Button"
-import { RowsCard } from "../ui/Card"
 import { Field } from "../ui/Field"
 import { Column } from "../ui/Flex"
 import { IconButton } from "../ui/IconButton"
-import { FailureNotice, Notice } from "../ui/Notice"
-import { DeviceRow } from "./DeviceRow"
+import { FailureNotice } from "../ui/Notice"
+import { DeviceLimit } from "./DeviceLimit"
 
 interface SignInFormProps {
 	knownUsername?: string
@@ -37,29 +36,16 @@ export function SignInForm({
 		await signIn({ username, password, revokeDeviceId }, hasShownPasscode)
 		onDone?.()
 	})
-	const [dismissed, setDismissed] = useState<unknown>()
 	const atLimit = deviceLimitSchema.safeParse(submit.failure?.body).data
 
-	if (atLimit && dismissed !== submit.failure) {
+	if (atLimit) {
 		return (
-			<Column gap="gutter">
-				<Notice tone="caution" text={t("error.device_limit")}>
-					<AppText size="small">{t("signIn.limitHelp")}</AppText>
-				</Notice>
-				<RowsCard>
-					{atLimit.devices.map((device) => (
-						<DeviceRow key={device.id} device={device}>
-							<Button
-								look="soft"
-								label={t("devices.signOutOne")}
-								disabled={submit.isBusy}
-								onPress={() => submit.run(device.id)}
-							/>
-						</DeviceRow>
-					))}
-				</RowsCard>
-				<Button look="bare" label={t("common.cancel")} onPress={() => setDismissed(submit.failure)} />
-			</Column>
+			<DeviceLimit
+				devices={atLimit.devices}
+				isBusy={submit.isBusy}
+				onSignOut={submit.run}
+				onCancel={submit.forget}
+			/>
 		)
 	}
 
@@ -95,7 +81,7 @@ export function SignInForm({
 					/>
 				}
 			/>
-			{!atLimit && <FailureNotice failure={submit.failure} />}
+			<FailureNotice failure={submit.failure} />
 			<Button label={t("signIn.submit")} disabled={!isFilled} isBusy={submit.isBusy} onPress={submit.run} />
 			<Hint centered>{t("signIn.help")}</Hint>
 		</Column>

@@ -1,3 +1,4 @@
+import { useRoute } from "@react-navigation/native"
 import { createContext, use, type ReactElement } from "react"
 import { SPACE } from "../../helpers/theme"
 import { useCanWrite, useSyncStatus } from "../../hooks/school/account"
@@ -16,9 +17,10 @@ export function StatusStrip(): ReactElement | null {
 	const { t, format } = useWords()
 	const styles = useStyles()
 	const navigation = useRouter()
+	const isSigningIn = useRoute().name === "SignInAgain"
 	const isSignedIn = useCanWrite()
 	const { isOffline, syncedAt, today } = useSyncStatus()
-	if ((isSignedIn && !isOffline) || use(IsBesideList)) return null
+	if ((isSignedIn && !isOffline) || isSigningIn || use(IsBesideList)) return null
 
 	const offline =
 		syncedAt === undefined

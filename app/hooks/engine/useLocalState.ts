@@ -1,4 +1,5 @@
 import { useStore } from "zustand"
+import { TYPED } from "../../services/sync/syncEngine"
 import { useEngine } from "./useEngine"
 
 /** A value that only this phone knows. */
@@ -11,6 +12,6 @@ export type KeptText = [text: string, keep: (text: string | undefined) => void]
 
 /** A field's text, kept on the phone until it is cleared with undefined, so leaving the screen loses nothing. */
 export function useKeptText(field: string, initial: string = ""): KeptText {
-	const [held, keep] = useLocalState(`typed/${field}`)
+	const [held, keep] = useLocalState(TYPED + field)
 	return [held?.[0] ?? initial, (text): void => keep(text === undefined ? undefined : [text])]
 }

@@ -7,6 +7,7 @@ import { useRemoteQuery } from "../engine/useRemoteQuery"
 import type { Query } from "../ui/query"
 import { useAction, type Action } from "../ui/useAction"
 
+export { OwnReads } from "../engine/OwnReads"
 export { ShownAccount, useAccount, useCanWrite } from "../engine/useEngine"
 
 export function useUserOf({ user }: Account): User {
@@ -23,7 +24,10 @@ export function useDevices(): Query<Device[]> & { revoke: Action<[deviceId: stri
 	const revoke = useAction((id: string) =>
 		connection.ask({ method: "DELETE", path: `/devices/${id}` }, okSchema).then(query.retry),
 	)
-	return { ...query, data: query.data?.devices, revoke }
+	const isOther = ({ id }: Device): number => Number(id !== connection.deviceId)
+	const thisOneFirst =
+		query.data && [...query.data.devices].sort((one, other) => isOther(one) - isOther(other))
+	return { ...query, data: thisOneFirst, revoke }
 }
 
 export function useSyncStatus(): { isOffline: boolean; syncedAt: number | undefined; today: string } {

@@ -17,6 +17,7 @@ import { useMemo } from "react"
 import { editFields, logAsSaved } from "../../services/school/logs/logBook"
 import { logWrite } from "../../services/school/logs/logWrite"
 import { Failure, toFailure } from "../../services/sync/failure"
+import { TYPED } from "../../services/sync/syncEngine"
 import { useDerived } from "../engine/useDerived"
 import { useCanWrite, useEngine } from "../engine/useEngine"
 import { useLocalState } from "../engine/useLocalState"
@@ -172,7 +173,7 @@ export interface TopicDraft {
 export function useTopicDraft(course: NamedCourse, version: number): TopicDraft {
 	const saveTopics = useSaveTopics()
 	const [[text, base = String(version)] = [], keep] = useLocalState(
-		`typed/topics/${course.classGroupId}/${course.subjectId}/${course.group ?? ""}`,
+		`${TYPED}topics/${course.classGroupId}/${course.subjectId}/${course.group ?? ""}`,
 	)
 	async function save(lines: TopicLine[]): Promise<void> {
 		try {

@@ -1,38 +1,32 @@
-import type { Lesson, LogEdit } from "@school-diary/core"
+import type { LogEdit } from "@school-diary/core"
 import { useStore } from "zustand"
-import { useShallow } from "zustand/react/shallow"
 import { logWrite } from "../../services/school/logs/logWrite"
-import { valuesOf } from "../../services/sync/persistedMap"
-import type { OutboxItem, WriteSummary } from "../../services/sync/queuedWrite"
-import { useEngine } from "../engine/useEngine"
+import { countUnsent, unsentIn, type Unsent } from "../../services/school/unsent"
+import type { OutboxItem } from "../../services/sync/queuedWrite"
+import { engineOf, type Account } from "../../stores/session"
+import { useDerived } from "../engine/useDerived"
+import { useAccount, useEngine } from "../engine/useEngine"
 import { useQueued } from "../engine/useQueued"
 import { useAction, type Action } from "../ui/useAction"
 
 export type UnsentItem = OutboxItem
-type UnsentText = Exclude<WriteSummary, { lesson: unknown }> & { item: UnsentItem }
 
-/** All that the server does not have yet, oldest first. A lesson stands once, however many saves it has. */
-export function useUnsent(): { lessons: Lesson[]; texts: UnsentText[] } {
+export function useUnsent(): Unsent {
 	const engine = useEngine()
-	const items = useStore(
-		engine.outbox.store,
-		useShallow(() => engine.outbox.items()),
+	return useDerived([engine.outbox, engine.drafts], engine, () => unsentIn(engine))
+}
+
+export function useUnsentCountOf(accounts: readonly Account[]): number {
+	const engines = accounts.map(({ user }) => engineOf(user.id))
+	return useDerived(
+		engines.flatMap(({ outbox, drafts }) => [outbox, drafts]),
+		engines.map(({ userId }) => userId).join(),
+		() => countUnsent(engines),
 	)
-	const drafted = useStore(
-		engine.drafts.store,
-		useShallow((drafts) => valuesOf(drafts).map(({ lesson }) => lesson)),
-	)
-	const queued = items.map((item) => ({ item, ...engine.writeOf(item).summary(item.payload) }))
-	const lessons = [...queued.flatMap((one) => ("lesson" in one ? [one.lesson] : [])), ...drafted]
-	return {
-		lessons: [...new Map(lessons.map((lesson) => [lesson.id, lesson])).values()],
-		texts: queued.flatMap((one) => ("lesson" in one ? [] : [one])),
-	}
 }
 
 export function useUnsentCount(): number {
-	const { lessons, texts } = useUnsent()
-	return lessons.length + texts.length
+	return useUnsentCountOf([useAccount()])
 }
 
 /** A lesson's saves and draft, taken together. The saves go in order, so the first holds up the rest. */

@@ -10,21 +10,37 @@ export const account = inThreeLanguages({
 		"signIn.help": "The school office issues usernames and passwords. Parents sign in with their child's.",
 		"signIn.again": "Sign in again",
 		"signIn.readSaved": "Read saved data",
+		"signIn.revoked": "{{name}} was signed out on this device. Sign in again to continue.",
+		"signIn.someoneElse":
+			"If someone else signs in, the saved data is erased and they choose their own passcode.",
+		"signIn.afterWrongPasscodes":
+			"The passcode was wrong five times, so this phone was signed out. Sign in with the school's password, then choose a new passcode.",
+		"signIn.unsent_one":
+			"{{count}} item has not been sent. It is kept, and goes when its author signs in here.",
+		"signIn.unsent_other":
+			"{{count}} items have not been sent. They are kept, and go when their author signs in here.",
 		"signIn.limitHelp": "This account is already on three devices. Sign one out to continue here.",
 		"signOut.here": "Sign out",
 		"signOut.here.effect": "This account's saved data will be erased from this phone.",
 		"signOut.everywhere": "Sign out all",
+		"signOut.here.whom": "Whose saved data should be erased from this phone?",
+		"signOut.everywhere.whom":
+			"Each child has their own account. Whose password should every device, this one too, ask for again?",
+		"signOut.only": "Only {{name}}",
+		"signOut.together": "{{others}} and {{name}}",
 		"signOut.everywhere.effect": "Every device, this one too, will need the password again.",
 		"signOut.unsent_one":
 			"{{count}} item has not been sent. It stays on this phone until you sign in here again.",
 		"signOut.unsent_other":
 			"{{count}} items have not been sent. They stay on this phone until you sign in here again.",
 		"children.switch": "Switch child",
+		"children.switchTo": "Switch to {{name}}",
 		"children.add": "Add a child",
 
 		"passcode.enter": "Enter your passcode",
 		"passcode.choose": "Choose a passcode",
 		"passcode.repeat": "Repeat the passcode",
+		"passcode.shared": "All the children on this phone share one passcode.",
 		"passcode.help": "4 to 6 digits. It opens the app on this phone only.",
 		"passcode.mismatch": "The two did not match. Choose it again.",
 		"passcode.wrong_one": "Wrong passcode. {{count}} try left before you are signed out.",
@@ -37,13 +53,6 @@ export const account = inThreeLanguages({
 		"passcode.biometricsHelp": "The phone checks it. The app never sees it.",
 		"passcode.unlock": "Unlock School Diary",
 		"passcode.usePasscode": "Use the passcode",
-
-		"devices.title": "Devices",
-		"devices.help": "An account can be on three devices at once.",
-		"devices.thisOne": "This device",
-		"devices.lastSeen": "Last seen {{time}}",
-		"devices.signOutOne": "Sign it out",
-		"devices.signOutOneEffect": "{{name}} will need the password again.",
 
 		"settings.title": "Settings",
 		"settings.language": "Language",
@@ -68,10 +77,28 @@ export const account = inThreeLanguages({
 		"signIn.help": "Логин и пароль выдаёт администрация школы. Родители входят с данными ребёнка.",
 		"signIn.again": "Войти снова",
 		"signIn.readSaved": "Открыть сохранённые данные",
+		"signIn.revoked": "{{name}}: это устройство отключено от аккаунта. Чтобы продолжить, войдите снова.",
+		"signIn.someoneElse":
+			"Если войдёт другой человек, сохранённые данные будут удалены, а он задаст свой код-пароль.",
+		"signIn.afterWrongPasscodes":
+			"Код-пароль введён неверно пять раз, поэтому выполнен выход. Войдите со школьным паролем и задайте новый код.",
+		"signIn.unsent_one":
+			"{{count}} запись не отправлена. Всё сохранено и отправится, когда автор войдёт здесь.",
+		"signIn.unsent_few":
+			"{{count}} записи не отправлены. Всё сохранено и отправится, когда автор войдёт здесь.",
+		"signIn.unsent_many":
+			"{{count}} записей не отправлено. Всё сохранено и отправится, когда автор войдёт здесь.",
+		"signIn.unsent_other":
+			"{{count}} записи не отправлены. Всё сохранено и отправится, когда автор войдёт здесь.",
 		"signIn.limitHelp": "Аккаунт уже открыт на трёх устройствах. Отключите одно, чтобы войти здесь.",
 		"signOut.here": "Выйти",
 		"signOut.here.effect": "Сохранённые данные аккаунта будут удалены с этого телефона.",
 		"signOut.everywhere": "Выйти на всех устройствах",
+		"signOut.here.whom": "Чьи сохранённые данные удалить с этого телефона?",
+		"signOut.everywhere.whom":
+			"У каждого ребёнка свой аккаунт. Из какого выйти на всех устройствах, включая это?",
+		"signOut.only": "Только {{name}}",
+		"signOut.together": "{{others}} и {{name}}",
 		"signOut.everywhere.effect": "На каждом устройстве, включая это, нужно будет снова ввести пароль.",
 		"signOut.unsent_one":
 			"{{count}} запись не отправлена. Всё останется на телефоне, пока вы не войдёте здесь снова.",
@@ -82,11 +109,13 @@ export const account = inThreeLanguages({
 		"signOut.unsent_other":
 			"{{count}} записи не отправлены. Всё останется на телефоне, пока вы не войдёте здесь снова.",
 		"children.switch": "Выбрать ребёнка",
+		"children.switchTo": "Открыть: {{name}}",
 		"children.add": "Добавить ребёнка",
 
 		"passcode.enter": "Введите код-пароль",
 		"passcode.choose": "Придумайте код-пароль",
 		"passcode.repeat": "Повторите код-пароль",
+		"passcode.shared": "У всех детей на этом телефоне один код-пароль.",
 		"passcode.help": "От 4 до 6 цифр. Он открывает приложение только на этом телефоне.",
 		"passcode.mismatch": "Коды не совпали. Введите заново.",
 		"passcode.wrong_one": "Неверный код. До выхода из аккаунта осталась {{count}} попытка.",
@@ -101,13 +130,6 @@ export const account = inThreeLanguages({
 		"passcode.biometricsHelp": "Проверяет телефон. Приложение их не видит.",
 		"passcode.unlock": "Открыть Школьный дневник",
 		"passcode.usePasscode": "Ввести код-пароль",
-
-		"devices.title": "Устройства",
-		"devices.help": "Аккаунт можно открыть не более чем на трёх устройствах.",
-		"devices.thisOne": "Это устройство",
-		"devices.lastSeen": "В сети: {{time}}",
-		"devices.signOutOne": "Отключить",
-		"devices.signOutOneEffect": "На устройстве «{{name}}» нужно будет снова ввести пароль.",
 
 		"settings.title": "Настройки",
 		"settings.language": "Язык",
@@ -132,10 +154,24 @@ export const account = inThreeLanguages({
 		"signIn.help": "Login va parolni maktab ma’muriyati beradi. Ota-onalar farzandining logini bilan kiradi.",
 		"signIn.again": "Qayta kirish",
 		"signIn.readSaved": "Saqlangan ma’lumotlarni ochish",
+		"signIn.revoked": "{{name}}: bu qurilma akkauntdan uzilgan. Davom etish uchun qayta kiring.",
+		"signIn.someoneElse":
+			"Boshqa kishi kirsa, saqlangan ma’lumotlar o‘chiriladi va u o‘z kirish kodini o‘rnatadi.",
+		"signIn.afterWrongPasscodes":
+			"Kirish kodi besh marta noto‘g‘ri kiritilgani uchun akkauntdan chiqildi. Maktab paroli bilan kiring va yangi kod o‘rnating.",
+		"signIn.unsent_one":
+			"{{count}} ta yozuv yuborilmagan. Hammasi saqlangan va muallifi shu yerda kirganda yuboriladi.",
+		"signIn.unsent_other":
+			"{{count}} ta yozuv yuborilmagan. Hammasi saqlangan va muallifi shu yerda kirganda yuboriladi.",
 		"signIn.limitHelp": "Akkaunt uchta qurilmada ochiq. Bu yerda kirish uchun bittasini uzing.",
 		"signOut.here": "Chiqish",
 		"signOut.here.effect": "Akkauntning saqlangan ma’lumotlari bu telefondan o‘chiriladi.",
 		"signOut.everywhere": "Barcha qurilmalardan chiqish",
+		"signOut.here.whom": "Kimning saqlangan ma’lumotlari bu telefondan o‘chirilsin?",
+		"signOut.everywhere.whom":
+			"Har bir farzandning o‘z akkaunti bor. Barcha qurilmalarda, shu jumladan bunisida ham, qaysi biridan chiqilsin?",
+		"signOut.only": "Faqat {{name}}",
+		"signOut.together": "{{others}} va {{name}}",
 		"signOut.everywhere.effect":
 			"Har bir qurilmada, shu jumladan bunisida ham, parolni qayta kiritish kerak bo‘ladi.",
 		"signOut.unsent_one":
@@ -143,11 +179,13 @@ export const account = inThreeLanguages({
 		"signOut.unsent_other":
 			"{{count}} ta yozuv yuborilmagan. Shu yerda qayta kirguningizcha telefonda saqlanadi.",
 		"children.switch": "Farzandni tanlash",
+		"children.switchTo": "Ochish: {{name}}",
 		"children.add": "Farzand qo‘shish",
 
 		"passcode.enter": "Kirish kodini kiriting",
 		"passcode.choose": "Kirish kodini o‘ylab toping",
 		"passcode.repeat": "Kirish kodini takrorlang",
+		"passcode.shared": "Bu telefondagi barcha farzandlar uchun kirish kodi bitta.",
 		"passcode.help": "4 tadan 6 tagacha raqam. U ilovani faqat shu telefonda ochadi.",
 		"passcode.mismatch": "Kodlar mos kelmadi. Qaytadan kiriting.",
 		"passcode.wrong_one": "Kod noto‘g‘ri. Akkauntdan chiqishgacha {{count}} ta urinish qoldi.",
@@ -160,13 +198,6 @@ export const account = inThreeLanguages({
 		"passcode.biometricsHelp": "Telefon tekshiradi. Ilova ularni ko‘rmaydi.",
 		"passcode.unlock": "Maktab kundaligini ochish",
 		"passcode.usePasscode": "Kodni kiritish",
-
-		"devices.title": "Qurilmalar",
-		"devices.help": "Akkauntni bir vaqtda uchta qurilmada ochish mumkin.",
-		"devices.thisOne": "Shu qurilma",
-		"devices.lastSeen": "Oxirgi faollik: {{time}}",
-		"devices.signOutOne": "Uzish",
-		"devices.signOutOneEffect": "{{name}} qurilmasida parolni qayta kiritish kerak bo‘ladi.",
 
 		"settings.title": "Sozlamalar",
 		"settings.language": "Til",

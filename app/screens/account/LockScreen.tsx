@@ -1,16 +1,19 @@
 import { useCallback, useEffect, useState, type ReactElement } from "react"
 import { PasscodeCheck } from "../../components/account/PasscodeCheck"
 import { WelcomePage } from "../../components/account/WelcomePage"
+import { Hint } from "../../components/ui/AppText"
 import { Button } from "../../components/ui/Button"
 import { Notice } from "../../components/ui/Notice"
 import { useWords } from "../../hooks/ui/useWords"
 import { checkBiometrics } from "../../services/phone/biometrics"
 import { changePasscode, unlock, useLock } from "../../stores/lock"
+import { useSession } from "../../stores/session"
 import { signOutEveryAccount } from "../../stores/signIn"
 
 export function LockScreen(): ReactElement {
 	const { t } = useWords()
 	const usesBiometrics = useLock((state) => state.passcode?.biometricEnabled)
+	const isShared = useSession((session) => session.accounts.length > 1)
 	const [hasForgotten, setForgotten] = useState(false)
 
 	// Nothing waits for the prompt, so the passcode works even if it never answers.
@@ -26,6 +29,7 @@ export function LockScreen(): ReactElement {
 	return (
 		<WelcomePage>
 			<PasscodeCheck onPassed={unlock} />
+			{isShared && <Hint centered>{t("passcode.shared")}</Hint>}
 			{usesBiometrics && (
 				<Button
 					look="soft"

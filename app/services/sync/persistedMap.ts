@@ -81,11 +81,12 @@ export class PersistedMap<Value> {
 		return isStored(this.setOrThrow(key, value))
 	}
 
-	async clear(): Promise<void> {
-		this.store.setState({}, true)
+	async clear(isKept: (key: string) => boolean = (): boolean => false): Promise<void> {
+		this.setInMemory(this.keys().flatMap((key) => (isKept(key) ? [] : [[key, undefined] as const])))
 		await this.lastWrite
-		for (const key of await this.storage.getAllKeys()) {
-			if (key.startsWith(this.prefix)) await this.persist(key.slice(this.prefix.length), undefined)
+		for (const fullKey of await this.storage.getAllKeys()) {
+			const key = fullKey.slice(this.prefix.length)
+			if (fullKey.startsWith(this.prefix) && !isKept(key)) await this.persist(key, undefined)
 		}
 	}
 }

@@ -33,10 +33,13 @@ interface MapOptions {
 	hasPriority?: boolean
 	/** It can be downloaded or worked out again, so a failure to load it holds nothing up. */
 	isDispensable?: boolean
-	outlivesSignOut?: boolean
+	outlivesSignOut?: (key: string) => boolean
 }
 
-export const UNSENT_WORK: MapOptions = { hasPriority: true, outlivesSignOut: true }
+export const UNSENT_WORK: MapOptions = { hasPriority: true, outlivesSignOut: () => true }
+
+/** Starts the keys of `localState` that hold text typed but not sent, which is unsent work too. */
+export const TYPED = "typed/"
 
 /** What the engine is told of the school's subjects. */
 export interface EngineSetup extends CachePolicy {
@@ -91,7 +94,9 @@ export abstract class SyncEngine {
 			(item) => this.writeOf(item).deliver(this, item),
 		)
 		this.times = this.addMap("time", checkedBy(z.number()), { isDispensable: true })
-		this.localState = this.addMap("mark", checkedBy(z.array(z.string())), {})
+		this.localState = this.addMap("mark", checkedBy(z.array(z.string())), {
+			outlivesSignOut: (key) => key.startsWith(TYPED),
+		})
 	}
 
 	/** Reads the storage, once. After a failure the next call tries again. */
@@ -154,7 +159,7 @@ export abstract class SyncEngine {
 	async erase(): Promise<void> {
 		this.connection.token = null
 		await this.storingPage
-		for (const { part, outlivesSignOut } of this.parts) if (!outlivesSignOut) await part.clear()
+		for (const { part, outlivesSignOut } of this.parts) await part.clear(outlivesSignOut)
 	}
 
 	/** Mends what a kill left half done. */
