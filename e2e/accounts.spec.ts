@@ -117,7 +117,7 @@ test("wrong passcodes are counted across a restart, and the fifth erases the acc
 	}
 	await phone.unlock("0000")
 	await expect(phone.field("Username")).toBeVisible()
-	await expect.poll(() => phone.storedKeys()).toEqual(["sd1/session"])
+	await expect.poll(async () => (await phone.storedKeys()).sort()).toEqual(["sd1/school", "sd1/session"])
 })
 
 test("five minutes in the background lock the app, and unlocking returns to the unsaved log", async ({
