@@ -49,7 +49,9 @@ test.use({ now: "2027-01-19T07:00:00Z" })
 
 const LARGEST = { language: "ru", theme: "dark", textScale: 1.3 }
 const LOOKS = [
-	...[320, 360, 700].map((width) => ({ ...LARGEST, width, everyScreen: true })),
+	{ ...LARGEST, width: 360, everyScreen: true },
+	// The device's own text size is doubled too, so text is drawn at its cap.
+	...[320, 360, 700].map((width) => ({ ...LARGEST, width, everyScreen: true, isCapped: true })),
 	{ ...LARGEST, width: 1024 },
 	{ ...LARGEST, width: 320, language: "uz" },
 	...[360, 1024].flatMap((width) =>
@@ -57,8 +59,8 @@ const LOOKS = [
 	),
 ]
 
-for (const { width, everyScreen, ...settings } of LOOKS) {
-	const name = [width, ...Object.values(settings)].join("-")
+for (const { width, everyScreen, isCapped, ...settings } of LOOKS) {
+	const name = [width, ...(isCapped ? ["capped"] : []), ...Object.values(settings)].join("-")
 	for (const [username, inDepth, rest] of [
 		[STUDENT, studentInDepth, studentRest],
 		["t.math", teacherInDepth, teacherRest],
@@ -68,8 +70,14 @@ for (const { width, everyScreen, ...settings } of LOOKS) {
 			newPhone,
 		}) => {
 			test.slow()
-			const before = (page) =>
-				page.addInitScript((stored) => localStorage.setItem("sd1/settings", stored), JSON.stringify(settings))
+			const before = async (page) => {
+				await page.addInitScript(
+					(stored) => localStorage.setItem("sd1/settings", stored),
+					JSON.stringify(settings),
+				)
+				const browser = await page.context().newCDPSession(page)
+				if (isCapped) await browser.send("Page.setFontSizes", { fontSizes: { standard: 32 } })
+			}
 			const phone = await newPhone(undefined, { width, language: settings.language, before })
 			const { page, t } = phone
 
@@ -94,6 +102,11 @@ for (const { width, everyScreen, ...settings } of LOOKS) {
 			}
 
 			await look("sign-in", t("signIn.help"))
+			if (isCapped)
+				await expect(page.getByRole("textbox").first()).toHaveCSS(
+					"font-size",
+					width < 360 ? "20.8px" : "24px",
+				)
 			const userId = accountNamed(world.school.db, username).id
 			await world.school.write(() =>
 				[1, 2, 3].map(() =>
