@@ -32,6 +32,10 @@ async function useUpTries(world, username, callerOf = () => ({})) {
 		expect((await signIn(world, username, { password: "guess", ...callerOf(index) })).status).toBe(401)
 }
 
+function load({ school }, sheet, ...rows) {
+	return loadTables(school, [madeUpTable(sheet, rows)])
+}
+
 function change({ school }, username, values) {
 	return school.write(() => school.db.update(users).set(values).where(eq(users.username, username)).run())
 }
@@ -148,16 +152,21 @@ test("two stored usernames that differ by an apostrophe each open their own acco
 test("no import makes a second username that differs only by its apostrophe", async () => {
 	const world = await sampleSchool()
 	await change(world, "s0701", { username: "o‘rinov.b" })
-	const load = (sheet, row) => {
-		const { rows } = madeUpTable(sheet, [row])
-		return loadTables(world.school, [{ source: `${sheet}.csv`, sheet, rows }])
-	}
-	await expect(load("teachers", { username: "o'rinov.b", name: "O‘rinov Botir" })).rejects.toThrow(
+	await expect(load(world, "teachers", { username: "o'rinov.b", name: "O‘rinov Botir" })).rejects.toThrow(
 		/Aliyev Jasur/,
 	)
-	await expect(load("renames", { kind: "username", old: "s0702", new: "o'rinov.b" })).rejects.toThrow(
+	await expect(load(world, "renames", { kind: "username", old: "s0702", new: "o'rinov.b" })).rejects.toThrow(
 		/o‘rinov\.b/,
 	)
+	const twins = ["g‘ulomov.a", "g'ulomov.a"].map((username) => ({ username, name: "G‘ulomov Anvar" }))
+	await expect(load(world, "teachers", ...twins)).rejects.toThrow(/another apostrophe/)
+})
+
+test("a sheet may name a teacher's username with another apostrophe", async () => {
+	const world = await sampleSchool()
+	await load(world, "teachers", { username: "g‘ulomov.a", name: "Sobirov Anvar" })
+	const { changes } = await load(world, "classes", { class: "7-A", shift: 1, homeroom: "g'ulomov.a" })
+	expect(changes.join()).toContain("Sobirov Anvar")
 })
 
 test("a pasted password may bring spaces and invisible marks around it, but not inside", async () => {

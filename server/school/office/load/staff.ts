@@ -1,5 +1,5 @@
 import type { Db } from "../../../plumbing/database/open"
-import { fullTitle, usersWithRole, type UserRow } from "../../users/users"
+import { fullTitle, lookOfUsername, usersWithRole, type UserRow } from "../../users/users"
 import { parseName, refersTo, type Name } from "../names/likeness"
 import { BadValue } from "../problems"
 import { say } from "../texts/directory"
@@ -17,7 +17,7 @@ export class Staff {
 
 	/** Someone who has left by `date` is meant only if nobody else can be. */
 	named(typed: string, date: string, column: string): UserRow {
-		const all = this.meanings.get(typed) ?? this.withName(parseName(typed))
+		const all = this.meanings.get(typed) ?? this.like(typed)
 		this.meanings.set(typed, all)
 		const working = all.filter(({ activeUntil }) => (activeUntil ?? date) >= date)
 		const [only, ...others] = working.length > 0 ? working : all
@@ -25,6 +25,12 @@ export class Staff {
 		if (others.length === 0) return only
 		const candidates = [only, ...others].map((user) => fullTitle(user))
 		throw new BadValue(say.whichTeacher({ typed, candidates }), column)
+	}
+
+	private like(typed: string): UserRow[] {
+		const look = lookOfUsername(typed)
+		const owners = this.teachers.filter(({ user }) => lookOfUsername(user.username) === look)
+		return owners.length > 0 ? owners.map(({ user }) => user) : this.withName(parseName(typed))
 	}
 
 	private withName(typed: Name): UserRow[] {

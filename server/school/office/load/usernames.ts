@@ -1,7 +1,14 @@
 import { groupBy, type Role } from "@school-diary/core"
 import { hasLeft } from "../../accounts/sessions"
 import { staysOf } from "../../classes/enrolments"
-import { fullTitle, usernamesEverUsed, usersWithRole, type UserRow } from "../../users/users"
+import {
+	fullTitle,
+	lookOfUsername,
+	userNamed,
+	usernamesEverUsed,
+	usersWithRole,
+	type UserRow,
+} from "../../users/users"
 import { parseName } from "../names/likeness"
 import { makeUsername } from "../names/makeUsername"
 import { Namesakes } from "../names/namesakes"
@@ -34,6 +41,16 @@ function identityOf({ username, name, class: className, from }: AnyRow): string 
 	return JSON.stringify([username ?? [fold(name), className], from])
 }
 
+/** Two spellings would load as one person, unless the school already has an account under each. */
+function refuseSecondSpellings({ db, problems }: ImportContext, rows: Named<AnyRow>[]): void {
+	const isHeld = ({ username }: Named<AnyRow>): boolean => userNamed(db, username)?.username === username
+	for (const [first, ...others] of groupBy(rows, (row) => lookOfUsername(row.username)).values())
+		problems.each(others, (row) => {
+			if (row.username !== first.username && !(isHeld(row) && isHeld(first)))
+				throw new BadValue(say.usernameSpeltTwice(whereIs(first)), "username")
+		})
+}
+
 /**
  * Gives each row a username: its own, that of the person whom it matches, or a new one.
  * `inItsClass` narrows the people of a row's name to those whom it can mean.
@@ -46,6 +63,7 @@ function nameRows<PersonRow extends AnyRow>(
 	inItsClass: (row: PersonRow, people: UserRow[]) => UserRow[],
 ): Named<PersonRow>[] {
 	const named = rows.filter((row): row is Named<PersonRow> => Boolean(row.username))
+	refuseSecondSpellings(context, named)
 	if (named.length === rows.length) return named
 
 	const people = usersWithRole(context.db, role)

@@ -36,6 +36,11 @@ export const say = phrases({
 		ru: "{name} есть и в строке {row} ({source}). Удалите одну из строк или укажите логин в каждой.",
 		uz: "{name} {row}-qatorda ham bor ({source}). Qatorlardan birini o‘chiring yoki har biriga login yozing.",
 	},
+	usernameSpeltTwice: {
+		en: "Row {row} of {source} gives {name} this username with another apostrophe. Write both the same way, or choose another username.",
+		ru: "В строке {row} ({source}) тот же логин с другим апострофом: {name}. Напишите их одинаково или выберите другой логин.",
+		uz: "{row}-qatorda ({source}) shu login boshqa apostrof bilan yozilgan: {name}. Ikkalasini bir xil yozing yoki boshqa login tanlang.",
+	},
 	likeName: {
 		en: "{name} may be {others}. Give this row a username: theirs if it is the same person, or else a new one.",
 		ru: "{name} — возможно, это {others}. Укажите в строке логин: прежний, если это тот же человек, иначе новый.",
