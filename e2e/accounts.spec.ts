@@ -45,10 +45,10 @@ test("check 2: a fourth device sees the three, and signing one out finishes its 
 	await expect(fourth.text("Device limit reached")).toBeVisible()
 	for (const time of [/^Signed in 18 January/, /^Last used 18 January/])
 		await expect(fourth.text(time)).toHaveCount(3)
-	await fourth.button("Sign it out").last().dblclick()
+	await fourth.button("Sign it out").last().click()
 	await expect(fourth.text(/^Chrome on \w+ will need the password again/)).toBeVisible()
 	await expect(first.text("Matematika")).toBeVisible()
-	await fourth.tap("Sign it out and continue")
+	await fourth.page.getByRole("dialog").getByRole("button", { name: "Sign it out" }).click()
 	await fourth.choosePasscode()
 
 	// The revoked one is back at Sign-in, with its saved data behind the passcode.

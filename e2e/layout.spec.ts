@@ -120,8 +120,11 @@ for (const { width, everyScreen, isCapped, ...settings } of LOOKS) {
 			await phone.submitCredentials(username, DEMO_PASSWORD)
 			await look("device-limit", t("error.device_limit"))
 			await phone.tap(t("devices.signOutOne"))
-			await look("device-limit-asking", t("devices.keep"))
-			await phone.tap(t("devices.giveWay"))
+			await look("device-limit-asking", `${t("devices.signOutOne")}?`)
+			await page
+				.getByRole("dialog")
+				.getByRole("button", { name: t("devices.signOutOne") })
+				.click()
 			await look("passcode", t("passcode.choose"))
 			await phone.tap(starting(t("devices.renameOne", { name: "" })))
 			await look("device-name", t("devices.name"))

@@ -1,9 +1,10 @@
 import type { Device } from "@school-diary/core"
-import { useState, type ReactElement } from "react"
+import type { ReactElement } from "react"
 import { useWords } from "../../hooks/ui/useWords"
 import { AppText } from "../ui/AppText"
 import { Button } from "../ui/Button"
 import { RowsCard } from "../ui/Card"
+import { ConfirmButton } from "../ui/Dialog"
 import { Column } from "../ui/Flex"
 import { Notice } from "../ui/Notice"
 import { DeviceRow } from "./DeviceRow"
@@ -18,7 +19,6 @@ interface DeviceLimitProps {
 /** The devices that hold the account's slots. Choosing one asks before it gives way to this one. */
 export function DeviceLimit({ devices, isBusy, onSignOut, onCancel }: DeviceLimitProps): ReactElement {
 	const { t } = useWords()
-	const [chosenId, setChosenId] = useState<string>()
 	return (
 		<Column gap="gutter">
 			<Notice tone="caution" text={t("error.device_limit")}>
@@ -27,26 +27,13 @@ export function DeviceLimit({ devices, isBusy, onSignOut, onCancel }: DeviceLimi
 			<RowsCard>
 				{devices.map((device) => (
 					<DeviceRow key={device.id} device={device}>
-						{device.id === chosenId ? (
-							// The words stand where the button was, so a double tap confirms nothing.
-							<Column fill gap="tight">
-								<Notice tone="alert" text={t("devices.signOutOneEffect", { name: device.name })} />
-								<Button label={t("devices.giveWay")} isBusy={isBusy} onPress={() => onSignOut(device.id)} />
-								<Button
-									look="bare"
-									label={t("devices.keep")}
-									disabled={isBusy}
-									onPress={() => setChosenId(undefined)}
-								/>
-							</Column>
-						) : (
-							<Button
-								look="soft"
-								label={t("devices.signOutOne")}
-								disabled={isBusy}
-								onPress={() => setChosenId(device.id)}
-							/>
-						)}
+						<ConfirmButton
+							look="soft"
+							label={t("devices.signOutOne")}
+							text={t("devices.signOutOneEffect", { name: device.name })}
+							disabled={isBusy}
+							onPress={() => onSignOut(device.id)}
+						/>
 					</DeviceRow>
 				))}
 			</RowsCard>

@@ -1,7 +1,6 @@
 import { useIsFocused } from "@react-navigation/native"
-import { createContext, useSyncExternalStore } from "react"
+import { createContext, use, useSyncExternalStore } from "react"
 import { AppState } from "react-native"
-import { useLock } from "../../stores/lock"
 
 /** True in the screens that the lock covers, and false on the lock's own. */
 export const IsUnderLock = createContext(false)
@@ -18,9 +17,9 @@ export function useIsInFront(): boolean {
 	)
 }
 
-/** Whether the account's screens can be seen: the app is in front and unlocked. */
+/** Whether this screen can be seen: the app is in front, and no lock covers it. */
 export function useIsUncovered(): boolean {
-	const isLocked = useLock((state) => state.isLocked)
+	const isLocked = use(IsUnderLock)
 	return useIsInFront() && !isLocked
 }
 
