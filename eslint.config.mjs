@@ -59,6 +59,7 @@ const SERVER_ORDER = [
 		"announcements",
 		"tuition",
 		"office",
+		"pages",
 	].map((name) => `school/${name}`),
 	...["api", "demo", "cli"].map((name) => `wiring/${name}`),
 ]
