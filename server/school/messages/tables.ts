@@ -1,7 +1,12 @@
 import { index, integer, primaryKey, sqliteTable, text, unique } from "drizzle-orm/sqlite-core"
 import { users } from "../users/tables"
 
-export const threads = sqliteTable("threads", { id: text().primaryKey(), subject: text().notNull() })
+export const threads = sqliteTable("threads", {
+	id: text().primaryKey(),
+	subject: text().notNull(),
+	/** The `seq` of the last reply that the office said needs no answer. */
+	dismissedUpTo: integer().notNull().default(0),
+})
 
 /** A thread with one member is between that user and the school office. */
 export const threadMembers = sqliteTable(

@@ -16,6 +16,8 @@ export const invoices = sqliteTable(
 		amountTiyin: integer().notNull(),
 		dueDate: text().notNull(),
 		withdrawn: integer({ mode: "boolean" }).notNull(),
+		/** The date on which the office took the money at its desk. */
+		settledOn: text(),
 	},
 	(table) => [index("invoices_by_student").on(table.studentId)],
 )
@@ -43,6 +45,8 @@ export const payments = sqliteTable(
 		cancelReason: integer(),
 		/** Money arrived after the reservation had lapsed. */
 		refundDue: integer({ mode: "boolean" }).notNull().default(false),
+		/** The date on which the office gave that money back. */
+		refundedOn: text(),
 	},
 	(table) => [
 		index("payments_by_invoice").on(table.invoiceId),
