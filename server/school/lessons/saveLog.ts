@@ -4,6 +4,7 @@ import {
 	isLogComplete,
 	isTouched,
 	LOG_TEXTS,
+	logLocksAt,
 	mergeLog,
 	type Log,
 	type LogSave,
@@ -12,6 +13,7 @@ import {
 } from "@school-diary/core"
 import type { School, Viewer } from "../../plumbing/context"
 import { Refusal } from "../../plumbing/http/refusal"
+import { listQuarters } from "../classes/calendar"
 import { withConflicts } from "./conflicts"
 import { lowerFutureStamps } from "./futureStamps"
 import { findLesson, readLog, readRoster, withRoster, type Seat } from "./log"
@@ -68,6 +70,7 @@ export function saveLog(school: School, viewer: Viewer, lessonId: string, save: 
 			arrivedAt,
 			version,
 			isFromFormerTeacher: isHandedOver,
+			isAfterLock: arrivedAt >= logLocksAt(listQuarters(db), lesson.date),
 			isResent: !!save.isResent,
 			leftOut,
 		})

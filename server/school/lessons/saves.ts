@@ -30,6 +30,7 @@ const insert = prepared((db) =>
 				"arrivedAt",
 				"version",
 				"isFromFormerTeacher",
+				"isAfterLock",
 				"isResent",
 				"leftOut",
 			),
@@ -67,6 +68,7 @@ export function recordSave(db: Db, save: Omit<SaveRow, "no" | "deviceName">): nu
 	const values = {
 		...save,
 		isFromFormerTeacher: Number(save.isFromFormerTeacher),
+		isAfterLock: Number(save.isAfterLock),
 		isResent: Number(save.isResent),
 		leftOut: save.leftOut && JSON.stringify(save.leftOut),
 	}

@@ -162,6 +162,8 @@ export const entries = sqliteTable(
 	],
 )
 
+export const IS_LATE_SAVE = sql`(is_after_lock or is_from_former_teacher)`
+
 /** Every save that was applied, so that a repeat of it is known. */
 export const saves = sqliteTable(
 	"saves",
@@ -181,12 +183,17 @@ export const saves = sqliteTable(
 		version: integer().notNull(),
 		/** The lesson had gone to another teacher by then. */
 		isFromFormerTeacher: integer({ mode: "boolean" }).notNull().default(false),
+		/** The lesson's quarter had ended by then. */
+		isAfterLock: integer({ mode: "boolean" }).notNull().default(false),
 		/** A phone gave this back after a restore, so any device may have made its edits. */
 		isResent: integer({ mode: "boolean" }).notNull().default(false),
 		/** What was not taken, which a repeat is told again. */
 		leftOut: text({ mode: "json" }).$type<Pick<SavedLog, "leftOut" | "leftOutTexts">>(),
 	},
-	(table) => [index("saves_by_lesson").on(table.lessonNo)],
+	(table) => [
+		index("saves_by_lesson").on(table.lessonNo),
+		index("late_saves").on(table.arrivedAt).where(IS_LATE_SAVE),
+	],
 )
 
 /** Every change of a grade or attendance. Its save says who made it, on which device, and when it arrived. */
