@@ -5,9 +5,3 @@ UPDATE `saves` SET `is_after_lock` = true WHERE `arrived_at` >= (
 	FROM `lessons` JOIN `quarters` ON `quarters`.`start` <= `lessons`.`date`
 	WHERE `lessons`.`no` = `saves`.`lesson_no` ORDER BY `quarters`.`start` DESC LIMIT 1
 );
---> statement-breakpoint
-UPDATE `saves` SET `is_after_lock` = true WHERE `arrived_at` >= (
-	SELECT unixepoch(`quarters`.`end`, '+1 day', '-5 hours') * 1000
-	FROM `lessons` JOIN `quarters` ON `quarters`.`start` <= `lessons`.`date`
-	WHERE `lessons`.`no` = `saves`.`lesson_no` ORDER BY `quarters`.`start` DESC LIMIT 1
-);
