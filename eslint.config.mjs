@@ -118,7 +118,7 @@ export default defineConfig(
 	forbid(["server/**"], NO_APP),
 	forbid(["app/**"], NO_SERVER),
 	forbid(INTERFACE, NO_SERVER, ...NO_ENGINE),
-	importsDownwards("core", ["contract", "rules"]),
+	importsDownwards("core", ["contract", "rules", "look"]),
 	importsDownwards("server", SERVER_ORDER),
 	importsDownwards("app", APP_ORDER),
 	{
