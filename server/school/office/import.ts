@@ -1,6 +1,7 @@
 import type { School } from "../../plumbing/context"
+import { explain, isDamage, isDiskFault, isDiskFull } from "../../plumbing/database/faults"
 import { NewAccounts, type Credentials } from "./newAccounts"
-import type { Phrase } from "./phrases"
+import type { Phrase, Wordable } from "./phrases"
 import { Problems } from "./problems"
 import type { ImportReport } from "./report/report"
 import { readTables, type Table } from "./sheets/files"
@@ -35,7 +36,7 @@ function reportOf(
 
 /**
  * Loads tables all or nothing; the report's `outcome` says which. It keeps its thread busy for seconds, so a server
- * must call `importApart` instead.
+ * must run `importJob` apart instead.
  */
 export async function importTables(
 	school: School,
@@ -77,4 +78,19 @@ export async function importPaths(
 ): Promise<ImportReport> {
 	const problems = new Problems()
 	return importTables(school, await readTables(paths, problems), options, problems)
+}
+
+/** With room for all that a large import writes, it holds the lock for less time. */
+export function makeRoomForImport({ db }: School): void {
+	db.$client.pragma("cache_size = -128000")
+}
+
+function causeOf(error: unknown): Wordable {
+	if (isDiskFull(error)) return say.diskFull()
+	if (isDiskFault(error)) return say.diskFault({ message: String(error) })
+	return isDamage(error) ? say.damaged() : explain(error)
+}
+
+export function whyStopped(error: unknown): Phrase {
+	return say.stopped({ cause: causeOf(error) })
 }

@@ -1,10 +1,9 @@
 import type { Locale } from "@school-diary/core"
 import type { Command } from "commander"
 import { openSchool } from "../../plumbing/context"
-import { explain, isDamage, isDiskFault, isDiskFull } from "../../plumbing/database/faults"
 import { hasSchool, openFolder } from "../../plumbing/folder/dataFolder"
-import { importPaths } from "../../school/office/import"
-import { word, type Wordable } from "../../school/office/phrases"
+import { importPaths, makeRoomForImport, whyStopped } from "../../school/office/import"
+import { word } from "../../school/office/phrases"
 import type { ImportReport } from "../../school/office/report/report"
 import { wordReport, type WordedReport } from "../../school/office/report/wordReport"
 import { holdPasswordFiles, settlePasswordFiles } from "../../school/office/slips/files"
@@ -38,19 +37,12 @@ function toText({ sections, verdict }: WordedReport): string {
 	return [...lines, verdict].join("\n")
 }
 
-function causeOf(error: unknown): Wordable {
-	if (isDiskFull(error)) return say.diskFull()
-	if (isDiskFault(error)) return say.diskFault({ message: String(error) })
-	return isDamage(error) ? say.damaged() : explain(error)
-}
-
 async function importInto(
 	paths: string[],
 	{ data, lang, dryRun, confirm, fingerprint, json }: ImportCommandOptions,
 ): Promise<ImportResult> {
 	const school = dryRun && !hasSchool(data) ? openSchool(":memory:") : openFolder(data)
-	// With room for all that a large import writes, it holds the lock for less time.
-	school.db.$client.pragma("cache_size = -128000")
+	makeRoomForImport(school)
 	const passwordFiles: string[] = []
 	let report: ImportReport
 	try {
@@ -98,7 +90,7 @@ export function addImportCommand(program: Command): void {
 		)
 		.action((paths: string[], options: ImportCommandOptions) =>
 			runImport(paths, options).catch((cause: unknown) => {
-				throw new Error(word(say.stopped({ cause: causeOf(cause) }), options.lang), { cause })
+				throw new Error(word(whyStopped(cause), options.lang), { cause })
 			}),
 		)
 }

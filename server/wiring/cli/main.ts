@@ -5,6 +5,7 @@ import { version } from "../../../package.json"
 import { explain } from "../../plumbing/database/faults"
 import { addExportCommands } from "./exportCommands"
 import { addImportCommand } from "./importCommand"
+import { addJobCommand } from "./jobCommand"
 import { printable } from "./options"
 import { addPeopleCommands } from "./peopleCommands"
 import { addServerCommands } from "./serverCommands"
@@ -17,6 +18,7 @@ const program = new Command("school-diary")
 	.version(version)
 addServerCommands(program)
 addImportCommand(program)
+addJobCommand(program)
 addExportCommands(program)
 addPeopleCommands(program)
 

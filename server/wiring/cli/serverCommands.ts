@@ -7,7 +7,8 @@ import { DEFAULT_RATE_LIMIT } from "../../plumbing/http/limits"
 import { accountNamed } from "../../school/office/accounts"
 import { wholeNumber } from "../../school/office/sheets/cells"
 import { startCheckoutPages } from "../demo/checkoutPages"
-import { DEMO_PASSWORD, DEMO_SIGN_INS, openDemoSchool } from "../demo/demoSchool"
+import { openDemoFolder } from "../demo/demoFolder"
+import { DEMO_PASSWORD, DEMO_SIGN_INS } from "../demo/demoSchool"
 import { urlForOthers } from "../demo/networkAddress"
 import { scheduleBackups } from "./backupSchedule"
 import { listen, serverWithWebApp, type Address } from "./listen"
@@ -25,7 +26,7 @@ async function demo(address: Address): Promise<void> {
 		() => Date.now(),
 		address.host,
 	)
-	const school = await openDemoSchool(pages.settings)
+	const { school } = await openDemoFolder(pages.settings)
 	const server = serverWithWebApp(school).addHook("onClose", pages.close)
 	const url: string = await listen(server, school, address)
 	console.log(

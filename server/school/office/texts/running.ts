@@ -21,6 +21,11 @@ export const say = phrases({
 		ru: "Изменения уже не те, что были при просмотре. Просмотрите их заново.",
 		uz: "O‘zgarishlar ko‘rib chiqilganidan farq qiladi. Ularni qayta ko‘rib chiqing.",
 	},
+	busy: {
+		en: "The server is busy with the office's other requests. Try again in a minute.",
+		ru: "Сервер занят другими запросами администрации. Повторите через минуту.",
+		uz: "Server ma’muriyatning boshqa so‘rovlari bilan band. Bir daqiqadan so‘ng qayta urinib ko‘ring.",
+	},
 	addConfirm: {
 		en: "If all of this is right, run the command again with --confirm.",
 		ru: "Если всё верно, повторите команду с --confirm.",

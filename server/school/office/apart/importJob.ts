@@ -1,0 +1,71 @@
+import { isDamage, isDiskFault, isDiskFull } from "../../../plumbing/database/faults"
+import { importTables, makeRoomForImport, whyStopped, type ImportOptions } from "../import"
+import { BadValue, Problems } from "../problems"
+import type { ImportReport } from "../report/report"
+import { tablesIn, type OfficeFile, type Table } from "../sheets/files"
+import { SHEET_NAMES, type LAYOUTS, type SheetName } from "../sheets/layouts"
+import { keepSlips } from "../slips/batches"
+import { defineJob } from "./jobs"
+
+type FormRow<Name extends SheetName> = Partial<
+	Record<keyof (typeof LAYOUTS)[Name]["columns"], string | number | null>
+>
+/** What a form says, as rows of sheets. As in a file, a missing column changes nothing, and null is an empty cell. */
+export type FormRows = { [Name in SheetName]?: FormRow<Name>[] }
+
+export type ImportSource = { rows: FormRows } | { files: OfficeFile[] }
+
+export interface ImportOrder extends Pick<ImportOptions, "dryRun" | "confirm" | "fingerprint"> {
+	source: ImportSource
+}
+
+export interface ImportOutcome {
+	report: ImportReport
+	/** The batch of slips of the accounts that it opened. */
+	slipsId?: string
+}
+
+/** Rows with the same columns make one table. */
+export function tablesOfRows(rows: FormRows): Table[] {
+	return SHEET_NAMES.flatMap((sheet) => {
+		const tables = new Map<string, Table>()
+		for (const row of rows[sheet] ?? []) {
+			const cells = Object.entries(row).filter(([, value]) => value !== undefined)
+			const keys = cells.map(([key]) => key)
+			const table = tables.get(keys.join()) ?? { source: sheet, sheet, rows: [keys] }
+			table.rows.push(cells.map(([, value]) => String(value ?? "")))
+			tables.set(keys.join(), table)
+		}
+		return [...tables.values()]
+	})
+}
+
+async function tablesOf(source: ImportSource, problems: Problems): Promise<Table[]> {
+	if ("rows" in source) return tablesOfRows(source.rows)
+	const tables: Table[] = []
+	for (const file of source.files) tables.push(...(await tablesIn(file, problems)))
+	return tables
+}
+
+export const importJob = defineJob({
+	name: "import",
+	changesSchool: true,
+	async work(school, { source, ...options }: ImportOrder, dataFolder): Promise<ImportOutcome> {
+		const problems = new Problems()
+		let slipsId: string | undefined
+		makeRoomForImport(school)
+		try {
+			const report = await importTables(
+				school,
+				await tablesOf(source, problems),
+				{ ...options, keepPasswords: (issued) => (slipsId = keepSlips(school, dataFolder, issued)) },
+				problems,
+			)
+			return { report, slipsId }
+		} catch (error) {
+			throw isDiskFull(error) || isDiskFault(error) || isDamage(error)
+				? new BadValue(whyStopped(error))
+				: error
+		}
+	},
+})
