@@ -3,6 +3,7 @@ import { SECOND } from "@school-diary/core"
 import { closeSchool, type School } from "../../plumbing/context"
 import type { Api } from "../../plumbing/http/api"
 import { buildServer } from "../api/server"
+import { officeTools } from "./officeTools"
 
 export interface Address {
 	host: string
@@ -13,8 +14,9 @@ export interface Address {
 const WEB_ROOT = fileURLToPath(new URL("./web", import.meta.url))
 const DRAIN_LIMIT = 5 * SECOND
 
-export function serverWithWebApp(school: School, rateLimit?: number): Api {
-	return buildServer(school, { webRoot: WEB_ROOT, rateLimit, logger: { level: "warn" } })
+export function serverWithWebApp(school: School, data?: string, rateLimit?: number): Api {
+	const office = data === undefined ? undefined : officeTools(data)
+	return buildServer(school, { webRoot: WEB_ROOT, office, rateLimit, logger: { level: "warn" } })
 }
 
 /** Listens until SIGTERM or SIGINT, then answers the requests under way and closes the database. */

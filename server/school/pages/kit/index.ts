@@ -1,0 +1,7 @@
+export * from "../../office/figures"
+export * from "./define"
+export * from "./forms"
+export * from "./input"
+export * from "./parts"
+export * from "./urls"
+export * from "./visit"

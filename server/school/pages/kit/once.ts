@@ -1,0 +1,68 @@
+import { DAY, SECOND } from "@school-diary/core"
+import { eq, lt } from "drizzle-orm"
+import type { School } from "../../../plumbing/context"
+import { addToRecord } from "../../office/clerks/record"
+import type { Phrase } from "../../office/phrases"
+import { officeForms } from "../../office/tables"
+import type { Outcome } from "./define"
+import { BadForm } from "./input"
+import { say } from "./texts"
+import { withQuery } from "./urls"
+import type { Fields, Visit } from "./visit"
+
+const REMEMBERED_FOR = 2 * DAY
+const DOUBLE_CLICK = 5 * SECOND
+
+/** Makes each form act once, however often it is sent, and remembers what it said. */
+export class SentForms {
+	private readonly running = new Map<string, Promise<string>>()
+
+	constructor(private readonly school: School) {}
+
+	/** Gives the address to go to. A repeat that arrives meanwhile waits for the same answer. */
+	once(key: string, visit: Visit, act: () => Outcome | Promise<Outcome>): Promise<string> {
+		const run = this.running.get(key) ?? this.run(key, visit, act).finally(() => this.running.delete(key))
+		this.running.set(key, run)
+		return run
+	}
+
+	noticesFor({ done, again }: Fields): Phrase[] {
+		const notice = typeof done === "string" && this.find(done)?.notice
+		if (!notice) return []
+		return again ? [say.sentBefore(), notice] : [notice]
+	}
+
+	private find(key: string): typeof officeForms.$inferSelect | undefined {
+		return this.school.db.select().from(officeForms).where(eq(officeForms.key, key)).get()
+	}
+
+	private async run(key: string, visit: Visit, act: () => Outcome | Promise<Outcome>): Promise<string> {
+		const { db, write, clock } = this.school
+		const own = eq(officeForms.key, key)
+		const earlier = this.find(key)
+		if (earlier?.leadsTo)
+			return withQuery(earlier.leadsTo, { again: clock() - earlier.sentAt > DOUBLE_CLICK ? 1 : null })
+
+		let outcome: Outcome
+		try {
+			if (earlier) throw new BadForm([{ cause: say.interrupted() }])
+			await write(() => {
+				db.delete(officeForms)
+					.where(lt(officeForms.sentAt, clock() - REMEMBERED_FOR))
+					.run()
+				db.insert(officeForms).values({ key, sentAt: clock() }).run()
+			})
+			outcome = await act()
+		} catch (error) {
+			await write(() => db.delete(officeForms).where(own).run())
+			throw error
+		}
+		const { notice, record = notice, to = visit.url } = outcome
+		const leadsTo = withQuery(to, { done: notice && key })
+		await write(() => {
+			db.update(officeForms).set({ leadsTo, notice, sentAt: clock() }).where(own).run()
+			if (record) addToRecord(this.school, visit.clerk, record)
+		})
+		return leadsTo
+	}
+}
