@@ -5,7 +5,6 @@ import { databaseIn } from "../plumbing/folder/dataFolder"
 import { setOfficePassword } from "../school/office/clerks/accounts"
 import { word } from "../school/office/phrases"
 import { officeRecord } from "../school/office/tables"
-import { officeTools } from "../wiring/cli/officeTools"
 import { BUILT } from "./commandLine"
 import { CLERK } from "./officeClient"
 import { startSampleSchool } from "./sampleSchool"
@@ -15,7 +14,7 @@ export async function startOfficeSchool(options: Parameters<typeof startSampleSc
 	const data = mkdtempSync(join(tmpdir(), "school-diary-"))
 	const world = await startSampleSchool({
 		file: databaseIn(data),
-		office: officeTools(data, BUILT),
+		office: { data, program: BUILT },
 		...options,
 	})
 	await setOfficePassword(world.school, CLERK.username, CLERK.password)

@@ -2,20 +2,24 @@ import cookie from "@fastify/cookie"
 import formBody from "@fastify/formbody"
 import helmet from "@fastify/helmet"
 import multipart from "@fastify/multipart"
+import { HOUR } from "@school-diary/core"
 import type { FastifyInstance } from "fastify"
 import type { School } from "../../plumbing/context"
 import { Refusal } from "../../plumbing/http/refusal"
+import { repeatWhileOpen } from "../../plumbing/http/repeat"
+import { createRunner } from "../office/apart/runApart"
 import { digest } from "../office/clerks/sessions"
+import { sweepBatches } from "../office/slips/batches"
 import { signInRoutes } from "./account/signIn"
 import { ROOT } from "./kit"
 import { Site } from "./kit/site"
 import { stylesheet } from "./kit/style"
-import type { OfficeTools } from "./kit/tools"
+import type { OfficeSetup } from "./kit/tools"
 import { SECTIONS } from "./sections"
 
 interface PagesOptions {
 	school: School
-	tools: OfficeTools
+	setup: OfficeSetup
 	/** The web build, whose fonts the pages use. */
 	webRoot?: string
 }
@@ -33,8 +37,10 @@ const POLICY = {
 /** The office's pages. They run no script, and no browser or proxy may store one. */
 export async function officePages(
 	server: FastifyInstance,
-	{ school, tools, webRoot }: PagesOptions,
+	{ school, setup: { data, program }, webRoot }: PagesOptions,
 ): Promise<void> {
+	const tools = { data, runApart: createRunner(school, data, program) }
+	repeatWhileOpen(server, HOUR, () => sweepBatches(school, data))
 	const style = stylesheet(
 		webRoot,
 		SECTIONS.flatMap((section) => section.style ?? []),

@@ -23,7 +23,7 @@ import { lessonRoutes } from "../../school/lessons/routes"
 import { messageRoutes } from "../../school/messages/routes"
 import { notificationRoutes } from "../../school/notifications/routes"
 import { nameplateRoutes } from "../../school/office/routes"
-import type { OfficeTools } from "../../school/pages/kit/tools"
+import type { OfficeSetup } from "../../school/pages/kit/tools"
 import { officePages } from "../../school/pages/routes"
 import { callbackRoutes } from "../../school/tuition/callbackRoutes"
 import { tuitionRoutes } from "../../school/tuition/routes"
@@ -33,7 +33,7 @@ export interface ServerOptions {
 	/** The folder of the web build. Without it only the API is served. */
 	webRoot?: string
 	/** Without these the office's pages are not served. */
-	office?: OfficeTools
+	office?: OfficeSetup
 	/** Requests a minute for each device. */
 	rateLimit?: number
 	logger?: FastifyServerOptions["logger"]
@@ -94,7 +94,7 @@ export function buildServer(school: School, options: ServerOptions = {}): Api {
 	void server.register(swagger, OPENAPI_OPTIONS)
 	void server.register((api: Api) => registerApi(api, school, options))
 	if (options.office)
-		void server.register(officePages, { school, tools: options.office, webRoot: options.webRoot })
+		void server.register(officePages, { school, setup: options.office, webRoot: options.webRoot })
 	if (options.webRoot) void server.register(serveWebApp, { root: options.webRoot })
 	return server
 }

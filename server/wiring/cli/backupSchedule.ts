@@ -1,21 +1,19 @@
 import { execFile } from "node:child_process"
 import { resolve as absolute } from "node:path"
 import { setTimeout as sleep } from "node:timers/promises"
-import { fileURLToPath } from "node:url"
 import { SECOND } from "@school-diary/core"
 import type { School } from "../../plumbing/context"
 import { backUpDaily } from "../../plumbing/folder/dailyBackups"
 import type { Api } from "../../plumbing/http/api"
 import { repeatWhileOpen } from "../../plumbing/http/repeat"
+import { PROGRAM } from "./listen"
 
-/** The build bundles this module into the command itself. */
-const COMMAND = fileURLToPath(import.meta.url)
 const LOOK_EVERY = 5 * SECOND
 const LONGEST_PAUSE = 60 * SECOND
 
 /** Copying and checking take seconds and much memory, so the `backup` command does them in its own process. */
 function runBackupCommand(dataFolder: string, file: string, signal: AbortSignal): Promise<void> {
-	const words = [COMMAND, "backup", absolute(file), "--data", absolute(dataFolder)]
+	const words = [PROGRAM, "backup", absolute(file), "--data", absolute(dataFolder)]
 	return new Promise((resolve, reject) => {
 		execFile(process.execPath, words, { signal }, (error, _stdout, stderr) =>
 			error ? reject(new Error(stderr.trim() || error.message)) : resolve(),

@@ -5,7 +5,6 @@ import { join } from "node:path"
 import { expect, test } from "vitest"
 import { BUILT, runCommand } from "../../testing/commandLine"
 import { sampleSchool, scratchFolder } from "../../testing/eachTest"
-import { importApart } from "./importApart"
 
 const NEW_TEACHERS = "username,name\nn1,Азимова Лола\nn2,Valiyev Umid"
 
@@ -84,17 +83,15 @@ test("an import that is killed around its commit, and run again, leaves one set 
 	await expectOneWorkingSet()
 })
 
-test("a server can preview an upload apart, and store that and nothing else", async () => {
-	const { data, desk, expectOneWorkingSet } = await office()
-	const upload = (content, options) => {
-		writeFileSync(join(desk, "teachers.csv"), content)
-		return importApart({ folder: desk, names: ["teachers.csv"] }, { data, lang: "ru", ...options }, BUILT)
-	}
-	const preview = await upload(NEW_TEACHERS, { dryRun: true })
+test("a script can preview an import, and store that and nothing else", async () => {
+	const { wordsFor, expectOneWorkingSet } = await office()
+	const load = async (content, ...options) =>
+		JSON.parse((await runCommand(...wordsFor("teachers.csv", content), "--json", ...options)).stdout)
+	const preview = await load(NEW_TEACHERS, "--dry-run")
 	expect(preview).toMatchObject({ report: { outcome: "previewed" }, passwordFiles: [] })
-	const asPreviewed = { confirm: true, fingerprint: preview.report.fingerprint }
-	expect((await upload(`${NEW_TEACHERS}\nn3,Saidov Anvar`, asPreviewed)).report.outcome).toBe("refused")
-	const { report, passwordFiles } = await upload(NEW_TEACHERS, asPreviewed)
+	const asPreviewed = ["--confirm", "--fingerprint", preview.report.fingerprint]
+	expect((await load(`${NEW_TEACHERS}\nn3,Saidov Anvar`, ...asPreviewed)).report.outcome).toBe("refused")
+	const { report, passwordFiles } = await load(NEW_TEACHERS, ...asPreviewed)
 	expect([report.outcome, passwordFiles.length]).toEqual(["stored", 2])
 	await expectOneWorkingSet()
 })

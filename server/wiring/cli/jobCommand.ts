@@ -1,5 +1,4 @@
 import type { Command } from "commander"
-import "../../school/office/apart/importJob"
 import { carryOut, type JobOrder } from "../../school/office/apart/jobs"
 import { JOB_COMMAND } from "../../school/office/apart/runApart"
 

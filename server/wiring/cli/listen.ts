@@ -3,7 +3,6 @@ import { SECOND } from "@school-diary/core"
 import { closeSchool, type School } from "../../plumbing/context"
 import type { Api } from "../../plumbing/http/api"
 import { buildServer } from "../api/server"
-import { officeTools } from "./officeTools"
 
 export interface Address {
 	host: string
@@ -12,10 +11,12 @@ export interface Address {
 
 /** The build puts the web app beside the bundled command. */
 const WEB_ROOT = fileURLToPath(new URL("./web", import.meta.url))
+/** The build bundles this module into the command itself. */
+export const PROGRAM: string = fileURLToPath(import.meta.url)
 const DRAIN_LIMIT = 5 * SECOND
 
-export function serverWithWebApp(school: School, data?: string, rateLimit?: number): Api {
-	const office = data === undefined ? undefined : officeTools(data)
+export function serverWithWebApp(school: School, data: string, rateLimit?: number): Api {
+	const office = { data, program: PROGRAM }
 	return buildServer(school, { webRoot: WEB_ROOT, office, rateLimit, logger: { level: "warn" } })
 }
 

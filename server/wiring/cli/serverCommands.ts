@@ -7,7 +7,7 @@ import { DEFAULT_RATE_LIMIT } from "../../plumbing/http/limits"
 import { accountNamed } from "../../school/office/accounts"
 import { wholeNumber } from "../../school/office/sheets/cells"
 import { startCheckoutPages } from "../demo/checkoutPages"
-import { openDemoFolder } from "../demo/demoFolder"
+import { DEMO_CLERK, openDemoFolder } from "../demo/demoFolder"
 import { DEMO_PASSWORD, DEMO_SIGN_INS } from "../demo/demoSchool"
 import { urlForOthers } from "../demo/networkAddress"
 import { scheduleBackups } from "./backupSchedule"
@@ -26,8 +26,8 @@ async function demo(address: Address): Promise<void> {
 		() => Date.now(),
 		address.host,
 	)
-	const { school } = await openDemoFolder(pages.settings)
-	const server = serverWithWebApp(school).addHook("onClose", pages.close)
+	const { school, data } = await openDemoFolder(pages.settings)
+	const server = serverWithWebApp(school, data).addHook("onClose", pages.close)
 	const url: string = await listen(server, school, address)
 	console.log(
 		`School Diary demo: ${url}\nThe school and its people are made up, and nothing is kept when it stops.\n`,
@@ -36,6 +36,7 @@ async function demo(address: Address): Promise<void> {
 		console.log(
 			`  ${username.padEnd(7)} / ${DEMO_PASSWORD}   ${accountNamed(school.db, username).displayName}, ${who}`,
 		)
+	console.log(`\nThe office's pages are at ${url}/office (${DEMO_CLERK} / ${DEMO_PASSWORD})`)
 	const forOthers = urlForOthers(server.server.address() as AddressInfo)
 	if (forOthers !== url) console.log(`\nOn a phone in the same network: ${forOthers}`)
 }

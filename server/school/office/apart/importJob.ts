@@ -1,5 +1,6 @@
 import { isDamage, isDiskFault, isDiskFull } from "../../../plumbing/database/faults"
 import { importTables, makeRoomForImport, whyStopped, type ImportOptions } from "../import"
+import type { Credentials } from "../newAccounts"
 import { BadValue, Problems } from "../problems"
 import type { ImportReport } from "../report/report"
 import { tablesIn, type OfficeFile, type Table } from "../sheets/files"
@@ -21,7 +22,8 @@ export interface ImportOrder extends Pick<ImportOptions, "dryRun" | "confirm" | 
 
 export interface ImportOutcome {
 	report: ImportReport
-	/** The batch of slips of the accounts that it opened. */
+	/** The accounts that it gave a password, and the batch of their slips. */
+	usernames: string[]
 	slipsId?: string
 }
 
@@ -52,16 +54,18 @@ export const importJob = defineJob({
 	changesSchool: true,
 	async work(school, { source, ...options }: ImportOrder, dataFolder): Promise<ImportOutcome> {
 		const problems = new Problems()
-		let slipsId: string | undefined
+		let opened: Omit<ImportOutcome, "report"> = { usernames: [] }
+		function keepPasswords(issued: Credentials[]): void {
+			opened = {
+				usernames: issued.map((one) => one.username),
+				slipsId: keepSlips(school, dataFolder, issued),
+			}
+		}
 		makeRoomForImport(school)
 		try {
-			const report = await importTables(
-				school,
-				await tablesOf(source, problems),
-				{ ...options, keepPasswords: (issued) => (slipsId = keepSlips(school, dataFolder, issued)) },
-				problems,
-			)
-			return { report, slipsId }
+			const tables = await tablesOf(source, problems)
+			const report = await importTables(school, tables, { ...options, keepPasswords }, problems)
+			return { report, ...opened }
 		} catch (error) {
 			throw isDiskFull(error) || isDiskFault(error) || isDamage(error)
 				? new BadValue(whyStopped(error))

@@ -39,11 +39,16 @@ function ofDetail({ change, name, columns = {} }: Detail): Phrase {
 	return say[`${change}One`]({ name: values.length > 0 ? say.withValues({ name, values }) : name })
 }
 
-function ofChanges({ what, counts, details }: ChangeGroup): Message<Wordable> {
+export function tallyOf({ what, counts }: ChangeGroup): Phrase {
 	const tally = CHANGES.flatMap((change) => (counts[change] ? say[change]({ count: counts[change] }) : []))
+	return say.labelled({ label: changedThings[what](), value: tally })
+}
+
+function ofChanges(group: ChangeGroup): Message<Wordable> {
+	const { counts, details } = group
 	const all = CHANGES.reduce((sum, change) => sum + (counts[change] ?? 0), 0)
 	return {
-		text: say.labelled({ label: changedThings[what](), value: tally }),
+		text: tallyOf(group),
 		items: details.length > 0 ? [...details.map(ofDetail), ...andMore(all - details.length)] : [],
 	}
 }
@@ -79,9 +84,14 @@ function verdictOf({ outcome, changes, doubts, refusals }: ImportReport): Phrase
 	return say[outcome]()
 }
 
-export function wordReport(report: ImportReport, language: Locale): WordedReport {
+/** `adapt` may put each line in other words first. */
+export function wordReport(
+	report: ImportReport,
+	language: Locale,
+	adapt: (said: Wordable) => Wordable = (said) => said,
+): WordedReport {
 	const { outcome, changes, notes, doubts, refusals, isConfirmed } = report
-	const worded = (said: Wordable): string => word(said, language)
+	const worded = (said: Wordable): string => word(adapt(said), language)
 	const section = (kind: Section["kind"], title: Phrase, messages: Message<Wordable>[]): Section => ({
 		kind,
 		title: worded(title),

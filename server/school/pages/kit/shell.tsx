@@ -124,7 +124,7 @@ export function renderPage(visit: Visit, frame: Frame, view: View): string {
 							{frame.notices.map(t).join(" ")}
 						</div>
 					)}
-					{kept && <Refusal errors={kept.errors} placed={placed} />}
+					{kept && kept.errors.length > 0 && <Refusal errors={kept.errors} placed={placed} />}
 					<div class="stack" dangerouslySetInnerHTML={{ __html: body }} />
 				</main>
 			</body>

@@ -136,14 +136,18 @@ export class Site {
 		return origin === "own"
 	}
 
-	/** Leads back to the form's page, which shows it as it was typed. No password is kept. */
-	sendBack(reply: FastifyReply, sent: Fields, error: unknown): FastifyReply {
-		const { status, errors } = explain(error)
-		if (status >= 500) reply.log.error(error)
+	/** Gives the address of the form's page, which shows it as it was typed. No password is kept. */
+	private keep(reply: FastifyReply, sent: Fields, errors: FormError[]): string {
 		const fields = Object.fromEntries(Object.entries(sent).filter(([name]) => !/^_|password/i.test(name)))
 		const kept = newSecret().slice(0, 12)
 		this.kept.set(digest(this.callerOf(reply).browser, kept), { formId: String(sent._form), fields, errors })
-		return reply.redirect(withQuery(ownUrl(sent._from), { kept }), 303)
+		return withQuery(ownUrl(sent._from), { kept })
+	}
+
+	sendBack(reply: FastifyReply, sent: Fields, error: unknown): FastifyReply {
+		const { status, errors } = explain(error)
+		if (status >= 500) reply.log.error(error)
+		return reply.redirect(this.keep(reply, sent, errors), 303)
 	}
 
 	async answerPage(page: PageRoute, request: FastifyRequest, reply: FastifyReply): Promise<FastifyReply> {
@@ -167,6 +171,7 @@ export class Site {
 			if (isTooLarge) throw new BadValue(say.filesTooLarge({ count, megabytes: Math.round(bytes / 2 ** 20) }))
 
 			const visit = this.visitOf(reply, String(fields._from))
+			visit.keepTyped = (): string => this.keep(reply, fields, [])
 			const typed = Object.fromEntries(Object.entries(fields).filter(([name]) => !name.startsWith("_")))
 			// The values are part of the key, so a form that was gone back to and changed is a new one.
 			const key = digest(

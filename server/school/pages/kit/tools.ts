@@ -1,12 +1,14 @@
-import type { Locale } from "@school-diary/core"
-import type { ImportReport } from "../../office/report/report"
+import type { RunApart } from "../../office/apart/runApart"
 
 /** What wiring hands to the pages. */
-export interface OfficeTools {
+export interface OfficeSetup {
 	/** The school's data folder. */
 	data: string
-	importApart: (
-		upload: { folder: string; names: readonly string[] },
-		options: { lang: Locale; dryRun?: boolean; confirm?: boolean; fingerprint?: string },
-	) => Promise<{ report: ImportReport; passwordFiles: string[] }>
+	/** The path of the built command. */
+	program: string
+}
+
+export interface OfficeTools {
+	data: string
+	runApart: RunApart
 }

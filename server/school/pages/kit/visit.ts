@@ -37,6 +37,8 @@ export interface Visit {
 	/** What a form carries to show that this browser got it from us. */
 	csrfToken: string
 	kept?: KeptForm
+	/** While a form acts: keeps what was typed, and gives the address of its page filled in with that. */
+	keepTyped?: () => string
 }
 
 export const VisitContext = createContext<Visit | null>(null)

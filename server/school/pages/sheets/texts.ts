@@ -1,0 +1,157 @@
+import { phrases } from "../../office/phrases"
+
+export const say = phrases({
+	title: { en: "Sheets", ru: "Таблицы", uz: "Jadvallar" },
+	startHere: {
+		en: "The school is empty. Start by loading its sheets.",
+		ru: "В дневнике пока нет школы. Начните с загрузки таблиц.",
+		uz: "Kundalikda hali maktab yo‘q. Jadvallarni yuklashdan boshlang.",
+	},
+	stillToLoad: {
+		en: "Sheets still to load: {sheets}.",
+		ru: "Ещё не загружены таблицы: {sheets}.",
+		uz: "Hali yuklanmagan jadvallar: {sheets}.",
+	},
+	welcome: {
+		en: "The school is empty. Three steps set it up, and anything can be corrected later.",
+		ru: "В дневнике пока нет школы. Чтобы начать, нужны три шага. Потом всё можно будет исправить.",
+		uz: "Kundalikda hali maktab yo‘q. Boshlash uchun uch qadam kerak. Keyin hammasini tuzatsa bo‘ladi.",
+	},
+	stepFill: { en: "1. Fill in the template", ru: "1. Заполните шаблон", uz: "1. Shablonni to‘ldiring" },
+	stepUpload: { en: "2. Upload it", ru: "2. Загрузите его", uz: "2. Uni yuklang" },
+	stepPrint: { en: "3. Print the slips", ru: "3. Напечатайте карточки", uz: "3. Varaqchalarni chop eting" },
+	howToFill: {
+		en: "Open it in Excel or LibreOffice. Its first tab shows examples. To begin, fill in these tabs: school, terms, bells, teachers, classes, students, timetable. Class lists and a wall timetable that you already have can be uploaded beside it as they are.",
+		ru: "Откройте его в Excel или LibreOffice. На первом листе есть примеры. Для начала заполните листы «Школа», «Четверти», «Звонки», «Учителя», «Классы», «Ученики» и «Расписание». Готовые списки классов и настенное расписание можно загрузить вместе с ним как есть.",
+		uz: "Uni Excel yoki LibreOffice dasturida oching. Birinchi varaqda namunalar bor. Boshlash uchun «Maktab», «Choraklar», «Qo‘ng‘iroqlar», «O‘qituvchilar», «Sinflar», «O‘quvchilar» va «Dars jadvali» varaqlarini to‘ldiring. Tayyor sinf ro‘yxatlari va devoriy dars jadvalini u bilan birga boricha yuklash mumkin.",
+	},
+	howToUpload: {
+		en: "You will first see what would change, or what needs correcting. Nothing is stored until you confirm.",
+		ru: "Сначала вы увидите, что изменится или что нужно исправить. Без вашего подтверждения ничего не сохранится.",
+		uz: "Avval nimalar o‘zgarishini yoki nimani tuzatish kerakligini ko‘rasiz. Siz tasdiqlamaguncha hech narsa saqlanmaydi.",
+	},
+	slipsWillCome: {
+		en: "Once you confirm, each student and teacher gets a slip with a username and password, ready to print and hand out.",
+		ru: "После подтверждения для каждого ученика и учителя появится карточка с логином и паролем. Их останется напечатать и раздать.",
+		uz: "Tasdiqlaganingizdan so‘ng har bir o‘quvchi va o‘qituvchi uchun login va parolli varaqcha tayyor bo‘ladi. Ularni chop etib, tarqatasiz.",
+	},
+	download: { en: "Download", ru: "Скачать", uz: "Yuklab olish" },
+	upload: { en: "Upload", ru: "Загрузить", uz: "Yuklash" },
+	howToEdit: {
+		en: "To change much at once, download the school, edit it in Excel or LibreOffice, and upload it. Or put only the new rows in an empty template. Deleting a person’s row does not remove them.",
+		ru: "Чтобы изменить многое сразу, скачайте данные школы, исправьте их в Excel или LibreOffice и загрузите обратно. Или впишите в пустой шаблон только новые строки. Если удалить строку человека, он из школы не удалится.",
+		uz: "Birdaniga ko‘p narsani o‘zgartirish uchun maktab ma’lumotlarini yuklab oling, Excel yoki LibreOffice dasturida tuzating va qayta yuklang. Yoki bo‘sh shablonga faqat yangi qatorlarni yozing. Odamning qatori o‘chirilsa, u maktabdan o‘chmaydi.",
+	},
+	downloadTemplate: { en: "Download the template", ru: "Скачать шаблон", uz: "Shablonni yuklab olish" },
+	downloadSchool: {
+		en: "Download the school",
+		ru: "Скачать данные школы",
+		uz: "Maktab ma’lumotlarini yuklab olish",
+	},
+	templateFile: { en: "Template", ru: "Шаблон", uz: "Shablon" },
+	schoolFile: { en: "School {date}", ru: "Школа {date}", uz: "Maktab {date}" },
+	shortenedSchoolFile: {
+		en: "School {date} (without the oldest years’ grades)",
+		ru: "Школа {date} (без оценок за давние годы)",
+		uz: "Maktab {date} (eski yillar baholarisiz)",
+	},
+	filesLabel: { en: "Files", ru: "Файлы", uz: "Fayllar" },
+	fileLimits: {
+		en: "Excel or CSV. Up to {count} files at once, {megabytes} MB in all.",
+		ru: "Excel или CSV. До {count} файлов за раз, всего до {megabytes} МБ.",
+		uz: "Excel yoki CSV. Bir martada {count} tagacha fayl, jami {megabytes} MB gacha.",
+	},
+	check: { en: "Upload and check", ru: "Загрузить и проверить", uz: "Yuklash va tekshirish" },
+
+	files: { en: "Files: {names}", ru: "Файлы: {names}", uz: "Fayllar: {names}" },
+	previewTitle: { en: "Check and confirm", ru: "Проверьте и подтвердите", uz: "Tekshiring va tasdiqlang" },
+	notStoredYet: {
+		en: "Nothing is stored yet.",
+		ru: "Пока ничего не сохранено.",
+		uz: "Hali hech narsa saqlanmadi.",
+	},
+	mayTakeAMinute: {
+		en: "Nothing is stored yet. With many new people, storing may take a minute or two.",
+		ru: "Пока ничего не сохранено. Если новых людей много, сохранение займёт минуту-другую.",
+		uz: "Hali hech narsa saqlanmadi. Yangi odamlar ko‘p bo‘lsa, saqlash bir-ikki daqiqa olishi mumkin.",
+	},
+	doubtsChecked: {
+		en: "I have read what needs confirming, and it is right",
+		ru: "Всё, что требует подтверждения, прочитано и верно",
+		uz: "Tasdiqlash kerak bo‘lganlarini o‘qidim, hammasi to‘g‘ri",
+	},
+	tickFirst: {
+		en: "Tick this box first.",
+		ru: "Сначала поставьте эту отметку.",
+		uz: "Avval shu belgini qo‘ying.",
+	},
+	confirm: { en: "Confirm and store", ru: "Подтвердить и сохранить", uz: "Tasdiqlash va saqlash" },
+	goBack: { en: "Go back without storing", ru: "Вернуться без сохранения", uz: "Saqlamasdan qaytish" },
+	cancelled: { en: "Nothing was stored.", ru: "Ничего не сохранено.", uz: "Hech narsa saqlanmadi." },
+	refusedTitle: { en: "Nothing was stored", ru: "Ничего не сохранено", uz: "Hech narsa saqlanmadi" },
+	correctAndRepeat: {
+		en: "Correct these places in the files, save them, and upload them all again.",
+		ru: "Исправьте эти места в файлах, сохраните их и загрузите все файлы ещё раз.",
+		uz: "Fayllardagi shu joylarni tuzating, saqlang va barcha fayllarni qayta yuklang.",
+	},
+	tryAgain: { en: "Try again", ru: "Попробовать ещё раз", uz: "Qayta urinish" },
+	sameTitle: { en: "Nothing would change", ru: "Ничего не изменится", uz: "Hech narsa o‘zgarmaydi" },
+	nothingNew: {
+		en: "There is nothing new in what you sent.",
+		ru: "В отправленном нет ничего нового.",
+		uz: "Yuborganlaringizda yangi narsa yo‘q.",
+	},
+	back: { en: "Go back", ru: "Вернуться", uz: "Qaytish" },
+	storedTitle: { en: "Done", ru: "Готово", uz: "Tayyor" },
+	carryOn: { en: "Continue", ru: "Продолжить", uz: "Davom etish" },
+	storingTitle: { en: "Storing…", ru: "Идёт сохранение…", uz: "Saqlanmoqda…" },
+	storing: {
+		en: "The changes are being stored. This goes on even if you close the page.",
+		ru: "Изменения сохраняются. Сохранение продолжится, даже если закрыть страницу.",
+		uz: "O‘zgarishlar saqlanmoqda. Sahifani yopsangiz ham saqlash davom etadi.",
+	},
+	lookAgain: { en: "Look again", ru: "Обновить", uz: "Yangilash" },
+	goneTitle: { en: "This page is out of date", ru: "Эта страница устарела", uz: "Bu sahifa eskirgan" },
+	gone: {
+		en: "What you confirmed earlier is stored. If you had not confirmed, send the form or the files again.",
+		ru: "То, что вы подтвердили раньше, сохранено. Если подтвердить не успели, отправьте форму или файлы ещё раз.",
+		uz: "Avval tasdiqlaganlaringiz saqlangan. Tasdiqlashga ulgurmagan bo‘lsangiz, shakl yoki fayllarni qayta yuboring.",
+	},
+	tooLate: {
+		en: "This preview is no longer kept, so it cannot be confirmed.",
+		ru: "Этот просмотр больше не хранится, и подтвердить его нельзя.",
+		uz: "Bu ko‘rik endi saqlanmaydi, uni tasdiqlab bo‘lmaydi.",
+	},
+
+	slips: { en: "Slips with passwords", ru: "Карточки с паролями", uz: "Parolli varaqchalar" },
+	newSlips: {
+		en: "New slips with passwords: {count}",
+		ru: "Новые карточки с паролями: {count}",
+		uz: "Yangi parolli varaqchalar: {count} ta",
+	},
+	howToPrintSlips: {
+		en: "Open the slips and press Ctrl+P to print them. For {days} days after that they can be printed again from the Sheets page.",
+		ru: "Откройте карточки и нажмите Ctrl+P, чтобы напечатать. После этого их ещё {days} дней можно печатать заново на странице «Таблицы».",
+		uz: "Varaqchalarni oching va chop etish uchun Ctrl+P ni bosing. Shundan so‘ng {days} kun davomida ularni «Jadvallar» sahifasidan qayta chop etish mumkin.",
+	},
+	openSlips: { en: "Open to print", ru: "Открыть для печати", uz: "Chop etish uchun ochish" },
+	notOpened: { en: "Not printed yet", ru: "Ещё не напечатаны", uz: "Hali chop etilmagan" },
+	keptUntil: { en: "Kept until {date}", ru: "Хранятся до {date}", uz: "{date} gacha saqlanadi" },
+	unprinted: {
+		en: "Slips with passwords, not printed yet: {count}",
+		ru: "Не напечатаны карточки с паролями: {count}",
+		uz: "Chop etilmagan parolli varaqchalar: {count} ta",
+	},
+	arePrinted: { en: "All are printed", ru: "Все напечатаны", uz: "Hammasi chop etilgan" },
+	erase: { en: "Erase from the server", ru: "Стереть с сервера", uz: "Serverdan o‘chirish" },
+	erased: {
+		en: "Slips erased from the server: {count}. The passwords on paper still work.",
+		ru: "С сервера стёрто карточек: {count}. Напечатанные пароли продолжают действовать.",
+		uz: "Serverdan {count} ta varaqcha o‘chirildi. Chop etilgan parollar amal qilaveradi.",
+	},
+	slipsGone: {
+		en: "These slips are no longer kept, or their passwords have changed. To give someone a new slip, reset their password under People.",
+		ru: "Эти карточки больше не хранятся, или пароли уже изменились. Чтобы выдать новую карточку, сбросьте пароль в разделе «Люди».",
+		uz: "Bu varaqchalar endi saqlanmaydi yoki parollar o‘zgargan. Yangi varaqcha berish uchun «Odamlar» bo‘limida parolni yangilang.",
+	},
+})
