@@ -28,7 +28,7 @@ export function absencesIn(days: readonly Diary[]): Absences {
 	}
 }
 
-export function absenceTotals(lessons: readonly Absence[]): AbsenceTotals {
+export function absenceTotals(lessons: readonly Pick<Absence, "date" | "attendance">[]): AbsenceTotals {
 	const missed = lessons.filter(({ attendance }) => attendance === "absent")
 	return {
 		absences: missed.length,

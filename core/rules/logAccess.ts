@@ -50,7 +50,11 @@ export function logAccess(
 }
 
 /** Whether a lesson counts among the "journals to complete": begun, incomplete, and still open to edits. */
-export function needsCompleting(lesson: Lesson, quarters: readonly QuarterSpan[], now: number): boolean {
+export function needsCompleting(
+	lesson: Pick<Lesson, "date" | "start" | "end" | "cancelled" | "logStatus">,
+	quarters: readonly QuarterSpan[],
+	now: number,
+): boolean {
 	return (
 		lesson.logStatus === "incomplete" && hasBegun(lesson, now) && logAccess(lesson, quarters, now) === "full"
 	)

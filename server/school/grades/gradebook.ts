@@ -13,6 +13,7 @@ import type { ReadContext } from "../../plumbing/sync/source"
 import { membersOf, staysOf, type ClassMember } from "../classes/enrolments"
 import { classGroups } from "../classes/tables"
 import { classesTaught } from "../classes/teaching"
+import type { Span } from "../lessons/gradeIndex"
 import { offRosterLessonsOf } from "../lessons/offRoster"
 import { entries, lessons } from "../lessons/tables"
 import { users } from "../users/tables"
@@ -64,8 +65,8 @@ const marksOfLesson = prepared((db) =>
 		.prepare(),
 )
 
-/** Every class in which one of these students can have a mark in the quarter. */
-function classesAttended(db: Db, members: ClassMember[], { start, end }: QuarterSpan): string[] {
+/** Every class in which one of these students can have a mark between two dates. */
+export function classesAttended(db: Db, members: ClassMember[], { start, end }: Span): string[] {
 	return members
 		.flatMap(({ studentId, studentNo }) => [
 			...staysOf(db, studentId).filter((stay) => stay.from <= end && (stay.until ?? end) >= start),

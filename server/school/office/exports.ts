@@ -1,31 +1,26 @@
-import { averageOf, quarterOn, rosterOf, schoolDate, schoolTime, type Term } from "@school-diary/core"
+import { schoolDate, schoolTime } from "@school-diary/core"
 import { eq, isNotNull } from "drizzle-orm"
 import { alias } from "drizzle-orm/sqlite-core"
 import type { School } from "../../plumbing/context"
 import type { Db } from "../../plumbing/database/open"
 import { devices } from "../accounts/tables"
-import { listQuarters } from "../classes/calendar"
-import { membersOf } from "../classes/enrolments"
-import { listSubjects } from "../classes/lookups"
 import { classGroups, subjects } from "../classes/tables"
-import { finalGradesOf } from "../grades/finals"
-import { studiedSubjectIds } from "../grades/quarterGrades"
-import { subjectTotals } from "../grades/standings"
 import { entryHistory, lessons, saves } from "../lessons/tables"
 import { paymentAt } from "../tuition/ledger"
 import { invoices, payments } from "../tuition/tables"
 import { users } from "../users/tables"
 import { findUser } from "../users/users"
 import { classNamed } from "./classNamed"
-import { earliest } from "./load/context"
-import { BadValue } from "./problems"
+import { gradersIn } from "./journals/graders"
+import { termResults } from "./journals/termResults"
+import { termSpan, type TermChoice } from "./journals/termSpan"
+import { Staff } from "./load/staff"
 import type { Grid } from "./spreadsheet"
-import { cellWords, exportTexts } from "./texts/exports"
+import { cellWords } from "./texts/exports"
 
-export interface FinalsChoice {
-	year?: number
-	term?: Term
+export interface FinalsChoice extends TermChoice {
 	class?: string
+	teacher?: string
 }
 
 export function schoolMoment(time: number | null): string | null {
@@ -35,47 +30,24 @@ export function schoolMoment(time: number | null): string | null {
 /** Each student's averages, as a finals sheet whose `grade` column the office fills in. */
 export function finalsGrid(school: School, choice: FinalsChoice): Grid {
 	const { db } = school
-	const today = schoolDate(school.clock())
-	const current = quarterOn(listQuarters(db), today)
-	const term = choice.term ?? current?.term ?? "q1"
-	const spanned = listQuarters(db).filter(
-		(quarter) =>
-			quarter.year === (choice.year ?? current?.year) && (term === "year" || quarter.term === term),
-	)
-	const [first] = spanned
-	if (!first) throw new BadValue(exportTexts.noSuchTerm())
-	const span = { ...first, end: spanned.at(-1)?.end ?? first.end }
-	const { year } = span
-
+	const span = termSpan(school, choice)
+	const { year, term } = span
+	const teacher = choice.teacher ? new Staff(db).named(choice.teacher.trim(), span.asOf, "teacher") : null
 	const classes = choice.class
 		? [classNamed(school, choice.class, year)]
 		: db.select().from(classGroups).where(eq(classGroups.year, year)).orderBy(classGroups.name).all()
-	const allSubjects = listSubjects(db)
-	const rows = classes.flatMap((classGroup) =>
-		rosterOf(membersOf(db, classGroup.id), { date: earliest(span.end, today), group: null }).flatMap(
-			({ studentId, studentNo, displayName }) => {
-				const { username } = findUser(db, studentId)
-				const totals = subjectTotals(db, studentNo, span)
-				const studied = studiedSubjectIds(db, studentId, span)
-				const given = finalGradesOf(db, studentId, year).filter((final) => final.term === term)
-				return allSubjects
-					.filter(({ id, no }) => studied.has(id) || totals.has(no))
-					.map(({ id, no, name }) => {
-						const average = averageOf(totals.get(no) ?? { sum: 0, count: 0 })
-						return [
-							year,
-							term,
-							classGroup.name,
-							username,
-							displayName,
-							name,
-							average,
-							given.find((final) => final.subjectId === id)?.grade ?? null,
-						]
-					})
-			},
-		),
-	)
+
+	const rows = classes.flatMap((classGroup) => {
+		const gradersOf = teacher && gradersIn(db, classGroup.id, span)
+		return termResults(db, classGroup.id, span).flatMap(({ studentId, displayName, groups, subjects }) => {
+			const student = [year, term, classGroup.name, findUser(db, studentId).username, displayName]
+			return subjects
+				.filter(
+					({ id, isCurrent }) => isCurrent && (!gradersOf || gradersOf(id, groups).includes(teacher.id)),
+				)
+				.map(({ name, average, finals }) => [...student, name, average, finals[term] ?? null])
+		})
+	})
 	return [["year", "term", "class", "username", "name", "subject", "average", "grade"], ...rows]
 }
 

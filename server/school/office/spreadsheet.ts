@@ -25,7 +25,7 @@ export function toCsv(rows: (string | number | null)[][]): string {
 	return stringify(rows, { bom: true, escape_formulas: true, quoted_match: /[;\t]/ })
 }
 
-function worded([keys = [], ...rows]: Grid, language: Locale): (string | number | null)[][] {
+export function worded([keys = [], ...rows]: Grid, language: Locale): (string | number | null)[][] {
 	return [keys.map((key) => headingOf(String(key))), ...rows].map((row) =>
 		row.map((value) => (value && typeof value === "object" ? word(value, language) : value)),
 	)
@@ -66,16 +66,26 @@ async function writeNew(file: string, content: string | Buffer): Promise<void> {
 	})
 }
 
-export async function writeSpreadsheet(
+/** Writes the format that the file's name asks for. */
+export async function writeAsNamed(
+	file: string,
+	make: { csv: () => string; xlsx: () => Promise<Buffer> },
+): Promise<void> {
+	const format = extname(file).toLowerCase().slice(1)
+	if (format !== "csv" && format !== "xlsx") throw new BadValue(exportTexts.notXlsxOrCsv())
+	await writeNew(file, await make[format]())
+}
+
+export function writeSpreadsheet(
 	file: string,
 	name: TabName,
 	grid: Grid,
 	language: Locale = "en",
 ): Promise<void> {
-	const format = extname(file).toLowerCase()
-	if (format === ".csv") return writeNew(file, toCsv(worded(grid, language)))
-	if (format !== ".xlsx") throw new BadValue(exportTexts.notXlsxOrCsv())
-	await writeNew(file, await toWorkbook([[name, cellsOf(grid, language)]], language))
+	return writeAsNamed(file, {
+		csv: () => toCsv(worded(grid, language)),
+		xlsx: () => toWorkbook([[name, cellsOf(grid, language)]], language),
+	})
 }
 
 export async function writeXlsx(file: string, workbook: Buffer): Promise<void> {

@@ -12,6 +12,7 @@ import { expect } from "vitest"
 import { listQuarters } from "../../school/classes/calendar"
 import { staysOf } from "../../school/classes/enrolments"
 import { finalsGrid, historyGrid } from "../../school/office/exports"
+import { classJournal } from "../../school/office/journals/classJournal"
 import type { Year } from "./year"
 
 const GRADES = `
@@ -176,6 +177,24 @@ function checkFinalsSheet(year: Year, quarter, grades) {
 	)
 }
 
+/** Each journal has its class's grades, and the average of all that a student has in the subject. */
+function checkJournals(year: Year, quarter, grades) {
+	const ofQuarter = having(grades, { quarter: quarterId(quarter) })
+	for (const [classGroupId, ofClass] of groupBy(ofQuarter, (given) => given.classGroupId)) {
+		const courses = classJournal(year.world.school, classGroupId, quarter)
+		const shown = courses.flatMap(({ subjectId, lessons, rows }) =>
+			rows.flatMap(({ studentId, marks, average, hasLeft }) => {
+				if (!hasLeft) expect(average).toBe(averageOf(totalIn(having(ofQuarter, { studentId, subjectId }))))
+				return lessons.flatMap(({ id }) =>
+					marks.get(id)?.grade ? `${id} ${studentId} ${marks.get(id).grade}` : [],
+				)
+			}),
+		)
+		const wanted = ofClass.map(({ lessonId, studentId, grade }) => `${lessonId} ${studentId} ${grade}`)
+		expectSameLines(shown, wanted, `a class's journal of ${quarter.term}`)
+	}
+}
+
 export function checkExports(year: Year, grades) {
 	for (const id of new Set(having(year.lessons, { isTaught: 1 }).map((lesson) => lesson.classGroupId)))
 		checkHistory(year, id, grades)
@@ -186,7 +205,10 @@ export function checkExports(year: Year, grades) {
 /** The whole year, with the quarters that phones no longer keep. */
 export async function checkWholeYear(year: Year, grades) {
 	const quarters = listQuarters(year.db)
-	for (const quarter of quarters) checkFinalsSheet(year, quarter, grades)
+	for (const quarter of quarters) {
+		checkFinalsSheet(year, quarter, grades)
+		checkJournals(year, quarter, grades)
+	}
 	for (const student of year.present("student")) {
 		const read = async (path) => (await student.client.get(path)).body
 		const own = having(grades, { studentId: student.id })

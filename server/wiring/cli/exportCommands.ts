@@ -3,10 +3,19 @@ import type { Command } from "commander"
 import type { School } from "../../plumbing/context"
 import { classNamed } from "../../school/office/classNamed"
 import { finalsGrid, historyGrid, paymentsGrid, type FinalsChoice } from "../../school/office/exports"
+import { journalCsv, journalOfTerm, journalWorkbook } from "../../school/office/journals/journalFile"
+import { termSpan, type TermChoice } from "../../school/office/journals/termSpan"
+import { unfinishedGrid } from "../../school/office/journals/unfinished"
 import { word, type Phrase } from "../../school/office/phrases"
 import { BadValue } from "../../school/office/problems"
 import * as cell from "../../school/office/sheets/cells"
-import { writeSpreadsheet, writeXlsx, type Grid, type TabName } from "../../school/office/spreadsheet"
+import {
+	writeAsNamed,
+	writeSpreadsheet,
+	writeXlsx,
+	type Grid,
+	type TabName,
+} from "../../school/office/spreadsheet"
 import { exportTexts } from "../../school/office/texts/exports"
 import { schoolWorkbook } from "../../school/office/workbooks/schoolWorkbook"
 import { templateWorkbook } from "../../school/office/workbooks/template"
@@ -72,15 +81,42 @@ export function addExportCommands(program: Command): void {
 		"the school year; the current one by default",
 		readAs(cell.year),
 	] as const
+	const termOption = [
+		"--term <term>",
+		"1 to 4, or year; the current quarter by default",
+		readAs(cell.term),
+	] as const
 	addExport<FinalsChoice>(
 		exports,
 		"finals",
 		"averages, as a finals sheet to fill in and load back",
 		finalsGrid,
 	)
-		.option("--term <term>", "1 to 4, or year; the current quarter by default", readAs(cell.term))
+		.option(...termOption)
 		.option("--class <class>", "one class; all by default")
+		.option("--teacher <teacher>", "only this teacher's courses, by username or name")
 		.option(...yearOption)
+	addWriter<WithData & TermChoice & { class: string }>(
+		exports,
+		"journal",
+		"a class's students by dates for each subject, with topics and homework",
+		async (file, { lang, ...options }) => {
+			const courses = await withSchool(options, (school) => {
+				const span = termSpan(school, options)
+				return journalOfTerm(school, classNamed(school, options.class, span.year), span, lang)
+			})
+			await writeAsNamed(file, {
+				csv: () => journalCsv(courses, lang),
+				xlsx: () => journalWorkbook(courses, lang),
+			})
+			return [exportTexts.wrote({ file })]
+		},
+	)
+		.addOption(dataOption())
+		.requiredOption("--class <class>", "the class")
+		.option(...termOption)
+		.option(...yearOption)
+	addExport(exports, "unfinished", "the logs still to complete, by teacher", unfinishedGrid)
 	addExport(
 		exports,
 		"history",

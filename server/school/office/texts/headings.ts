@@ -15,6 +15,7 @@ export const sheetNames = phrases({
 	invoices: { en: "invoices", ru: "Счета", uz: "Hisoblar" },
 	renames: { en: "renames", ru: "Переименования", uz: "Qayta nomlash" },
 	examples: { en: "examples", ru: "Примеры", uz: "Namunalar" },
+	unfinished: { en: "unfinished", ru: "Незаполненные журналы", uz: "To‘ldirilmagan jurnallar" },
 	history: { en: "history", ru: "История", uz: "Tarix" },
 	payments: { en: "payments", ru: "Платежи", uz: "To‘lovlar" },
 })
@@ -58,6 +59,9 @@ const headings: Partial<Record<string, () => Phrase>> = phrases({
 	new: { en: "new", ru: "Стало", uz: "Yangi" },
 	average: { en: "average", ru: "Средний балл", uz: "O‘rtacha baho" },
 	attendance: { en: "attendance", ru: "Посещаемость", uz: "Davomat" },
+	topic: { en: "topic", ru: "Тема урока", uz: "Dars mavzusi" },
+	homework: { en: "homework", ru: "Домашнее задание", uz: "Uyga vazifa" },
+	missing: { en: "missing", ru: "Не заполнено", uz: "To‘ldirilmagan" },
 	device: { en: "device", ru: "Устройство", uz: "Qurilma" },
 	edited: { en: "edited", ru: "Изменено", uz: "O‘zgartirilgan" },
 	arrived: { en: "arrived", ru: "Получено", uz: "Qabul qilingan" },
