@@ -2,7 +2,9 @@ import { expect, test } from "vitest"
 import { sampleOffice } from "../../../testing/eachTest"
 import { officeClient } from "../../../testing/officeClient"
 import { passwordMatches } from "../../accounts/passwords"
+import { tablesOfRows } from "../../office/apart/importJob"
 import { setOfficePassword } from "../../office/clerks/accounts"
+import { importTables } from "../../office/import"
 
 const SHEETS = "/office/sheets"
 const NEW_TEACHER = { "Учителя.csv": "Логин;ФИО\nn1;<b>Aliyev</b> Sardor" }
@@ -35,4 +37,76 @@ test("an upload is previewed, is stored once when confirmed, and leaves slips th
 	expect((await press(clerk, later, "erase")).errors).toEqual({ printed: "Tick this box first." })
 	expect(slipsUrl(await press(clerk, later, "erase", { printed: "on" }))).toBeUndefined()
 	expect((await clerk.open(slipsUrl(done))).text).toContain("no longer kept")
+})
+
+test("problems are named by file, row and column, and the sound file beside them is not stored", async () => {
+	const { world, clerk } = await sampleOffice()
+	const page = await upload(clerk, {
+		...NEW_TEACHER,
+		"students.csv": "name,class\nOlimov Bek,7-Z",
+		"a.pdf": "%",
+	})
+	expect(page.texts("[data-kind=refusals] li")).toEqual([
+		expect.stringContaining("a.pdf: "),
+		expect.stringContaining('students.csv, row 2, column "class": '),
+	])
+	expect([page.$("main form").length, world.user("n1")]).toEqual([0, undefined])
+})
+
+test("no file, too many, or too many bytes is refused with the limit", async () => {
+	const { clerk } = await sampleOffice()
+	expect((await upload(clerk, {})).errors).toEqual({ files: "Choose a file first." })
+	const many = Object.fromEntries(Array.from({ length: 101 }, (_, at) => [`${at}.csv`, "x"]))
+	for (const files of [many, { "students.csv": Buffer.alloc(20 * 2 ** 20 + 1) }])
+		expect((await upload(clerk, files)).errors.form).toContain("100, and 20 MB")
+})
+
+test("a doubt must be ticked, and a preview that the school has overtaken is shown anew instead of stored", async () => {
+	const { world, clerk } = await sampleOffice()
+	const preview = await upload(clerk, {
+		"teachers.csv": "username,name\nt.math,Raximova Dilnoza\nn1,Olimov Bek",
+	})
+	expect(preview.texts("[data-kind=doubts] li")).toHaveLength(1)
+	expect((await press(clerk, preview, "confirm")).errors).toEqual({ checked: "Tick this box first." })
+
+	await importTables(world.school, tablesOfRows({ teachers: [{ username: "n1", name: "Olimov Bek" }] }))
+	const anew = await press(clerk, preview, "confirm", { checked: "on" })
+	expect(anew.errors.form).toContain("changed while you were reading")
+	expect([anew.text.includes("Olimov"), world.user("t.math").displayName]).toEqual([
+		false,
+		"Rahimova Dilnoza",
+	])
+	expect(anew.$("[name=checked]").is(":checked")).toBe(false)
+	await press(clerk, anew, "confirm", { checked: "on" })
+	expect(world.user("t.math").displayName).toBe("Raximova Dilnoza")
+})
+
+test("a preview is its own clerk's, and cannot be confirmed after going back", async () => {
+	const { world, clerk } = await sampleOffice()
+	const preview = await upload(clerk, NEW_TEACHER)
+	const account = { username: "other", password: "other-password" }
+	await setOfficePassword(world.school, account.username, account.password)
+	const other = officeClient(world.url)
+	await other.signIn(account)
+	expect((await other.open(preview.url)).title).toBe("This page is out of date")
+
+	expect(await press(clerk, preview, "cancel")).toMatchObject({
+		title: "Sheets",
+		notice: "Nothing was stored.",
+	})
+	expect((await press(clerk, preview, "confirm")).errors.form).toContain("no longer kept")
+	expect(world.user("n1")).toBeUndefined()
+})
+
+test("the downloaded school and the empty template load back with no change", async () => {
+	const { clerk } = await sampleOffice()
+	const [school, template] = await Promise.all(
+		["school", "template"].map((name) => clerk.open(`${SHEETS}/${name}`)),
+	)
+	expect(school.headers.get("content-disposition")).toContain("School%202027-01-18.xlsx")
+	const page = await upload(clerk, {
+		"School 2027-01-18.xlsx": school.bytes,
+		"Template.xlsx": template.bytes,
+	})
+	expect(page.title).toBe("Nothing would change")
 })
