@@ -39,7 +39,9 @@ export async function officePages(
 	server: FastifyInstance,
 	{ school, setup: { data, program }, webRoot }: PagesOptions,
 ): Promise<void> {
-	const tools = { data, runApart: createRunner(school, data, program) }
+	const closing = new AbortController()
+	server.addHook("onClose", async () => closing.abort())
+	const tools = { data, runApart: createRunner(school, data, program, closing.signal) }
 	repeatWhileOpen(server, HOUR, () => sweepBatches(school, data))
 	const style = stylesheet(
 		webRoot,

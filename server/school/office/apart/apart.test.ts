@@ -1,7 +1,7 @@
-import { readdirSync, statSync } from "node:fs"
+import { readdirSync, statSync, writeFileSync } from "node:fs"
 import { join } from "node:path"
 import { DAY, HOUR } from "@school-diary/core"
-import { expect, test } from "vitest"
+import { expect, onTestFinished, test } from "vitest"
 import { databaseIn } from "../../../plumbing/folder/dataFolder"
 import { BUILT } from "../../../testing/commandLine"
 import { sampleSchool, scratchFolder } from "../../../testing/eachTest"
@@ -17,10 +17,12 @@ const rows = {
 	],
 }
 
-async function start() {
+async function start(program = BUILT) {
 	const data = scratchFolder()
 	const world = await sampleSchool({ file: databaseIn(data) })
-	return { world, data, runApart: createRunner(world.school, data, BUILT) }
+	const closing = new AbortController()
+	onTestFinished(() => closing.abort())
+	return { world, data, runApart: createRunner(world.school, data, program, closing.signal) }
 }
 
 test("an import run apart stores what was previewed, and nothing else", async () => {
@@ -72,4 +74,36 @@ test("a job that the program lacks fails with its cause, and the next one runs",
 	const { runApart } = await start()
 	await expect(runApart({ name: "unknown", changesSchool: true }, null)).rejects.toThrow("no job named")
 	expect((await runApart(importJob, { source: { rows: {} } })).report.outcome).toBe("stored")
+})
+
+test("imports wait their turn, and those beyond a few are told to come back", async () => {
+	const { runApart } = await start()
+	const sent = await Promise.allSettled(
+		Array.from({ length: 9 }, () => runApart(importJob, { source: { rows } })),
+	)
+	const busy = expect.stringContaining("Try again in a minute")
+	expect(sent.map(({ value, reason }) => value?.usernames.length ?? reason.message)).toEqual([
+		2,
+		0,
+		0,
+		0,
+		0,
+		0,
+		0,
+		busy,
+		busy,
+	])
+})
+
+test("a process that dies fails its own job alone", async () => {
+	const program = join(scratchFolder(), "mortal.mjs")
+	writeFileSync(
+		program,
+		`process.on("message", ({ input }) => input === "die" ? process.exit(9) : process.send({ answer: { result: process.pid }, memory: 0 }))`,
+	)
+	const { runApart } = await start(program)
+	const first = await runApart(importJob, "live")
+	expect(await runApart(importJob, "live")).toBe(first)
+	await expect(runApart(importJob, "die")).rejects.toThrow("ended with 9")
+	expect(await runApart(importJob, "live")).not.toBe(first)
 })

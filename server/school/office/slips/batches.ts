@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto"
 import { existsSync, mkdirSync, readdirSync, readFileSync, renameSync, rmSync, writeFileSync } from "node:fs"
 import { join } from "node:path"
 import { DAY, HOUR } from "@school-diary/core"
-import { inArray } from "drizzle-orm"
+import { inArray, sql } from "drizzle-orm"
 import type { School } from "../../../plumbing/context"
 import { hasLeft } from "../../accounts/sessions"
 import { users } from "../../users/tables"
@@ -63,7 +63,7 @@ export function stillWorking(
 	{ db, clock }: School,
 	{ issued }: SlipBatch,
 ): { user: UserRow; password: string }[] {
-	const numbers = issued.map(({ userNo }) => userNo)
+	const numbers = sql`(select value from json_each(${JSON.stringify(issued.map(({ userNo }) => userNo))}))`
 	const holders = db.select().from(users).where(inArray(users.no, numbers)).all()
 	const byNumber = new Map(holders.map((user) => [user.no, user]))
 	return issued.flatMap(({ userNo, password, hash }) => {

@@ -26,6 +26,8 @@ import {
 	fullDate,
 	fullMoment,
 	Hint,
+	pageOf,
+	Pager,
 	ticked,
 	urlOf,
 	useVisit,
@@ -39,16 +41,19 @@ import { say } from "./texts"
 
 const ERASE = `${SHEETS}/erase-slips/:id`
 const NAMED = 3
+const BATCHES_SHOWN = 10
 
 interface Waiting {
 	batch: SlipBatch
 	names: string[]
 }
 
+/** Those not printed yet come first. */
 function waitingSlips({ school, tools }: Visit): Waiting[] {
 	return listBatches(tools.data)
 		.map((batch) => ({ batch, names: stillWorking(school, batch).map(({ user }) => user.displayName) }))
 		.filter(({ names }) => names.length > 0)
+		.sort((one, other) => Number("openedAt" in one.batch) - Number("openedAt" in other.batch))
 }
 
 function firstOf(names: string[]): Wordable {
@@ -100,15 +105,16 @@ function Batch({ batch, names }: Waiting): VNode {
 	)
 }
 
-export function WaitingSlips(): VNode | null {
+export function WaitingSlips({ page }: { page: number }): VNode | null {
 	const waiting = waitingSlips(useVisit())
 	if (waiting.length === 0) return null
 	return (
 		<Card title={say.slips()} id="slips">
 			<Hint text={say.howToPrintSlips({ days: SLIPS_KEPT_DAYS })} />
-			{waiting.map((one) => (
+			{pageOf(waiting, page, BATCHES_SHOWN).map((one) => (
 				<Batch {...one} />
 			))}
+			<Pager page={page} total={waiting.length} size={BATCHES_SHOWN} />
 		</Card>
 	)
 }

@@ -1,4 +1,5 @@
 import type { VNode } from "preact"
+import { z } from "zod"
 import { MB } from "../../office/sheets/limits"
 import { sheetNames } from "../../office/texts/headings"
 import { isEmptySchool, unloadedSheets } from "../../office/unloaded"
@@ -13,6 +14,7 @@ import {
 	importFiles,
 	LinkButton,
 	Notice,
+	pageNumber,
 	Row,
 	SHEET_FILES,
 	SHEET_TYPES,
@@ -61,7 +63,7 @@ function FirstSteps(): VNode {
 	)
 }
 
-function LoadedSchool(): VNode {
+function LoadedSchool({ page }: { page: number }): VNode {
 	const visit = useVisit()
 	return (
 		<>
@@ -81,16 +83,17 @@ function LoadedSchool(): VNode {
 					<UploadForm />
 				</Card>
 			</Columns>
-			<WaitingSlips />
+			<WaitingSlips page={page} />
 		</>
 	)
 }
 
 const startPage = definePage({
 	path: SHEETS,
-	answer: ({ school }) => ({
+	input: z.object({ page: pageNumber }),
+	answer: ({ school }, { page }) => ({
 		title: say.title(),
-		body: isEmptySchool(unloadedSheets(school.db)) ? <FirstSteps /> : <LoadedSchool />,
+		body: isEmptySchool(unloadedSheets(school.db)) ? <FirstSteps /> : <LoadedSchool page={page} />,
 	}),
 })
 
