@@ -22,13 +22,13 @@ export async function startOfficeSchool(options: Parameters<typeof startSampleSc
 	return Object.assign(world, {
 		data,
 		url: await world.listen(),
-		/** The record of changes in English, oldest first. */
+		/** The record of changes in English, oldest first, without the details under each line. */
 		record: () =>
 			world.school.db
 				.select()
 				.from(officeRecord)
 				.all()
-				.map(({ what }) => word(what, "en")),
+				.map(({ what }) => word(what, "en").split("\n")[0]),
 		async close() {
 			world.server.server.closeAllConnections()
 			await close()

@@ -47,3 +47,12 @@ export class Health {
 		}
 	}
 }
+
+const watched = new WeakMap<School, Health>()
+
+/** One for each school, so that every page and route tells the same. */
+export function healthOf(school: School): Health {
+	const health = watched.get(school) ?? new Health(school)
+	watched.set(school, health)
+	return health
+}

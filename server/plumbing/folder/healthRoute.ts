@@ -3,12 +3,12 @@ import { z } from "zod"
 import type { School } from "../context"
 import { OK, type Api } from "../http/api"
 import { repeatWhileOpen } from "../http/repeat"
-import { Health, TROUBLE_CODES } from "./health"
+import { healthOf, TROUBLE_CODES } from "./health"
 
 const troubleSchema = errorSchema.extend({ code: z.enum(TROUBLE_CODES) })
 
 export function healthRoutes(api: Api, school: School): void {
-	const health = new Health(school)
+	const health = healthOf(school)
 	repeatWhileOpen(api, MINUTE, async () => {
 		const trouble = await health.trouble()
 		// A failed backup logs itself, with its details.

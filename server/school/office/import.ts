@@ -18,6 +18,8 @@ export interface ImportOptions {
 	onProgress?: (step: Phrase) => void
 	/** Called just before the commit, so that no account exists whose generated password was not kept. */
 	keepPasswords?: (passwords: Credentials[], importId: string) => void
+	/** Called inside the transaction, and only if it changes something. */
+	onStore?: (report: ImportReport) => void
 }
 
 /** How often others may overtake an import before it gives up. */
@@ -44,10 +46,11 @@ export async function importTables(
 	options: ImportOptions = {},
 	readingProblems: Problems = new Problems(),
 ): Promise<ImportReport> {
-	const { fingerprint, keepPasswords, onProgress } = options
+	const { fingerprint, keepPasswords, onProgress, onStore } = options
 	const sheets = readSheets(tables, readingProblems)
 	const accounts = new NewAccounts()
-	function keepGenerated(importId: string): void {
+	function beforeCommit(report: ImportReport, importId: string): void {
+		onStore?.(report)
 		const { generated } = accounts
 		if (generated.length > 0) keepPasswords?.(generated, importId)
 	}
@@ -60,7 +63,7 @@ export async function importTables(
 				trial.problems.refusals.add(say.notAsPreviewed())
 			const report = reportOf(trial, options)
 			if (report.outcome !== "stored") return report
-			if (accounts.areSecured && (await trial.store(keepGenerated))) return report
+			if (accounts.areSecured && (await trial.store((id) => beforeCommit(report, id)))) return report
 		} finally {
 			trial.discard()
 		}

@@ -9,6 +9,7 @@ function placeholdersOf(template: string) {
 
 test("every phrase has the same placeholders in all three languages", async () => {
 	for (const load of Object.values(import.meta.glob("./texts/*.ts"))) await load()
+	await import("../../wiring/api/server")
 	const all = vi.mocked(phrases).mock.calls.flatMap(([byCode]) => Object.entries(byCode))
 	expect(all.length).toBeGreaterThan(200)
 	for (const [code, templates] of all) {

@@ -36,3 +36,10 @@ export function word(said: Wordable, language: Locale): string {
 		word(said.values[name] ?? null, language),
 	)
 }
+
+/** Several things to say as one, each on a line of its own. */
+export function inLines(lines: readonly Wordable[]): Phrase {
+	const template = lines.map((_line, index) => `{${index}}`).join("\n")
+	const templates = { en: template, ru: template, uz: template }
+	return { code: "lines", templates, values: Object.fromEntries(lines.entries()) }
+}

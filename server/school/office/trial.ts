@@ -16,7 +16,7 @@ import type { NewAccounts } from "./newAccounts"
 import { Problems } from "./problems"
 import type { ChangeLog } from "./report/changeLog"
 import type { Sheets } from "./sheets/rows"
-import { imports } from "./tables"
+import { imports, officeRecord } from "./tables"
 
 /** Thrown to take back what was being stored. */
 class Overtaken extends Error {}
@@ -27,7 +27,7 @@ function stagingFor(sheets: Sheets): Staging {
 		...(sheets.finals.length + sheets.renames.length === 0 ? [finals] : []),
 		...(sheets.invoices.length === 0 ? [invoices] : []),
 	]
-	return { inPlace: [...history, ...unwritten], scratch: [changes] }
+	return { inPlace: [...history, officeRecord, ...unwritten], scratch: [changes] }
 }
 
 /** The sheets, loaded into a private snapshot of the school. Nobody waits for it, and it can then be stored at once. */

@@ -11,15 +11,15 @@ import { createRunner } from "../office/apart/runApart"
 import { digest } from "../office/clerks/sessions"
 import { sweepBatches } from "../office/slips/batches"
 import { signInRoutes } from "./account/signIn"
-import { ROOT } from "./kit"
+import { ROOT, type Section } from "./kit"
 import { Site } from "./kit/site"
 import { stylesheet } from "./kit/style"
 import type { OfficeSetup } from "./kit/tools"
-import { SECTIONS } from "./sections"
 
 interface PagesOptions {
 	school: School
 	setup: OfficeSetup
+	sections: readonly Section[]
 	/** The web build, whose fonts the pages use. */
 	webRoot?: string
 }
@@ -37,7 +37,7 @@ const POLICY = {
 /** The office's pages. They run no script, and no browser or proxy may store one. */
 export async function officePages(
 	server: FastifyInstance,
-	{ school, setup: { data, program }, webRoot }: PagesOptions,
+	{ school, setup: { data, program }, sections, webRoot }: PagesOptions,
 ): Promise<void> {
 	const closing = new AbortController()
 	server.addHook("onClose", async () => closing.abort())
@@ -45,9 +45,9 @@ export async function officePages(
 	repeatWhileOpen(server, HOUR, () => sweepBatches(school, data))
 	const style = stylesheet(
 		webRoot,
-		SECTIONS.flatMap((section) => section.style ?? []),
+		sections.flatMap((section) => section.style ?? []),
 	)
-	const site = new Site(school, tools, SECTIONS, `${ROOT}/style.css?v=${digest(style).slice(0, 12)}`)
+	const site = new Site(school, tools, sections, `${ROOT}/style.css?v=${digest(style).slice(0, 12)}`)
 
 	server.removeAllContentTypeParsers()
 	await server.register(helmet, { contentSecurityPolicy: { useDefaults: false, directives: POLICY } })
@@ -69,7 +69,7 @@ export async function officePages(
 		throw new Refusal(404, "not_found", "There is no such page.")
 	})
 	signInRoutes(server, site)
-	for (const route of SECTIONS.flatMap((section) => section.routes)) {
+	for (const route of sections.flatMap((section) => section.routes)) {
 		if (route.method === "GET")
 			server.get(route.path, (request, reply) => site.answerPage(route, request, reply))
 		else server.post(route.path, (request, reply) => site.answerForm(route, request, reply))

@@ -7,13 +7,7 @@ import { peopleSection } from "./people/section"
 import { sheetsSection } from "./sheets/section"
 import type { Section } from "./kit"
 
+const OF_WORK = [sheetsSection, peopleSection, coverSection, journalsSection, moneySection, messagesSection]
+
 /** In the order of the navigation. */
-export const SECTIONS: readonly Section[] = [
-	homeSection,
-	sheetsSection,
-	peopleSection,
-	coverSection,
-	journalsSection,
-	moneySection,
-	messagesSection,
-]
+export const SECTIONS: readonly Section[] = [homeSection(OF_WORK), ...OF_WORK]

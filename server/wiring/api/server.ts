@@ -25,6 +25,7 @@ import { notificationRoutes } from "../../school/notifications/routes"
 import { nameplateRoutes } from "../../school/office/routes"
 import type { OfficeSetup } from "../../school/pages/kit/tools"
 import { officePages } from "../../school/pages/routes"
+import { SECTIONS } from "../../school/pages/sections"
 import { callbackRoutes } from "../../school/tuition/callbackRoutes"
 import { tuitionRoutes } from "../../school/tuition/routes"
 import { SYNC_WIRING } from "./views"
@@ -94,7 +95,12 @@ export function buildServer(school: School, options: ServerOptions = {}): Api {
 	void server.register(swagger, OPENAPI_OPTIONS)
 	void server.register((api: Api) => registerApi(api, school, options))
 	if (options.office)
-		void server.register(officePages, { school, setup: options.office, webRoot: options.webRoot })
+		void server.register(officePages, {
+			school,
+			setup: options.office,
+			sections: SECTIONS,
+			webRoot: options.webRoot,
+		})
 	if (options.webRoot) void server.register(serveWebApp, { root: options.webRoot })
 	return server
 }

@@ -2,11 +2,13 @@ import type { Locale } from "@school-diary/core"
 import type { Command } from "commander"
 import { openSchool } from "../../plumbing/context"
 import { hasSchool, openFolder } from "../../plumbing/folder/dataFolder"
+import { addToRecord } from "../../school/office/clerks/record"
 import { importPaths, makeRoomForImport, whyStopped } from "../../school/office/import"
 import { word } from "../../school/office/phrases"
 import type { ImportReport } from "../../school/office/report/report"
-import { wordReport, type WordedReport } from "../../school/office/report/wordReport"
+import { changesInBrief, wordReport, type WordedReport } from "../../school/office/report/wordReport"
 import { holdPasswordFiles, settlePasswordFiles } from "../../school/office/slips/files"
+import { say as ofRecord } from "../../school/office/texts/record"
 import { say } from "../../school/office/texts/running"
 import { dataOption, langOption, printable, type WithData } from "./options"
 
@@ -51,6 +53,7 @@ async function importInto(
 			confirm,
 			fingerprint,
 			onProgress: json ? undefined : (step): void => console.error(word(step, lang)),
+			onStore: (stored) => addToRecord(school, null, ofRecord.imported({ changes: changesInBrief(stored) })),
 			keepPasswords: (issued, id) => passwordFiles.push(...holdPasswordFiles(school, data, issued, id)),
 		})
 	} finally {

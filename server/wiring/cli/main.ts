@@ -6,6 +6,7 @@ import { explain } from "../../plumbing/database/faults"
 import { addExportCommands } from "./exportCommands"
 import { addImportCommand } from "./importCommand"
 import { addJobCommand } from "./jobCommand"
+import { addOfficeAccountCommand } from "./officeAccountCommand"
 import { printable } from "./options"
 import { addPeopleCommands } from "./peopleCommands"
 import { addServerCommands } from "./serverCommands"
@@ -21,6 +22,7 @@ addImportCommand(program)
 addJobCommand(program)
 addExportCommands(program)
 addPeopleCommands(program)
+addOfficeAccountCommand(program)
 
 try {
 	await program.parseAsync()

@@ -4,16 +4,18 @@ import type { Command } from "commander"
 import type { School } from "../../plumbing/context"
 import { hasLeft } from "../../school/accounts/sessions"
 import { accountNamed, resetPassword } from "../../school/office/accounts"
+import { addToRecord } from "../../school/office/clerks/record"
 import { schoolMoment } from "../../school/office/exports"
 import { repliesToOffice, sendOfficeAnnouncement, sendOfficeMessage } from "../../school/office/mail"
 import { readNameplate } from "../../school/office/nameplate"
 import type { Credentials } from "../../school/office/newAccounts"
-import { word } from "../../school/office/phrases"
+import { word, type Phrase } from "../../school/office/phrases"
 import { parseDate } from "../../school/office/sheets/dates"
 import { checkFileSize } from "../../school/office/sheets/limits"
 import { writePasswordFiles } from "../../school/office/slips/files"
 import { missingFromSlips } from "../../school/office/slips/page"
 import { checkPasswordList } from "../../school/office/slips/reprint"
+import { say } from "../../school/office/texts/record"
 import { dataOption, printable, readAs, withSchool, type WithData } from "./options"
 
 const REPLY_DAYS = 30
@@ -23,6 +25,10 @@ function printSlips(school: School, { data }: WithData, issued: Credentials[]): 
 	console.log(`${issued.length === 1 ? "Slip" : `${issued.length} slips`} to print: ${page}`)
 	const missing = missingFromSlips(readNameplate(school.db))
 	if (missing) console.error(word(missing, "en"))
+}
+
+function record(school: School, what: Phrase): Promise<void> {
+	return school.write(() => addToRecord(school, null, what))
 }
 
 export function addPeopleCommands(program: Command): void {
@@ -35,6 +41,7 @@ export function addPeopleCommands(program: Command): void {
 				const issued = await resetPassword(school, username)
 				console.log(`The new password of ${issued.username} is ${issued.password}`)
 				printSlips(school, options, [issued])
+				await record(school, say.passwordReset({ name: issued.name, username: issued.username }))
 				const user = accountNamed(school.db, username)
 				if (hasLeft(user, school.clock()))
 					console.error(`It will not sign in: this account's last day was ${user.activeUntil}.`)
@@ -65,9 +72,11 @@ export function addPeopleCommands(program: Command): void {
 		.requiredOption("--subject <text>", "the thread's subject")
 		.requiredOption("--body <text>", "the message")
 		.action(async (usernames: string[], options: WithData) => {
-			await withSchool(options, (school) =>
-				sendOfficeMessage(school, usernames, threadTextSchema.parse(options)),
-			)
+			const text = threadTextSchema.parse(options)
+			await withSchool(options, async (school) => {
+				await sendOfficeMessage(school, usernames, text)
+				await record(school, say.messageSent({ subject: text.subject, to: usernames }))
+			})
 			console.log("Sent.")
 		})
 
@@ -79,9 +88,11 @@ export function addPeopleCommands(program: Command): void {
 		.requiredOption("--body <text>", "the text")
 		.option("--class <class>", "one class; the whole school by default")
 		.action(async (options: WithData & { class?: string }) => {
-			await withSchool(options, (school) =>
-				sendOfficeAnnouncement(school, options.class, announcementTextSchema.parse(options)),
-			)
+			const text = announcementTextSchema.parse(options)
+			await withSchool(options, async (school) => {
+				await sendOfficeAnnouncement(school, options.class, text)
+				await record(school, say.announced({ title: text.title, to: options.class ?? say.wholeSchool() }))
+			})
 			console.log("Published.")
 		})
 

@@ -28,6 +28,7 @@ async function demo(address: Address): Promise<void> {
 	)
 	const { school, data } = await openDemoFolder(pages.settings)
 	const server = serverWithWebApp(school, data).addHook("onClose", pages.close)
+	scheduleBackups(server, school, data)
 	const url: string = await listen(server, school, address)
 	console.log(
 		`School Diary demo: ${url}\nThe school and its people are made up, and nothing is kept when it stops.\n`,

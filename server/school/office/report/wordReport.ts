@@ -1,5 +1,5 @@
 import type { Locale } from "@school-diary/core"
-import { word, type Phrase, type Wordable } from "../phrases"
+import { inLines, word, type Phrase, type Wordable } from "../phrases"
 import { headingOf } from "../texts/headings"
 import { changedThings, say } from "../texts/report"
 import type { Change, ChangeGroup, Detail, Finding, FindingGroup, ImportReport } from "./report"
@@ -111,4 +111,14 @@ export function wordReport(
 		sections: sections.filter(({ messages }) => messages.length > 0),
 		verdict: worded(verdictOf(report)),
 	}
+}
+
+const BRIEF_DETAILS = 10
+
+/** What an import changed, a line for each count and for its first few details. */
+export function changesInBrief({ changes }: ImportReport): Phrase {
+	const messages = changes.map((group) =>
+		ofChanges({ ...group, details: group.details.slice(0, BRIEF_DETAILS) }),
+	)
+	return inLines(messages.flatMap(({ text, items }) => [text, ...items]))
 }

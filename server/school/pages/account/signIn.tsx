@@ -1,8 +1,9 @@
 import type { FastifyInstance } from "fastify"
 import { z } from "zod"
-import { checkOfficePassword, endOfficeSession, openOfficeSession } from "../../office/clerks/sessions"
+import { officeUsernames } from "../../office/clerks/accounts"
+import { endOfficeSession, openOfficeSession } from "../../office/clerks/sessions"
 import { BadValue } from "../../office/problems"
-import { Card, Field, Form, ownUrl, readInput, type Fields } from "../kit"
+import { Card, Field, Form, Hint, Notice, ownUrl, readInput, type Fields } from "../kit"
 import { readBody } from "../kit/body"
 import { setCookie } from "../kit/caller"
 import { SIGN_IN, SIGN_OUT } from "../kit/shell"
@@ -16,9 +17,12 @@ export function signInRoutes(server: FastifyInstance, site: Site): void {
 
 	server.get(SIGN_IN, (request, reply) => {
 		const next = ownUrl((request.query as Fields).next)
-		if (site.callerOf(reply).clerk) return site.send(reply, { redirect: next })
+		const { clerk, t } = site.visitOf(reply)
+		if (clerk) return site.send(reply, { redirect: next })
 		const body = (
 			<Card>
+				{officeUsernames(school.db).length === 0 && <Notice tone="caution">{t(say.noAccounts())}</Notice>}
+				{/[?&]kept=/.test(next) && <Notice>{t(say.formWaits())}</Notice>}
 				<Form action={SIGN_IN} hidden={{ next }} submit={say.signIn()}>
 					<Field name="username" label={say.username()} autocomplete="username" required />
 					<Field
@@ -29,6 +33,8 @@ export function signInRoutes(server: FastifyInstance, site: Site): void {
 						required
 					/>
 				</Form>
+				<Hint text={say.forgotten()} />
+				<a href="/">{t(say.toDiary())}</a>
 			</Card>
 		)
 		return site.send(reply, { title: say.signInTitle(), body })
@@ -37,15 +43,13 @@ export function signInRoutes(server: FastifyInstance, site: Site): void {
 	server.post(SIGN_IN, async (request, reply) => {
 		const { fields } = await readBody(request)
 		site.checkOrigin(reply, fields)
-		const { browser } = site.callerOf(reply)
 		try {
-			const clerk = await checkOfficePassword(school, {
+			const token = await openOfficeSession(school, {
 				...readInput(credentials, fields),
-				address: request.ip,
-				browser,
+				...site.visitOf(reply).caller,
 			})
-			if (!clerk) throw new BadValue(say.wrong(), "password")
-			setCookie(reply, "session", await school.write(() => openOfficeSession(school, clerk, browser)))
+			if (!token) throw new BadValue(say.wrong(), "password")
+			setCookie(school, reply, "session", token)
 			return reply.redirect(ownUrl(fields.next), 303)
 		} catch (error) {
 			return site.sendBack(reply, fields, error)
@@ -55,7 +59,7 @@ export function signInRoutes(server: FastifyInstance, site: Site): void {
 	server.post(SIGN_OUT, async (request, reply) => {
 		site.checkOrigin(reply, (await readBody(request)).fields)
 		await endOfficeSession(school, site.callerOf(reply).session)
-		setCookie(reply, "session", "")
+		setCookie(school, reply, "session", "")
 		return reply.redirect(SIGN_IN, 303)
 	})
 }

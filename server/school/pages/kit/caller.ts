@@ -2,6 +2,7 @@ import { DAY, LOCALES, SECOND, type Locale } from "@school-diary/core"
 import type { FastifyReply, FastifyRequest } from "fastify"
 import type { School } from "../../../plumbing/context"
 import { clerkOfSession, digest, newSecret } from "../../office/clerks/sessions"
+import { readNameplate } from "../../office/nameplate"
 import { ROOT } from "./urls"
 import type { Fields } from "./visit"
 
@@ -17,14 +18,24 @@ export interface Caller {
 	language: Locale
 }
 
+/** The school's own address tells it too, for a proxy that sets no `X-Forwarded-Proto`. */
+function isOverHttps({ db }: School, { protocol, host }: FastifyRequest): boolean {
+	return protocol === "https" || readNameplate(db).address === `https://${host}`
+}
+
 /** The session's cookie ends with the browser. An empty value removes a cookie. */
-export function setCookie(reply: FastifyReply, kind: keyof typeof COOKIES, value: string): void {
+export function setCookie(
+	school: School,
+	reply: FastifyReply,
+	kind: keyof typeof COOKIES,
+	value: string,
+): void {
 	const lifetime = kind === "session" ? undefined : YEAR_IN_SECONDS
 	void reply.setCookie(COOKIES[kind], value, {
 		path: ROOT,
 		httpOnly: true,
 		sameSite: "lax",
-		secure: reply.request.protocol === "https",
+		secure: isOverHttps(school, reply.request),
 		maxAge: value ? lifetime : 0,
 	})
 }
@@ -39,10 +50,10 @@ export function readCaller(school: School, request: FastifyRequest, reply: Fasti
 	if (!browser) {
 		browser = newSecret()
 		// Another site's form comes without our cookies, and must not replace them.
-		if (request.method === "GET") setCookie(reply, "browser", browser)
+		if (request.method === "GET") setCookie(school, reply, "browser", browser)
 	}
 	const chosen = firstLocale((request.query as Fields).lang)
-	if (chosen) setCookie(reply, "language", chosen)
+	if (chosen) setCookie(school, reply, "language", chosen)
 	const accepted = request.headers["accept-language"]?.match(/\b[a-z]{2}\b/g) ?? []
 	const language = chosen ?? firstLocale(request.cookies[COOKIES.language], ...accepted) ?? "uz"
 	return { browser, session, clerk: session ? clerkOfSession(school, session) : null, language }

@@ -28,7 +28,7 @@ export type Answer =
 export interface Outcome {
 	/** What happened. It is null only when nothing changed, as on the way to a preview. */
 	notice: Phrase | null
-	/** The line for the record of changes: the notice by default, and null for none. */
+	/** The line for the record of changes: the notice by default, and null for none. Further lines are its details. */
 	record?: Phrase | null
 	/** Where to go: back to the form's page by default. */
 	to?: string

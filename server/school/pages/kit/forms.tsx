@@ -159,7 +159,14 @@ export function Field(props: FieldProps): VNode {
 
 export function TextArea(props: Labelled & { value?: string | null; rows?: number }): VNode {
 	const { typed, attributes, labelled } = useControl(props)
-	return labelled(<textarea {...attributes} rows={props.rows ?? 6} value={typed?.[0] ?? props.value ?? ""} />)
+	// HTML drops the first line break of a text area, so it gets one to drop.
+	const text = `\n${typed?.[0] ?? props.value ?? ""}`
+	return labelled(
+		<>
+			<textarea {...attributes} rows={props.rows ?? 6} value={text} />
+			<Hidden values={{ _long: props.name }} />
+		</>,
+	)
 }
 
 export function FileField(props: Labelled & { accept: string; multiple?: boolean }): VNode {

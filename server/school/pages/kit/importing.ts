@@ -2,11 +2,12 @@ import { randomUUID } from "node:crypto"
 import { HOUR } from "@school-diary/core"
 import { LRUCache } from "lru-cache"
 import { importJob, type FormRows, type ImportOutcome, type ImportSource } from "../../office/apart/importJob"
-import type { Phrase, Wordable } from "../../office/phrases"
+import { inLines, type Phrase, type Wordable } from "../../office/phrases"
 import { BadValue } from "../../office/problems"
 import type { ImportReport } from "../../office/report/report"
 import { tallyOf } from "../../office/report/wordReport"
 import { MB } from "../../office/sheets/limits"
+import { changesInBrief } from "../../office/report/wordReport"
 import { say as ofReport } from "../../office/texts/report"
 import type { FileLimits, Outcome, SentFile } from "./define"
 import { inPageWords, say } from "./importWords"
@@ -92,7 +93,8 @@ function conclude(visit: Visit, one: HeldImport): Outcome {
 	if (report.outcome !== "stored") return { notice: null, to: hold(visit, one) }
 	const to = slipsId || report.notes.length + fileNames.length > 0 ? hold(visit, one) : nextUrl(one)
 	if (report.changes.length === 0) return { notice: ofReport.nothingChanged(), record: null, to }
-	return { notice: typeof ending.notice === "function" ? ending.notice(one) : ending.notice, to }
+	const notice = typeof ending.notice === "function" ? ending.notice(one) : ending.notice
+	return { notice, record: inLines([notice, changesInBrief(report)]), to }
 }
 
 async function begin(

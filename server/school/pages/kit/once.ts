@@ -10,12 +10,16 @@ import { say } from "./texts"
 import { withQuery } from "./urls"
 import type { Fields, Visit } from "./visit"
 
+type SentForm = typeof officeForms.$inferSelect
+
 const REMEMBERED_FOR = 2 * DAY
 const DOUBLE_CLICK = 5 * SECOND
 
 /** Makes each form act once, however often it is sent, and remembers what it said. */
 export class SentForms {
 	private readonly running = new Map<string, Promise<string>>()
+	/** Those that acted just before the disk failed. The clerk must still hear that they did. */
+	private readonly unstored = new Map<string, SentForm>()
 
 	constructor(private readonly school: School) {}
 
@@ -32,8 +36,11 @@ export class SentForms {
 		return again ? [say.sentBefore(), notice] : [notice]
 	}
 
-	private find(key: string): typeof officeForms.$inferSelect | undefined {
-		return this.school.db.select().from(officeForms).where(eq(officeForms.key, key)).get()
+	private find(key: string): SentForm | undefined {
+		return (
+			this.unstored.get(key) ??
+			this.school.db.select().from(officeForms).where(eq(officeForms.key, key)).get()
+		)
 	}
 
 	private async run(key: string, visit: Visit, act: () => Outcome | Promise<Outcome>): Promise<string> {
@@ -59,9 +66,13 @@ export class SentForms {
 		}
 		const { notice, record = notice, to = visit.url } = outcome
 		const leadsTo = withQuery(to, { done: notice && key })
+		const done = { key, leadsTo, notice, sentAt: clock() }
 		await write(() => {
-			db.update(officeForms).set({ leadsTo, notice, sentAt: clock() }).where(own).run()
+			db.update(officeForms).set(done).where(own).run()
 			if (record) addToRecord(this.school, visit.clerk, record)
+		}).catch((error: unknown) => {
+			this.unstored.set(key, done)
+			visit.logError(error)
 		})
 		return leadsTo
 	}

@@ -72,7 +72,14 @@ function Header({ sections, askedUrl }: Frame): VNode {
 	)
 }
 
-function Refusal({ errors, placed }: { errors: FormError[]; placed: Set<FormError> }): VNode {
+interface RefusalProps {
+	errors: FormError[]
+	placed: Set<FormError>
+	/** Long texts whose form is gone from the page. */
+	stranded: string[]
+}
+
+function Refusal({ errors, placed, stranded }: RefusalProps): VNode {
 	const { t } = useVisit()
 	return (
 		<div class="notice alert no-print" role="alert">
@@ -80,6 +87,10 @@ function Refusal({ errors, placed }: { errors: FormError[]; placed: Set<FormErro
 				<b>{t(say.notDone())}</b> {placed.size > 0 && t(say.seeFields())}
 			</p>
 			{errors.map((error) => !placed.has(error) && <p class="cause">{t(error.cause)}</p>)}
+			{stranded.length > 0 && <b>{t(say.youWrote())}</b>}
+			{stranded.map((text) => (
+				<p class="written">{text}</p>
+			))}
 		</div>
 	)
 }
@@ -124,7 +135,13 @@ export function renderPage(visit: Visit, frame: Frame, view: View): string {
 							{frame.notices.map(t).join(" ")}
 						</div>
 					)}
-					{kept && kept.errors.length > 0 && <Refusal errors={kept.errors} placed={placed} />}
+					{kept && kept.errors.length > 0 && (
+						<Refusal
+							errors={kept.errors}
+							placed={placed}
+							stranded={body.includes(kept.formId) ? [] : kept.written}
+						/>
+					)}
 					<div class="stack" dangerouslySetInnerHTML={{ __html: body }} />
 				</main>
 			</body>

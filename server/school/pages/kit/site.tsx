@@ -1,48 +1,26 @@
 import { hash } from "node:crypto"
-import { DAY, FORMATS, schoolDate } from "@school-diary/core"
+import { FORMATS, schoolDate } from "@school-diary/core"
 import type { FastifyReply, FastifyRequest } from "fastify"
-import { LRUCache } from "lru-cache"
 import type { School } from "../../../plumbing/context"
-import { Refusal } from "../../../plumbing/http/refusal"
-import { digest, newSecret } from "../../office/clerks/sessions"
-import { word, type Wordable } from "../../office/phrases"
+import { digest } from "../../office/clerks/sessions"
+import { word } from "../../office/phrases"
 import { BadValue } from "../../office/problems"
 import { readBody } from "./body"
 import { csrfTokenOf, originOf, readCaller, type Caller } from "./caller"
 import type { Answer, FormRoute, PageRoute, Section } from "./define"
-import { BadForm } from "./input"
+import { explain, Forged } from "./explain"
+import { KeptForms } from "./kept"
 import { SentForms } from "./once"
 import { Card, LinkButton } from "./parts"
 import { renderPage, SIGN_IN } from "./shell"
 import { say } from "./texts"
 import type { OfficeTools } from "./tools"
 import { ownUrl, ROOT, withQuery } from "./urls"
-import type { Fields, FormError, KeptForm, Visit } from "./visit"
+import type { Fields, Visit } from "./visit"
 
 const HTML = "text/html; charset=utf-8"
 /** What the frame adds to an address for one showing. */
 const PASSING = { done: null, again: null, kept: null, lang: null }
-
-class Forged extends Error {}
-
-function explain(error: unknown): { status: number; errors: FormError[] } {
-	if (error instanceof BadForm) return { status: 400, errors: error.errors }
-	if (error instanceof BadValue)
-		return { status: 400, errors: [{ field: error.column, cause: error.phrase }] }
-	if (error instanceof Forged) return { status: 403, errors: [{ cause: say.forged() }] }
-	const status =
-		error instanceof Refusal ? error.status : ((error as { statusCode?: number }).statusCode ?? 500)
-	const causes: Record<number, Wordable> = {
-		404: say.notFound(),
-		413: say.tooLarge(),
-		429: say.busy(),
-		503: say.busy(),
-	}
-	return {
-		status,
-		errors: [{ cause: causes[status] ?? (status < 500 ? say.badRequest() : say.serverFault()) }],
-	}
-}
 
 function attachment(fileName: string): string {
 	const encoded = encodeURIComponent(fileName).replace(
@@ -56,11 +34,7 @@ function attachment(fileName: string): string {
 export class Site {
 	private readonly sent: SentForms
 	private readonly callers = new WeakMap<FastifyRequest, Caller>()
-	private readonly kept = new LRUCache<string, KeptForm>({
-		ttl: DAY,
-		maxSize: 8 * 2 ** 20,
-		sizeCalculation: (form): number => JSON.stringify(form).length,
-	})
+	private readonly kept = new KeptForms()
 
 	constructor(
 		readonly school: School,
@@ -91,7 +65,9 @@ export class Site {
 			today: schoolDate(school.clock()),
 			url: withQuery(ownUrl(url), PASSING),
 			csrfToken: csrfTokenOf(caller),
-			kept: this.kept.get(digest(caller.browser, (reply.request.query as Fields).kept)),
+			kept: this.kept.find(caller, reply.request.url),
+			caller: { address: reply.request.ip, browser: caller.browser, session: caller.session },
+			logError: (error) => reply.log.error(error),
 		}
 	}
 
@@ -136,18 +112,11 @@ export class Site {
 		return origin === "own"
 	}
 
-	/** Gives the address of the form's page, which shows it as it was typed. No password is kept. */
-	private keep(reply: FastifyReply, sent: Fields, errors: FormError[]): string {
-		const fields = Object.fromEntries(Object.entries(sent).filter(([name]) => !/^_|password/i.test(name)))
-		const kept = newSecret().slice(0, 12)
-		this.kept.set(digest(this.callerOf(reply).browser, kept), { formId: String(sent._form), fields, errors })
-		return withQuery(ownUrl(sent._from), { kept })
-	}
-
+	/** Leads back to the form's page, which shows it as it was typed. */
 	sendBack(reply: FastifyReply, sent: Fields, error: unknown): FastifyReply {
 		const { status, errors } = explain(error)
 		if (status >= 500) reply.log.error(error)
-		return reply.redirect(this.keep(reply, sent, errors), 303)
+		return reply.redirect(this.kept.keep(this.callerOf(reply), sent, errors), 303)
 	}
 
 	async answerPage(page: PageRoute, request: FastifyRequest, reply: FastifyReply): Promise<FastifyReply> {
@@ -171,7 +140,7 @@ export class Site {
 			if (isTooLarge) throw new BadValue(say.filesTooLarge({ count, megabytes: Math.round(bytes / 2 ** 20) }))
 
 			const visit = this.visitOf(reply, String(fields._from))
-			visit.keepTyped = (): string => this.keep(reply, fields, [])
+			visit.keepTyped = (): string => this.kept.keep(this.callerOf(reply), fields, [])
 			const typed = Object.fromEntries(Object.entries(fields).filter(([name]) => !name.startsWith("_")))
 			// The values are part of the key, so a form that was gone back to and changed is a new one.
 			const key = digest(

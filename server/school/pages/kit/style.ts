@@ -48,6 +48,7 @@ nav a, .back { text-decoration: none }
 .school { flex: 1 1 16rem; min-width: 0 }
 .school b { font-size: 1.125rem; margin-right: 8px }
 .clerk a { overflow-wrap: anywhere }
+.clerk .button { padding-inline: 8px; border: 0 }
 header nav a { color: var(--inkSoft) }
 header nav a:hover, header nav a[aria-current] { color: var(--brand) }
 .masthead [aria-current], .sections a, .tabs a { font-weight: 700 }

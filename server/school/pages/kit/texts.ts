@@ -89,6 +89,17 @@ export const say = phrases({
 		ru: "Сервер занят. Попробуйте через минуту.",
 		uz: "Server band. Bir daqiqadan so‘ng urinib ko‘ring.",
 	},
+	tooManyTries: {
+		en: "Too many wrong passwords. Try again in {minutes} min.",
+		ru: "Слишком много неверных паролей. Попробуйте через {minutes} мин.",
+		uz: "Parol juda ko‘p marta noto‘g‘ri kiritildi. {minutes} daqiqadan so‘ng urinib ko‘ring.",
+	},
+	diskFull: {
+		en: "The server’s disk is full, so nothing new can be saved. Tell whoever looks after the server at once.",
+		ru: "Диск сервера заполнен, и новые данные не сохраняются. Срочно сообщите тому, кто обслуживает сервер.",
+		uz: "Server diski to‘lgan, yangi ma’lumotlar saqlanmayapti. Serverga mas’ul xodimga darhol xabar bering.",
+	},
+	youWrote: { en: "What you wrote:", ru: "Ваш текст:", uz: "Siz yozgan matn:" },
 	serverFault: {
 		en: "The server could not do this. Try again, and if it fails again, tell whoever looks after the server.",
 		ru: "Сервер не смог это сделать. Попробуйте ещё раз, а если не выйдет, сообщите тому, кто обслуживает сервер.",

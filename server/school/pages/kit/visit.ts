@@ -19,6 +19,8 @@ export interface KeptForm {
 	formId: string
 	fields: Fields
 	errors: FormError[]
+	/** Its long texts, which are shown apart if the page no longer has the form. */
+	written: string[]
 }
 
 /** One request to the office's pages. */
@@ -37,6 +39,9 @@ export interface Visit {
 	/** What a form carries to show that this browser got it from us. */
 	csrfToken: string
 	kept?: KeptForm
+	/** The request's address, and the secrets in its cookies. */
+	caller: { address: string; browser: string; session: string }
+	logError: (error: unknown) => void
 	/** While a form acts: keeps what was typed, and gives the address of its page filled in with that. */
 	keepTyped?: () => string
 }
