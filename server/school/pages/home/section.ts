@@ -13,6 +13,7 @@ const STYLE = `
 .attention li:has(a:hover) { box-shadow: 0 0 0 2px }
 .record li { display: flex; flex-wrap: wrap; gap: 0 16px; padding: 10px 0; border-top: 1px solid var(--hairline); break-inside: avoid }
 .record li > p { flex: 0 1 19rem; min-width: 0 }
+.record b { display: inline-block }
 .record li > div { flex: 1 1 20rem }
 .record summary { width: fit-content; padding: 11px 0; color: var(--brand); cursor: pointer }`
 

@@ -54,8 +54,8 @@ export const say = phrases({
 	anyone: { en: "Anyone", ru: "Все", uz: "Hamma" },
 	onServer: { en: "On the server", ru: "На сервере", uz: "Serverda" },
 	mentions: { en: "Name or number", ru: "Имя или номер", uz: "Ism yoki raqam" },
-	from: { en: "From", ru: "С", uz: "Sanadan" },
-	until: { en: "Until", ru: "По", uz: "Sanagacha" },
+	from: { en: "From", ru: "С даты", uz: "Sanadan" },
+	until: { en: "Until", ru: "По дату", uz: "Sanagacha" },
 	details: { en: "Details", ru: "Подробнее", uz: "Batafsil" },
 	noChanges: {
 		en: "Nothing has been changed yet. Each change that the office makes will be listed here.",

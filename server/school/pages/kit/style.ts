@@ -30,7 +30,7 @@ ${Object.entries(TONES)
 const FRAME = `
 * { box-sizing: border-box; margin: 0 }
 body { font: 1rem/1.375 Nunito, system-ui, sans-serif; color: var(--ink); background: var(--canvas); overflow-wrap: break-word }
-h1 { font-size: 1.75rem; line-height: 1.2; min-width: 0 }
+h1 { font-size: 1.75rem; line-height: 1.2; min-width: 0; text-wrap: balance }
 h2 { font-size: 1.125rem }
 h3 { font-size: 1rem }
 a { color: var(--brand); text-underline-offset: 0.2em }
@@ -100,6 +100,8 @@ td .field { min-width: 11rem }
 .field > label, legend { padding: 0; font-size: 0.875rem; font-weight: 700 }
 .field > :is(input, select, textarea) { width: 100%; min-height: 44px; padding: 8px 12px; border: 1px solid var(--edge); border-radius: 12px; font: inherit; color: inherit; background: var(--panel) }
 .field > [aria-invalid] { border: 2px solid var(--alertInk) }
+.field > :focus-visible { outline-offset: -1px }
+.card > a:not(.button) { width: fit-content; padding-block: 11px; margin-block: -11px }
 textarea { resize: vertical }
 fieldset { min-width: 0; padding: 0; border: 0 }
 .choice { display: inline-flex; align-items: center; gap: 8px; min-width: 44px; min-height: 44px; margin-right: 16px; cursor: pointer }
