@@ -1,6 +1,6 @@
 import type { TFunction } from "i18next"
 
-export { FORMATS, type Format } from "@school-diary/core"
+export { FORMATS, schoolYearName, type Format } from "@school-diary/core"
 
 /** Joins the parts that are there with middle dots. */
 export function dotted(...parts: (string | null | undefined | false)[]): string {
@@ -35,8 +35,4 @@ const CLASS_NAME = /\b(\d{1,2}-[A-ZА-ЯЁ])(?![A-Za-zА-Яа-яЁё])/
 /** The pieces of a text, of which every second is a class's name, such as 7-B. */
 export function splitAtClassNames(text: string): string[] {
 	return text.split(CLASS_NAME)
-}
-
-export function schoolYearName(year: number): string {
-	return `${year}/${year + 1}`
 }

@@ -77,3 +77,7 @@ export const FORMATS: Record<Locale, Format> = {
 	ru: formatFor("ru"),
 	uz: formatFor("uz"),
 }
+
+export function schoolYearName(year: number): string {
+	return `${year}/${year + 1}`
+}

@@ -1,10 +1,10 @@
-import { attends, FORMATS, type Locale, type Term } from "@school-diary/core"
+import { attends, FORMATS, schoolYearName, type Locale, type Term } from "@school-diary/core"
 import { word, type Phrase } from "../phrases"
 import { journalWords, termNames } from "../texts/journals"
 import type { CourseJournal, JournalLesson, JournalRow } from "./classJournal"
 
 export function termTitle({ year, term }: { year: number; term: Term }): Phrase {
-	return journalWords.termOfYear({ term: termNames[term](), year: `${year}/${year + 1}` })
+	return journalWords.termOfYear({ term: termNames[term](), year: schoolYearName(year) })
 }
 
 export function courseTitle({ subjectName, group }: Pick<CourseJournal, "subjectName" | "group">): string {

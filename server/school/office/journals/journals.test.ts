@@ -1,3 +1,4 @@
+import { readFileSync } from "node:fs"
 import { read, utils } from "@e965/xlsx"
 import { DAY, needsCompleting } from "@school-diary/core"
 import { describe, expect, test } from "vitest"
@@ -95,6 +96,19 @@ describe("late changes", () => {
 		expect([0, world.school.clock() + 1].map((since) => countLateChanges(world.school.db, since))).toEqual([
 			1, 0,
 		])
+	})
+
+	test("an upgrade finds the saves that had arrived after their quarter's end", async () => {
+		const { world, save, put } = await inClass("2027-03-20", { now: "2027-03-20T18:59:59Z" })
+		await save({ s0701: 2 })
+		const held = saveOf(world, { s0702: 5 }, { baseVersion: 1 })
+		world.advance(1000)
+		await put(held)
+		const migration = new URL("../../../plumbing/database/migrations/0012_late_saves.sql", import.meta.url)
+		world.school.db.$client
+			.exec("drop index late_saves; alter table saves drop is_after_lock")
+			.exec(readFileSync(migration, "utf8"))
+		expect(lateChanges(world)).toMatchObject([{ marks: [{ after: { grade: 5 } }] }])
 	})
 
 	test("a former teacher's save is listed under their name", async () => {

@@ -14,7 +14,10 @@ export type BareMark = Omit<Mark, "comment">
 export interface LateChange {
 	save: SaveRow
 	teacherName: string
-	lesson: Pick<Lesson, "className" | "group" | "subjectName" | "date" | "period">
+	lesson: Pick<
+		Lesson,
+		"classGroupId" | "className" | "group" | "subjectId" | "subjectName" | "date" | "period"
+	>
 	marks: { studentName: string; before: BareMark; after: BareMark }[]
 	/** Texts keep no history, so these two name only what still stands as this save wrote it. */
 	texts: [LogText, string | null][]
