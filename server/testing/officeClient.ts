@@ -97,7 +97,9 @@ export function officeClient(origin: string, headers: Record<string, string> = {
 	}
 
 	const signIn = (account = CLERK) => submit("/office/sign-in", "/office/sign-in", account)
-	return { cookies, request, open, submit, signIn }
+	/** Stores the import that this page previews. */
+	const confirm = (preview: OfficePage) => submit(preview, `${preview.url.split("?")[0]}/confirm`)
+	return { cookies, request, open, submit, signIn, confirm }
 }
 
 export type OfficeClient = ReturnType<typeof officeClient>

@@ -14,20 +14,27 @@ import { changedColumns } from "./changedColumns"
 import type { ImportContext } from "./context"
 import { lessonsOfClass, namesOf, noteTaught, type HeldLesson } from "./lessonChanges"
 
-function lessonsNamed({ db, directory, problems }: ImportContext, row: Row<"substitutions">): HeldLesson[] {
-	const { id, name } = directory.classNamed(row.class, directory.yearFrom(row.date))
-	const named = lessonsOfClass(db, id, row.date, row.date).filter(
+/** Of one class's day: the lessons in a row's period and group, and those of them that the row changes. */
+export function lessonsMeant<
+	Held extends Pick<LessonRow, "period" | "group" | "retired" | "addedInFreePeriod">,
+>(day: Held[], row: Pick<Row<"substitutions">, "period" | "group">): { named: Held[]; current: Held[] } {
+	const named = day.filter(
 		({ period, group }) => period === row.period && (!row.group || group === row.group),
 	)
+	// A row whose lesson has since left the timetable does nothing, not even to a lesson that a teacher put in its place.
+	const timetabled = named.filter((lesson) => !lesson.addedInFreePeriod)
+	return { named, current: (timetabled.length > 0 ? timetabled : named).filter((lesson) => !lesson.retired) }
+}
+
+function lessonsNamed({ db, directory, problems }: ImportContext, row: Row<"substitutions">): HeldLesson[] {
+	const { id, name } = directory.classNamed(row.class, directory.yearFrom(row.date))
+	const { named, current } = lessonsMeant(lessonsOfClass(db, id, row.date, row.date), row)
 	if (named.length === 0)
 		throw new BadValue(
 			say.noSuchLesson({ className: [name, row.group].join(" ").trim(), period: row.period, date: row.date }),
 			"period",
 		)
 
-	// A row whose lesson has since left the timetable does nothing, not even to a lesson that a teacher put in its place.
-	const timetabled = named.filter((lesson) => !lesson.addedInFreePeriod)
-	const current = (timetabled.length > 0 ? timetabled : named).filter((lesson) => !lesson.retired)
 	const gone =
 		current.length === 0 &&
 		(row.teacher || row.subject || row.room) &&

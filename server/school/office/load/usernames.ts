@@ -24,9 +24,9 @@ import type { RowYears } from "./years"
 export type Named<PersonRow> = PersonRow & { username: string }
 type AnyRow = Row<"teachers"> & Partial<Row<"students">>
 
-const NAMESAKES_SHOWN = 5
+export const NAMESAKES_SHOWN = 5
 
-function describeUser({ db, now }: ImportContext, user: UserRow): Wordable {
+export function describeUser({ db, now }: Pick<ImportContext, "db" | "now">, user: UserRow): Wordable {
 	const { displayName: name, username, activeUntil: until } = user
 	if (hasLeft(user, now)) return say.personWhoLeft({ name, username, until })
 	return fullTitle(user, staysOf(db, user.id).at(-1)?.className)

@@ -1,10 +1,13 @@
-import { phrases } from "../../office/phrases"
-import { definePage, type Section } from "../kit"
-
-const say = phrases({ title: { en: "People", ru: "Люди", uz: "Odamlar" } })
+import type { Section } from "../kit"
+import { addRoutes } from "./add"
+import { changeForms } from "./changes"
+import { listPage } from "./list"
+import { PEOPLE } from "./paths"
+import { personPage } from "./person"
+import { say } from "./texts"
 
 export const peopleSection: Section = {
 	title: say.title(),
-	path: "/office/people",
-	routes: [definePage({ path: "/office/people", answer: () => ({ title: say.title(), body: null }) })],
+	path: PEOPLE,
+	routes: [listPage, personPage, ...addRoutes, ...changeForms],
 }

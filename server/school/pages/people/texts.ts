@@ -1,0 +1,168 @@
+import { phrases } from "../../office/phrases"
+
+export const say = phrases({
+	title: { en: "People", ru: "Люди", uz: "Odamlar" },
+	sought: {
+		en: "Part of a name or username",
+		ru: "Часть имени или логина",
+		uz: "Ism yoki loginning bir qismi",
+	},
+	among: { en: "Among", ru: "Где искать", uz: "Qayerdan" },
+	everyone: { en: "Everyone", ru: "Вся школа", uz: "Butun maktab" },
+	teachers: { en: "Teachers", ru: "Учителя", uz: "O‘qituvchilar" },
+	leavers: { en: "Those who have left", ru: "Выбывшие", uz: "Ketganlar" },
+	find: { en: "Find", ru: "Найти", uz: "Topish" },
+	found: { en: "Found: {count}", ru: "Найдено: {count}", uz: "Topildi: {count}" },
+	nobody: {
+		en: "Nobody was found. Try a shorter part of the name, or look among everyone.",
+		ru: "Никого не найдено. Попробуйте часть имени покороче или поищите во всей школе.",
+		uz: "Hech kim topilmadi. Ismning qisqaroq qismini yozing yoki butun maktabdan qidiring.",
+	},
+	nobodyYet: {
+		en: "There is nobody here yet. Load the school’s lists under Sheets, or add people one at a time.",
+		ru: "Здесь пока никого нет. Загрузите списки школы в разделе «Таблицы» или добавьте людей по одному.",
+		uz: "Hozircha hech kim yo‘q. Maktab ro‘yxatlarini «Jadvallar» bo‘limida yuklang yoki odamlarni bittalab qo‘shing.",
+	},
+	name: { en: "Full name", ru: "ФИО", uz: "F.I.Sh." },
+	surnameFirst: { en: "Begin with the surname.", ru: "Начните с фамилии.", uz: "Familiyadan boshlang." },
+	username: { en: "Username", ru: "Логин", uz: "Login" },
+	class: { en: "Class", ru: "Класс", uz: "Sinf" },
+	groups: { en: "Groups", ru: "Группы", uz: "Guruhlar" },
+	student: { en: "Student", ru: "Ученик", uz: "O‘quvchi" },
+	teacher: { en: "Teacher", ru: "Учитель", uz: "O‘qituvchi" },
+	role: { en: "Role", ru: "Кто", uz: "Kim" },
+	slipLanguage: { en: "Language of the slip", ru: "Язык карточки", uz: "Varaqcha tili" },
+	uz: { en: "Uzbek", ru: "Узбекский", uz: "O‘zbekcha" },
+	ru: { en: "Russian", ru: "Русский", uz: "Ruscha" },
+	en: { en: "English", ru: "Английский", uz: "Inglizcha" },
+	firstDay: { en: "First day", ru: "Первый день", uz: "Birinchi kun" },
+	lastDay: { en: "Last day", ru: "Последний день", uz: "Oxirgi kun" },
+	lastDayIs: { en: "Last day: {date}", ru: "Последний день: {date}", uz: "Oxirgi kun: {date}" },
+
+	addStudent: { en: "Add a student", ru: "Добавить ученика", uz: "O‘quvchi qo‘shish" },
+	addTeacher: { en: "Add a teacher", ru: "Добавить учителя", uz: "O‘qituvchi qo‘shish" },
+	add: { en: "Add", ru: "Добавить", uz: "Qo‘shish" },
+	slipFollows: {
+		en: "A username and password are made for them, on a slip that you print next.",
+		ru: "Логин и пароль создаются сами. Карточку с ними можно будет сразу распечатать.",
+		uz: "Login va parol o‘zi yaratiladi. Ular yozilgan varaqchani darhol chop etishingiz mumkin.",
+	},
+	lessonsComeLater: {
+		en: "To give them lessons, load a new timetable under Sheets.",
+		ru: "Чтобы дать учителю уроки, загрузите новое расписание в разделе «Таблицы».",
+		uz: "O‘qituvchiga dars berish uchun «Jadvallar» bo‘limida yangi dars jadvalini yuklang.",
+	},
+	noClasses: {
+		en: "There is no class to join yet. Load the quarters and classes under Sheets first.",
+		ru: "Классов пока нет. Сначала загрузите четверти и классы в разделе «Таблицы».",
+		uz: "Hozircha sinflar yo‘q. Avval «Jadvallar» bo‘limida choraklar va sinflarni yuklang.",
+	},
+	isSomeoneElse: { en: "This is someone else", ru: "Это другой человек", uz: "Bu boshqa odam" },
+	admitted: {
+		en: "{name} is added to {className} from {date}.",
+		ru: "{name}: зачисление в {className} с {date}.",
+		uz: "{name} {date}dan {className} sinfiga qo‘shildi.",
+	},
+	hired: {
+		en: "{name} is added as a teacher.",
+		ru: "Добавлен учитель: {name}.",
+		uz: "{name} o‘qituvchi sifatida qo‘shildi.",
+	},
+
+	details: { en: "Name and username", ru: "Имя и логин", uz: "Ism va login" },
+	save: { en: "Save", ru: "Сохранить", uz: "Saqlash" },
+	corrected: {
+		en: "{person} is corrected. Name: {name}. Language: {language}.",
+		ru: "{person}: данные исправлены. ФИО: {name}. Язык: {language}.",
+		uz: "{person} ma’lumotlari tuzatildi. F.I.Sh.: {name}. Til: {language}.",
+	},
+	changeUsername: { en: "Change the username", ru: "Изменить логин", uz: "Loginni o‘zgartirish" },
+	passwordStays: {
+		en: "The password stays, and so do the devices that are signed in.",
+		ru: "Пароль не изменится, и заново входить на устройствах не придётся.",
+		uz: "Parol o‘zgarmaydi, qurilmalarda qayta kirish shart emas.",
+	},
+	usernameChanged: {
+		en: "{person} now has the username {username}.",
+		ru: "{person}: новый логин — {username}.",
+		uz: "{person}: yangi login — {username}.",
+	},
+
+	stays: { en: "Classes and groups", ru: "Классы и группы", uz: "Sinflar va guruhlar" },
+	teaches: { en: "Teaches", ru: "Преподаёт", uz: "Dars beradi" },
+	homeroom: { en: "Homeroom teacher of", ru: "Классный руководитель", uz: "Sinf rahbari" },
+	moveTitle: {
+		en: "Move to another class or group",
+		ru: "Перевод в другой класс или группу",
+		uz: "Boshqa sinf yoki guruhga o‘tkazish",
+	},
+	move: { en: "Move", ru: "Перевести", uz: "O‘tkazish" },
+	readmit: { en: "Enrol again", ru: "Зачислить снова", uz: "Qayta qabul qilish" },
+	moved: {
+		en: "{person} is in {place} from {date}.",
+		ru: "{person}: с {date} — {place}.",
+		uz: "{person}: {date}dan — {place}.",
+	},
+	undoMove: {
+		en: "Take back the move to {place}",
+		ru: "Отменить перевод в {place}",
+		uz: "O‘tkazishni bekor qilish: {place}",
+	},
+	moveUndone: {
+		en: "{person}: the move of {date} is taken back.",
+		ru: "{person}: перевод с {date} отменён.",
+		uz: "{person}: {date}dagi o‘tkazish bekor qilindi.",
+	},
+	firstDayIn: { en: "First day in {place}", ru: "Первый день в {place}", uz: "Birinchi kun: {place}" },
+	correctDate: { en: "Correct the date", ru: "Исправить дату", uz: "Sanani tuzatish" },
+
+	leaving: { en: "Leaving the school", ru: "Выбытие из школы", uz: "Maktabdan ketish" },
+	afterLastDay: {
+		en: "After the last day the account no longer signs in. Grades, logs and messages are kept.",
+		ru: "После последнего дня войти в аккаунт нельзя. Оценки, журналы и сообщения сохраняются.",
+		uz: "Oxirgi kundan keyin hisobga kirib bo‘lmaydi. Baholar, jurnallar va xabarlar saqlanadi.",
+	},
+	end: { en: "Set the last day", ru: "Сохранить дату выбытия", uz: "Oxirgi kunni saqlash" },
+	undoEnd: { en: "Take back the leaving", ru: "Отменить выбытие", uz: "Ketishni bekor qilish" },
+	ended: {
+		en: "{person}: the last day is {date}.",
+		ru: "{person}: последний день — {date}.",
+		uz: "{person}: oxirgi kun — {date}.",
+	},
+	endUndone: {
+		en: "{person} stays at the school.",
+		ru: "{person} остаётся в школе.",
+		uz: "{person} maktabda qoladi.",
+	},
+
+	access: { en: "Password and devices", ru: "Пароль и устройства", uz: "Parol va qurilmalar" },
+	device: { en: "Device", ru: "Устройство", uz: "Qurilma" },
+	lastSeen: { en: "Last seen", ru: "Последний раз в сети", uz: "Oxirgi faollik" },
+	noDevices: {
+		en: "No device is signed in.",
+		ru: "Вход не выполнен ни на одном устройстве.",
+		uz: "Hech bir qurilmada kirilmagan.",
+	},
+	agreeToReset: {
+		en: "The old password will stop working, and every device will be signed out",
+		ru: "Старый пароль перестанет действовать, на всех устройствах придётся войти заново",
+		uz: "Eski parol ishlamay qoladi, barcha qurilmalarda qayta kirish kerak bo‘ladi",
+	},
+	tickFirst: { en: "Tick the box first.", ru: "Сначала поставьте отметку.", uz: "Avval belgi qo‘ying." },
+	reset: { en: "Issue a new password", ru: "Выдать новый пароль", uz: "Yangi parol berish" },
+	wasReset: {
+		en: "{person} has a new password, and every device is signed out.",
+		ru: "{person}: выдан новый пароль, выполнен выход на всех устройствах.",
+		uz: "{person}: yangi parol berildi, barcha qurilmalardan chiqildi.",
+	},
+	accountClosed: {
+		en: "The account is closed, so no password signs in. Take back the leaving first.",
+		ru: "Аккаунт закрыт, и никакой пароль не подойдёт. Сначала отмените выбытие.",
+		uz: "Hisob yopilgan, hech qanday parol bilan kirib bo‘lmaydi. Avval ketishni bekor qiling.",
+	},
+	openSlip: {
+		en: "Open the slip to print",
+		ru: "Открыть карточку для печати",
+		uz: "Varaqchani chop etish uchun ochish",
+	},
+})
