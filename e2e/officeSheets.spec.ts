@@ -12,9 +12,10 @@ const test = base.extend({
 	/** The built command on an empty data folder, with the sign-in that `office-account` printed. */
 	served: async ({}, provide) => {
 		const data = mkdtempSync(join(tmpdir(), "school-diary-"))
-		const server = await startCommand(["serve", "--data", data])
 		const { stdout } = await runCommand("office-account", "zavuch", "--data", data)
-		await provide({ ...server, data, account: { username: "zavuch", password: /password is (\S+)/.exec(stdout)[1] } })
+		const account = { username: "zavuch", password: /password is (\S+)/.exec(stdout)[1] }
+		const server = await startCommand(["serve", "--data", data])
+		await provide({ ...server, data, account })
 		await server.stop()
 		rmSync(data, { recursive: true })
 	},
@@ -36,10 +37,22 @@ function filledIn(template: Buffer, secondClass: string) {
 			["", "Семёнов Артём", "5-А", "", "", "", "ru"],
 			["", "Yo‘ldosheva Ra’no", secondClass],
 		],
-		Расписание: ["Пн", "Вт", "Ср", "Чт", "Пт", "Сб"].map((day) => ["5-А", day, 1, "Математика", "Соколова Ирина", "204"]),
+		Расписание: ["Пн", "Вт", "Ср", "Чт", "Пт", "Сб"].map((day) => [
+			"5-А",
+			day,
+			1,
+			"Математика",
+			"Соколова Ирина",
+			"204",
+		]),
 	}
-	for (const [name, rows] of Object.entries(tabs)) utils.sheet_add_aoa(book.Sheets[name], rows, { origin: "A2" })
-	return { name: "Наша школа.xlsx", mimeType: "application/octet-stream", buffer: write(book, { type: "buffer" }) }
+	for (const [name, rows] of Object.entries(tabs))
+		utils.sheet_add_aoa(book.Sheets[name], rows, { origin: "A2" })
+	return {
+		name: "Наша школа.xlsx",
+		mimeType: "application/octet-stream",
+		buffer: write(book, { type: "buffer" }),
+	}
 }
 
 async function upload(page, files) {
@@ -47,7 +60,11 @@ async function upload(page, files) {
 	await page.getByRole("button", { name: "Загрузить и проверить" }).click({ timeout: 60_000 })
 }
 
-test("a clerk goes from an empty data folder to a student's first sign-in, in Russian", async ({ served, page, browser }) => {
+test("a clerk goes from an empty data folder to a student's first sign-in, in Russian", async ({
+	served,
+	page,
+	browser,
+}) => {
 	test.slow()
 	await page.goto(`${served.url}/office`)
 	await signInToOffice(page, served.account)
@@ -75,11 +92,18 @@ test("a clerk goes from an empty data folder to a student's first sign-in, in Ru
 	await expect(page.getByRole("status")).toContainText("Загружено из Наша школа.xlsx")
 	await checkLooks(page, "sheets-done")
 
-	const [slips] = await Promise.all([page.waitForEvent("popup"), page.getByRole("link", { name: "Открыть для печати" }).click()])
+	const [slips] = await Promise.all([
+		page.waitForEvent("popup"),
+		page.getByRole("link", { name: "Открыть для печати" }).click(),
+	])
 	await expect(slips.getByRole("article")).toHaveCount(3)
 	const printed = await slips.pdf({ preferCSSPageSize: true, path: "test-results/screens/office-slips.pdf" })
 	expect(printed.toString("latin1").match(/\/Type \/Page\b/g)).toHaveLength(2)
-	const [username, password] = await slips.getByRole("article").filter({ hasText: "Семёнов Артём" }).locator("code").allInnerTexts()
+	const [username, password] = await slips
+		.getByRole("article")
+		.filter({ hasText: "Семёнов Артём" })
+		.locator("code")
+		.allInnerTexts()
 
 	await page.getByRole("link", { name: "Продолжить" }).click()
 	await expect(page.getByText("Хранятся до")).toBeVisible()
@@ -89,7 +113,10 @@ test("a clerk goes from an empty data folder to a student's first sign-in, in Ru
 	await expect(page.getByRole("status")).toContainText("стёрто карточек: 3")
 	expect(readdirSync(join(served.data, "slips"))).toEqual([])
 
-	const phone = new Phone(await browser.newPage({ locale: "ru", viewport: { width: 360, height: 740 } }), "ru")
+	const phone = new Phone(
+		await browser.newPage({ locale: "ru", viewport: { width: 360, height: 740 } }),
+		"ru",
+	)
 	await phone.page.goto(served.url)
 	await expect(phone.text("Школа «Пример» № 5")).toBeVisible()
 	await phone.submitCredentials(username, password)
@@ -99,7 +126,10 @@ test("a clerk goes from an empty data folder to a student's first sign-in, in Ru
 	await phone.page.close()
 })
 
-test("several files are previewed together, and a doubt is confirmed only once it is ticked", async ({ office, world }) => {
+test("several files are previewed together, and a doubt is confirmed only once it is ticked", async ({
+	office,
+	world,
+}) => {
 	const csv = (name, text) => ({ name, mimeType: "text/csv", buffer: Buffer.from(text) })
 	await office.getByRole("link", { name: "Таблицы", exact: true }).click()
 	await upload(office, [
@@ -109,6 +139,9 @@ test("several files are previewed together, and a doubt is confirmed only once i
 		csv("Замены.csv", "Дата;Класс;Урок;Отменён\n25.01.2027;7-A;1;да"),
 	])
 	await expect(office.locator("[data-kind=doubts]")).toContainText("станет Raximova Dilnoza")
+	await expect(office.locator("[data-kind=changes]")).toContainText(
+		/II четверть 2026 года.*650\s000\sсум.*1 февраля 2027/,
+	)
 	await checkLooks(office, "sheets-doubts")
 	const confirm = office.getByRole("button", { name: "Подтвердить и сохранить" })
 	await confirm.click()

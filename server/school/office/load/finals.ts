@@ -7,6 +7,7 @@ import { finalGradesOf } from "../../grades/finals"
 import { finals } from "../../grades/tables"
 import { BadValue } from "../problems"
 import type { Row } from "../sheets/rows"
+import { say as ofCalendar } from "../texts/calendar"
 import { say } from "../texts/finals"
 import { changeBetween } from "./changedColumns"
 import type { ImportContext } from "./context"
@@ -53,7 +54,7 @@ export function loadFinals(context: ImportContext, rows: Row<"finals">[]): void 
 				context.record({
 					what: "final grades",
 					change: changeBetween(old, grade),
-					name: [displayName, subject, `${term} ${year}`],
+					name: [displayName, subject, ofCalendar.quarter({ term, year })],
 					columns: { grade: [old, grade] },
 				})
 				hasChanged = true

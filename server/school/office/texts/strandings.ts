@@ -18,7 +18,7 @@ export const say = phrases({
 	},
 	finalsWithoutQuarter: {
 		en: "{term} of {year} is removed, but its finals stay until a finals sheet removes them. Finals: {count}.",
-		ru: "Четверть {term} {year} года удалена, но её итоговые остаются, пока их не удалят в таблице итоговых. Оценок: {count}.",
+		ru: "{term} {year} года удалена, но её итоговые остаются, пока их не удалят в таблице итоговых. Оценок: {count}.",
 		uz: "{year}-yil {term} o‘chirildi, ammo yakuniy baholari o‘z jadvalida o‘chirilmaguncha qoladi. Baholar: {count}.",
 	},
 })

@@ -1,6 +1,8 @@
-import { dateSchema } from "@school-diary/core"
-import { fullDate } from "../../office/figures"
+import { dateSchema, TERMS, type Locale } from "@school-diary/core"
+import { fullDate, money } from "../../office/figures"
 import { phrases, type Phrase, type Wordable } from "../../office/phrases"
+import { termNames } from "../../office/texts/journals"
+import { LANGUAGE_NAMES } from "./shell"
 
 export const say = phrases({
 	noFiles: { en: "Choose a file first.", ru: "Сначала выберите файл.", uz: "Avval faylni tanlang." },
@@ -51,6 +53,16 @@ const IN_FORMS: Rewordings = {
 		ru: "Идёт {running} учебный год, и уже загружен {later}. Укажите, с какой даты действует изменение.",
 		uz: "{running}-o‘quv yili davom etmoqda, {later}-yil ham yuklangan. O‘zgarish qaysi sanadan boshlanishini ko‘rsating.",
 	},
+	busyWithAddedLesson: {
+		en: "{busy} Its teacher added that lesson.",
+		ru: "{busy} Этот урок добавил сам учитель.",
+		uz: "{busy} U darsni o‘qituvchining o‘zi qo‘shgan.",
+	},
+	busyWithSubstitution: {
+		en: "{busy} That is a substitution: take it back first.",
+		ru: "{busy} Это замена: сначала отмените её.",
+		uz: "{busy} Bu almashtirish: avval uni bekor qiling.",
+	},
 	yearIsOver: {
 		en: "This would change the year {year}, which ended on {end}. Check the date, or load the next year’s terms and classes first.",
 		ru: "Это изменило бы {year} учебный год, который закончился {end}. Проверьте дату или сначала загрузите четверти и классы следующего года.",
@@ -58,15 +70,26 @@ const IN_FORMS: Rewordings = {
 	},
 }
 
-/** What the importer said, as a page says it: with dates in the app's form, and no word of commands. */
+/** A value that the importer gives as a sheet would hold it, such as q2, uz or 650000.00. */
+function spelledOut({ values }: Phrase, name: string, value: string): Wordable | undefined {
+	const column = ((values.column ?? values.label) as Phrase | undefined)?.code
+	// A cell that is quoted stays as it was typed.
+	if (name === "text") return value
+	if (name === "term") return TERMS.filter((term) => term === value).map((term) => termNames[term]())[0]
+	if (column === "locale") return LANGUAGE_NAMES[value as Locale]
+	return (column ?? name) === "amount" && /^\d+\.\d\d$/.test(value)
+		? money(Number(value.replace(".", "")))
+		: undefined
+}
+
+/** What the importer said, as a page says it: with dates and money in the app's form, and no word of commands. */
 export function inPageWords(said: Wordable, from: "form" | "files"): Wordable {
 	if (typeof said === "string") return dateSchema.safeParse(said).success ? fullDate(said) : said
 	if (said === null || typeof said !== "object") return said
 	if (!("code" in said)) return said.map((item) => inPageWords(item, from))
-	// A `text` is a cell quoted as it was typed.
 	const values = Object.entries(said.values).map(([name, value]) => [
 		name,
-		name === "text" ? value : inPageWords(value, from),
+		(typeof value === "string" && spelledOut(said, name, value)) || inPageWords(value, from),
 	])
 	const templates = (from === "form" ? IN_FORMS : ON_PAGES)[said.code] ?? said.templates
 	return { ...said, templates, values: Object.fromEntries(values) }

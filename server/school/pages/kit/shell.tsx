@@ -13,7 +13,7 @@ export const SIGN_IN = `${ROOT}/sign-in`
 export const SIGN_OUT = `${ROOT}/sign-out`
 export const ACCOUNT = `${ROOT}/account`
 
-const LANGUAGE_NAMES: Record<Locale, string> = { uz: "O‘zbekcha", ru: "Русский", en: "English" }
+export const LANGUAGE_NAMES: Record<Locale, string> = { uz: "O‘zbekcha", ru: "Русский", en: "English" }
 
 export interface Frame {
 	sections: readonly Section[]
