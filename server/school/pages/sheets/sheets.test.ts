@@ -2,9 +2,11 @@ import { expect, test } from "vitest"
 import { sampleOffice } from "../../../testing/eachTest"
 import { officeClient } from "../../../testing/officeClient"
 import { passwordMatches } from "../../accounts/passwords"
+import { resetPassword } from "../../office/accounts"
 import { tablesOfRows } from "../../office/apart/importJob"
 import { setOfficePassword } from "../../office/clerks/accounts"
 import { importTables } from "../../office/import"
+import { keepSlips } from "../../office/slips/batches"
 
 const SHEETS = "/office/sheets"
 const NEW_TEACHER = { "Учителя.csv": "Логин;ФИО\nn1;<b>Aliyev</b> Sardor" }
@@ -109,4 +111,12 @@ test("the downloaded school and the empty template load back with no change", as
 		"Template.xlsx": template.bytes,
 	})
 	expect(page.title).toBe("Nothing would change")
+})
+
+test("a whole school's slips are drawn too, until their passwords change", async () => {
+	const { world, clerk } = await sampleOffice()
+	const id = keepSlips(world.school, world.data, Array(1500).fill(await resetPassword(world.school, "s0701")))
+	expect((await (await clerk.request(`${SHEETS}/slips/${id}`)).text()).match(/<article/g)).toHaveLength(1500)
+	await resetPassword(world.school, "s0701")
+	expect((await clerk.open(`${SHEETS}/slips/${id}`)).text).toContain("their passwords have changed")
 })

@@ -1,6 +1,7 @@
 import { schoolDate } from "@school-diary/core"
 import type { VNode } from "preact"
 import { z } from "zod"
+import { defineJob } from "../../office/apart/jobs"
 import { readNameplate } from "../../office/nameplate"
 import type { Wordable } from "../../office/phrases"
 import { BadValue } from "../../office/problems"
@@ -42,6 +43,8 @@ import { say } from "./texts"
 const ERASE = `${SHEETS}/erase-slips/:id`
 const NAMED = 3
 const BATCHES_SHOWN = 10
+/** More slips than these would hold the server's thread. */
+const DRAWN_AT_ONCE = 100
 
 interface Waiting {
 	batch: SlipBatch
@@ -126,14 +129,25 @@ export function unprintedSlips(visit: Visit): Attention[] {
 
 const input = z.object({ id: z.uuid() })
 
+const slipsJob = defineJob({
+	name: "slips",
+	work(school, id: string, dataFolder) {
+		const batch = readBatch(dataFolder, id)
+		const slips = batch ? openBatch(school, dataFolder, batch) : []
+		if (slips.length === 0) throw new BadValue(say.slipsGone())
+		return slipsPage(readNameplate(school.db), slips)
+	},
+})
+
 const slipsDocument = definePage({
 	path: SLIPS_PAGE,
 	input,
-	answer({ school, tools }, { id }) {
-		const batch = readBatch(tools.data, id)
-		const slips = batch ? openBatch(school, tools.data, batch) : []
-		if (slips.length === 0) throw new BadValue(say.slipsGone())
-		return { html: slipsPage(readNameplate(school.db), slips), policy: SLIPS_POLICY }
+	async answer({ school, tools: { data, runApart } }, { id }) {
+		const areMany = (readBatch(data, id)?.issued.length ?? 0) > DRAWN_AT_ONCE
+		return {
+			html: await (areMany ? runApart(slipsJob, id) : slipsJob.work(school, id, data)),
+			policy: SLIPS_POLICY,
+		}
 	},
 })
 
