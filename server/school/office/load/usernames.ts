@@ -26,9 +26,13 @@ type AnyRow = Row<"teachers"> & Partial<Row<"students">>
 
 export const NAMESAKES_SHOWN = 5
 
-export function describeUser({ db, now }: Pick<ImportContext, "db" | "now">, user: UserRow): Wordable {
+export function describeUser(
+	{ db, now }: Pick<ImportContext, "db" | "now">,
+	user: UserRow,
+	wordDate: (date: string) => Wordable = String,
+): Wordable {
 	const { displayName: name, username, activeUntil: until } = user
-	if (hasLeft(user, now)) return say.personWhoLeft({ name, username, until })
+	if (until && hasLeft(user, now)) return say.personWhoLeft({ name, username, until: wordDate(until) })
 	return fullTitle(user, staysOf(db, user.id).at(-1)?.className)
 }
 

@@ -6,6 +6,7 @@ import { found } from "../../../plumbing/http/refusal"
 import { stayOn, staysOf, type Stay } from "../../classes/enrolments"
 import { usernamesEverUsed, usersWithRole, type UserRow } from "../../users/users"
 import type { FormRows } from "../apart/importJob"
+import { fullDate } from "../figures"
 import { Directory } from "../load/directory"
 import { describeUser, NAMESAKES_SHOWN } from "../load/usernames"
 import { mayBecome, parseName } from "../names/likeness"
@@ -41,7 +42,7 @@ function usernameFor({ db, clock }: School, role: Role, newcomer: Newcomer): str
 	const alike = new Namesakes(usersWithRole(db, role), (user) => user.displayName).like(name, NAMESAKES_SHOWN)
 	if (alike.length === 0) return null
 	if (newcomer.isSomeoneElse) return makeUsername(name, role, new Set(usernamesEverUsed(db)))
-	const others = alike.map((user) => describeUser({ db, now: clock() }, user))
+	const others = alike.map((user) => describeUser({ db, now: clock() }, user, fullDate))
 	throw new BadValue(say.mayBeHeld({ others }), "isSomeoneElse")
 }
 
@@ -104,11 +105,12 @@ export function rowsToEnd(db: Db, user: UserRow, until: string | null): FormRows
 	if (until === null) return { students: [rowOfStay(user, { ...lastStay(db, user), until })] }
 
 	const stay = found(stayOn(db, user.id, until), "class")
-	const isEveOfMove = staysOf(db, user.id).some(
-		({ year, from }) => year === stay.year && from === addDays(until, 1),
-	)
+	const next = staysOf(db, user.id).find(({ from }) => from > stay.from && from === addDays(until, 1))
+	if (!next || stay.until !== until) return { students: [rowOfStay(user, { ...stay, until })] }
+
 	// One row that ends on the eve of a move would only repeat the stay, so the last day gets its own.
-	const spans =
-		isEveOfMove && stay.from < until ? [{ until: addDays(until, -1) }, { from: until, until }] : [{ until }]
+	if (next.year !== stay.year || stay.from === until)
+		throw new BadValue(say.eveOfMove({ className: next.className }), "until")
+	const spans = [{ until: addDays(until, -1) }, { from: until }]
 	return { students: spans.map((span) => rowOfStay(user, { ...stay, ...span })) }
 }

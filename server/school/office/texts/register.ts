@@ -16,6 +16,11 @@ export const say = phrases({
 		ru: "В этот день ученик уже числится в {className} и в этих группах. Выберите другой класс или группу.",
 		uz: "O‘sha kuni o‘quvchi allaqachon {className} sinfida va shu guruhlarda. Boshqa sinf yoki guruhni tanlang.",
 	},
+	eveOfMove: {
+		en: "The student joins {className} on the next day. Set the last day one day earlier or later.",
+		ru: "На следующий день ученик переходит в {className}. Укажите последний день на день раньше или позже.",
+		uz: "Ertasi kuni o‘quvchi {className} sinfiga o‘tadi. Oxirgi kunni bir kun oldin yoki keyin qilib belgilang.",
+	},
 	firstDayOutOfPlace: {
 		en: "Choose a day of the same school year, later than the student's first day in their previous class or group.",
 		ru: "Выберите день того же учебного года, позже первого дня ученика в прежнем классе или группе.",

@@ -68,7 +68,7 @@ test("one form covers and cancels lessons, keeping a changed room, and each can 
 		[`teacher-${second.id}`]: "cancel",
 	})
 	expect(page.notice).toBe(
-		"Saved for Rahimova Dilnoza, 19–20 January — lessons covered: 1, lessons cancelled: 1.",
+		"Saved for Rahimova Dilnoza, 19–20 January — lessons covered: 1, lessons cancelled: 1. Covering: Ким Алёна.",
 	)
 	expect((await lessonsOn(colleague, TUESDAY))[0]).toMatchObject({
 		id: first.id,

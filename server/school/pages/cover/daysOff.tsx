@@ -24,7 +24,7 @@ import { DAYS_OFF, UNDO_DAY_OFF } from "./paths"
 import { say } from "./texts"
 
 function Declared({ title, days }: { title: Phrase; days: DayOff[] }): VNode {
-	const { format, t } = useVisit()
+	const { format } = useVisit()
 	return (
 		<Card title={title}>
 			<Table
@@ -32,8 +32,15 @@ function Declared({ title, days }: { title: Phrase; days: DayOff[] }): VNode {
 				rows={days}
 				empty={say.noDaysOff()}
 				columns={[
-					{ title: say.date(), cell: ({ date }) => `${format.shortWeekday(date)}, ${format.fullDate(date)}` },
-					{ title: say.forWhom(), cell: ({ className }) => t(className ?? say.wholeSchool()) },
+					{
+						title: say.date(),
+						cell: ({ date, className }) => (
+							<>
+								<p>{`${format.shortWeekday(date)}, ${format.fullDate(date)}`}</p>
+								<Hint text={className ?? say.wholeSchool()} />
+							</>
+						),
+					},
 					{
 						title: say.action(),
 						cell: ({ date, className }) => (

@@ -73,11 +73,14 @@ export const coverForm = defineForm({
 		const counts = [...groupBy(decisions, ({ kind }) => kind)].map(([kind, own]) =>
 			KINDS[kind].counted({ count: own.length }),
 		)
-		const notice = say.saved({
+		const saved = say.saved({
 			name: findUser(db, teacher).displayName,
 			dates: datesOf({ from, until }),
 			counts,
 		})
+		const colleagues = new Set(decisions.flatMap(({ teacherId }) => teacherId ?? []))
+		const names = [...colleagues].map((id) => findUser(db, id).displayName)
+		const notice = names.length > 0 ? say.savedWith({ saved, names }) : saved
 		return importRows(visit, { substitutions }, { notice })
 	},
 })

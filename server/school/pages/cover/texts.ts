@@ -44,7 +44,7 @@ export const say = phrases({
 		ru: "{period}-й урок, {className}",
 		uz: "{period}-dars, {className}",
 	},
-	room: { en: "room {room}", ru: "каб. {room}", uz: "{room}-xona" },
+	room: { en: "room {room}", ru: "каб.\u00a0{room}", uz: "{room}-xona" },
 	takenBy: { en: "Who takes it", ru: "Кто проведёт", uz: "Kim o‘tadi" },
 	subject: { en: "Subject", ru: "Предмет", uz: "Fan" },
 	noChange: { en: "No change", ru: "Без изменений", uz: "O‘zgarishsiz" },
@@ -118,6 +118,11 @@ export const say = phrases({
 		en: "Saved for {name}, {dates} — {counts}.",
 		ru: "Сохранено: {name}, {dates} — {counts}.",
 		uz: "Saqlandi: {name}, {dates} — {counts}.",
+	},
+	savedWith: {
+		en: "{saved} Covering: {names}.",
+		ru: "{saved} Кто заменяет: {names}.",
+		uz: "{saved} O‘rinbosar o‘qituvchilar: {names}.",
 	},
 	countCovered: {
 		en: "lessons covered: {count}",

@@ -39,9 +39,9 @@ const ON_PAGES: Rewordings = {
 const IN_FORMS: Rewordings = {
 	...ON_PAGES,
 	likeName: {
-		en: "{name} may be {others}. If this is another person, type a new username for them. If it is the same one, open their page.",
-		ru: "{name} — возможно, это {others}. Если это другой человек, придумайте ему новый логин. Если тот же, откройте его страницу.",
-		uz: "{name} — bu {others} bo‘lishi mumkin. Boshqa odam bo‘lsa, unga yangi login yozing. O‘sha odam bo‘lsa, uning sahifasini oching.",
+		en: "{name} may be {others}. If this is another person, send the form again and say so. If it is the same one, open their page.",
+		ru: "{name} — возможно, это {others}. Если это другой человек, отправьте форму ещё раз и отметьте это. Если тот же, откройте его страницу.",
+		uz: "{name} — bu {others} bo‘lishi mumkin. Boshqa odam bo‘lsa, shaklni qayta yuborib, buni belgilang. O‘sha odam bo‘lsa, uning sahifasini oching.",
 	},
 	leaverMadeActive: {
 		en: "The last day of {person} is {until}, and this makes them active again.",
@@ -62,6 +62,11 @@ const IN_FORMS: Rewordings = {
 		en: "{busy} That is a substitution: take it back first.",
 		ru: "{busy} Это замена: сначала отмените её.",
 		uz: "{busy} Bu almashtirish: avval uni bekor qiling.",
+	},
+	leftOutOfYear: {
+		en: "These students of {className} are in no class in the year {year}: {people}. Move each to a class from that year’s first day, or set their last day.",
+		ru: "Эти ученики класса {className} остались без класса в {year} учебном году: {people}. Переведите их в класс с первого дня того года или укажите дату выбытия.",
+		uz: "{className} sinfining bu o‘quvchilari {year}-o‘quv yilida sinfsiz qoldi: {people}. Ularni o‘sha yilning birinchi kunidan sinfga o‘tkazing yoki oxirgi kunini belgilang.",
 	},
 	yearIsOver: {
 		en: "This would change the year {year}, which ended on {end}. Check the date, or load the next year’s terms and classes first.",

@@ -142,6 +142,17 @@ test("a last day on the eve of a move ends the student, once the lost place is c
 	expect(stays().at(-1)).toMatchObject({ className: "7-A", until: "2027-01-18" })
 })
 
+test("a student is moved into next year's class, and a last day on its eve is not silently ignored", async () => {
+	const { world, send, stays } = await atPageOf("s0701")
+	await loadFiles(world, {
+		"terms.csv": "year,term,start,end\n2027,q1,2027-09-02,2027-11-03",
+		"classes.csv": "year,class,shift\n2027,8-A,1",
+	})
+	expect((await send("move", { class: "8-A", from: "2027-09-02" })).text).toContain("Move each to a class")
+	expect(stays().map(({ className }) => className)).toEqual(["7-A", "8-A"])
+	expect((await send("end", { until: "2027-09-01" })).errors.until).toContain("joins 8-A on the next day")
+})
+
 test.each(["s0701", "t.art"])("%s leaves, and the leaving is taken back", async (username) => {
 	const { world, clerk, url, send, stays } = await atPageOf(username)
 	const [phone, before, stale] = [await world.as(username), stays(), await clerk.open(url)]
@@ -161,6 +172,8 @@ test.each(["s0701", "t.art"])("%s leaves, and the leaving is taken back", async 
 test("a leaver is enrolled again, and the time away stays a gap", async () => {
 	const { world, clerk, send, stays } = await atPageOf("s0706")
 	await loadFiles(world, { "students.csv": "username,name,class,until\ns0706,Пак Виктория,7-B,2026-12-01" })
+	const asked = await clerk.submit(NEW_STUDENT, NEW_STUDENT, { name: "Pak Viktoriya", class: "7-B" })
+	expect(asked.errors.isSomeoneElse).toContain("left on 1 December 2026")
 	await clerk.confirm(await send("move"))
 	expect(stays()).toMatchObject([{ until: "2026-12-01" }, { from: "2027-01-19", until: null }])
 })

@@ -129,11 +129,12 @@ function Stays({ person }: OfPerson): VNode {
 
 function Move({ person }: OfPerson): VNode {
 	const { school, today } = useVisit()
+	const tomorrow = addDays(today, 1)
 	const isBack = hasLeft(person, school.clock())
 	return (
 		<Card title={isBack ? say.readmit() : say.moveTitle()}>
 			<Form action={urlFor(person, MOVE)} submit={isBack ? say.readmit() : say.move()} look="plain">
-				<PlaceFields stay={stayOn(school.db, person.id, today)} from={addDays(today, 1)} />
+				<PlaceFields stay={stayOn(school.db, person.id, tomorrow)} from={tomorrow} />
 			</Form>
 		</Card>
 	)
