@@ -1,3 +1,4 @@
+import { loadFiles } from "../server/testing/actions"
 import { callAsProviderB } from "../server/wiring/demo/providerCalls"
 import { expect, test } from "./support/fixtures"
 
@@ -60,4 +61,31 @@ test("a payer who comes back while the provider is still at work sees pending, u
 	await expect(phone.button("Pay")).toBeHidden()
 	await call({ action: "1", merchant_prepare_id: String(merchant_prepare_id) })
 	await expect(invoice).toContainText("Paid")
+})
+
+test("an invoice settled at the desk moves to the history, and is owed again once that is taken back", async ({
+	world,
+	newPhone,
+}) => {
+	const settle = (date) =>
+		loadFiles(
+			world,
+			{ "invoices.csv": `number,username,title,amount,due,settled\n9,s0704,Trip,50000,2027-02-01,${date}` },
+			{ confirm: true },
+		)
+	await settle("")
+	const phone = await newPhone("s0704")
+	await phone.tab("More")
+	await phone.tap(/^Tuition/)
+	await expect(phone.button("Pay")).toBeVisible()
+
+	await settle("2027-01-15")
+	await expect(phone.text("Payment history").locator("../..")).toContainText(
+		/Trip.*15.*2027.*50,000\sUZS.*Settled at the school office/,
+	)
+	await expect(phone.button("Pay")).toBeHidden()
+
+	await settle("")
+	await expect(phone.button("Pay")).toBeVisible()
+	await expect(phone.text("Payment history")).toBeHidden()
 })

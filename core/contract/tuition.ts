@@ -29,8 +29,15 @@ export const invoiceSchema = z.object({
 	payment: paymentSchema.nullable(),
 })
 
+/** An invoice whose money the office took at its desk. It has no status, since only a provider makes one `paid`. */
+export const settledInvoiceSchema = invoiceSchema
+	.omit({ status: true, payment: true })
+	.extend({ settledOn: dateSchema })
+
 export const invoicesSchema = z.object({
 	invoices: z.array(invoiceSchema),
+	/** Apart from `invoices`, so that a client which does not know of them asks for no money. */
+	settled: z.array(settledInvoiceSchema).optional(),
 	/** Those that the school has configured. */
 	providers: z.array(z.object({ id: z.enum(PROVIDERS), label: z.string() })),
 })
@@ -45,6 +52,7 @@ export const payerReturnSchema = z.object({ paymentId: idSchema })
 export type Provider = (typeof PROVIDERS)[number]
 export type Payment = z.infer<typeof paymentSchema>
 export type Invoice = z.infer<typeof invoiceSchema>
+export type SettledInvoice = z.infer<typeof settledInvoiceSchema>
 export type Invoices = z.infer<typeof invoicesSchema>
 export type PaymentHistory = z.infer<typeof paymentHistorySchema>
 export type PayRequest = z.infer<typeof payRequestSchema>

@@ -5,19 +5,26 @@ import { AppText } from "../ui/AppText"
 import { Badge, type BadgeLook } from "../ui/Badge"
 import { Row } from "../ui/Flex"
 
+interface Money {
+	amountTiyin: number
+	status: Invoice["status"] | Payment["status"] | "settled"
+}
+
+const DONE: BadgeLook = { tone: "good", icon: "checkmark-circle" }
 const WAITING: BadgeLook = { tone: "caution", icon: "hourglass-outline" }
-const LOOKS: Record<Invoice["status"] | Payment["status"], BadgeLook> = {
+const LOOKS: Record<Money["status"], BadgeLook> = {
 	open: { tone: "info", icon: "document-text-outline" },
 	overdue: { tone: "alert", icon: "alert-circle" },
 	created: WAITING,
 	pending: WAITING,
-	paid: { tone: "good", icon: "checkmark-circle" },
+	paid: DONE,
+	settled: DONE,
 	failed: { tone: "alert", icon: "close-circle" },
 	cancelled: { tone: "quiet", icon: "ban" },
 }
 
 /** The amount and status of an invoice or a payment. */
-export function MoneyStatus({ of: { amountTiyin, status } }: { of: Invoice | Payment }): ReactElement {
+export function MoneyStatus({ of: { amountTiyin, status } }: { of: Money }): ReactElement {
 	const { t, format } = useWords()
 	return (
 		<Row wrap>

@@ -3,23 +3,17 @@ import type { ReactElement } from "react"
 import { DetailHeader } from "../../components/shell/Headers"
 import { Screen } from "../../components/shell/Screen"
 import { InvoiceCard } from "../../components/tuition/InvoiceCard"
-import { MoneyStatus } from "../../components/tuition/MoneyStatus"
+import { PaymentHistory } from "../../components/tuition/PaymentHistory"
 import { Blank, LoadingOrError } from "../../components/ui/Blank"
-import { RowsCard } from "../../components/ui/Card"
-import { ListRow } from "../../components/ui/ListRow"
-import { OlderButton } from "../../components/ui/OlderButton"
-import { dotted } from "../../helpers/format"
 import { useNow } from "../../hooks/school/calendar"
-import { useInvoices, usePaymentHistory } from "../../hooks/school/tuition"
+import { useInvoices } from "../../hooks/school/tuition"
 import { useWords } from "../../hooks/ui/useWords"
 
 export function TuitionScreen({ invoiceId }: { invoiceId?: string }): ReactElement {
-	const { t, format } = useWords()
+	const { t } = useWords()
 	const { now } = useNow()
 	const query = useInvoices()
-	const history = usePaymentHistory()
-	const { invoices = [], providers = [] } = query.data ?? {}
-	const payments = history.data ?? []
+	const { invoices = [], settled = [], providers = [] } = query.data ?? {}
 
 	// A paid invoice stays for a day, so that the payer sees it turn. The one asked for comes first.
 	const shown = invoices
@@ -46,23 +40,7 @@ export function TuitionScreen({ invoiceId }: { invoiceId?: string }): ReactEleme
 					isHighlighted={invoice.id === invoiceId}
 				/>
 			))}
-			{payments.length > 0 && (
-				<RowsCard title={t("tuition.history")}>
-					{payments.map((payment) => (
-						<ListRow
-							key={payment.id}
-							title={payment.title}
-							detail={dotted(
-								format.moment(payment.paidAt ?? payment.createdAt),
-								providers.find(({ id }) => id === payment.provider)?.label,
-							)}
-						>
-							<MoneyStatus of={payment} />
-						</ListRow>
-					))}
-				</RowsCard>
-			)}
-			<OlderButton older={history.older} />
+			<PaymentHistory providers={providers} settled={settled} />
 		</Screen>
 	)
 }

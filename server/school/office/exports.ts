@@ -129,6 +129,7 @@ export function paymentsGrid({ db, clock }: School): Grid {
 			"begun",
 			"paid",
 			"refund due",
+			"refunded",
 		],
 		...rows.map(({ payment, ...invoice }) => {
 			const { provider, providerTxnId, amountTiyin, status, reservedAt, paidAt, refundDue } = paymentAt(
@@ -143,7 +144,8 @@ export function paymentsGrid({ db, clock }: School): Grid {
 				status,
 				schoolMoment(reservedAt),
 				schoolMoment(paidAt),
-				refundDue ? cellWords.yes() : null,
+				refundDue && payment.refundedOn === null ? cellWords.yes() : null,
+				payment.refundedOn,
 			]
 		}),
 	]

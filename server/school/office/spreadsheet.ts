@@ -16,8 +16,10 @@ type Tab = readonly [name: TabName, cells: Cell[][]]
 
 /** Unless these are formatted as text, a spreadsheet turns 007 into 7 and 1-2 into a date. */
 const TEXT_COLUMNS =
-	"username password teacher homeroom class group groups room number title old new schoolName".split(" ")
-const DATE_COLUMNS = ["date", "start", "end", "from", "until", "due"]
+	"username password teacher homeroom class group groups room number invoice title old new schoolName".split(
+		" ",
+	)
+const DATE_COLUMNS = ["date", "start", "end", "from", "until", "due", "settled", "refunded"]
 const BOLD = { fontWeight: "bold" } as const
 
 /** With a byte order mark for Excel, and with nothing that a spreadsheet would run as a formula. */

@@ -51,26 +51,30 @@ function toInvoice({ db, now, today }: ReadContext, row: InvoiceRow): Invoice {
 	}
 }
 
-/** The viewer's invoices, withdrawn ones too. */
+/** The viewer's invoices, withdrawn and settled ones too. */
 export function ownInvoices({ db, viewer }: ReadContext): InvoiceRow[] {
 	return invoicesOfStudent(db).all({ studentId: viewer.id })
+}
+
+function isBilled({ withdrawn, settledOn }: InvoiceRow): boolean {
+	return !withdrawn && settledOn === null
 }
 
 export function readInvoice(context: ReadContext, id: string): Invoice {
 	return toInvoice(
 		context,
 		found(
-			ownInvoices(context).find((row) => row.id === id && !row.withdrawn),
+			ownInvoices(context).find((row) => row.id === id && isBilled(row)),
 			"invoice",
 		),
 	)
 }
 
 export function listInvoices(context: ReadContext): Invoices {
+	const own = ownInvoices(context)
 	return {
-		invoices: ownInvoices(context)
-			.filter((row) => !row.withdrawn)
-			.map((row) => toInvoice(context, row)),
+		invoices: own.filter(isBilled).map((row) => toInvoice(context, row)),
+		settled: own.flatMap(({ settledOn, ...row }) => (settledOn === null ? [] : [{ ...row, settledOn }])),
 		providers: PROVIDERS.flatMap((id) => {
 			const settings = context.payments[id]
 			return settings ? [{ id, label: settings.label }] : []

@@ -10,7 +10,7 @@ import { invoices, payments } from "./tables"
 
 export type InvoiceRow = typeof invoices.$inferSelect
 export type PaymentRow = typeof payments.$inferSelect
-export type InvoiceHold = "paid" | "reserved" | "withdrawn"
+export type InvoiceHold = "paid" | "reserved" | "settled" | "withdrawn"
 export type OrderProblem = InvoiceHold | "unknown" | "amount"
 
 const UNBEGUN_LIFE = 30 * MINUTE
@@ -63,6 +63,7 @@ export function holdOn({ db, clock }: School, invoice: InvoiceRow): InvoiceHold 
 	const statuses = paymentsOf(db, invoice.id, clock()).map((payment) => payment.status)
 	if (statuses.includes("paid")) return "paid"
 	if (statuses.includes("pending")) return "reserved"
+	if (invoice.settledOn !== null) return "settled"
 	return invoice.withdrawn ? "withdrawn" : null
 }
 

@@ -222,7 +222,34 @@ describe("provider B", () => {
 		const fields = await prepared(paymentId)
 		world.advance(30 * MINUTE)
 		expect([(await b("1", paymentId, fields)).error, await status()]).toEqual([-9, "open"])
-		expect(paymentsGrid(world.school).map((row) => word(row.at(-1), "en"))).toEqual(["refund due", "yes"])
+		expect(paymentsGrid(world.school).map((row) => word(row.at(-2), "en"))).toEqual(["refund due", "yes"])
+	})
+})
+
+describe("money taken at the desk", () => {
+	const atTheDesk = {
+		"invoices.csv": `number,username,title,amount,due,settled\n9,s0702,Year,${SOM},2040-01-01,2027-01-18`,
+	}
+
+	test("closes the links made before it, and no new one is made", async () => {
+		const { world, pay, a, b } = await atTheTill()
+		const [first, second] = [await pay("providerA"), await pay("providerB")]
+		await loadFiles(world, atTheDesk)
+		expect((await a("CreateTransaction", first.paymentId)).error.code).toBe(-31052)
+		expect((await b("0", second.paymentId)).error).toBe(-5)
+		expect((await pay("providerA")).code).toBe("invoice_not_payable")
+	})
+
+	test("waits for a reservation to lapse, and a later debit is due for refund", async () => {
+		const { world, payer, pay, b, prepared } = await atTheTill()
+		const { paymentId } = await pay("providerB")
+		const fields = await prepared(paymentId)
+		await expect(loadFiles(world, atTheDesk)).rejects.toThrow("being paid now")
+		world.advance(30 * MINUTE)
+		await loadFiles(world, atTheDesk)
+		expect((await b("1", paymentId, fields)).error).toBe(-9)
+		expect(word(paymentsGrid(world.school)[1].at(-2), "en")).toBe("yes")
+		expect((await payer.get("/invoices")).body.settled).toMatchObject([{ number: "9" }])
 	})
 })
 

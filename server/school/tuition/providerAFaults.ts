@@ -11,6 +11,12 @@ const FAULTS = {
 	state: [-31008, "Операция невозможна", "Amalni bajarib bo‘lmaydi", "The transaction's state forbids this"],
 	unknown: [-31050, "Счёт не найден", "Hisob topilmadi", "There is no such invoice"],
 	paid: [-31051, "Счёт уже оплачен", "Hisob allaqachon to‘langan", "The invoice is already paid"],
+	settled: [
+		-31052,
+		"Счёт оплачен в школе",
+		"Hisob maktabda to‘langan",
+		"The invoice was settled at the school office",
+	],
 	withdrawn: [-31052, "Счёт отозван", "Hisob bekor qilingan", "The invoice was withdrawn"],
 	reserved: [-31099, "Счёт уже оплачивается", "Hisob hozir to‘lanmoqda", "The invoice is being paid"],
 } as const

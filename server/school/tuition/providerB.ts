@@ -23,6 +23,8 @@ const FAULTS = {
 	paid: [-4, "Already paid"],
 	reserved: [-4, "Another payment holds this invoice"],
 	unknown: [-5, "There is no such order"],
+	// Not -4, which the provider takes for a finished payment of its own.
+	settled: [-5, "The invoice was settled at the school office"],
 	withdrawn: [-5, "The invoice was withdrawn"],
 	noTransaction: [-6, "There is no such transaction"],
 	malformed: [-8, "The request is malformed"],

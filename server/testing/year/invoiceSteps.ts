@@ -3,15 +3,16 @@ import { expect } from "vitest"
 import type { Year } from "./year"
 
 const INVOICES = `
-	select i.number, u.username, i.title, i.amount_tiyin / 100 as amount, i.due_date as due, i.withdrawn
+	select i.number, u.username, i.title, i.amount_tiyin / 100 as amount, i.due_date as due, i.withdrawn,
+		i.settled_on as settled
 	from invoices i join users u on u.id = i.student_id
 	order by i.number`
 
 /** The row of an invoice whose family can still sign in. */
-function invoiceRow(year: Year) {
+function invoiceRow(year: Year, fits = (row) => !row.settled) {
 	const { username } = year.pick(year.present("student"))
 	const rows = year.db.$client.prepare(INVOICES).all()
-	return year.pick(rows.filter((row) => row.username === username))
+	return year.pick(rows.filter((row) => row.username === username && fits(row)))
 }
 
 /** Loads the row, and checks that the family sees what it says. */
@@ -22,13 +23,19 @@ async function bill(year: Year, row, options = {}) {
 	)
 	if (!hasApplied) return false
 	const { client } = year.people.find(({ username }) => username === row.username)
-	const { invoices } = (await client.get("/invoices")).body
+	const { invoices, settled } = (await client.get("/invoices")).body
 	expect(
 		invoices.filter(({ number }) => number === row.number),
 		"the family's invoice",
 	).toMatchObject(
-		row.withdrawn ? [] : [{ title: row.title, amountTiyin: row.amount * 100, dueDate: row.due }],
+		row.withdrawn || row.settled
+			? []
+			: [{ title: row.title, amountTiyin: row.amount * 100, dueDate: row.due }],
 	)
+	expect(
+		settled.filter(({ number }) => number === row.number),
+		"the family's payment at the desk",
+	).toMatchObject(row.settled ? [{ amountTiyin: row.amount * 100, settledOn: row.settled }] : [])
 	return true
 }
 
@@ -58,6 +65,16 @@ export const INVOICE_STEPS = {
 			])
 			const row = { ...held, ...change }
 			expect(await bill(year, row), "whether an invoice changed unconfirmed").toBe(false)
+			return bill(year, row, { confirm: true })
+		},
+	},
+	"an invoice settled at the desk, or that taken back": {
+		weight: 10,
+		async take(year: Year) {
+			const held = invoiceRow(year, (row) => !row.withdrawn)
+			if (!held.settled) return bill(year, { ...held, settled: year.today })
+			const row = { ...held, settled: null }
+			expect(await bill(year, row), "whether a desk payment was taken back unconfirmed").toBe(false)
 			return bill(year, row, { confirm: true })
 		},
 	},

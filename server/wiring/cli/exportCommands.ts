@@ -6,6 +6,7 @@ import { finalsGrid, historyGrid, paymentsGrid, type FinalsChoice } from "../../
 import { journalCsv, journalOfTerm, journalWorkbook } from "../../school/office/journals/journalFile"
 import { termSpan, type TermChoice } from "../../school/office/journals/termSpan"
 import { unfinishedGrid } from "../../school/office/journals/unfinished"
+import { debtsGrid } from "../../school/office/money/debts"
 import { word, type Phrase } from "../../school/office/phrases"
 import { BadValue } from "../../school/office/problems"
 import * as cell from "../../school/office/sheets/cells"
@@ -126,6 +127,7 @@ export function addExportCommands(program: Command): void {
 	)
 		.requiredOption("--class <class>", "the class")
 		.option(...yearOption)
+	addExport(exports, "debts", "unpaid invoices, by class and student's name", (school) => debtsGrid(school))
 	addExport(
 		exports,
 		"payments",

@@ -194,6 +194,7 @@ export const LAYOUTS = {
 			amount: required("сумма|summa|miqdor", cell.amount),
 			due: required("due date|срок|срок оплаты|muddat|muddati|to‘lov muddati", parseDate),
 			withdrawn: optional("отозван|qaytarib olingan|bekor qilingan", cell.yesOrNo),
+			settled: optional("settled on|оплачен в кассе|kassada to‘langan", parseDate, "rare"),
 		},
 	},
 	renames: {

@@ -162,6 +162,7 @@ export function schoolRecords(db: Db): Records {
 				amount: invoice.amountTiyin / 100,
 				due: invoice.dueDate,
 				withdrawn: yesIf(invoice.withdrawn),
+				settled: invoice.settledOn,
 			})),
 		renames: [],
 	}
