@@ -1,4 +1,4 @@
-import type { AnnouncementEdit } from "@school-diary/core"
+import type { AnnouncementEdit, AnnouncementText } from "@school-diary/core"
 import { eq } from "drizzle-orm"
 import type { School } from "../../plumbing/context"
 import type { Db } from "../../plumbing/database/open"
@@ -9,7 +9,7 @@ import { homeroomClassIds } from "../classes/teaching"
 import { notify, reviseNotifications } from "../notifications/notify"
 import { announcements } from "./tables"
 
-type AnnouncementRow = typeof announcements.$inferSelect
+export type AnnouncementRow = typeof announcements.$inferSelect
 type Published = Pick<AnnouncementRow, "id" | "authorId" | "classGroupId" | "title" | "body">
 
 /** Tells the announcement's readers of a change, and returns the audience of its notification. */
@@ -53,25 +53,36 @@ export function publishAnnouncement(school: School, published: Published): void 
 	})
 }
 
+export function rewriteAnnouncement(
+	db: Db,
+	row: AnnouncementRow,
+	change: AnnouncementText & { appliedEdits?: string[] },
+): void {
+	db.update(announcements).set(change).where(eq(announcements.id, row.id)).run()
+	reviseNotifications(db, touchReaders(db, row), "announcement", row.id, {
+		type: "announcement",
+		title: change.title,
+	})
+}
+
+/** One that is brought back notifies nobody again. */
+export function setAnnouncementDeleted(db: Db, row: AnnouncementRow, deleted: boolean): void {
+	db.update(announcements).set({ deleted }).where(eq(announcements.id, row.id)).run()
+	const audience = touchReaders(db, row)
+	if (deleted) reviseNotifications(db, audience, "announcement", row.id, null)
+}
+
 export function editAnnouncement(
 	context: ReadContext,
 	id: string,
 	{ clientId, title, body }: AnnouncementEdit,
 ): void {
-	const { db } = context
 	const row = findEditable(context, id)
 	if (row.appliedEdits.includes(clientId)) return
 	if (row.deleted) throw new Refusal(404, "not_found", "This announcement was deleted.")
-	db.update(announcements)
-		.set({ title, body, appliedEdits: [...row.appliedEdits, clientId] })
-		.where(eq(announcements.id, id))
-		.run()
-	reviseNotifications(db, touchReaders(db, row), "announcement", id, { type: "announcement", title })
+	rewriteAnnouncement(context.db, row, { title, body, appliedEdits: [...row.appliedEdits, clientId] })
 }
 
 export function deleteAnnouncement(context: ReadContext, id: string): void {
-	const { db } = context
-	const row = findEditable(context, id)
-	db.update(announcements).set({ deleted: true }).where(eq(announcements.id, id)).run()
-	reviseNotifications(db, touchReaders(db, row), "announcement", id, null)
+	setAnnouncementDeleted(context.db, findEditable(context, id), true)
 }

@@ -10,6 +10,11 @@ import { users } from "../users/tables"
 import { accountNamed } from "./accounts"
 import { classNamed } from "./classNamed"
 
+interface Letter {
+	subject: string
+	body: string
+}
+
 export interface OfficeReply {
 	sentAt: number
 	username: string
@@ -18,7 +23,7 @@ export interface OfficeReply {
 	body: string
 }
 
-const withOffice = sql`(select count(*) from ${threadMembers} members where members.thread_id = ${threads.id}) = 1`
+export const withOffice = sql`(select count(*) from ${threadMembers} members where members.thread_id = ${threads.id}) = 1`
 
 function officeThread(db: Db, userId: string, subject: string): string {
 	const known = db
@@ -33,17 +38,15 @@ function officeThread(db: Db, userId: string, subject: string): string {
 	return id
 }
 
-/** Writes to each account. The same subject again continues that thread. */
-export function sendOfficeMessage(
-	school: School,
-	usernames: string[],
-	{ subject, body }: { subject: string; body: string },
-): Promise<void> {
-	return school.write(() => {
-		for (const userId of new Set(usernames.map((username) => accountNamed(school.db, username).id))) {
-			postMessage(school, officeThread(school.db, userId, subject), null, { clientId: randomUUID(), body })
-		}
-	})
+/** Gives each account a thread of its own, or continues the one with this subject. Call it inside `school.write`. */
+export function writeAsOffice(school: School, userIds: string[], { subject, body }: Letter): void {
+	for (const userId of new Set(userIds))
+		postMessage(school, officeThread(school.db, userId, subject), null, { clientId: randomUUID(), body })
+}
+
+export function sendOfficeMessage(school: School, usernames: string[], letter: Letter): Promise<void> {
+	const idOf = (username: string): string => accountNamed(school.db, username).id
+	return school.write(() => writeAsOffice(school, usernames.map(idOf), letter))
 }
 
 /** Announces to one class, or to the whole school. */

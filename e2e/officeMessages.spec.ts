@@ -1,0 +1,51 @@
+import { randomUUID } from "node:crypto"
+import { checkLooks, expect, test } from "./support/office"
+
+test("a clerk writes to a class, and answers a reply from the first page", async ({ office, world }) => {
+	await office.goto("/office/messages")
+	await office.getByRole("link", { name: "New message" }).click()
+	await checkLooks(office, "recipients")
+	await office.getByLabel("To", { exact: true }).selectOption("7-A")
+	await office.getByRole("button", { name: "Next" }).click()
+	await expect(office.getByText("share one account")).toBeVisible()
+	await checkLooks(office, "write")
+	await office.getByLabel("Семёнов Артём").uncheck()
+	await office.getByLabel("Subject").fill("Справка от врача")
+	await office.getByLabel("Text").fill("Принесите справку до пятницы.\nСпасибо!")
+	await office.getByRole("button", { name: "Send" }).click()
+	await expect(office.getByRole("status")).toContainText("is sent to Aliyev Jasur, Yo‘ldosheva Ra’no.")
+
+	const family = await world.as("s0701")
+	const [{ id }] = (await family.get("/threads")).body.threads
+	await family.post(`/threads/${id}/messages`, { clientId: randomUUID(), body: "Можно в понедельник?" })
+	await office.goto("/office")
+	await office.getByRole("link", { name: "await an answer" }).click()
+	await checkLooks(office, "conversations")
+	await office.getByRole("link", { name: "Awaits an answer" }).click()
+	await checkLooks(office, "conversation")
+	await office.getByLabel("Your answer").fill("Да.")
+	await office.getByRole("button", { name: "Send" }).click()
+	await expect(office.getByRole("article")).toHaveCount(3)
+	expect((await family.get("/threads")).body.threads).toMatchObject([{ preview: "Да." }])
+})
+
+test("a clerk posts an announcement, corrects it and deletes it", async ({ office }) => {
+	await office.goto("/office/messages/announcements")
+	await office.getByRole("link", { name: "New announcement" }).click()
+	await checkLooks(office, "announce")
+	await office.getByLabel("To", { exact: true }).selectOption("The whole school")
+	await office.getByLabel("Title").fill("Родительское собрание")
+	await office.getByLabel("Text").fill("В пятницу в 17:00, в актовом зале.")
+	await office.getByRole("button", { name: "Publish" }).click()
+	await expect(office.getByRole("status")).toContainText("is published")
+	await checkLooks(office, "announcements")
+
+	await office.getByRole("link", { name: "Edit" }).click()
+	await office.getByLabel("Text").fill("В субботу в 10:00.")
+	await office.getByRole("button", { name: "Save" }).click()
+	await expect(office.getByRole("status")).toContainText("is changed")
+	await expect(office.getByText("В субботу")).toBeVisible()
+	await office.getByRole("button", { name: "Delete" }).click()
+	await expect(office.getByRole("button", { name: "Bring back" })).toBeVisible()
+	await expect(office.getByText("В субботу")).toBeHidden()
+})

@@ -1,0 +1,141 @@
+import { phrases } from "../../office/phrases"
+
+export const say = phrases({
+	title: { en: "Messages", ru: "Сообщения", uz: "Xabarlar" },
+	conversations: { en: "Conversations", ru: "Переписка", uz: "Yozishmalar" },
+	noConversations: {
+		en: "No conversations yet. Write to a family or a teacher, and their replies will appear here.",
+		ru: "Переписки пока нет. Напишите семье или учителю, и их ответы появятся здесь.",
+		uz: "Hali yozishma yo‘q. Oila yoki o‘qituvchiga yozing, javoblari shu yerda ko‘rinadi.",
+	},
+	noneWithName: {
+		en: "There is no conversation with anyone of that name. Try a part of the surname.",
+		ru: "Переписки с таким человеком нет. Попробуйте часть фамилии.",
+		uz: "Bunday odam bilan yozishma yo‘q. Familiyaning bir qismini yozib ko‘ring.",
+	},
+	name: { en: "Name", ru: "Фамилия или имя", uz: "Familiya yoki ism" },
+	find: { en: "Find", ru: "Найти", uz: "Topish" },
+	awaitsAnswer: { en: "Awaits an answer", ru: "Ждёт ответа", uz: "Javob kutmoqda" },
+	unanswered: {
+		en: "Messages that await an answer: {count}",
+		ru: "Сообщения, которые ждут ответа: {count}",
+		uz: "Javob kutayotgan xabarlar: {count}",
+	},
+	office: { en: "School office", ru: "Администрация школы", uz: "Maktab ma’muriyati" },
+	yourAnswer: { en: "Your answer", ru: "Ваш ответ", uz: "Javobingiz" },
+	send: { en: "Send", ru: "Отправить", uz: "Yuborish" },
+	dismiss: { en: "Needs no answer", ru: "Ответ не нужен", uz: "Javob kerak emas" },
+	dismissed: {
+		en: "Marked as needing no answer: {name}, “{subject}”.",
+		ru: "Отмечено, что ответ не нужен: {name}, «{subject}».",
+		uz: "Javob kerak emas deb belgilandi: {name}, “{subject}”.",
+	},
+	recall: { en: "Answer later", ru: "Ответить позже", uz: "Keyinroq javob berish" },
+	recalled: {
+		en: "Awaits an answer again: {name}, “{subject}”.",
+		ru: "Снова ждёт ответа: {name}, «{subject}».",
+		uz: "Yana javob kutmoqda: {name}, “{subject}”.",
+	},
+	sharedAccount: {
+		en: "The child and the parents share one account: any of them can read this.",
+		ru: "Аккаунт общий: это увидят и ребёнок, и родители.",
+		uz: "Akkaunt umumiy: buni bola ham, ota-ona ham ko‘radi.",
+	},
+
+	write: { en: "New message", ru: "Новое сообщение", uz: "Yangi xabar" },
+	toPerson: { en: "To a family or a teacher", ru: "Семье или учителю", uz: "Oila yoki o‘qituvchiga" },
+	toMany: { en: "To a class or the teachers", ru: "Классу или учителям", uz: "Sinf yoki o‘qituvchilarga" },
+	to: { en: "To", ru: "Кому", uz: "Kimga" },
+	teachers: { en: "All teachers", ru: "Все учителя", uz: "Barcha o‘qituvchilar" },
+	next: { en: "Next", ru: "Далее", uz: "Davom etish" },
+	others: { en: "Other recipients", ru: "Другие получатели", uz: "Boshqa oluvchilar" },
+	nobody: {
+		en: "Nobody was found. Try a part of the surname, or choose a class.",
+		ru: "Никто не найден. Попробуйте часть фамилии или выберите класс.",
+		uz: "Hech kim topilmadi. Familiyaning bir qismini yozing yoki sinfni tanlang.",
+	},
+	tooMany: {
+		en: "A message goes to {most} people at most. Narrow the search, or post an announcement.",
+		ru: "Получателей может быть не больше {most}. Уточните поиск или опубликуйте объявление.",
+		uz: "Xabar ko‘pi bilan {most} kishiga yuboriladi. Qidiruvni aniqlashtiring yoki e’lon joylang.",
+	},
+	tickSomeone: {
+		en: "Tick at least one person.",
+		ru: "Отметьте хотя бы одного получателя.",
+		uz: "Kamida bitta oluvchini belgilang.",
+	},
+	hasLeft: {
+		en: "{name} has left the school, and can no longer read messages.",
+		ru: "{name} больше не числится в школе и не может читать сообщения.",
+		uz: "{name} maktabdan ketgan va endi xabarlarni o‘qiy olmaydi.",
+	},
+	eachApart: {
+		en: "Each gets a conversation of their own, and sees nobody else's replies.",
+		ru: "С каждым будет отдельная переписка: чужих ответов никто не увидит.",
+		uz: "Har biri bilan alohida yozishma ochiladi: boshqalarning javobi ko‘rinmaydi.",
+	},
+	subject: { en: "Subject", ru: "Тема", uz: "Mavzu" },
+	text: { en: "Text", ru: "Текст", uz: "Matn" },
+	isFinal: {
+		en: "A message cannot be changed or deleted once it is sent.",
+		ru: "Отправленное сообщение нельзя изменить или удалить.",
+		uz: "Yuborilgan xabarni o‘zgartirib yoki o‘chirib bo‘lmaydi.",
+	},
+	sentTo: {
+		en: "“{subject}” is sent to {name}.",
+		ru: "Сообщение «{subject}» отправлено: {name}.",
+		uz: "“{subject}” xabari yuborildi: {name}.",
+	},
+	sentToMany: {
+		en: "“{subject}” is sent to {count} people.",
+		ru: "Сообщение «{subject}» отправлено. Получателей: {count}.",
+		uz: "“{subject}” xabari {count} kishiga yuborildi.",
+	},
+
+	announcements: { en: "Announcements", ru: "Объявления", uz: "E’lonlar" },
+	announcement: { en: "Announcement", ru: "Объявление", uz: "E’lon" },
+	newAnnouncement: { en: "New announcement", ru: "Новое объявление", uz: "Yangi e’lon" },
+	noAnnouncements: {
+		en: "The office has announced nothing yet. Press “New announcement” to tell a class or the whole school.",
+		ru: "Объявлений от администрации пока нет. Нажмите «Новое объявление», чтобы написать классу или всей школе.",
+		uz: "Ma’muriyat hali e’lon bermagan. Sinfga yoki butun maktabga yozish uchun “Yangi e’lon”ni bosing.",
+	},
+	wholeSchool: { en: "The whole school", ru: "Вся школа", uz: "Butun maktab" },
+	heading: { en: "Title", ru: "Заголовок", uz: "Sarlavha" },
+	publish: { en: "Publish", ru: "Опубликовать", uz: "E’lon qilish" },
+	published: {
+		en: "The announcement “{title}” is published. To: {readers}.",
+		ru: "Объявление «{title}» опубликовано. Кому: {readers}.",
+		uz: "“{title}” e’loni joylandi. Kimga: {readers}.",
+	},
+	edit: { en: "Edit", ru: "Изменить", uz: "Tahrirlash" },
+	save: { en: "Save", ru: "Сохранить", uz: "Saqlash" },
+	quietEdit: {
+		en: "Readers see the new text, but are not notified again.",
+		ru: "Читатели увидят новый текст, но повторного уведомления не будет.",
+		uz: "Yangi matn hammaga ko‘rinadi, lekin qayta bildirishnoma bormaydi.",
+	},
+	edited: {
+		en: "The announcement “{title}” is changed.",
+		ru: "Объявление «{title}» изменено.",
+		uz: "“{title}” e’loni o‘zgartirildi.",
+	},
+	remove: { en: "Delete", ru: "Удалить", uz: "O‘chirish" },
+	isRemoved: { en: "Deleted", ru: "Удалено", uz: "O‘chirilgan" },
+	removed: {
+		en: "The announcement “{title}” is deleted.",
+		ru: "Объявление «{title}» удалено.",
+		uz: "“{title}” e’loni o‘chirildi.",
+	},
+	restoreFirst: {
+		en: "This announcement has been deleted. Bring it back before changing it.",
+		ru: "Это объявление удалено. Чтобы изменить, сначала верните его.",
+		uz: "Bu e’lon o‘chirilgan. O‘zgartirish uchun avval uni tiklang.",
+	},
+	restore: { en: "Bring back", ru: "Вернуть", uz: "Tiklash" },
+	restored: {
+		en: "The announcement “{title}” is back.",
+		ru: "Объявление «{title}» снова опубликовано.",
+		uz: "“{title}” e’loni tiklandi.",
+	},
+})
