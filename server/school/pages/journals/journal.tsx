@@ -33,6 +33,7 @@ import { say } from "./texts"
 
 /** As many as fit across a sheet of A4 on its side. */
 const MOST_DATES = 32
+const ALL = "all"
 
 const journalJob = defineJob({
 	name: "class journal",
@@ -138,7 +139,7 @@ function Course(course: CourseJournal): VNode {
 const journalPage = definePage({
 	path: JOURNAL,
 	input: z.object({ id: z.string(), term: z.enum(QUARTERS).optional(), subject: z.string().optional() }),
-	answer(visit, { id, term, subject }) {
+	answer(visit, { id, term, subject: asked }) {
 		const { school, language } = visit
 		const { name, year } = findClass(school.db, id)
 		const span = chosenSpan(visit, year, term)
@@ -147,7 +148,9 @@ const journalPage = definePage({
 			language,
 		)
 		const subjects = new Map(courses.map((course) => [course.subjectId, course.subjectName]))
-		const shown = courses.filter(({ subjectId }) => subjectId === (subject ?? subjectId))
+		const options = [...subjects].map(([value, label]) => ({ value, label }))
+		const subject = asked ?? options[0]?.value
+		const shown = courses.filter(({ subjectId }) => subject === ALL || subject === subjectId)
 		return {
 			title: say.journalOf({ name }),
 			back: { title: say.classJournals(), url: CLASSES },
@@ -165,9 +168,8 @@ const journalPage = definePage({
 						<Select
 							name="subject"
 							label={say.subject()}
-							blank={say.allSubjects()}
 							value={subject}
-							options={[...subjects].map(([value, label]) => ({ value, label }))}
+							options={[{ value: ALL, label: say.allSubjects() }, ...options]}
 						/>
 					</Filter>
 					{shown.length > 0 ? (

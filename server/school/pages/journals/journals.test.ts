@@ -65,15 +65,16 @@ test("a class's journal shows one subject or all, and downloads the same marks",
 		{ s0701: 5 },
 		{ topic: "<i>x</i>", homework: "=2+2" },
 	)
-	const whole = await openClass(clerk, "classes")
-	expect(whole.$(".course")).toHaveLength(5)
-	const { rows } = await clerk.open(`${whole.url}?subject=${subjectId}`)
+	const opened = await openClass(clerk, "classes")
+	expect(opened.texts(".course > :first-child h2")).toEqual(["English (eng1)", "English (eng2)"])
+	expect((await clerk.open(`${opened.url}?subject=all`)).$(".course")).toHaveLength(5)
+	const { rows } = await clerk.open(`${opened.url}?subject=${subjectId}`)
 	expect(rows[0]).toEqual(["1.\u00a0Aliyev Jasur", "5", "", "5.00", "0", ""])
 	expect(rows.slice(3)).toEqual([
 		["11 January", "<i>x</i>", "=2+2"],
 		["12 January", "—", ""],
 	])
-	const book = read((await follow(clerk, whole, "Download the quarter")).bytes)
+	const book = read((await follow(clerk, opened, "Download the quarter")).bytes)
 	expect(linesOf(book, "3. Matematika")[2].slice(0, 2)).toEqual(["Aliyev Jasur", 5])
 	expect((await clerk.open(`${JOURNALS}/classes/none`)).status).toBe(404)
 })
