@@ -16,7 +16,8 @@ type LessonQuery = (values: Record<string, unknown> & { studentNo: number | null
 const plannedSubjects = alias(subjects, "planned_subjects")
 const plannedTeachers = alias(users, "planned_teachers")
 
-const LESSON = {
+/** For a select that joins the lesson's class, subject and teacher. */
+export const NAMED_LESSON = {
 	id: lessons.id,
 	classGroupId: lessons.classGroupId,
 	className: classGroups.name,
@@ -27,6 +28,9 @@ const LESSON = {
 	teacherName: users.displayName,
 	date: lessons.date,
 	period: lessons.period,
+}
+const LESSON = {
+	...NAMED_LESSON,
 	start: lessons.start,
 	end: lessons.end,
 	room: lessons.room,

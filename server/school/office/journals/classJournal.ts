@@ -17,6 +17,7 @@ import { membersToldApart } from "../../classes/enrolments"
 import { classGroups, subjects } from "../../classes/tables"
 import { finalGradesOf } from "../../grades/finals"
 import { classesAttended } from "../../grades/gradebook"
+import { NAMED_LESSON } from "../../lessons/diary"
 import { entries, lessons } from "../../lessons/tables"
 import { users } from "../../users/tables"
 import { earliest } from "../load/context"
@@ -48,16 +49,7 @@ const HELD_IN_CLASS = and(
 )
 const LESSON = {
 	no: lessons.no,
-	id: lessons.id,
-	classGroupId: lessons.classGroupId,
-	className: classGroups.name,
-	group: lessons.group,
-	subjectId: lessons.subjectId,
-	subjectName: subjects.name,
-	teacherId: lessons.teacherId,
-	teacherName: users.displayName,
-	date: lessons.date,
-	period: lessons.period,
+	...NAMED_LESSON,
 	topic: lessons.topic,
 	homework: lessons.homework,
 }
