@@ -34,6 +34,8 @@ export const payments = sqliteTable(
 			.references(() => invoices.id),
 		provider: text({ enum: PROVIDERS }).notNull(),
 		providerTxnId: text(),
+		/** Provider B's number for the payment, which the payer has in its SMS. */
+		receiptNumber: text(),
 		/** When the provider says that it began. */
 		providerTime: integer(),
 		amountTiyin: integer().notNull(),
@@ -43,7 +45,7 @@ export const payments = sqliteTable(
 		paidAt: integer(),
 		cancelledAt: integer(),
 		cancelReason: integer(),
-		/** Money arrived after the reservation had lapsed. */
+		/** Money arrived when the invoice could no longer take it. */
 		refundDue: integer({ mode: "boolean" }).notNull().default(false),
 		/** The date on which the office gave that money back. */
 		refundedOn: text(),
