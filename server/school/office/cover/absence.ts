@@ -62,9 +62,7 @@ function coverOfDay(
 /** A teacher's lessons, those already given away or cancelled too, each with who is free at its clock time. */
 export function lessonsToCover(db: Db, absentId: string, range: DateRange): LessonToCover[] {
 	const taught = subjectsTaught(db)
-	const colleagues = usersWithRole(db, "teacher")
-		.filter(({ id }) => id !== absentId)
-		.sort((one, other) => one.displayName.localeCompare(other.displayName))
+	const colleagues = usersWithRole(db, "teacher").filter(({ id }) => id !== absentId)
 	return [...groupBy(lessonsOfSchool(db, range), ({ date }) => date)].flatMap(([date, day]) => {
 		const working = colleagues.filter(({ activeUntil }) => (activeUntil ?? date) >= date)
 		return coverOfDay(absentId, day, working, taught)

@@ -6,7 +6,7 @@ import { lessonsToCover, type LessonToCover } from "../../office/cover/absence"
 import { lessonsOfLeavers } from "../../office/cover/lessons"
 import { fullTitle, usersWithRole, type UserRow } from "../../users/users"
 import { Card, definePage, Filter, Form, Hint, Notice, Select, useVisit, type Choice } from "../kit"
-import { dateInput, faultOfRange, RangeFields } from "./dates"
+import { dateInput, faultOfRange, MOST_DAYS, RangeFields } from "./dates"
 import { Days } from "./lessons"
 import { COVER } from "./paths"
 import { CANCEL, subjectField, TAKE_BACK, teacherField } from "./saveCover"
@@ -56,7 +56,7 @@ function Lessons({
 	choicesOf: Chooser
 }): VNode {
 	const { school, t } = useVisit()
-	const fault = faultOfRange(range)
+	const fault = faultOfRange(range, MOST_DAYS.cover)
 	if (fault) return <Notice tone="alert">{t(fault)}</Notice>
 	const lessons = lessonsToCover(school.db, absent.id, range)
 	if (lessons.length === 0) return <Notice>{t(say.noLessons({ name: absent.displayName }))}</Notice>

@@ -5,13 +5,14 @@ import { parseDate } from "../../office/sheets/dates"
 import { asCell, Field, formatted, fullDate } from "../kit"
 import { say } from "./texts"
 
-const MOST_DAYS = 31
+/** Each lesson to cover lists most of the staff, so a longer page would be slow. */
+export const MOST_DAYS = { cover: 14, off: 31 }
 
 export const dateInput = asCell(parseDate)
 
-export function faultOfRange({ from, until }: DateRange): Phrase | null {
+export function faultOfRange({ from, until }: DateRange, most: number): Phrase | null {
 	if (until < from) return say.endsBeforeStart()
-	return until >= addDays(from, MOST_DAYS) ? say.tooManyDays({ most: MOST_DAYS }) : null
+	return until >= addDays(from, most) ? say.tooManyDays({ most }) : null
 }
 
 export function datesOf({ from, until }: DateRange): Phrase {

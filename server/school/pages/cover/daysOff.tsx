@@ -19,7 +19,7 @@ import {
 	Table,
 	useVisit,
 } from "../kit"
-import { dateInput, datesOf, faultOfRange, RangeFields } from "./dates"
+import { dateInput, datesOf, faultOfRange, MOST_DAYS, RangeFields } from "./dates"
 import { DAYS_OFF, UNDO_DAY_OFF } from "./paths"
 import { say } from "./texts"
 
@@ -89,7 +89,7 @@ const declareForm = defineForm({
 	path: DAYS_OFF,
 	input: forWhom.extend({ from: dateInput, until: dateInput.optional() }),
 	act(visit, { from, until = from, class: className = null }) {
-		const fault = faultOfRange({ from, until })
+		const fault = faultOfRange({ from, until }, MOST_DAYS.off)
 		if (fault) throw new BadValue(fault, "until")
 		const rows = rowsOfDaysOff(visit.school.db, { from, until }, className)
 		if (rows.length === 0) throw new BadValue(say.noSchoolDays(), "from")

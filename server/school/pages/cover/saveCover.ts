@@ -6,7 +6,7 @@ import { rowToCancel, rowToCover, rowToTakeBack } from "../../office/cover/rows"
 import { BadValue } from "../../office/problems"
 import { findUser } from "../../users/users"
 import { BadForm, defineForm, importRows, type FormError } from "../kit"
-import { dateInput, datesOf, faultOfRange } from "./dates"
+import { dateInput, datesOf, faultOfRange, MOST_DAYS } from "./dates"
 import { COVER } from "./paths"
 import { say } from "./texts"
 
@@ -62,7 +62,7 @@ export const coverForm = defineForm({
 	input: z.object({ teacher: z.string(), from: dateInput, until: dateInput }).catchall(z.string()),
 	act(visit, { teacher, from, until, ...fields }) {
 		const { db } = visit.school
-		const fault = faultOfRange({ from, until })
+		const fault = faultOfRange({ from, until }, MOST_DAYS.cover)
 		if (fault) throw new BadValue(fault)
 		const decisions = decisionsIn(fields, lessonsToCover(db, teacher, { from, until }))
 		if (decisions.length === 0) throw new BadValue(say.nothingChosen())
