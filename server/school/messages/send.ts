@@ -7,9 +7,10 @@ import {
 	type NewThread,
 	type Thread,
 } from "@school-diary/core"
-import { and, eq, lt } from "drizzle-orm"
+import { and, eq, lt, sql } from "drizzle-orm"
 import type { School, Viewer } from "../../plumbing/context"
 import type { Db } from "../../plumbing/database/open"
+import { placeholders, prepared } from "../../plumbing/database/prepared"
 import { Refusal } from "../../plumbing/http/refusal"
 import { touch } from "../../plumbing/sync/changes"
 import { staysOf } from "../classes/enrolments"
@@ -21,6 +22,38 @@ import { readHomeroom } from "./homeroom"
 import { messages, threadMembers, threads } from "./tables"
 import { findThread, toMessage, touchThread } from "./threads"
 
+// Prepared, since the office writes to a whole class in one transaction.
+const sentBefore = prepared((db) =>
+	db
+		.select()
+		.from(messages)
+		.where(
+			and(
+				eq(messages.threadId, sql.placeholder("threadId")),
+				eq(messages.clientId, sql.placeholder("clientId")),
+			),
+		)
+		.prepare(),
+)
+const insertMessage = prepared((db) =>
+	db
+		.insert(messages)
+		.values(placeholders("id", "threadId", "authorId", "body", "clientId", "sentAt"))
+		.returning()
+		.prepare(),
+)
+const membersOfThread = prepared((db) =>
+	db
+		.select()
+		.from(threadMembers)
+		.where(eq(threadMembers.threadId, sql.placeholder("threadId")))
+		.prepare(),
+)
+const insertThread = prepared((db) => db.insert(threads).values(placeholders("id", "subject")).prepare())
+const insertMember = prepared((db) =>
+	db.insert(threadMembers).values(placeholders("threadId", "userId")).prepare(),
+)
+
 /** Adds a message, once for each `clientId`. A null author is the school office. */
 export function postMessage(
 	school: School,
@@ -29,24 +62,19 @@ export function postMessage(
 	{ clientId, body }: NewMessage,
 ): Message {
 	const { db } = school
-	const repeated = db
-		.select()
-		.from(messages)
-		.where(and(eq(messages.threadId, threadId), eq(messages.clientId, clientId)))
-		.get()
+	const repeated = sentBefore(db).get({ threadId, clientId })
 	if (repeated) return toMessage(repeated)
 
-	const row = db
-		.insert(messages)
-		.values({ id: randomUUID(), threadId, authorId, body, clientId, sentAt: school.clock() })
-		.returning()
-		.get()
+	const row = insertMessage(db).get({
+		id: randomUUID(),
+		threadId,
+		authorId,
+		body,
+		clientId,
+		sentAt: school.clock(),
+	})
 	const authorName = authorId === null ? null : findUser(db, authorId).displayName
-	for (const { userId } of db
-		.select()
-		.from(threadMembers)
-		.where(eq(threadMembers.threadId, threadId))
-		.all()) {
+	for (const { userId } of membersOfThread(db).all({ threadId })) {
 		const scope = `user:${userId}` as const
 		touchThread(db, userId, threadId)
 		if (userId !== authorId)
@@ -56,10 +84,8 @@ export function postMessage(
 }
 
 export function createThread(db: Db, id: string, subject: string, userIds: string[]): void {
-	db.insert(threads).values({ id, subject }).run()
-	db.insert(threadMembers)
-		.values(userIds.map((userId) => ({ threadId: id, userId })))
-		.run()
+	insertThread(db).run({ id, subject })
+	for (const userId of userIds) insertMember(db).run({ threadId: id, userId })
 }
 
 /** The thread takes `clientId` as its id, so a repeat finds it, even if `addressee` would refuse by then. */

@@ -3,6 +3,7 @@ import { momentOf, type AnnouncementText } from "@school-diary/core"
 import { and, eq, gte, sql } from "drizzle-orm"
 import type { School } from "../../plumbing/context"
 import type { Db } from "../../plumbing/database/open"
+import { prepared } from "../../plumbing/database/prepared"
 import { publishAnnouncement } from "../announcements/publish"
 import { createThread, postMessage } from "../messages/send"
 import { messages, threadMembers, threads } from "../messages/tables"
@@ -25,13 +26,23 @@ export interface OfficeReply {
 
 export const withOffice = sql`(select count(*) from ${threadMembers} members where members.thread_id = ${threads.id}) = 1`
 
-function officeThread(db: Db, userId: string, subject: string): string {
-	const known = db
+const threadAbout = prepared((db) =>
+	db
 		.select({ id: threads.id })
 		.from(threadMembers)
 		.innerJoin(threads, eq(threads.id, threadMembers.threadId))
-		.where(and(eq(threadMembers.userId, userId), eq(threads.subject, subject), withOffice))
-		.get()
+		.where(
+			and(
+				eq(threadMembers.userId, sql.placeholder("userId")),
+				eq(threads.subject, sql.placeholder("subject")),
+				withOffice,
+			),
+		)
+		.prepare(),
+)
+
+function officeThread(db: Db, userId: string, subject: string): string {
+	const known = threadAbout(db).get({ userId, subject })
 	if (known) return known.id
 	const id = randomUUID()
 	createThread(db, id, subject, [userId])
