@@ -16,9 +16,16 @@ export const announcementSchema = z.object({
 })
 export const announcementsSchema = pageSchema.extend({ announcements: z.array(announcementSchema) })
 export const announcementTextSchema = z.object({ title: titleSchema, body: bodySchema })
-export const announcementEditSchema = announcementTextSchema.extend({ clientId: idSchema })
+export const announcementEditSchema = announcementTextSchema.extend({
+	clientId: idSchema,
+	/** The text that the editor saw. If the announcement has another by now, the edit is refused. */
+	replaces: z.object({ title: z.string(), body: z.string() }).optional(),
+})
 /** The announcement takes `clientId` as its id, so a phone can edit one that it has not sent yet. */
-export const newAnnouncementSchema = announcementEditSchema.extend({ classGroupId: idSchema })
+export const newAnnouncementSchema = announcementTextSchema.extend({
+	clientId: idSchema,
+	classGroupId: idSchema,
+})
 
 export type Announcement = z.infer<typeof announcementSchema>
 export type Announcements = z.infer<typeof announcementsSchema>

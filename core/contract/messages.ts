@@ -52,6 +52,8 @@ export const messageSchema = z.object({
 export const threadPageSchema = pageSchema.extend({
 	thread: threadSchema.omit({ unread: true }),
 	messages: z.array(messageSchema),
+	/** The other side has left the school, so a reply is refused. */
+	closed: z.boolean().optional(),
 })
 
 export const newMessageSchema = z.object({ clientId: idSchema, body: bodySchema })
@@ -73,7 +75,8 @@ export type HomeroomTeacher = z.infer<typeof homeroomTeacherSchema>
 export type Homeroom = z.infer<typeof homeroomSchema>
 export type NewHomeroomThread = z.infer<typeof newHomeroomThreadSchema>
 
-export type MessageErrorCode = "not_your_student" | "not_your_homeroom_teacher"
+export type MessageErrorCode =
+	"not_your_student" | "not_your_homeroom_teacher" | "thread_closed" | "stale_announcement"
 
 export const messageViews = {
 	homeroom: defineView("/homeroom", homeroomSchema),

@@ -40,6 +40,9 @@ export const errors = inThreeLanguages({
 		"error.provider_unavailable": "The school does not take payments this way.",
 		"error.not_your_student": "You do not teach this student.",
 		"error.not_your_homeroom_teacher": "This is no longer your homeroom teacher.",
+		"error.thread_closed": "This conversation is closed: the other person has left the school.",
+		"error.stale_announcement":
+			"This announcement was changed on another device. Trying again will replace that change.",
 		"error.subject_changed":
 			"This lesson is now another subject. Move the marks to another lesson, or try again once the office takes the change back.",
 	},
@@ -85,6 +88,9 @@ export const errors = inThreeLanguages({
 		"error.provider_unavailable": "Школа не принимает оплату этим способом.",
 		"error.not_your_student": "Вы не ведёте уроки у этого ученика.",
 		"error.not_your_homeroom_teacher": "Этот учитель больше не ваш классный руководитель.",
+		"error.thread_closed": "Переписка закрыта: собеседник больше не числится в школе.",
+		"error.stale_announcement":
+			"Объявление изменили на другом устройстве. Повторная отправка заменит эти изменения.",
 		"error.subject_changed":
 			"На этом уроке теперь другой предмет. Перенесите отметки в другой урок или повторите, когда замену отменят.",
 	},
@@ -132,6 +138,9 @@ export const errors = inThreeLanguages({
 		"error.provider_unavailable": "Maktab bu usulda to‘lov qabul qilmaydi.",
 		"error.not_your_student": "Siz bu o‘quvchiga dars bermaysiz.",
 		"error.not_your_homeroom_teacher": "Bu o‘qituvchi endi sinf rahbaringiz emas.",
+		"error.thread_closed": "Yozishma yopilgan: suhbatdoshingiz maktabdan ketgan.",
+		"error.stale_announcement":
+			"E’lon boshqa qurilmada o‘zgartirilgan. Qayta yuborsangiz, o‘sha o‘zgarish almashtiriladi.",
 		"error.subject_changed":
 			"Bu darsda endi boshqa fan. Belgilarni boshqa darsga ko‘chiring yoki almashtirish bekor qilingach, qayta urinib ko‘ring.",
 	},

@@ -28,9 +28,9 @@ function keptViews(sources: ViewSources, context: ReadContext, kinds?: ReadonlyS
 	})
 }
 
-function isDaily(sources: ViewSources, { kind, id }: ViewName): boolean {
+function isDaily(sources: ViewSources, context: ReadContext, { kind, id }: ViewName): boolean {
 	const { daily = false } = sources[kind]
-	return typeof daily === "function" ? daily(id) : daily
+	return typeof daily === "function" ? daily(id, context) : daily
 }
 
 function hadItsTurn(key: string, since: string, today: string): boolean {
@@ -62,7 +62,7 @@ export function planSync(
 		const keptThen = new Set(keptViews(sources, then).map((view) => view.key))
 		return pruning(
 			(view) =>
-				isDaily(sources, view) ||
+				isDaily(sources, context, view) ||
 				hasChanged(view) ||
 				!keptThen.has(view.key) ||
 				hadItsTurn(view.key, base.date, context.today),

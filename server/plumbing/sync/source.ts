@@ -24,7 +24,7 @@ export interface ViewSource<Kind extends ViewKind> {
 	/** Refuses what is not the viewer's, where `access` and `classes` cannot tell. */
 	read: (context: ReadContext, request: ViewRequest<Kind>) => ViewData<Kind>
 	/** Set on a view that changes with the date alone: it is sent again on each new day. A function picks by id. */
-	daily?: true | ((id: string) => boolean)
+	daily?: true | ((id: string, context: ReadContext) => boolean)
 	/** For a route that says more than a phone needs to keep. */
 	fuller?: {
 		schema: z.ZodType

@@ -75,11 +75,16 @@ export function setAnnouncementDeleted(db: Db, row: AnnouncementRow, deleted: bo
 export function editAnnouncement(
 	context: ReadContext,
 	id: string,
-	{ clientId, title, body }: AnnouncementEdit,
+	{ clientId, title, body, replaces }: AnnouncementEdit,
 ): void {
 	const row = findEditable(context, id)
 	if (row.appliedEdits.includes(clientId)) return
 	if (row.deleted) throw new Refusal(404, "not_found", "This announcement was deleted.")
+	if (
+		replaces &&
+		![replaces, { title, body }].some((text) => text.title === row.title && text.body === row.body)
+	)
+		throw new Refusal(409, "stale_announcement", "This announcement was changed after the edit began.")
 	rewriteAnnouncement(context.db, row, { title, body, appliedEdits: [...row.appliedEdits, clientId] })
 }
 

@@ -10,8 +10,7 @@ import {
 } from "@school-diary/core"
 import type { School } from "../../plumbing/context"
 import { OK, type Api } from "../../plumbing/http/api"
-import { markThreadRead, postMessage, startHomeroomThread, startThread } from "./send"
-import { findThread } from "./threads"
+import { markThreadRead, replyInThread, startHomeroomThread, startThread } from "./send"
 
 export function messageRoutes(api: Api, school: School): void {
 	const { db } = school
@@ -53,8 +52,7 @@ export function messageRoutes(api: Api, school: School): void {
 				response: { 200: messageSchema },
 			},
 		},
-		({ viewer, params, body }) =>
-			school.write(() => postMessage(school, findThread(db, viewer.id, params.id).id, viewer.id, body)),
+		({ viewer, params, body }) => school.write(() => replyInThread(school, viewer.id, params.id, body)),
 	)
 
 	api.post(

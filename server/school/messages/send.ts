@@ -18,6 +18,7 @@ import { readContextOf } from "../classes/readContext"
 import { classesTaught } from "../classes/teaching"
 import { notify, previewOf } from "../notifications/notify"
 import { findUser } from "../users/users"
+import { isThreadClosed } from "./closed"
 import { readHomeroom } from "./homeroom"
 import { messages, threadMembers, threads } from "./tables"
 import { findThread, toMessage, touchThread } from "./threads"
@@ -81,6 +82,23 @@ export function postMessage(
 			notify(school, { scope }, threadId, { type: "message", authorName, preview: previewOf(body) })
 	}
 	return toMessage(row)
+}
+
+/** A repeat of a reply that arrived while the thread was open still succeeds. */
+export function replyInThread(
+	school: School,
+	authorId: string,
+	threadId: string,
+	reply: NewMessage,
+): Message {
+	const { db } = school
+	const { id } = findThread(db, authorId, threadId)
+	if (
+		isThreadClosed(db, authorId, id, school.clock()) &&
+		!sentBefore(db).get({ threadId, clientId: reply.clientId })
+	)
+		throw new Refusal(409, "thread_closed", "The other side has left the school.")
+	return postMessage(school, id, authorId, reply)
 }
 
 export function createThread(db: Db, id: string, subject: string, userIds: string[]): void {

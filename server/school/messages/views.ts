@@ -1,4 +1,5 @@
 import type { ViewSources } from "../../plumbing/sync/source"
+import { isThreadClosed } from "./closed"
 import { readHomeroom } from "./homeroom"
 import { listThreads, readThread } from "./threads"
 
@@ -13,6 +14,10 @@ export const messageSources: ViewSources<"homeroom" | "threads" | "thread"> = {
 		summary: "A thread's messages",
 		access: "account",
 		kept: ({ db, viewer }) => listThreads(db, viewer.id).threads.map((thread) => thread.id),
-		read: ({ db, viewer }, { id, before }) => readThread(db, viewer.id, id, before),
+		read: ({ db, viewer, now }, { id, before }) => ({
+			...readThread(db, viewer.id, id, before),
+			closed: isThreadClosed(db, viewer.id, id, now),
+		}),
+		daily: (id, { db, viewer, now }) => isThreadClosed(db, viewer.id, id, now),
 	},
 }

@@ -4,6 +4,7 @@ import { placeholders, prepared } from "../../../plumbing/database/prepared"
 import { touch, touchEverything } from "../../../plumbing/sync/changes"
 import { setLastDay } from "../../accounts/lastDay"
 import { hasLeft } from "../../accounts/sessions"
+import { touchThreadsWith } from "../../messages/threads"
 import { users } from "../../users/tables"
 import { fullTitle, userNamed, type UserRow } from "../../users/users"
 import { mayBecome, parseName } from "../names/likeness"
@@ -90,6 +91,7 @@ export function loadLastDay(
 			"until",
 		)
 	setLastDay(school, user, activeUntil)
+	touchThreadsWith(school.db, user.id)
 	return true
 }
 
