@@ -26,7 +26,7 @@ export function DeviceNameForm({ account, device, onClose }: DeviceNameFormProps
 	const { t } = useWords()
 	const [name, setName] = useState(device.name)
 	const isFilled = renameDeviceSchema.safeParse({ name }).success
-	const save = useAction(() => renameDevice(account, device.id, name).then(onClose))
+	const save = useAction(() => renameDevice(account, device.id, name).then(onClose), [name])
 	const usual = USUAL_NAMES[account.user.role].map((whose) => t(`devices.usual.${whose}`))
 	return (
 		<Column gap="snug" role="form">

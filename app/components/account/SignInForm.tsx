@@ -32,10 +32,13 @@ export function SignInForm({
 	const passwordField = useRef<TextInput>(null)
 	const isFilled = credentialsSchema.safeParse({ username, password }).success
 
-	const submit = useAction(async (revokeDeviceId?: string) => {
-		await signIn({ username, password, revokeDeviceId }, hasShownPasscode)
-		onDone?.()
-	})
+	const submit = useAction(
+		async (revokeDeviceId?: string) => {
+			await signIn({ username, password, revokeDeviceId }, hasShownPasscode)
+			onDone?.()
+		},
+		[username, password],
+	)
 	const atLimit = deviceLimitSchema.safeParse(submit.failure?.body).data
 
 	if (atLimit) {

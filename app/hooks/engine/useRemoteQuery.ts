@@ -3,6 +3,7 @@ import type { z } from "zod"
 import type { Failure } from "../../services/sync/failure"
 import type { Query } from "../ui/query"
 import { useEngine } from "./useEngine"
+import { useRetryAfterSync } from "./useRetryAfterSync"
 
 /** A read that is of use only while fresh, so it is not saved. A null path asks for nothing. */
 export function useRemoteQuery<Reply>(
@@ -16,5 +17,6 @@ export function useRemoteQuery<Reply>(
 		() => connection.ask({ method: "GET", path: path ?? "" }, schema),
 		{ refreshInterval },
 	)
+	useRetryAfterSync(error, mutate)
 	return { data, failure: error, retry: () => void mutate() }
 }

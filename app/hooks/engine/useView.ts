@@ -8,6 +8,7 @@ import type { Shown } from "../../services/sync/queuedWrite"
 import { keptViewsIn } from "../../services/sync/viewCache"
 import type { Query } from "../ui/query"
 import { useCanWrite, useEngine, useIsOffline } from "./useEngine"
+import { useRetryAfterSync } from "./useRetryAfterSync"
 
 /** Saved data at once. A view that sync does not keep is fetched, and saved too. A null id asks for nothing. */
 export function useSavedView<Kind extends ViewKind>(
@@ -37,6 +38,7 @@ export function useSavedView<Kind extends ViewKind>(
 		() => cache.views.store.subscribe((views, before) => void (before[key] && !views[key] && mutate())),
 		[cache, key, mutate],
 	)
+	useRetryAfterSync(error, mutate)
 	const data = stored?.data ?? (error?.isFinal ? undefined : fetched)
 	return { data: data as ViewData<Kind> | undefined, failure: error, retry: () => void mutate() }
 }

@@ -6,15 +6,16 @@ import {
 	type NewLesson,
 	type Slot,
 } from "@school-diary/core"
-import { useEffect, useState } from "react"
+import { useState } from "react"
 import { shownLog } from "../../services/school/logs/logBook"
 import { logWrite } from "../../services/school/logs/logWrite"
 import { Failure } from "../../services/sync/failure"
-import { useEngine, useIsOffline } from "../engine/useEngine"
+import { useDerived } from "../engine/useDerived"
+import { useEngine } from "../engine/useEngine"
 import { useKeptText, type KeptText } from "../engine/useLocalState"
 import { useRemoteQuery } from "../engine/useRemoteQuery"
 import type { Query } from "../ui/query"
-import { useAction, type Action } from "../ui/useAction"
+import { useAction, type Action, type Asked } from "../ui/useAction"
 import { useKeptLessons } from "./diary"
 
 type LessonForm = Omit<NewLesson, "clientId">
@@ -37,6 +38,7 @@ export function useTypedRoom(): KeptText {
  * is added. `added` is that lesson, once a later try or a sync tells of it. With no failure before it, `onAdded` is called.
  */
 export function useAddLesson(
+	chosen: Asked,
 	onAdded: () => void,
 	onFailed: () => void,
 ): { add: Action<[LessonForm]>; added: Lesson | undefined } {
@@ -57,12 +59,7 @@ export function useAddLesson(
 			onFailed()
 			throw error
 		}
-	})
-	const { forget } = add
-	const isOffline = useIsOffline()
-	useEffect(() => {
-		if (!isOffline) forget()
-	}, [forget, isOffline])
+	}, chosen)
 	return { add, added: isInDoubt ? (synced ?? answered) : undefined }
 }
 
@@ -70,9 +67,11 @@ export function useAddLesson(
 export function useRemoveLesson({ id }: Lesson, onRemoved: () => void): Action<[]> {
 	const engine = useEngine()
 	const { connection, outbox, drafts, notices } = engine
+	const hasGrades = useDerived([engine.cache.views, outbox, drafts], id, () =>
+		shownLog(engine, id).entries.some(({ grade }) => grade !== null),
+	)
 	return useAction(async () => {
-		if (shownLog(engine, id).entries.some(({ grade }) => grade !== null))
-			throw new Failure("lesson_has_grades")
+		if (hasGrades) throw new Failure("lesson_has_grades")
 		// A save that arrived after the removal would bring the lesson back.
 		await outbox.drain()
 		await connection.ask({ method: "DELETE", path: `/lessons/${id}` }, okSchema)
@@ -80,5 +79,5 @@ export function useRemoveLesson({ id }: Lesson, onRemoved: () => void): Action<[
 		await Promise.all([drafts.set(id, undefined), notices.set(id, undefined)])
 		onRemoved()
 		await engine.pull()
-	})
+	}, [hasGrades])
 }

@@ -1,6 +1,8 @@
-import { useCallback, useRef, useState } from "react"
+import { useCallback, useEffect, useRef, useState } from "react"
+import { shallow } from "zustand/shallow"
 import { logUnlessExpected } from "../../services/phone/errorLog"
 import { toFailure, type Failure } from "../../services/sync/failure"
+import { onCausePassed } from "./passingCauses"
 
 export interface Action<Input extends unknown[]> {
 	/** Does nothing while a run is under way, so a double tap acts once. */
@@ -11,8 +13,12 @@ export interface Action<Input extends unknown[]> {
 	forget: () => void
 }
 
+export type Asked = readonly (string | number | boolean | undefined)[]
+
+/** Its failure goes when the cause does: by itself, or by a change in `asked`, the values that the work sends. */
 export function useAction<Input extends unknown[]>(
 	work: (...input: Input) => Promise<unknown>,
+	asked: Asked = [],
 ): Action<Input> {
 	const isRunning = useRef(false)
 	const [state, setState] = useState<Omit<Action<Input>, "run" | "forget">>({
@@ -39,5 +45,11 @@ export function useAction<Input extends unknown[]>(
 		() => setState((last) => (last.failure ? { ...last, failure: undefined } : last)),
 		[],
 	)
+	const [lastAsked, setLastAsked] = useState(asked)
+	if (!shallow(asked, lastAsked)) {
+		setLastAsked(asked)
+		forget()
+	}
+	useEffect(() => state.failure && onCausePassed(state.failure, forget), [forget, state.failure])
 	return { ...state, forget, run: (...input) => void run(...input) }
 }

@@ -1,5 +1,5 @@
 import { newLessonSchema, ROOM_LIMIT } from "@school-diary/core"
-import { useEffect, useState, type ReactElement } from "react"
+import { useState, type ReactElement } from "react"
 import { useClassChoice } from "../../components/classes/useClassChoice"
 import { DetailHeader } from "../../components/shell/Headers"
 import { Screen } from "../../components/shell/Screen"
@@ -49,9 +49,7 @@ export function AddLessonScreen(route: { date: string }): ReactElement {
 		setRoom(undefined)
 		navigation.goBack()
 	}
-	const { add, added } = useAddLesson(close, slots.retry)
-	const { forget } = add
-	useEffect(forget, [forget, date, taught?.id, subjectLabel, chosenPeriod])
+	const { add, added } = useAddLesson([date, taught?.id, subjectLabel, chosenPeriod], close, slots.retry)
 
 	const header = <DetailHeader title={t("addLesson.title")} />
 	if (added)
