@@ -32,6 +32,7 @@ test("check 12: an announcement written offline reaches the class as a notificat
 	await expect(student.text("On Saturday")).toBeVisible()
 
 	await teacher.confirm("Delete")
+	await expect(student.text("Deleted")).toBeVisible()
 	await student.back()
 	await expect(student.text("No notifications")).toBeVisible()
 })
@@ -87,7 +88,7 @@ test("a teacher starts a thread, and replies written offline are sent once each,
 	await teacher.tap("New message", "Aliyev Jasur")
 	await teacher.field("Subject").fill("Essay")
 	await teacher.field("Message").fill("Where is it?")
-	await teacher.tap("Send")
+	await teacher.tap("Send", /Where is it/)
 
 	await student.tab("Messages, 1")
 	await student.tap(/Where is it/)
@@ -162,11 +163,15 @@ test("posts under Show earlier follow edits and deletes, and none repeats or is 
 
 	await author.delete(`/announcements/${posts.splice(50, 1)[0].clientId}`)
 	await expectShown(60)
+	posts.splice(45, 1)
+	await teacher.button("Delete").nth(45).click()
+	await teacher.page.getByRole("dialog").getByRole("button", { name: "Delete" }).click()
+	await expectShown(60)
 	await publish(3, "new")
 	await expectShown(63)
 
 	for (const phone of [teacher, student]) await phone.tap("Show earlier")
-	await expectShown(67)
+	await expectShown(66)
 	await expect(student.button("Show earlier")).toBeHidden()
 })
 

@@ -8,7 +8,7 @@ import { logNoticeSchema, type LogNotice } from "./school/logs/logNotices"
 import { logViewRules } from "./school/logs/logView"
 import { logWrite } from "./school/logs/logWrite"
 import { applyRestored } from "./school/logs/restore"
-import { homeroomThreadWrite, messageWrite } from "./school/messages"
+import { homeroomThreadWrite, messageWrite, studentThreadWrite } from "./school/messages"
 import { readingSchema, settleReading, type Reading } from "./school/reading"
 import { ledgerSchema, upgradeSeenGrades, type Ledger, type MarksEngine } from "./school/newMarks"
 import type { SessionEnd } from "./sync/connection"
@@ -17,7 +17,7 @@ import type { Ports } from "./sync/ports"
 import { SyncEngine, UNSENT_WORK, type EngineSetup } from "./sync/syncEngine"
 
 const SETUP: EngineSetup = {
-	writes: [logWrite, messageWrite, homeroomThreadWrite, announcementWrite],
+	writes: [logWrite, messageWrite, homeroomThreadWrite, studentThreadWrite, announcementWrite],
 	rules: { log: logViewRules },
 	evictFirst: ["log", "day"],
 }

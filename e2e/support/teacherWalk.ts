@@ -75,6 +75,7 @@ export async function teacherRest(phone, look) {
 		await look(`my-class-${section}`)
 	}
 	await phone.tap(t("common.edit"))
+	await phone.field(t("board.fieldBody")).fill("Juma")
 	await look("announcement-editor")
 	await phone.tap(t("common.back"), t("common.back"))
 	await phone.tab(t("tab.Messages"))

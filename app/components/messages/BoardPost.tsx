@@ -1,4 +1,4 @@
-import type { Announcement } from "@school-diary/core"
+import type { Announcement, AnnouncementText } from "@school-diary/core"
 import type { ReactElement, ReactNode } from "react"
 import { dotted } from "../../helpers/format"
 import { useWords } from "../../hooks/ui/useWords"
@@ -6,8 +6,16 @@ import { AppText, Hint } from "../ui/AppText"
 import { Card } from "../ui/Card"
 import { Column } from "../ui/Flex"
 import { LinkedText } from "../ui/LinkedText"
+import { Notice } from "../ui/Notice"
 
-export function BoardPost({ post, children }: { post: Announcement; children?: ReactNode }): ReactElement {
+interface BoardPostProps {
+	post: Announcement
+	/** The class that it is for, where the reader may have several. */
+	audience?: string
+	children?: ReactNode
+}
+
+export function BoardPost({ post, audience, children }: BoardPostProps): ReactElement {
 	const { t, format } = useWords()
 	return (
 		<Card>
@@ -15,10 +23,22 @@ export function BoardPost({ post, children }: { post: Announcement; children?: R
 				<AppText size="section" bold>
 					{post.title}
 				</AppText>
-				<Hint>{dotted(post.authorName ?? t("messages.office"), format.moment(post.publishedAt))}</Hint>
+				<Hint>
+					{dotted(audience, post.authorName ?? t("messages.office"), format.moment(post.publishedAt))}
+				</Hint>
 			</Column>
 			<LinkedText>{post.body}</LinkedText>
 			{children}
 		</Card>
+	)
+}
+
+/** Another text of the post, to compare with the one on screen. */
+export function OtherVersion({ label, text }: { label: string; text: AnnouncementText }): ReactElement {
+	return (
+		<Notice tone="caution" text={label}>
+			<AppText bold>{text.title}</AppText>
+			<LinkedText>{text.body}</LinkedText>
+		</Notice>
 	)
 }

@@ -1,26 +1,47 @@
 import { bodySchema, MESSAGE_LIMIT } from "@school-diary/core"
 import type { ReactElement } from "react"
 import { RADIUS } from "../../helpers/theme"
-import { useReplyDraft, useSendMessage } from "../../hooks/school/messages"
+import { useReplyDraft } from "../../hooks/school/messages"
 import { useAction } from "../../hooks/ui/useAction"
 import { themedStyles } from "../../hooks/ui/useTheme"
 import { useWords } from "../../hooks/ui/useWords"
 import { Field } from "../ui/Field"
 import { Column, Row } from "../ui/Flex"
 import { Icon } from "../ui/Icon"
-import { FailureNotice } from "../ui/Notice"
+import { FailureNotice, Notice } from "../ui/Notice"
 import { Tappable } from "../ui/Tappable"
+import { DraftActions } from "./Drafts"
+
+/** Stands in the composer's place. What was typed before the thread closed can still be copied. */
+export function ClosedThread({ threadId }: { threadId: string }): ReactElement {
+	const { t } = useWords()
+	const draft = useReplyDraft(threadId)
+	return (
+		<>
+			<Notice tone="info" text={t("error.thread_closed")} />
+			{draft.isKept && (
+				<>
+					<Field
+						label={t("messages.text")}
+						labelInside
+						multiline
+						value={draft.text.reply}
+						onChangeText={(text) => draft.change("reply", text)}
+					/>
+					<DraftActions onDiscard={draft.discard} />
+				</>
+			)}
+		</>
+	)
+}
 
 export function Composer({ threadId }: { threadId: string }): ReactElement {
 	const { t } = useWords()
 	const styles = useStyles()
-	const sendMessage = useSendMessage(threadId)
-	const [text, setText] = useReplyDraft(threadId)
-	const body = bodySchema.safeParse(text).data
-	const send = useAction(async (message: string) => {
-		await sendMessage(message)
-		setText(undefined)
-	})
+	const draft = useReplyDraft(threadId)
+	const { reply } = draft.text
+	const isReady = bodySchema.safeParse(reply).success
+	const send = useAction(draft.send, [draft.isKept])
 	return (
 		<>
 			<FailureNotice failure={send.failure} />
@@ -31,17 +52,17 @@ export function Composer({ threadId }: { threadId: string }): ReactElement {
 						labelInside
 						multiline
 						maxLength={MESSAGE_LIMIT}
-						value={text}
-						onChangeText={setText}
+						value={reply}
+						onChangeText={(text) => draft.change("reply", text)}
 					/>
 				</Column>
 				<Tappable
 					aria-label={t("messages.send")}
-					disabled={!body}
-					onPress={() => body && send.run(body)}
-					style={[styles.send, !!body && styles.ready]}
+					disabled={!isReady}
+					onPress={() => send.run()}
+					style={[styles.send, isReady && styles.ready]}
 				>
-					<Icon name="send" size={20} color={body ? "onBrand" : "inkSoft"} />
+					<Icon name="send" size={20} color={isReady ? "onBrand" : "inkSoft"} />
 				</Tappable>
 			</Row>
 		</>

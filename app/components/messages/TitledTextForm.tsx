@@ -1,57 +1,65 @@
-import { announcementTextSchema, MESSAGE_LIMIT, TITLE_LIMIT, type AnnouncementText } from "@school-diary/core"
+import { announcementTextSchema, MESSAGE_LIMIT, TITLE_LIMIT } from "@school-diary/core"
 import type { ReactElement, ReactNode } from "react"
-import { useTitledDraft } from "../../hooks/school/messages"
+import type { TitledDraft } from "../../hooks/school/messages"
 import { useAction } from "../../hooks/ui/useAction"
 import { Screen } from "../shell/Screen"
 import { Button } from "../ui/Button"
 import { Card } from "../ui/Card"
 import { Field } from "../ui/Field"
 import { FailureNotice } from "../ui/Notice"
+import { DraftActions } from "./Drafts"
 import { SharedAccountHint } from "./SharedAccountHint"
 
 interface TitledTextFormProps {
 	header: ReactNode
-	/** What is typed is kept under this id until it is submitted. */
-	keptAs: string
-	initial?: AnnouncementText
+	draft: TitledDraft
 	labels: { title: string; body: string; submit: string }
-	onSubmit: (text: AnnouncementText) => Promise<void>
+	onQueued: () => void
+	/** Stands above the fields. */
+	children?: ReactNode
 }
 
 /** A screen for writing an announcement, or a thread's first message. */
 export function TitledTextForm({
 	header,
-	keptAs,
-	initial,
+	draft,
 	labels,
-	onSubmit,
+	onQueued,
+	children,
 }: TitledTextFormProps): ReactElement {
-	const draft = useTitledDraft(keptAs, initial)
-	const [title, setTitle] = draft.title
-	const [body, setBody] = draft.body
-	const content = announcementTextSchema.safeParse({ title, body }).data
-	const submit = useAction(async (text: AnnouncementText) => {
-		await onSubmit(text)
-		setTitle(undefined)
-		setBody(undefined)
-	})
+	const submit = useAction(() => draft.send().then(onQueued), [draft.isKept])
 	return (
 		<Screen
 			header={header}
 			footer={
-				<Button
-					label={labels.submit}
-					disabled={!content}
-					isBusy={submit.isBusy}
-					onPress={() => content && submit.run(content)}
-				/>
+				<>
+					<FailureNotice failure={submit.failure} />
+					<Button
+						label={labels.submit}
+						disabled={!draft.isKept || !announcementTextSchema.safeParse(draft.text).success}
+						isBusy={submit.isBusy}
+						onPress={submit.run}
+					/>
+				</>
 			}
 		>
-			<FailureNotice failure={submit.failure} />
+			{children}
 			<SharedAccountHint />
 			<Card>
-				<Field label={labels.title} maxLength={TITLE_LIMIT} value={title} onChangeText={setTitle} />
-				<Field label={labels.body} multiline maxLength={MESSAGE_LIMIT} value={body} onChangeText={setBody} />
+				<Field
+					label={labels.title}
+					maxLength={TITLE_LIMIT}
+					value={draft.text.title}
+					onChangeText={(text) => draft.change("title", text)}
+				/>
+				<Field
+					label={labels.body}
+					multiline
+					maxLength={MESSAGE_LIMIT}
+					value={draft.text.body}
+					onChangeText={(text) => draft.change("body", text)}
+				/>
+				{draft.isKept && <DraftActions onDiscard={draft.discard} />}
 			</Card>
 		</Screen>
 	)

@@ -1,25 +1,22 @@
-import {
-	threadSchema,
-	type AnnouncementText,
-	type Homeroom,
-	type HomeroomTeacher,
-	type NewThread,
-	type Thread,
-	type ThreadPage,
-} from "@school-diary/core"
+import type { Homeroom, HomeroomTeacher, RosterMember, ThreadPage } from "@school-diary/core"
 import { useEffect } from "react"
-import { homeroomThreadWrite, messageWrite, type FirstMessage } from "../../services/school/messages"
+import { homeroomThreadWrite, messageWrite, studentThreadWrite } from "../../services/school/messages"
 import { markThreadShown, unreadByThread } from "../../services/school/reading"
 import type { ShownItem } from "../../services/sync/queuedWrite"
 import { engineOf, type Account } from "../../stores/session"
-import { useClientId } from "../engine/useClientId"
 import { useDerived } from "../engine/useDerived"
+import { useDraft, type Draft } from "../engine/useDraft"
 import { useAccount, useEngine } from "../engine/useEngine"
-import { useKeptText, type KeptText } from "../engine/useLocalState"
 import { usePagedView } from "../engine/usePagedView"
 import { useSavedView } from "../engine/useView"
 import type { PagedQuery, Query } from "../ui/query"
 import { useIsOnScreen } from "../ui/useVisibility"
+
+export { useHasDraft } from "../engine/useDraft"
+
+export type TitledDraft = Draft<"title" | "body">
+
+const UNWRITTEN = { title: "", body: "" }
 
 /** Each thread's `unread` is this phone's. */
 export function useThreads(): PagedQuery<ShownItem<"threads">> {
@@ -49,23 +46,25 @@ export function useUnreadMessageCount(): number {
 /** A thread's messages, newest first. They count as read while the caller is in view. */
 export function useThread(
 	threadId: string,
-): PagedQuery<ShownItem<"thread">> & { thread: ThreadPage["thread"] | undefined } {
+): PagedQuery<ShownItem<"thread">> & { thread: ThreadPage["thread"] | undefined; isClosed: boolean } {
 	const engine = useEngine()
 	const isOnScreen = useIsOnScreen()
 	const page = useSavedView("thread", threadId).data
 	useEffect(() => {
 		if (isOnScreen && page) markThreadShown(engine, page)
 	}, [engine, isOnScreen, page])
-	return { ...usePagedView("thread", threadId), thread: page?.thread }
+	return { ...usePagedView("thread", threadId), thread: page?.thread, isClosed: !!page?.closed }
 }
 
 export function useHomeroom(): Query<Homeroom> {
 	return useSavedView("homeroom")
 }
 
-export function useWriteToHomeroom(): (first: Omit<FirstMessage, "threadId">) => Promise<void> {
-	const engine = useEngine()
-	return (first) => engine.queue(homeroomThreadWrite, { ...first, threadId: engine.newId() })
+export function useDraftToHomeroom(teacher: HomeroomTeacher): TitledDraft {
+	return useDraft("homeroom", UNWRITTEN, {
+		write: homeroomThreadWrite,
+		payloadOf: ({ title: subject, body }, threadId) => ({ threadId, teacher, subject, body }),
+	})
 }
 
 /** Sends a refused first message to the class's new homeroom teacher. */
@@ -80,30 +79,20 @@ export function useReaddress(threadId: string): (teacher: HomeroomTeacher) => Pr
 	}
 }
 
-export function useSendMessage(threadId: string): (body: string) => Promise<void> {
-	const engine = useEngine()
-	return (body) => engine.queue(messageWrite, { threadId, body })
+export function useDraftToStudent({ studentId, displayName }: RosterMember): TitledDraft {
+	return useDraft(studentId, UNWRITTEN, {
+		write: studentThreadWrite,
+		payloadOf: ({ title: subject, body }, threadId) => ({ threadId, studentId, displayName, subject, body }),
+	})
 }
 
-/** Needs the network. */
-export function useStartThread(): (first: Omit<NewThread, "clientId">) => Promise<Thread> {
-	const { connection, pull } = useEngine()
-	const withClientId = useClientId()
-	return async (first) => {
-		const thread = await connection.ask(
-			{ method: "POST", path: "/threads", body: withClientId(first) },
-			threadSchema,
-		)
-		void pull()
-		return thread
-	}
-}
-
-export function useReplyDraft(threadId: string): KeptText {
-	return useKeptText(`reply/${threadId}`)
-}
-
-/** What has been typed of a first message or an announcement, by the id of whom or what it is for. */
-export function useTitledDraft(id: string, initial?: AnnouncementText): { title: KeptText; body: KeptText } {
-	return { title: useKeptText(`title/${id}`, initial?.title), body: useKeptText(`body/${id}`, initial?.body) }
+export function useReplyDraft(threadId: string): Draft<"reply"> {
+	return useDraft(
+		threadId,
+		{ reply: "" },
+		{
+			write: messageWrite,
+			payloadOf: ({ reply: body }) => ({ threadId, body }),
+		},
+	)
 }

@@ -3,7 +3,7 @@ import { Board } from "../../components/messages/Board"
 import { BoardPost } from "../../components/messages/BoardPost"
 import { DetailHeader } from "../../components/shell/Headers"
 import { Screen } from "../../components/shell/Screen"
-import { LoadingOrError } from "../../components/ui/Blank"
+import { Blank, LoadingOrError } from "../../components/ui/Blank"
 import { useAnnouncement } from "../../hooks/school/announcements"
 import { useWords } from "../../hooks/ui/useWords"
 
@@ -21,7 +21,13 @@ export function BoardPostScreen({ announcementId }: { announcementId: string }):
 	const query = useAnnouncement(announcementId)
 	return (
 		<Screen header={<DetailHeader title={t("board.one")} />}>
-			{query.data ? <BoardPost post={query.data} /> : <LoadingOrError query={query} />}
+			{query.isDeleted ? (
+				<Blank icon="trash-outline" title={t("board.deleted")} text={t("board.deletedHelp")} />
+			) : query.data ? (
+				<BoardPost post={query.data} />
+			) : (
+				<LoadingOrError query={query} />
+			)}
 		</Screen>
 	)
 }

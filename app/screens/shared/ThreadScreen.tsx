@@ -1,7 +1,7 @@
 import type { ReactElement } from "react"
 import { FlatList, StyleSheet } from "react-native"
 import { Bubble } from "../../components/messages/Bubble"
-import { Composer } from "../../components/messages/Composer"
+import { ClosedThread, Composer } from "../../components/messages/Composer"
 import { SharedAccountHint } from "../../components/messages/SharedAccountHint"
 import { DetailHeader } from "../../components/shell/Headers"
 import { Screen } from "../../components/shell/Screen"
@@ -18,7 +18,8 @@ export function ThreadScreen({ threadId }: { threadId: string }): ReactElement {
 	const { today } = useNow()
 	const user = useUser()
 	const messages = useThread(threadId)
-	const { thread } = messages
+	const canWrite = useCanWrite()
+	const { thread, isClosed } = messages
 	const isWithFamily = user.role === "teacher" && !!thread?.withName
 	const bubbles = messages.data?.map(({ clientId, body, authorId, sentAt, unsent }) => ({
 		id: clientId,
@@ -38,11 +39,15 @@ export function ThreadScreen({ threadId }: { threadId: string }): ReactElement {
 				/>
 			}
 			footer={
-				useCanWrite() && (
-					<>
-						{isWithFamily && <SharedAccountHint />}
-						<Composer threadId={threadId} />
-					</>
+				isClosed ? (
+					<ClosedThread threadId={threadId} />
+				) : (
+					canWrite && (
+						<>
+							{isWithFamily && <SharedAccountHint />}
+							<Composer threadId={threadId} />
+						</>
+					)
 				)
 			}
 		>

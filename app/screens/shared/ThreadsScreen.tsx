@@ -1,4 +1,5 @@
 import type { ReactElement } from "react"
+import { DraftMark } from "../../components/messages/Drafts"
 import { UnsentThread } from "../../components/messages/UnsentThread"
 import { TabHeader } from "../../components/shell/Headers"
 import { Screen } from "../../components/shell/Screen"
@@ -67,6 +68,7 @@ export function ThreadsScreen(): ReactElement {
 										{preview}
 									</AppText>
 								</Row>
+								<DraftMark id={id} />
 							</ListRow>
 						)
 					})}

@@ -1,33 +1,31 @@
-import type { AnnouncementText } from "@school-diary/core"
 import type { ReactElement } from "react"
+import { OtherVersion } from "../../components/messages/BoardPost"
 import { TitledTextForm } from "../../components/messages/TitledTextForm"
 import { DetailHeader } from "../../components/shell/Headers"
-import { useBoardActions } from "../../hooks/school/announcements"
+import { useAnnouncementDraft } from "../../hooks/school/announcements"
+import { useClassName } from "../../hooks/school/classes"
 import { useRouter } from "../../hooks/ui/useRouter"
 import { useWords } from "../../hooks/ui/useWords"
 import type { AnnouncementEditorRoute } from "../../types/navigation"
 
-export function AnnouncementEditorScreen({ classGroupId, editing }: AnnouncementEditorRoute): ReactElement {
+export function AnnouncementEditorScreen(route: AnnouncementEditorRoute): ReactElement {
 	const { t } = useWords()
 	const navigation = useRouter()
-	const board = useBoardActions(classGroupId)
-
-	async function publish(text: AnnouncementText): Promise<void> {
-		await board.publish(text, editing?.id)
-		navigation.goBack()
-	}
-
+	const className = useClassName(route.classGroupId)
+	const draft = useAnnouncementDraft(route)
+	const saving = draft.isBehind ? "board.replace" : "common.save"
 	return (
 		<TitledTextForm
-			header={<DetailHeader title={t(editing ? "board.one" : "board.new")} />}
-			keptAs={editing?.id ?? classGroupId}
-			initial={editing}
+			header={<DetailHeader title={t(route.editing ? "board.one" : "board.new")} subtitle={className} />}
+			draft={draft}
 			labels={{
 				title: t("board.fieldTitle"),
 				body: t("board.fieldBody"),
-				submit: t(editing ? "common.save" : "board.publish"),
+				submit: t(route.editing ? saving : "board.publish"),
 			}}
-			onSubmit={publish}
-		/>
+			onQueued={() => navigation.goBack()}
+		>
+			{draft.isBehind && <OtherVersion label={t("board.changedSince")} text={draft.published} />}
+		</TitledTextForm>
 	)
 }

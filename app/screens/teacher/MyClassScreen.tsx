@@ -9,6 +9,7 @@ import { Button } from "../../components/ui/Button"
 import { Choices } from "../../components/ui/Choices"
 import { useCanWrite } from "../../hooks/school/account"
 import { useClassName } from "../../hooks/school/classes"
+import { useHasDraft } from "../../hooks/school/messages"
 import { useRouter } from "../../hooks/ui/useRouter"
 import { useWords } from "../../hooks/ui/useWords"
 import type { ClassRoute } from "../../types/navigation"
@@ -28,11 +29,11 @@ function ClassBoard({ classGroupId }: ClassRoute): ReactElement {
 		<>
 			<Button
 				icon="add"
-				label={t("board.new")}
+				label={t(useHasDraft(classGroupId) ? "draft.continue" : "board.new")}
 				disabled={!useCanWrite()}
 				onPress={() => navigation.navigate("AnnouncementEditor", { classGroupId })}
 			/>
-			<Board />
+			<Board classGroupId={classGroupId} />
 		</>
 	)
 }

@@ -1,7 +1,8 @@
 import { studentsTaught, type RosterMember } from "@school-diary/core"
 import { useState, type ReactElement } from "react"
 import { useClassChoice } from "../../components/classes/useClassChoice"
-import { TitledTextForm } from "../../components/messages/TitledTextForm"
+import { DraftMark } from "../../components/messages/Drafts"
+import { FirstMessageForm } from "../../components/messages/FirstMessageForm"
 import { DetailHeader } from "../../components/shell/Headers"
 import { Screen } from "../../components/shell/Screen"
 import { Blank } from "../../components/ui/Blank"
@@ -10,27 +11,17 @@ import { Choices } from "../../components/ui/Choices"
 import { ListRow } from "../../components/ui/ListRow"
 import { useNow } from "../../hooks/school/calendar"
 import { useEnrolments } from "../../hooks/school/classes"
-import { useStartThread } from "../../hooks/school/messages"
-import { useRouter } from "../../hooks/ui/useRouter"
+import { useDraftToStudent } from "../../hooks/school/messages"
 import { useWords } from "../../hooks/ui/useWords"
 import type { NewThreadRoute } from "../../types/navigation"
 
-function FirstMessage({ student: { studentId, displayName } }: { student: RosterMember }): ReactElement {
+function FirstMessage({ student }: { student: RosterMember }): ReactElement {
 	const { t } = useWords()
-	const navigation = useRouter()
-	const startThread = useStartThread()
-
-	async function send({ title: subject, body }: { title: string; body: string }): Promise<void> {
-		const thread = await startThread({ studentId, subject, body })
-		navigation.replace("Thread", { threadId: thread.id })
-	}
-
+	const draft = useDraftToStudent(student)
 	return (
-		<TitledTextForm
-			header={<DetailHeader title={t("messages.new")} subtitle={displayName} />}
-			keptAs={studentId}
-			labels={{ title: t("messages.subject"), body: t("messages.text"), submit: t("messages.send") }}
-			onSubmit={send}
+		<FirstMessageForm
+			header={<DetailHeader title={t("messages.new")} subtitle={student.displayName} />}
+			draft={draft}
 		/>
 	)
 }
@@ -52,7 +43,9 @@ export function NewThreadScreen({ to }: NewThreadRoute): ReactElement {
 						{format
 							.sorted(studentsTaught(taught, enrolments, today), (one) => one.displayName)
 							.map((one) => (
-								<ListRow key={one.studentId} title={one.displayName} onPress={() => setStudent(one)} />
+								<ListRow key={one.studentId} title={one.displayName} onPress={() => setStudent(one)}>
+									<DraftMark id={one.studentId} />
+								</ListRow>
 							))}
 					</RowsCard>
 				</>

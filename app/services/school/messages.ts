@@ -1,6 +1,6 @@
 import { homeroomTeacherSchema, messageSchema, threadSchema, toInstant } from "@school-diary/core"
 import { z } from "zod"
-import type { QueuedWrite } from "../sync/queuedWrite"
+import type { QueuedWrite, Shown } from "../sync/queuedWrite"
 
 const schema = z.object({ threadId: z.string(), body: z.string() })
 
@@ -30,41 +30,61 @@ export const messageWrite: QueuedWrite<z.infer<typeof schema>, "thread"> = {
 	},
 }
 
-const firstMessageSchema = schema.extend({ teacher: homeroomTeacherSchema, subject: z.string() })
-export type FirstMessage = z.infer<typeof firstMessageSchema>
+const firstMessageSchema = schema.extend({ subject: z.string() })
+const toHomeroomSchema = firstMessageSchema.extend({ teacher: homeroomTeacherSchema })
+const toStudentSchema = firstMessageSchema.extend({ studentId: z.string(), displayName: z.string() })
 
-export const homeroomThreadWrite: QueuedWrite<FirstMessage, "threads"> = {
-	kind: "homeroomThread",
-	schema: firstMessageSchema,
-	lane: ({ threadId }) => threadId,
-	view: () => ["threads"],
-	overlay(threads, unsent, { userId }) {
-		const { threadId: id, teacher, subject, body } = unsent.payload
-		if (threads.some((thread) => thread.id === id)) return threads
-		const participants = [userId, teacher.id]
-		const updatedAt = toInstant(unsent.createdAt)
-		return [
-			{
-				id,
-				participants,
-				withName: teacher.displayName,
-				subject,
-				preview: body,
-				unread: 0,
-				updatedAt,
-				unsent,
-			},
-			...threads,
-		]
-	},
-	summary: ({ body }) => ({ label: "messages.text", text: body }),
-	async deliver({ cache, connection }, { payload: { threadId: clientId, teacher, subject, body } }) {
-		const thread = await connection.ask(
-			{ method: "POST", path: "/homeroom/threads", body: { clientId, teacherId: teacher.id, subject, body } },
-			threadSchema,
-		)
-		await cache.changeList("threads", "", (threads) =>
-			threads.some(({ id }) => id === thread.id) ? threads : [thread, ...threads],
-		)
-	},
+/** A thread's first message. It is posted to `path`, with the addressee's id in `idField`. */
+function firstMessageWrite<Payload extends z.infer<typeof firstMessageSchema>>({
+	path,
+	idField,
+	addresseeOf,
+	...stored
+}: Pick<QueuedWrite<Payload>, "kind" | "schema"> & {
+	path: string
+	idField: string
+	addresseeOf: (payload: Payload) => { id: string; displayName: string }
+}): QueuedWrite<Payload, "threads"> {
+	return {
+		...stored,
+		lane: ({ threadId }) => threadId,
+		view: () => ["threads"],
+		overlay(threads, unsent, { userId }): Shown<"threads"> {
+			const { threadId: id, subject, body: preview } = unsent.payload
+			if (threads.some((thread) => thread.id === id)) return threads
+			const { id: withId, displayName: withName } = addresseeOf(unsent.payload)
+			const updatedAt = toInstant(unsent.createdAt)
+			return [
+				{ id, participants: [userId, withId], withName, subject, preview, unread: 0, updatedAt, unsent },
+				...threads,
+			]
+		},
+		summary: ({ body }) => ({ label: "messages.text", text: body }),
+		async deliver({ cache, connection }, { payload }): Promise<void> {
+			const { threadId: clientId, subject, body } = payload
+			const thread = await connection.ask(
+				{ method: "POST", path, body: { clientId, [idField]: addresseeOf(payload).id, subject, body } },
+				threadSchema,
+			)
+			await cache.changeList("threads", "", (threads) =>
+				threads.some(({ id }) => id === thread.id) ? threads : [thread, ...threads],
+			)
+		},
+	}
 }
+
+export const homeroomThreadWrite = firstMessageWrite({
+	kind: "homeroomThread",
+	schema: toHomeroomSchema,
+	path: "/homeroom/threads",
+	idField: "teacherId",
+	addresseeOf: ({ teacher }) => teacher,
+})
+
+export const studentThreadWrite = firstMessageWrite({
+	kind: "studentThread",
+	schema: toStudentSchema,
+	path: "/threads",
+	idField: "studentId",
+	addresseeOf: ({ studentId: id, displayName }) => ({ id, displayName }),
+})

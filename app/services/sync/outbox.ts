@@ -51,11 +51,14 @@ export class Outbox {
 	}
 
 	/** Resolves once the item is on disk; only then does it show as pending. `beforeSending` runs in between. */
-	async add(work: Pick<OutboxItem, "kind" | "payload">, beforeSending?: () => Promise<void>): Promise<void> {
+	async add(
+		work: Pick<OutboxItem, "kind" | "payload"> & { id?: string },
+		beforeSending?: () => Promise<void>,
+	): Promise<void> {
 		this.lastSeq = Math.max(this.lastSeq, this.items().at(-1)?.seq ?? 0) + 1
 		const item: OutboxItem = {
 			...work,
-			id: this.ports.newId(),
+			id: work.id ?? this.ports.newId(),
 			seq: this.lastSeq,
 			state: "pending",
 			attempts: 0,

@@ -127,14 +127,16 @@ export abstract class SyncEngine {
 		return this.events.on("serverTime", listener)
 	}
 
+	/** Queued again under the same `id`, it is still one write. */
 	async queue<Payload>(
 		{ kind }: Pick<QueuedWrite<Payload>, "kind" | "schema">,
 		payload: NoInfer<Payload>,
 		beforeSending?: () => Promise<void>,
+		id?: string,
 	): Promise<void> {
 		await this.load()
 		this.connection.requireToken()
-		await this.outbox.add({ kind, payload }, beforeSending)
+		await this.outbox.add({ kind, payload, id }, beforeSending)
 	}
 
 	writeOf(item: OutboxItem): QueuedWrite {
