@@ -1,5 +1,7 @@
 // A phone app's files and storage are its own already.
 
-export function keepAppOnDevice(): void {}
+export function startFromDevice(startApp: () => void): void {
+	startApp()
+}
 
 export async function askToKeepStorage(): Promise<void> {}
