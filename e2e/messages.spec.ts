@@ -199,7 +199,7 @@ test("what the child reads first stays unread for the parent, who reads and answ
 	await parent.goOffline()
 	await parent.tap(/School office/)
 	await parent.field("Message").fill("Done")
-	await parent.tap("Send", "Back", /^Notifications.*3/, "Back")
+	await parent.tap("Send", "Back", /^Notifications.*2/, "Back")
 	await expect(parent.page.getByRole("tab", { name: "Messages", exact: true })).toBeVisible()
 	await expect(parent.button(/^Notifications$/)).toBeVisible()
 })

@@ -14,7 +14,9 @@ export function wordNews(news: News, t: TFunction, format: Format): { title: str
 			return { title: t("news.homework", { subject: news.subjectName }), body: news.homework }
 		case "substitution":
 			return {
-				title: t(news.cancelled ? "news.cancelled" : "lesson.substitution"),
+				title: news.change
+					? t(`news.${news.change}`)
+					: t(news.cancelled ? "news.cancelled" : "lesson.substitution"),
 				body: dotted(
 					format.dayAndMonth(news.date),
 					t("lesson.period", { period: news.period }),
@@ -25,11 +27,11 @@ export function wordNews(news: News, t: TFunction, format: Format): { title: str
 			return { title: t("board.one"), body: news.title }
 		case "invoice":
 			return {
-				title: t("news.invoice"),
+				title: t(`news.${news.closed ?? "invoice"}`),
 				body: dotted(
 					news.title,
 					t("tuition.money", { amount: format.amount(news.amountTiyin) }),
-					t("tuition.due", { date: format.dayAndMonth(news.dueDate) }),
+					!news.closed && t("tuition.due", { date: format.dayAndMonth(news.dueDate) }),
 				),
 			}
 		case "message":

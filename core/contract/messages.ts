@@ -28,6 +28,8 @@ const threadTallySchema = z.object({
 	lastSeq: z.int(),
 	unread: z.int(),
 	readUpTo: z.int(),
+	/** The `seq` of their notifications, newest first, up to `FEED_COUNT_LIMIT`. */
+	feedSeqs: z.array(z.int()).optional(),
 })
 export const threadsSchema = pageSchema.extend({
 	threads: z.array(threadSchema),

@@ -4,6 +4,9 @@ import { defineView } from "./view"
 
 export const NOTIFICATION_TYPES = ["homework", "substitution", "announcement", "invoice", "message"] as const
 
+/** A lesson put in a free period; a cancellation taken back; a substitution taken back. */
+const lessonChangeSchema = z.enum(["added", "reinstated", "asPlanned"])
+
 /** The facts of a notification. The app words them in the phone's language. */
 export const newsSchema = z.discriminatedUnion("type", [
 	z.object({ type: z.literal("homework"), date: dateSchema, subjectName: z.string(), homework: z.string() }),
@@ -13,9 +16,17 @@ export const newsSchema = z.discriminatedUnion("type", [
 		period: z.int(),
 		subjectName: z.string(),
 		cancelled: z.boolean(),
+		change: lessonChangeSchema.optional(),
 	}),
 	z.object({ type: z.literal("announcement"), title: z.string() }),
-	z.object({ type: z.literal("invoice"), title: z.string(), amountTiyin: z.int(), dueDate: dateSchema }),
+	z.object({
+		type: z.literal("invoice"),
+		title: z.string(),
+		amountTiyin: z.int(),
+		dueDate: dateSchema,
+		/** Set once nothing is owed: paid through a provider, or settled at the office. */
+		closed: z.enum(["paid", "settled"]).optional(),
+	}),
 	/** A null author is the school office. */
 	z.object({ type: z.literal("message"), authorName: z.string().nullable(), preview: z.string() }),
 ])
@@ -39,10 +50,14 @@ export const feedSchema = pageSchema.extend({
 	notifications: z.array(notificationSchema),
 	/** How far the account has read, on any of its devices. */
 	readUpTo: z.int().optional(),
-	/** On the whole feed's first page: the `seq` of the items that follow it, to `FEED_COUNT_LIMIT` in all. */
+	/**
+	 * On the whole feed's first page: the `seq` of the items that follow it, to `FEED_COUNT_LIMIT` in all.
+	 * Messages are left out, since the threads' tallies have theirs.
+	 */
 	earlier: z.array(z.int()).optional(),
 })
 
+export type LessonChange = z.infer<typeof lessonChangeSchema>
 export type News = z.infer<typeof newsSchema>
 export type NotificationType = News["type"]
 export type FeedItem = z.infer<typeof notificationSchema>

@@ -1,6 +1,6 @@
 import type { FeedItem } from "@school-diary/core"
 import { useEffect, useState } from "react"
-import { countUnreadFeed, feedShownUpTo, markFeedShown } from "../../services/school/reading"
+import { countUnreadFeed, feedShownUpTo, markFeedShown, messageItems } from "../../services/school/reading"
 import { useDerived } from "../engine/useDerived"
 import { useEngine } from "../engine/useEngine"
 import { usePagedView } from "../engine/usePagedView"
@@ -19,7 +19,10 @@ export function useUnreadFeedCount(): number {
 	return useDerived([engine.cache.views, engine.reading], engine, () => countUnreadFeed(engine))
 }
 
-/** The whole feed counts as read while the caller is in view. Returns whether an item was new as it opened, or came since. */
+/**
+ * The whole feed counts as read while the caller is in view. Returns whether an item was new as it opened, or came
+ * since. A message that has been read in its thread is not.
+ */
 export function useReadFeed(): (item: FeedItem) => boolean {
 	const engine = useEngine()
 	const isOnScreen = useIsOnScreen()
@@ -28,5 +31,11 @@ export function useReadFeed(): (item: FeedItem) => boolean {
 	useEffect(() => {
 		if (isOnScreen && newest !== undefined) markFeedShown(engine, newest)
 	}, [engine, isOnScreen, newest])
-	return (item) => (readBefore === undefined ? !item.read : item.seq > readBefore)
+	const readInThreads = useDerived(
+		[engine.cache.views, engine.reading],
+		engine,
+		() => messageItems(engine).read,
+	)
+	return ({ seq, read }) =>
+		(readBefore === undefined ? !read : seq > readBefore) && !readInThreads.includes(seq)
 }

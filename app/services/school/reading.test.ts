@@ -1,5 +1,5 @@
 import { expect, test } from "vitest"
-import { sendOfficeMessage } from "../../../server/school/office/mail"
+import { sendOfficeAnnouncement, sendOfficeMessage } from "../../../server/school/office/mail"
 import { sampleSchool } from "../../../server/testing/eachTest"
 import { Simulation } from "../sync/testing/simulation"
 import { countUnreadFeed, markFeedShown, markThreadShown, unreadByThread } from "./reading"
@@ -20,8 +20,13 @@ async function family() {
 	}
 }
 
+function readThreads({ engine }) {
+	for (const { id } of engine.cache.get("threads").threads)
+		markThreadShown(engine, engine.cache.get("thread", id))
+}
+
 function readAll({ engine }) {
-	for (const page of engine.cache.all("thread")) markThreadShown(engine, page)
+	readThreads({ engine })
 	markFeedShown(engine, engine.cache.get("feed").notifications[0].seq)
 }
 
@@ -67,6 +72,31 @@ test("the counts reach past the first page", async () => {
 	for (let number = 0; number < 45; number++) await write(`Subject ${number}`)
 	await sync(phone)
 	expect(unreadOn(phone)).toEqual({ messages: 45, feed: feed + 45 })
+})
+
+test("a message read in its thread leaves the bell of that phone and of new ones, and the next one counts", async () => {
+	const { newPhone, write, sync } = await family()
+	const [child, parent] = [await newPhone(), await newPhone()]
+	const { feed } = unreadOn(child)
+	await write()
+	await sync(child)
+	readThreads(child)
+	expect(unreadOn(child)).toEqual({ messages: 0, feed })
+	await write()
+	await sync(child, parent)
+	expect([child, parent, await newPhone()].map((phone) => unreadOn(phone).feed - feed)).toEqual([1, 2, 1])
+})
+
+test("two unread threads and a post still count under 120 newer messages that were read", async () => {
+	const { world, newPhone, write, sync } = await family()
+	const phone = await newPhone()
+	readAll(phone)
+	await sendOfficeAnnouncement(world.school, "7-A", { title: "Photos", body: "Tomorrow" })
+	for (const subject of ["Old one", "Old two"]) await write(subject)
+	for (let number = 0; number < 120; number++) await write(`Subject ${number % 30}`)
+	await sync(phone)
+	readThreads(phone)
+	expect(unreadOn(phone)).toEqual({ messages: 2, feed: 3 })
 })
 
 test("a message that takes a number lost in a restore is unread", async () => {

@@ -57,10 +57,25 @@ export function feedShownUpTo(engine: ReadingEngine): number | undefined {
 	return readingOf(engine).feedSeq ?? (feed && readByAccount(feed))
 }
 
+/** The `seq` of the notifications about messages, by whether this phone has shown the message in its thread. */
+export function messageItems(engine: ReadingEngine): { unread: number[]; read: number[] } {
+	const counts = unreadByThread(engine)
+	const tallies = engine.cache.get("threads")?.tallies ?? []
+	return {
+		unread: tallies.flatMap(({ id, unread, feedSeqs = [] }) => feedSeqs.slice(0, counts[id] ?? unread)),
+		read: tallies.flatMap(({ id, unread, feedSeqs = [] }) => feedSeqs.slice(counts[id] ?? unread)),
+	}
+}
+
+/** The notifications that this phone has shown neither in the feed nor in their thread. */
 export function countUnreadFeed(engine: ReadingEngine): number {
 	const { notifications = [], earlier = [] } = engine.cache.get("feed") ?? {}
-	const shownUpTo = feedShownUpTo(engine) ?? 0
-	return [...notifications.map(({ seq }) => seq), ...earlier].filter((seq) => seq > shownUpTo).length
+	const shownUpTo = feedShownUpTo(engine)
+	if (shownUpTo === undefined) return 0
+	const { unread, read } = messageItems(engine)
+	const items = new Set([...notifications.map(({ seq }) => seq), ...earlier, ...unread])
+	for (const seq of read) items.delete(seq)
+	return [...items].filter((seq) => seq > shownUpTo).length
 }
 
 export function markFeedShown(engine: ReadingEngine, seq: number): void {

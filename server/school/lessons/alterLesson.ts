@@ -5,10 +5,11 @@ import type { Db } from "../../plumbing/database/open"
 import { placeholders, prepared } from "../../plumbing/database/prepared"
 import { touch, touchKind } from "../../plumbing/sync/changes"
 import { listQuarters } from "../classes/calendar"
+import { followLesson } from "./feedItems"
 import { readLog, readRoster, type LessonRow } from "./log"
 import { swapPlans } from "./plans"
 import { handovers, lessons } from "./tables"
-import { followHomework, touchDisplacedPlans, touchGradebooks, touchLog } from "./touches"
+import { touchDisplacedPlans, touchGradebooks, touchLog } from "./touches"
 
 const update = prepared((db) =>
 	db
@@ -81,6 +82,6 @@ export function alterLesson(school: School, before: LessonRow, change: Partial<L
 		touchBothTeachers(db, before, after)
 	}
 	if (after.version > 0) touchSavedLog(db, before, after)
-	followHomework(school, before, after)
+	followLesson(school, before, after)
 	return after
 }

@@ -15,6 +15,7 @@ import { readCalendar } from "../classes/calendar"
 import { currentSubjectId, findClass } from "../classes/lookups"
 import { classesTaught } from "../classes/teaching"
 import { readClassDay, readDay, readLesson } from "./diary"
+import { announceLesson } from "./feedItems"
 import { lessons } from "./tables"
 import { touchLesson } from "./touches"
 
@@ -80,7 +81,8 @@ export function addLesson(context: ReadContext, request: NewLesson): Lesson {
 		room,
 		addedInFreePeriod: true,
 	}
-	db.insert(lessons).values(lesson).run()
-	touchLesson(db, lesson)
+	const added = db.insert(lessons).values(lesson).returning().get()
+	touchLesson(db, added)
+	announceLesson({ db, clock: () => context.now }, added, added)
 	return found(readLesson(db, id), "lesson")
 }

@@ -5,6 +5,7 @@ import { Refusal } from "../../plumbing/http/refusal"
 import { touch } from "../../plumbing/sync/changes"
 import { listQuarters } from "../classes/calendar"
 import { alterLesson } from "./alterLesson"
+import { announceLesson } from "./feedItems"
 import { findLesson, readLog } from "./log"
 import { refuseSave } from "./saveRules"
 import { entries, lessons } from "./tables"
@@ -27,11 +28,12 @@ export function removeLesson(school: School, viewer: Viewer, lessonId: string): 
 	if (log.entries.some(({ grade }) => grade !== null))
 		throw new Refusal(422, "lesson_has_grades", "This lesson has grades. Clear them first.")
 
-	alterLesson(school, lesson, {
+	const removed = alterLesson(school, lesson, {
 		retired: true,
 		cancelledAt: lesson.cancelledAt ?? now,
 		version: lesson.version + Number(log.entries.length > 0),
 	})
+	if (lesson.cancelledAt === null) announceLesson(school, lesson, removed)
 	// A lesson with entries would still count as taught.
 	db.delete(entries).where(eq(entries.lessonNo, lesson.no)).run()
 	db.update(lessons).set({ logStatus: "incomplete", conflicts: null }).where(eq(lessons.no, lesson.no)).run()

@@ -1,20 +1,12 @@
-import {
-	asFamiliesSee,
-	classDayId,
-	gradebookId,
-	quarterId,
-	quarterOn,
-	type Log,
-	type QuarterSpan,
-} from "@school-diary/core"
+import { classDayId, gradebookId, quarterId, quarterOn, type Log, type QuarterSpan } from "@school-diary/core"
 import type { School } from "../../plumbing/context"
 import type { Db } from "../../plumbing/database/open"
 import { touch } from "../../plumbing/sync/changes"
 import { listQuarters } from "../classes/calendar"
 import { staysOf } from "../classes/enrolments"
-import { findClass, findSubject } from "../classes/lookups"
+import { findClass } from "../classes/lookups"
 import { teachersOfSubject } from "../classes/timetable"
-import { notify, previewOf, reviseNotifications } from "../notifications/notify"
+import { followLesson } from "./feedItems"
 import { joinersAfter } from "./joining"
 import type { LessonRow, Seat } from "./log"
 import type { EntryChange } from "./storeLog"
@@ -110,23 +102,6 @@ function touchGrades(db: Db, lesson: LessonRow, { log, changes, roster }: Applie
 		touchStandings(db, classGroupId)
 }
 
-/** Keeps the class's feed to the one homework that the lesson now shows, if any. */
-export function followHomework(school: School, before: LessonRow, after: LessonRow): void {
-	const [then, now] = [before, after].map(
-		(lesson) => asFamiliesSee({ ...lesson, cancelled: lesson.cancelledAt !== null }).homework,
-	)
-	if (then === now && before.subjectId === after.subjectId) return
-	const scope = `class:${after.classGroupId}` as const
-	if (then) reviseNotifications(school.db, scope, "homework", after.id, null)
-	if (!now) return
-	notify(school, { scope, group: after.group }, after.id, {
-		type: "homework",
-		date: after.date,
-		subjectName: findSubject(school.db, after.subjectId).name,
-		homework: previewOf(now),
-	})
-}
-
 /** Tells phones of what a save changed. */
 export function touchSave(school: School, before: LessonRow, after: LessonRow, applied: AppliedSave): void {
 	const { db } = school
@@ -138,5 +113,5 @@ export function touchSave(school: School, before: LessonRow, after: LessonRow, a
 		if ((seat.until ?? after.date) < after.date) touch(db, `user:${seat.studentId}`, "day", after.date)
 	if (before.cancelledAt !== null) touchDisplacedPlans(db, after.classGroupId)
 	if (before.topic !== after.topic || before.cancelledAt !== after.cancelledAt) touchTopicUse(db, after)
-	followHomework(school, before, after)
+	followLesson(school, before, after)
 }

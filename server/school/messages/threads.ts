@@ -1,4 +1,11 @@
-import { toInstant, type Message, type Thread, type ThreadPage, type Threads } from "@school-diary/core"
+import {
+	toInstant,
+	type Message,
+	type Thread,
+	type ThreadPage,
+	type Threads,
+	type ThreadTally,
+} from "@school-diary/core"
 import { and, count, desc, eq, lt, ne, sql, type SQL } from "drizzle-orm"
 import { alias } from "drizzle-orm/sqlite-core"
 import type { Db } from "../../plumbing/database/open"
@@ -6,6 +13,7 @@ import { NEWEST, PAGE_PROBE, pageOf } from "../../plumbing/database/paging"
 import { prepared } from "../../plumbing/database/prepared"
 import { found } from "../../plumbing/http/refusal"
 import { touch } from "../../plumbing/sync/changes"
+import { feedSeqsByThread } from "../notifications/feed"
 import { previewOf } from "../notifications/notify"
 import { users } from "../users/tables"
 import { messages, threadMembers, threads } from "./tables"
@@ -94,9 +102,16 @@ export function toMessage(row: typeof messages.$inferSelect): Message {
 	return { ...row, sentAt: toInstant(row.sentAt) }
 }
 
+function readTallies(db: Db, userId: string): ThreadTally[] {
+	const feedSeqs = feedSeqsByThread(db, userId)
+	return talliesOf(db)
+		.all({ userId })
+		.map((tally) => ({ ...tally, feedSeqs: feedSeqs.get(tally.id) ?? [] }))
+}
+
 export function listThreads(db: Db, userId: string, before: number = NEWEST): Threads {
 	const { rows, next } = pageOf(threadsBefore(db)({ userId, before }), (row) => row.seq)
-	return { threads: rows, next, ...(before === NEWEST && { tallies: talliesOf(db).all({ userId }) }) }
+	return { threads: rows, next, ...(before === NEWEST && { tallies: readTallies(db, userId) }) }
 }
 
 /** A thread that the user is not in does not exist for them. */

@@ -1,12 +1,13 @@
 import {
 	FEED_COUNT_LIMIT,
+	groupBy,
 	momentOf,
 	NOTIFICATION_TYPES,
 	toInstant,
 	type Feed,
 	type FeedQuery,
 } from "@school-diary/core"
-import { and, desc, eq, gte, lt, max, sql, type SQL } from "drizzle-orm"
+import { and, desc, eq, gte, lt, max, ne, sql, type SQL } from "drizzle-orm"
 import type { Db } from "../../plumbing/database/open"
 import { NEWEST, PAGE_PROBE, pageOf } from "../../plumbing/database/paging"
 import { prepared } from "../../plumbing/database/prepared"
@@ -50,9 +51,17 @@ const numbersOnly = prepared((db) =>
 	db
 		.select({ no: notifications.no })
 		.from(notifications)
-		.where(OF_MEMBERSHIP)
+		.where(and(OF_MEMBERSHIP, ne(notifications.type, "message")))
 		.orderBy(desc(notifications.no))
 		.limit(sql.placeholder("limit"))
+		.prepare(),
+)
+const messageItems = prepared((db) =>
+	db
+		.select({ no: notifications.no, threadId: notifications.targetId })
+		.from(notifications)
+		.where(and(eq(notifications.scope, sql.placeholder("scope")), eq(notifications.type, "message")))
+		.orderBy(desc(notifications.no))
 		.prepare(),
 )
 const readPositionOf = prepared((db) =>
@@ -97,6 +106,7 @@ export function readFeed(db: Db, userId: string, { type, before = NEWEST }: Feed
 		.sort((one, other) => other.no - one.no)
 	const { rows, next } = pageOf(probed, (row) => row.no)
 	const readUpTo = readUpToOf(db, userId)
+	const counted = rows.filter((row) => row.type !== "message").length
 	return {
 		notifications: rows.map((row) => ({
 			...row,
@@ -109,8 +119,16 @@ export function readFeed(db: Db, userId: string, { type, before = NEWEST }: Feed
 		readUpTo,
 		...(!type &&
 			before === NEWEST &&
-			next !== null && { earlier: numbersBefore(db, memberships, next, FEED_COUNT_LIMIT - rows.length) }),
+			next !== null && { earlier: numbersBefore(db, memberships, next, FEED_COUNT_LIMIT - counted) }),
 	}
+}
+
+/** The `seq` of the user's latest items about each thread, newest first. */
+export function feedSeqsByThread(db: Db, userId: string): Map<string, number[]> {
+	const byThread = groupBy(messageItems(db).all({ scope: `user:${userId}` }), ({ threadId }) => threadId)
+	return new Map(
+		[...byThread].map(([id, items]) => [id, items.slice(0, FEED_COUNT_LIMIT).map(({ no }) => no)]),
+	)
 }
 
 export function markFeedRead(db: Db, userId: string, seq: number): void {

@@ -7,7 +7,9 @@ import { placeholders, prepared } from "../../plumbing/database/prepared"
 import { touch, type Scope } from "../../plumbing/sync/changes"
 import { notifications } from "./tables"
 
-interface Audience {
+export type Notifier = Pick<School, "db" | "clock">
+
+export interface Audience {
 	scope: Scope
 	group?: string | null
 }
@@ -21,15 +23,22 @@ const insert = prepared((db) =>
 		.prepare(),
 )
 
-const ABOUT_TARGET = and(
+const OF_TARGET = and(
 	eq(notifications.targetId, sql.placeholder("targetId")),
-	eq(notifications.scope, sql.placeholder("scope")),
 	eq(notifications.type, sql.placeholder("type")),
 )
+const ABOUT_TARGET = and(OF_TARGET, eq(notifications.scope, sql.placeholder("scope")))
 const reword = prepared((db) =>
 	db.update(notifications).set(placeholders("news")).where(ABOUT_TARGET).prepare(),
 )
 const remove = prepared((db) => db.delete(notifications).where(ABOUT_TARGET).prepare())
+const scopesOf = prepared((db) =>
+	db
+		.selectDistinct({ scope: sql<Scope>`${notifications.scope}` })
+		.from(notifications)
+		.where(OF_TARGET)
+		.prepare(),
+)
 
 /** The start of a long text, cut between characters. */
 export function previewOf(text: string): string {
@@ -43,7 +52,7 @@ export function touchFeed(db: Db, scope: Scope, types: readonly NotificationType
 
 /** Adds an item to the feed of everyone in the audience. Call it inside `school.write`. */
 export function notify(
-	{ db, clock }: School,
+	{ db, clock }: Notifier,
 	{ scope, group = null }: Audience,
 	targetId: string,
 	news: News,
@@ -72,6 +81,21 @@ export function reviseNotifications(
 	if (news) reword(db).run({ ...about, news: JSON.stringify(news) })
 	else remove(db).run(about)
 	touchFeed(db, scope, [type])
+}
+
+/** Whose feeds hold an item about a target. */
+export function scopesTold(db: Db, type: NotificationType, targetId: string): Scope[] {
+	return scopesOf(db)
+		.all({ type, targetId })
+		.map(({ scope }) => scope)
+}
+
+export function renameAuthor(db: Db, scope: Scope, threadId: string, name: string): void {
+	db.update(notifications)
+		.set({ news: sql`json_set(${notifications.news}, '$.authorName', ${name})` })
+		.where(ABOUT_TARGET)
+		.run({ scope, type: "message", targetId: threadId })
+	touchFeed(db, scope, ["message"])
 }
 
 /** Takes subjects' new names by their old ones. The caller touches the school. */

@@ -6,6 +6,7 @@ import type { Db } from "../../plumbing/database/open"
 import { prepared } from "../../plumbing/database/prepared"
 import { found } from "../../plumbing/http/refusal"
 import { touch } from "../../plumbing/sync/changes"
+import { followInvoice } from "./feedItems"
 import { invoices, payments } from "./tables"
 
 export type InvoiceRow = typeof invoices.$inferSelect
@@ -77,7 +78,10 @@ export function findInvoice(db: Db, id: string): InvoiceRow {
 }
 
 export function updatePayment(db: Db, payment: PaymentRow, change: Partial<PaymentRow>): PaymentRow {
-	touchTuition(db, findInvoice(db, payment.invoiceId).studentId)
+	const invoice = findInvoice(db, payment.invoiceId)
+	const isPaid = (change.status ?? payment.status) === "paid"
+	touchTuition(db, invoice.studentId)
+	if (isPaid !== (payment.status === "paid")) followInvoice(db, invoice, isPaid ? "paid" : undefined)
 	return db.update(payments).set(change).where(eq(payments.no, payment.no)).returning().get()
 }
 

@@ -3,6 +3,7 @@ import { eq, sql } from "drizzle-orm"
 import { placeholders, prepared } from "../../../plumbing/database/prepared"
 import { notify, reviseNotifications } from "../../notifications/notify"
 import { cancelUnbegun } from "../../tuition/checkout"
+import { followInvoice, invoiceNews } from "../../tuition/feedItems"
 import { holdOn, touchTuition, type InvoiceRow } from "../../tuition/ledger"
 import { invoices } from "../../tuition/tables"
 import { findUser } from "../../users/users"
@@ -109,11 +110,12 @@ export function loadInvoices(context: ImportContext, rows: Row<"invoices">[]): v
 		const scope = `user:${studentId}` as const
 		if (held) {
 			cancelUnbegun(school, id)
-			reviseNotifications(db, scope, "invoice", id, null)
+			if (settledOn) followInvoice(db, { ...terms, id, studentId }, "settled")
+			else reviseNotifications(db, scope, "invoice", id, null)
 		}
 		const told = notices.get(studentId) ?? 0
 		if (withdrawn || settledOn || told === NOTICES_PER_FAMILY) return
 		notices.set(studentId, told + 1)
-		notify(school, { scope }, id, { type: "invoice", title, amountTiyin, dueDate })
+		notify(school, { scope }, id, invoiceNews(terms))
 	})
 }

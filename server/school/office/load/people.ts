@@ -5,6 +5,7 @@ import { touch, touchEverything } from "../../../plumbing/sync/changes"
 import { setLastDay } from "../../accounts/lastDay"
 import { hasLeft } from "../../accounts/sessions"
 import { touchThreadsWith } from "../../messages/threads"
+import { renameAuthorInFeeds } from "../../messages/feedItems"
 import { users } from "../../users/tables"
 import { fullTitle, userNamed, type UserRow } from "../../users/users"
 import { mayBecome, parseName } from "../names/likeness"
@@ -67,6 +68,7 @@ export function loadPerson(
 	if (held) {
 		db.update(users).set(wanted).where(eq(users.no, held.no)).run()
 		touch(db, `user:${held.id}`, "me")
+		if (wasRenamed) renameAuthorInFeeds(db, held.id, name)
 		return { user: { ...held, ...wanted }, hasChanged: true, wasRenamed }
 	}
 	const id = unusedId(db, "user", username)

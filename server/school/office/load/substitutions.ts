@@ -1,11 +1,9 @@
 import { isDeepStrictEqual } from "node:util"
-import type { News } from "@school-diary/core"
-import { findSubject } from "../../classes/lookups"
 import { alterLesson } from "../../lessons/alterLesson"
+import { announceLesson } from "../../lessons/feedItems"
 import type { LessonRow } from "../../lessons/log"
 import { pairsOfTeachers } from "../../lessons/simultaneous"
 import { touchLesson } from "../../lessons/touches"
-import { notify } from "../../notifications/notify"
 import type { Wordable } from "../phrases"
 import { BadValue } from "../problems"
 import type { Row } from "../sheets/rows"
@@ -96,20 +94,10 @@ function record(context: ImportContext, before: LessonRow, after: LessonRow): vo
 	})
 }
 
-function announce({ school, db, today }: ImportContext, before: LessonRow, after: LessonRow): void {
-	const { id, classGroupId, group, date, period } = after
-	const news: News = {
-		type: "substitution",
-		date,
-		period,
-		subjectName: findSubject(db, after.subjectId).name,
-		cancelled: after.cancelledAt !== null,
-	}
-	if (date >= today) notify(school, { scope: `class:${classGroupId}`, group }, id, news)
-	for (const teacherId of new Set([before.teacherId, after.teacherId])) {
-		touchLesson(db, { ...after, teacherId })
-		if (date >= today) notify(school, { scope: `user:${teacherId}` }, id, news)
-	}
+function announce({ school, db }: ImportContext, before: LessonRow, after: LessonRow): void {
+	const teacherIds = [...new Set([before.teacherId, after.teacherId])]
+	for (const teacherId of teacherIds) touchLesson(db, { ...after, teacherId })
+	announceLesson(school, before, after, teacherIds)
 }
 
 export function loadSubstitutions(context: ImportContext, rows: Row<"substitutions">[]): void {

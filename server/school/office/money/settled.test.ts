@@ -41,11 +41,14 @@ describe("an invoice settled at the desk", () => {
 		const { world, family, seen } = await settledTrip()
 		const notices = async () =>
 			(await family.get("/notifications")).body.notifications.filter(({ type }) => type === "invoice")
-		expect(await notices()).toEqual([])
+		const [told] = await notices()
+		expect(told.news.closed).toBe("settled")
 		await expect(loadFiles(world, trip(","))).rejects.toThrow("the family will owe it again")
 		await loadFiles(world, trip(","), { confirm: true })
 		expect(await seen()).toMatchObject({ invoices: [{ number: "9", status: "open" }], settled: [] })
-		expect(await notices()).toHaveLength(1)
+		expect((await notices()).map(({ seq, news }) => [seq > told.seq, news.closed])).toEqual([
+			[true, undefined],
+		])
 	})
 
 	test.for([
