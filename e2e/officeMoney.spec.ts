@@ -36,11 +36,16 @@ test("a clerk downloads the debts, takes a payment at the desk, and marks a refu
 	const family = await world.as("s0701")
 	const [{ id }] = (await family.get("/invoices")).body.invoices
 	const { paymentId } = (await family.post(`/invoices/${id}/pay`, { provider: "providerB" })).body
-	const fields = { click_trans_id: "2710044", merchant_trans_id: paymentId, amount: "4500000", error: "0" }
+	const fields = {
+		click_trans_id: "2710044",
+		click_paydoc_id: "3141592653",
+		merchant_trans_id: paymentId,
+		amount: "4500000",
+		error: "0",
+	}
 	const call = (rest) => callAsProviderB(world.url, world.school.payments.providerB, { ...fields, ...rest })
 	const { merchant_prepare_id } = await call({ action: "0" })
 	world.advance(30 * MINUTE)
-	await call({ action: "1", merchant_prepare_id: String(merchant_prepare_id) })
 
 	await open(office, "Money")
 	await checkLooks(office, "debts")
@@ -51,6 +56,7 @@ test("a clerk downloads the debts, takes a payment at the desk, and marks a refu
 	await checkLooks(office, "till")
 	await press(office, "Record the payment")
 	await expect(office.getByRole("row", { name: "Yanvar" })).toContainText("Settled at the desk")
+	await call({ action: "1", merchant_prepare_id: String(merchant_prepare_id) })
 
 	await open(office, "Payments")
 	await expect(office.getByRole("row", { name: "The school's desk" })).toContainText("Aliyev Jasur")

@@ -14,7 +14,14 @@ export const paymentSchema = z.object({
 	amountTiyin: z.int(),
 	createdAt: instantSchema,
 	paidAt: instantSchema.nullable(),
+	/** `failed` is a provider's decline. */
 	status: z.enum(PAYMENT_STATUSES),
+	/** While `pending`: when the provider's reservation lapses. */
+	heldUntil: instantSchema.optional(),
+	/** Money was taken and pays no invoice: whether it has gone back yet. */
+	refund: z.enum(["due", "made"]).optional(),
+	/** Provider B's number for the payment, which the payer has in its SMS. */
+	receiptNumber: z.string().optional(),
 })
 
 export const invoiceSchema = z.object({

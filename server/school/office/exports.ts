@@ -6,7 +6,7 @@ import type { Db } from "../../plumbing/database/open"
 import { devices } from "../accounts/tables"
 import { classGroups, subjects } from "../classes/tables"
 import { entryHistory, lessons, saves } from "../lessons/tables"
-import { paymentAt } from "../tuition/ledger"
+import { paymentAt, reversedAt } from "../tuition/ledger"
 import { invoices, payments } from "../tuition/tables"
 import { users } from "../users/tables"
 import { findUser } from "../users/users"
@@ -130,12 +130,14 @@ export function paymentsGrid({ db, clock }: School): Grid {
 			"paid",
 			"refund due",
 			"refunded",
+			"receipt",
 		],
 		...rows.map(({ payment, ...invoice }) => {
 			const { provider, providerTxnId, amountTiyin, status, reservedAt, paidAt, refundDue } = paymentAt(
 				payment,
 				clock(),
 			)
+			const reversal = reversedAt(payment)
 			return [
 				...Object.values(invoice),
 				provider,
@@ -145,7 +147,8 @@ export function paymentsGrid({ db, clock }: School): Grid {
 				schoolMoment(reservedAt),
 				schoolMoment(paidAt),
 				refundDue && payment.refundedOn === null ? cellWords.yes() : null,
-				payment.refundedOn,
+				reversal === null ? payment.refundedOn : schoolDate(reversal),
+				payment.receiptNumber,
 			]
 		}),
 	]

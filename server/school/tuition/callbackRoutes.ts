@@ -1,7 +1,7 @@
 import { z } from "zod"
 import type { School } from "../../plumbing/context"
 import type { Api } from "../../plumbing/http/api"
-import { answerProviderA } from "./providerA"
+import { answerProviderA, NOT_POST_ANSWER } from "./providerA"
 import { answerProviderB } from "./providerB"
 
 /** The providers' calls. They carry their own key or signature, and every answer is HTTP 200. */
@@ -18,6 +18,9 @@ export function callbackRoutes(parent: Api, school: School): void {
 		api.post("/payments/providerA", options, ({ headers, body }) =>
 			answerProviderA(school, headers.authorization ?? "", body ?? ""),
 		)
+		for (const method of ["get", "put", "delete"] as const) {
+			api[method]("/payments/providerA", { ...options, schema: { hide: true } }, () => NOT_POST_ANSWER)
+		}
 		for (const step of ["prepare", "complete"]) {
 			api.post(`/payments/providerB/${step}`, options, ({ body }) => answerProviderB(school, body ?? ""))
 		}

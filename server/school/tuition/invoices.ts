@@ -11,7 +11,15 @@ import { NEWEST, PAGE_PROBE, pageOf } from "../../plumbing/database/paging"
 import { prepared } from "../../plumbing/database/prepared"
 import { found } from "../../plumbing/http/refusal"
 import type { ReadContext } from "../../plumbing/sync/source"
-import { paymentAt, paymentsOf, type InvoiceRow, type PaymentRow } from "./ledger"
+import {
+	holdsInvoice,
+	lapsesAt,
+	paymentAt,
+	paymentsOf,
+	reversedAt,
+	type InvoiceRow,
+	type PaymentRow,
+} from "./ledger"
 import { invoices, payments } from "./tables"
 
 const ofStudent = eq(invoices.studentId, sql.placeholder("studentId"))
@@ -29,19 +37,25 @@ const paymentsOfStudent = prepared((db) =>
 		.prepare(),
 )
 
+function refundOf(row: PaymentRow): Payment["refund"] {
+	if (row.refundedOn !== null || reversedAt(row) !== null) return "made"
+	return row.refundDue ? "due" : undefined
+}
+
 function toPayment(row: PaymentRow): Payment {
 	return {
 		...row,
 		createdAt: toInstant(row.createdAt),
 		paidAt: row.paidAt === null ? null : toInstant(row.paidAt),
+		heldUntil: row.status === "pending" ? toInstant(lapsesAt(row)) : undefined,
+		refund: refundOf(row),
+		receiptNumber: row.receiptNumber ?? undefined,
 	}
 }
 
 function toInvoice({ db, now, today }: ReadContext, row: InvoiceRow): Invoice {
 	const attempts = paymentsOf(db, row.id, now)
-	const live =
-		attempts.find(({ status }) => status === "paid" || status === "pending") ??
-		attempts.find(({ status }) => status === "created")
+	const live = attempts.find(holdsInvoice) ?? attempts.find(({ status }) => status === "created")
 	const shown = live ?? attempts[0]
 	const unpaid = row.dueDate < today ? "overdue" : "open"
 	return {

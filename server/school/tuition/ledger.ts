@@ -16,7 +16,7 @@ export type OrderProblem = InvoiceHold | "unknown" | "amount"
 
 const UNBEGUN_LIFE = 30 * MINUTE
 const RESERVATION_LIFE: Record<Provider, number> = { providerA: 12 * HOUR, providerB: 30 * MINUTE }
-/** Provider A's code for a payment that ran out of time. */
+/** Provider A's code for a payment that ran out of time, the only reason for which a merchant may end one. */
 const REASON_TIMEOUT = 4
 
 const ofInvoice = prepared((db) =>
@@ -39,17 +39,37 @@ export function reservationLapsesAt(provider: Provider, begunAt: number): number
 	return begunAt + RESERVATION_LIFE[provider]
 }
 
+export function lapsesAt({ provider, providerTime, reservedAt, createdAt }: PaymentRow): number {
+	return reservedAt === null
+		? createdAt + UNBEGUN_LIFE
+		: reservationLapsesAt(provider, Math.min(reservedAt, providerTime ?? reservedAt))
+}
+
+function isUnfinished({ status }: PaymentRow): boolean {
+	return status === "created" || status === "pending"
+}
+
+export function holdsInvoice({ status }: PaymentRow): boolean {
+	return status === "pending" || status === "paid"
+}
+
+function lapsed(payment: PaymentRow, cancelledAt: number): PaymentRow {
+	return { ...payment, status: "cancelled", cancelledAt, cancelReason: REASON_TIMEOUT }
+}
+
+/** Whether it was the wait that ended the payment, with no word on the money. */
+export function hasLapsed({ cancelReason, refundDue }: PaymentRow): boolean {
+	return cancelReason === REASON_TIMEOUT && !refundDue
+}
+
+/** When the provider gave back money that had paid the invoice. */
+export function reversedAt({ paidAt, cancelledAt }: PaymentRow): number | null {
+	return paidAt === null ? null : cancelledAt
+}
+
 /** The payment as it stands at `now`: one that has run out of time is cancelled, whatever its row says. */
 export function paymentAt(payment: PaymentRow, now: number): PaymentRow {
-	if (payment.status !== "created" && payment.status !== "pending") return payment
-	const { provider, providerTime, reservedAt, createdAt } = payment
-	const lapsesAt =
-		reservedAt === null
-			? createdAt + UNBEGUN_LIFE
-			: reservationLapsesAt(provider, Math.min(reservedAt, providerTime ?? reservedAt))
-	return now < lapsesAt
-		? payment
-		: { ...payment, status: "cancelled", cancelledAt: lapsesAt, cancelReason: REASON_TIMEOUT }
+	return isUnfinished(payment) && lapsesAt(payment) <= now ? lapsed(payment, lapsesAt(payment)) : payment
 }
 
 /** An invoice's payments, latest first. */
@@ -141,23 +161,48 @@ export function checkOrder(
 	return holdOn(school, invoice) ?? (invoice.amountTiyin === amountTiyin ? order : "amount")
 }
 
+/** Gives the invoice to one payment, and closes its other attempts. */
+function takeInvoice({ db, clock }: School, payment: PaymentRow, change: Partial<PaymentRow>): PaymentRow {
+	for (const other of ofInvoice(db).all({ invoiceId: payment.invoiceId })) {
+		if (other.no !== payment.no && isUnfinished(other)) updatePayment(db, other, lapsed(other, clock()))
+	}
+	return updatePayment(db, payment, { ...change, cancelledAt: null, cancelReason: null })
+}
+
 /** Reserves the invoice of an order that `checkOrder` passed. */
 export function reserve(
 	school: School,
 	order: PaymentRow,
-	providerTxnId: string,
-	providerTime: number | null,
+	begun: { providerTxnId: string; providerTime?: number; receiptNumber?: string },
 ): PaymentRow {
 	const invoice = findInvoice(school.db, order.invoiceId)
 	const payment =
 		order.providerTxnId === null ? order : createPayment(school, invoice, order.provider, order.id)
-	return updatePayment(school.db, payment, {
+	return takeInvoice(school, payment, {
+		...begun,
 		status: "pending",
-		providerTxnId,
-		providerTime,
 		amountTiyin: invoice.amountTiyin,
 		reservedAt: school.clock(),
-		cancelledAt: null,
-		cancelReason: null,
 	})
+}
+
+/** Whether the invoice is still owed in this payment's amount. Money that was taken outranks another's reservation. */
+export function isStillOwed(school: School, payment: PaymentRow): boolean {
+	const invoice = findInvoice(school.db, payment.invoiceId)
+	const hold = holdOn(school, invoice)
+	return (hold === null || hold === "reserved") && invoice.amountTiyin === payment.amountTiyin
+}
+
+export function confirm(school: School, payment: PaymentRow): PaymentRow {
+	return takeInvoice(school, payment, { status: "paid", paidAt: school.clock() })
+}
+
+/** A provider ends its own payment. If that had paid the invoice, this is a refund. */
+export function release(
+	{ db, clock }: School,
+	payment: PaymentRow,
+	{ isDecline, cancelReason = null }: { isDecline: boolean; cancelReason?: number | null },
+): PaymentRow {
+	const status = isDecline && payment.paidAt === null ? "failed" : "cancelled"
+	return updatePayment(db, payment, { status, cancelledAt: clock(), cancelReason })
 }

@@ -5,60 +5,7 @@ import { describe, expect, test } from "vitest"
 import { loadFiles } from "../../testing/actions"
 import { sampleSchool } from "../../testing/eachTest"
 import { TEST_PROVIDERS } from "../../testing/sampleSchool"
-import { callAsProviderA, callAsProviderB } from "../../wiring/demo/providerCalls"
-import { paymentsGrid } from "../office/exports"
-import { word } from "../office/phrases"
-
-/** Past 2^31 tiyin. */
-const SOM = "45000000.50"
-const TIYIN = 4_500_000_050
-const invoiceSheet = (number, amount = SOM, withdrawn = "") => ({
-	"invoices.csv": `number,username,title,amount,due,withdrawn\n${number},s0702,Year,${amount},2040-01-01,${withdrawn}`,
-})
-
-async function atTheTill(number = "9", school?) {
-	const world = school?.world ?? (await sampleSchool())
-	const url = school?.url ?? (await world.listen())
-	await loadFiles(world, invoiceSheet(number))
-	const payer = await world.as("s0702")
-	const path = `/invoices/${(await payer.get("/invoices")).body.invoices.find((invoice) => invoice.number === number).id}`
-	const invoice = async () => (await payer.get(path)).body
-	const pay = async (provider) => (await payer.post(`${path}/pay`, { provider })).body
-	const a = (method, order, rest = {}, settings = TEST_PROVIDERS.providerA) =>
-		callAsProviderA(url, settings, method, {
-			id: "txn",
-			time: world.school.clock(),
-			amount: TIYIN,
-			account: { order_id: order },
-			reason: 5,
-			...rest,
-		})
-	const b = (action, order, rest = {}, settings = TEST_PROVIDERS.providerB) =>
-		callAsProviderB(url, settings, {
-			action,
-			click_trans_id: "1",
-			merchant_trans_id: order,
-			amount: SOM,
-			error: "0",
-			...rest,
-		})
-	const prepared = async (order, rest = {}) => ({
-		...rest,
-		merchant_prepare_id: String((await b("0", order, rest)).merchant_prepare_id),
-	})
-	return {
-		world,
-		url,
-		payer,
-		path,
-		invoice,
-		status: async () => (await invoice()).status,
-		pay,
-		a,
-		b,
-		prepared,
-	}
-}
+import { atTheTill, invoiceSheet, SOM, TIYIN } from "../../testing/till"
 
 test("an invoice is overdue from the day after its due date, and a withdrawn one is not shown", async () => {
 	const world = await sampleSchool({ now: "2027-01-10T18:59:00Z" })
@@ -212,17 +159,8 @@ describe("provider B", () => {
 		await b("1", paymentId, await prepared(paymentId, { click_trans_id: "2" }))
 		expect((await payer.get("/payments")).body.payments.map((payment) => payment.status)).toEqual([
 			"paid",
-			"cancelled",
+			"failed",
 		])
-	})
-
-	test("money that arrives after the reservation lapsed pays nothing, and is listed for refund", async () => {
-		const { world, pay, status, b, prepared } = await atTheTill()
-		const { paymentId } = await pay("providerB")
-		const fields = await prepared(paymentId)
-		world.advance(30 * MINUTE)
-		expect([(await b("1", paymentId, fields)).error, await status()]).toEqual([-9, "open"])
-		expect(paymentsGrid(world.school).map((row) => word(row.at(-2), "en"))).toEqual(["refund due", "yes"])
 	})
 })
 
@@ -241,14 +179,14 @@ describe("money taken at the desk", () => {
 	})
 
 	test("waits for a reservation to lapse, and a later debit is due for refund", async () => {
-		const { world, payer, pay, b, prepared } = await atTheTill()
+		const { world, payer, pay, b, prepared, history } = await atTheTill()
 		const { paymentId } = await pay("providerB")
 		const fields = await prepared(paymentId)
 		await expect(loadFiles(world, atTheDesk)).rejects.toThrow("being paid now")
 		world.advance(30 * MINUTE)
 		await loadFiles(world, atTheDesk)
 		expect((await b("1", paymentId, fields)).error).toBe(-9)
-		expect(word(paymentsGrid(world.school)[1].at(-2), "en")).toBe("yes")
+		expect(await history()).toMatchObject([{ refund: "due" }])
 		expect((await payer.get("/invoices")).body.settled).toMatchObject([{ number: "9" }])
 	})
 })
@@ -294,7 +232,8 @@ test("in any order of callbacks and delays, an invoice is paid exactly when one 
 					confirmed.delete(`a${id}`)
 				if (action === "prepare") prepareIds[id] ??= (await b("0", ofB, fields)).merchant_prepare_id
 				if (action === "complete" && (await b("1", ofB, fields)).error === 0) confirmed.add(`b${id}`)
-				if (action === "fail") await b("1", ofB, { ...fields, error: "-1" })
+				if (action === "fail" && (await b("1", ofB, { ...fields, error: "-1" })).error === -9)
+					confirmed.delete(`b${id}`)
 				if (action === "wait" || action === "sleep") world.advance(action === "wait" ? 20 * MINUTE : 7 * HOUR)
 				expect(confirmed.size).toBe((await status()) === "paid" ? 1 : 0)
 			}

@@ -6,10 +6,12 @@ import type { ProviderASettings } from "../../plumbing/paymentSettings"
 import {
 	checkOrder,
 	closeLapsedPayments,
+	confirm,
+	holdsInvoice,
 	paymentByTxn,
+	release,
 	reservationLapsesAt,
 	reserve,
-	updatePayment,
 	type PaymentRow,
 } from "./ledger"
 import { RpcFault } from "./providerAFaults"
@@ -17,6 +19,9 @@ import { sameSecret } from "./secrets"
 import { payments } from "./tables"
 
 type Method = (school: School, settings: ProviderASettings, params: unknown) => object
+
+/** The reasons for a cancellation that say that the debit did not go through. */
+const DECLINES = [1, 2, 3]
 
 const rpcIdSchema = z.object({ id: z.union([z.number(), z.string()]) })
 const callSchema = z.object({ method: z.string(), params: z.unknown() })
@@ -47,8 +52,8 @@ function fieldsOf<Fields>(schema: z.ZodType<Fields>, value: unknown): Fields {
 	return parsed.data
 }
 
-function stateOf({ status, paidAt }: PaymentRow): number {
-	return (paidAt === null ? 1 : 2) * (status === "cancelled" ? -1 : 1)
+function stateOf(payment: PaymentRow): number {
+	return (payment.paidAt === null ? 1 : 2) * (holdsInvoice(payment) ? 1 : -1)
 }
 
 function describe(payment: PaymentRow): object {
@@ -87,7 +92,7 @@ const METHODS: Record<string, Method> = {
 		if (reservationLapsesAt("providerA", time) <= school.clock()) throw new RpcFault("state")
 		const payment =
 			paymentByTxn(school.db, "providerA", id) ??
-			reserve(school, payableOrder(school, settings, params), id, time)
+			reserve(school, payableOrder(school, settings, params), { providerTxnId: id, providerTime: time })
 		if (payment.amountTiyin !== amount) throw new RpcFault("amount", "amount")
 		if (payment.status !== "pending") throw new RpcFault("state")
 		return { create_time: payment.reservedAt, transaction: payment.id, state: stateOf(payment) }
@@ -95,22 +100,17 @@ const METHODS: Record<string, Method> = {
 
 	PerformTransaction(school, _settings, params) {
 		const held = knownTransaction(school, params)
-		const payment =
-			held.status === "pending"
-				? updatePayment(school.db, held, { status: "paid", paidAt: school.clock() })
-				: held
+		const payment = held.status === "pending" ? confirm(school, held) : held
 		if (payment.status !== "paid") throw new RpcFault("state")
 		return { transaction: payment.id, perform_time: payment.paidAt, state: stateOf(payment) }
 	},
 
 	CancelTransaction(school, _settings, params) {
 		const held = knownTransaction(school, params)
-		const cancelled = {
-			status: "cancelled",
-			cancelledAt: school.clock(),
-			cancelReason: fieldsOf(cancelSchema, params).reason,
-		} as const
-		const payment = held.status === "cancelled" ? held : updatePayment(school.db, held, cancelled)
+		const { reason } = fieldsOf(cancelSchema, params)
+		const payment = holdsInvoice(held)
+			? release(school, held, { isDecline: DECLINES.includes(reason), cancelReason: reason })
+			: held
 		return { transaction: payment.id, cancel_time: payment.cancelledAt, state: stateOf(payment) }
 	},
 
@@ -143,6 +143,8 @@ function parseJson(text: string): unknown {
 		return undefined
 	}
 }
+
+export const NOT_POST_ANSWER = { jsonrpc: "2.0", id: null, error: new RpcFault("notPost").reply }
 
 /** Answers one JSON-RPC call of provider A. */
 export async function answerProviderA(school: School, authorization: string, body: string): Promise<object> {

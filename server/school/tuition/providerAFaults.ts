@@ -2,6 +2,7 @@ import type { Locale } from "@school-diary/core"
 
 /** Provider A's error codes, with the words that its page shows the payer. */
 const FAULTS = {
+	notPost: [-32300, "Нужен запрос POST", "POST so‘rovi kerak", "The request must be a POST"],
 	json: [-32700, "Ошибка разбора JSON", "JSON o‘qilmadi", "The JSON cannot be parsed"],
 	fields: [-32600, "Неверные поля запроса", "So‘rov maydonlari noto‘g‘ri", "The request's fields are wrong"],
 	method: [-32601, "Метод не найден", "Metod topilmadi", "There is no such method"],

@@ -6,7 +6,12 @@ import type { ProviderBSettings } from "../../plumbing/paymentSettings"
 import {
 	checkOrder,
 	closeLapsedPayments,
+	confirm,
+	hasLapsed,
+	holdsInvoice,
+	isStillOwed,
 	paymentByTxn,
+	release,
 	reserve,
 	updatePayment,
 	type PaymentRow,
@@ -15,15 +20,16 @@ import { sameSecret } from "./secrets"
 
 const PREPARE = "0"
 const COMPLETE = "1"
+const LONG_NUMBER = /^\d{1,20}$/
 
 const FAULTS = {
 	signature: [-1, "The signature is wrong"],
 	amount: [-2, "The amount is wrong"],
 	action: [-3, "There is no such action"],
 	paid: [-4, "Already paid"],
-	reserved: [-4, "Another payment holds this invoice"],
 	unknown: [-5, "There is no such order"],
-	// Not -4, which the provider takes for a finished payment of its own.
+	// These three are not -4, which the provider takes for a finished payment of its own.
+	reserved: [-9, "Another payment holds this invoice"],
 	settled: [-5, "The invoice was settled at the school office"],
 	withdrawn: [-5, "The invoice was withdrawn"],
 	noTransaction: [-6, "There is no such transaction"],
@@ -33,8 +39,10 @@ const FAULTS = {
 
 // Fields stay as text, since the signature covers them exactly as they were sent.
 const callSchema = z.object({
-	click_trans_id: z.string().regex(/^\d{1,20}$/),
+	click_trans_id: z.string().regex(LONG_NUMBER),
 	service_id: z.string(),
+	// It is only shown, so no payment is refused over it.
+	click_paydoc_id: z.string().regex(LONG_NUMBER).optional().catch(undefined),
 	merchant_trans_id: z.string(),
 	merchant_prepare_id: z.string().optional(),
 	amount: z.string(),
@@ -77,29 +85,50 @@ export function providerBSignature(key: string, call: Omit<ProviderBCall, "sign_
 /** Why a call does not fit the transaction that it names. */
 function mismatch(payment: PaymentRow, call: ProviderBCall): Outcome | null {
 	if (payment.orderId !== call.merchant_trans_id) return "unknown"
-	if (payment.amountTiyin !== fromSom(call.amount)) return "amount"
-	return payment.status === "paid" ? "paid" : null
+	return payment.amountTiyin === fromSom(call.amount) ? null : "amount"
+}
+
+function reportsFailure(call: ProviderBCall): boolean {
+	return Number(call.error) !== 0
+}
+
+function fail(school: School, payment: PaymentRow): Outcome {
+	if (holdsInvoice(payment) || hasLapsed(payment)) release(school, payment, { isDecline: true })
+	return "cancelled"
+}
+
+function prepareAgain(school: School, payment: PaymentRow, call: ProviderBCall): Outcome {
+	if (payment.status === "paid") return "paid"
+	if (reportsFailure(call)) return fail(school, payment)
+	return payment.status === "pending" ? payment : "cancelled"
 }
 
 function prepare(school: School, call: ProviderBCall): Outcome {
 	const repeated = paymentByTxn(school.db, "providerB", call.click_trans_id)
-	if (repeated) return mismatch(repeated, call) ?? (repeated.status === "pending" ? repeated : "cancelled")
+	if (repeated) return mismatch(repeated, call) ?? prepareAgain(school, repeated, call)
+	if (reportsFailure(call)) return "cancelled"
 	const order = checkOrder(school, "providerB", call.merchant_trans_id, fromSom(call.amount))
-	return typeof order === "string" ? order : reserve(school, order, call.click_trans_id, null)
+	if (typeof order === "string") return order
+	return reserve(school, order, { providerTxnId: call.click_trans_id, receiptNumber: call.click_paydoc_id })
 }
 
-function complete({ db, clock }: School, call: ProviderBCall): Outcome {
-	const payment = paymentByTxn(db, "providerB", call.click_trans_id)
+/** The card has been debited. However late that is told, the money pays the invoice or else is due back. */
+function takeDebit(school: School, payment: PaymentRow): Outcome {
+	if (payment.status === "pending" || (hasLapsed(payment) && isStillOwed(school, payment)))
+		return confirm(school, payment)
+	updatePayment(school.db, payment, { refundDue: true })
+	return "cancelled"
+}
+
+function complete(school: School, call: ProviderBCall): Outcome {
+	const payment = paymentByTxn(school.db, "providerB", call.click_trans_id)
 	if (!payment || String(payment.no) !== call.merchant_prepare_id) return "noTransaction"
 	const problem = mismatch(payment, call)
 	if (problem) return problem
-
-	const wasDebited = Number(call.error) === 0
-	if (payment.status === "pending" && wasDebited)
-		return updatePayment(db, payment, { status: "paid", paidAt: clock() })
-	if (payment.status === "pending") updatePayment(db, payment, { status: "cancelled", cancelledAt: clock() })
-	else if (wasDebited) updatePayment(db, payment, { refundDue: true })
-	return "cancelled"
+	if (reportsFailure(call)) return fail(school, payment)
+	if (payment.paidAt !== null) return payment.status === "paid" ? "paid" : "cancelled"
+	const receiptNumber = payment.receiptNumber ?? call.click_paydoc_id ?? null
+	return takeDebit(school, updatePayment(school.db, payment, { receiptNumber }))
 }
 
 async function decide(school: School, call: ProviderBCall): Promise<Outcome> {

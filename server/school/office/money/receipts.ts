@@ -2,7 +2,7 @@ import { addDays, momentOf, schoolDate, type Provider } from "@school-diary/core
 import { and, between, desc, eq, type SQL } from "drizzle-orm"
 import type { Db } from "../../../plumbing/database/open"
 import { found } from "../../../plumbing/http/refusal"
-import type { PaymentRow } from "../../tuition/ledger"
+import { touchTuition, type PaymentRow } from "../../tuition/ledger"
 import { invoices, payments } from "../../tuition/tables"
 import { users } from "../../users/tables"
 
@@ -16,7 +16,15 @@ interface Whose {
 export type ProviderPayment = Whose &
 	Pick<
 		PaymentRow,
-		"id" | "provider" | "providerTxnId" | "amountTiyin" | "status" | "createdAt" | "paidAt" | "refundedOn"
+		| "id"
+		| "provider"
+		| "providerTxnId"
+		| "receiptNumber"
+		| "amountTiyin"
+		| "status"
+		| "createdAt"
+		| "paidAt"
+		| "refundedOn"
 	>
 
 export interface Receipt extends Whose {
@@ -24,6 +32,7 @@ export interface Receipt extends Whose {
 	amountTiyin: number
 	/** Null for the desk. */
 	provider: Provider | null
+	receiptNumber: string | null
 	/** The provider has since given the money back. */
 	isReversed: boolean
 }
@@ -36,9 +45,21 @@ const WHOSE = {
 }
 
 function providerPayments(db: Db, ...conditions: SQL[]): ProviderPayment[] {
-	const { id, provider, providerTxnId, amountTiyin, status, createdAt, paidAt, refundedOn } = payments
+	const { id, provider, providerTxnId, receiptNumber, amountTiyin, status, createdAt, paidAt, refundedOn } =
+		payments
 	return db
-		.select({ ...WHOSE, id, provider, providerTxnId, amountTiyin, status, createdAt, paidAt, refundedOn })
+		.select({
+			...WHOSE,
+			id,
+			provider,
+			providerTxnId,
+			receiptNumber,
+			amountTiyin,
+			status,
+			createdAt,
+			paidAt,
+			refundedOn,
+		})
 		.from(payments)
 		.innerJoin(invoices, eq(invoices.id, payments.invoiceId))
 		.innerJoin(users, eq(users.id, invoices.studentId))
@@ -61,7 +82,13 @@ export function receiptsBetween(db: Db, from: string, until: string): Receipt[] 
 		.orderBy(users.displayName)
 		.all()
 	return [
-		...atDesk.map((row) => ({ ...row, date: row.date ?? from, provider: null, isReversed: false })),
+		...atDesk.map((row) => ({
+			...row,
+			date: row.date ?? from,
+			provider: null,
+			receiptNumber: null,
+			isReversed: false,
+		})),
 		...online.map((row) => ({
 			...row,
 			date: schoolDate(row.paidAt ?? row.createdAt),
@@ -82,5 +109,6 @@ export function markRefunded(db: Db, paymentId: string, refundedOn: string | nul
 		"payment",
 	)
 	db.update(payments).set({ refundedOn }).where(eq(payments.id, paymentId)).run()
+	touchTuition(db, payment.studentId)
 	return payment
 }

@@ -72,6 +72,7 @@ const headings: Partial<Record<string, () => Phrase>> = phrases({
 	refunded: { en: "refunded", ru: "Возвращён", uz: "Qaytarilgan" },
 	provider: { en: "provider", ru: "Платёжная система", uz: "To‘lov tizimi" },
 	transaction: { en: "transaction", ru: "Транзакция", uz: "Tranzaksiya" },
+	receipt: { en: "receipt", ru: "Квитанция", uz: "Kvitansiya" },
 	status: { en: "status", ru: "Статус", uz: "Holati" },
 	begun: { en: "begun", ru: "Начат", uz: "Boshlangan" },
 	paid: { en: "paid", ru: "Оплачен", uz: "To‘langan" },

@@ -31,7 +31,13 @@ async function atTheDesk() {
 			const { paymentId } = (
 				await (await family("s0701")).post(`/invoices/${id}/pay`, { provider: "providerB" })
 			).body
-			const fields = { click_trans_id: "71", merchant_trans_id: paymentId, amount: "4500000", error: "0" }
+			const fields = {
+				click_trans_id: "71",
+				click_paydoc_id: "5550071",
+				merchant_trans_id: paymentId,
+				amount: "4500000",
+				error: "0",
+			}
 			const call = (rest) => callAsProviderB(world.url, TEST_PROVIDERS.providerB, { ...fields, ...rest })
 			const { merchant_prepare_id } = await call({ action: "0" })
 			return () => call({ action: "1", merchant_prepare_id: String(merchant_prepare_id) })
@@ -130,15 +136,16 @@ describe("the desk", () => {
 		await complete()
 		expect((await clerk.submit(page, action)).errors.form).toContain("Paid in the app")
 		expect((await clerk.open("/office/money/payments")).text).toMatch(
-			/Received 4,500,000.*Aliyev Jasur.*Provider B/,
+			/Received 4,500,000.*Aliyev Jasur.*Provider B.*Receipt 5550071/,
 		)
 	})
 })
 
 test("a refund that is due stays on the first page until it is marked as given back", async () => {
-	const { world, clerk, reserve } = await atTheDesk()
+	const { world, clerk, reserve, pageOf } = await atTheDesk()
 	const complete = await reserve()
 	world.advance(30 * MINUTE)
+	await clerk.submit(pageOf("s0701"), `${pageOf("s0701")}/settle`)
 	await complete()
 	const isAskedFor = async () => (await clerk.open("/office")).text.includes("Payments to give back: 1")
 	const action = (await clerk.open("/office/money/payments")).$("main form[method=post]").attr("action")

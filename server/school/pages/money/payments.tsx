@@ -40,6 +40,11 @@ function Way({ provider }: { provider: Provider | null }): VNode {
 	return <>{t(provider ? (school.payments[provider]?.label ?? say.inApp()) : say.atDesk())}</>
 }
 
+function ReceiptNumber({ of: { receiptNumber: number } }: { of: { receiptNumber: string | null } }): VNode {
+	const { t } = useVisit()
+	return <>{number && <small class="soft beneath">{t(say.receipt({ number }))}</small>}</>
+}
+
 function Refunds({ rows }: { rows: ProviderPayment[] }): VNode {
 	return (
 		<Card title={say.refunds()}>
@@ -57,7 +62,8 @@ function Refunds({ rows }: { rows: ProviderPayment[] }): VNode {
 						title: say.way(),
 						cell: (row) => (
 							<>
-								<Way provider={row.provider} /> <small class="soft beneath">{row.providerTxnId}</small>
+								<Way provider={row.provider} /> <small class="soft beneath">{row.providerTxnId}</small>{" "}
+								<ReceiptNumber of={row} />
 							</>
 						),
 					},
@@ -130,7 +136,8 @@ const list = definePage({
 									title: say.way(),
 									cell: (row) => (
 										<>
-											<Way provider={row.provider} /> {row.isReversed && <Badge text={say.reversed()} />}
+											<Way provider={row.provider} /> {row.isReversed && <Badge text={say.reversed()} />}{" "}
+											<ReceiptNumber of={row} />
 										</>
 									),
 								},

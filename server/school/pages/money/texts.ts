@@ -54,6 +54,7 @@ export const say = phrases({
 	way: { en: "Through", ru: "Способ", uz: "Usul" },
 	atDesk: { en: "The school's desk", ru: "В школе", uz: "Maktabda" },
 	inApp: { en: "The app", ru: "В приложении", uz: "Ilovada" },
+	receipt: { en: "Receipt {number}", ru: "Квитанция № {number}", uz: "Kvitansiya № {number}" },
 	reversed: {
 		en: "Refunded by the provider",
 		ru: "Возвращён платёжной системой",
@@ -71,9 +72,9 @@ export const say = phrases({
 	},
 	refunds: { en: "Refunds", ru: "Возвраты", uz: "Pulni qaytarish" },
 	refundsHelp: {
-		en: "The provider took this money too late for it to pay the invoice. Give it back in the provider's own account, then mark it here.",
-		ru: "Платёжная система списала эти деньги слишком поздно, и в оплату счёта они не пошли. Верните их через её личный кабинет и отметьте это здесь.",
-		uz: "To‘lov tizimi bu pulni juda kech yechgan, shuning uchun u hisobga o‘tmagan. Uni tizimning shaxsiy kabineti orqali qaytaring va shu yerda belgilang.",
+		en: "The provider took this money when it could no longer pay the invoice. Give it back in the provider's own account, then mark it here.",
+		ru: "Платёжная система списала эти деньги, когда зачесть их в оплату счёта было уже нельзя. Верните их через её личный кабинет и отметьте это здесь.",
+		uz: "To‘lov tizimi bu pulni yechganida uni hisobga o‘tkazib bo‘lmas edi. Uni tizimning shaxsiy kabineti orqali qaytaring va shu yerda belgilang.",
 	},
 	refundsDue: {
 		en: "Payments to give back: {count}, for {amount}",
