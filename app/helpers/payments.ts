@@ -16,3 +16,16 @@ export function mergePayments<Paid extends Payment>(
 		(one, other) => timeOf(other) - timeOf(one),
 	)
 }
+
+export type PaymentState = Payment["status"] | "refundDue" | "refunded"
+
+/** What became of the money, which the status alone does not tell. */
+export function paymentState({ status, refund }: Payment): PaymentState {
+	if (!refund) return status
+	return refund === "due" ? "refundDue" : "refunded"
+}
+
+/** An attempt that took no money has a number too, but that is no receipt. */
+export function receiptOf({ status, refund, receiptNumber }: Payment): string | undefined {
+	return status === "paid" || refund ? receiptNumber : undefined
+}

@@ -12,6 +12,7 @@ import { Column } from "../ui/Flex"
 import { ListRow } from "../ui/ListRow"
 import { FailureNotice } from "../ui/Notice"
 import { MoneyStatus } from "./MoneyStatus"
+import { PaymentAdvice, ReceiptNumber } from "./PaymentNotes"
 
 interface InvoiceCardProps {
 	invoice: Invoice
@@ -42,7 +43,9 @@ export function InvoiceCard({ invoice, providers, isHighlighted }: InvoiceCardPr
 						t("tuition.due", { date: format.fullDate(invoice.dueDate) }),
 					)}
 				</Hint>
+				{invoice.status === "paid" && invoice.payment && <ReceiptNumber payment={invoice.payment} />}
 			</Column>
+			{invoice.payment && <PaymentAdvice payment={invoice.payment} />}
 			<FailureNotice failure={pay.failure} />
 			{isPayable &&
 				(providers.length === 0 ? (

@@ -1,5 +1,6 @@
-import type { Invoice, Payment } from "@school-diary/core"
+import type { Invoice } from "@school-diary/core"
 import type { ReactElement } from "react"
+import type { PaymentState } from "../../helpers/payments"
 import { useWords } from "../../hooks/ui/useWords"
 import { AppText } from "../ui/AppText"
 import { Badge, type BadgeLook } from "../ui/Badge"
@@ -7,7 +8,7 @@ import { Row } from "../ui/Flex"
 
 interface Money {
 	amountTiyin: number
-	status: Invoice["status"] | Payment["status"] | "settled"
+	status: Invoice["status"] | PaymentState | "settled"
 }
 
 const DONE: BadgeLook = { tone: "good", icon: "checkmark-circle" }
@@ -21,6 +22,8 @@ const LOOKS: Record<Money["status"], BadgeLook> = {
 	settled: DONE,
 	failed: { tone: "alert", icon: "close-circle" },
 	cancelled: { tone: "quiet", icon: "ban" },
+	refundDue: { tone: "caution", icon: "alert-circle" },
+	refunded: { tone: "info", icon: "arrow-undo" },
 }
 
 /** The amount and status of an invoice or a payment. */

@@ -1,13 +1,14 @@
 import type { Invoices, SettledInvoice } from "@school-diary/core"
 import type { ReactElement } from "react"
 import { dotted } from "../../helpers/format"
-import { mergePayments } from "../../helpers/payments"
+import { mergePayments, paymentState } from "../../helpers/payments"
 import { usePaymentHistory } from "../../hooks/school/tuition"
 import { useWords } from "../../hooks/ui/useWords"
 import { RowsCard } from "../ui/Card"
 import { ListRow } from "../ui/ListRow"
 import { OlderButton } from "../ui/OlderButton"
 import { MoneyStatus } from "./MoneyStatus"
+import { PaymentAdvice, ReceiptNumber } from "./PaymentNotes"
 
 interface PaymentHistoryProps {
 	providers: Invoices["providers"]
@@ -42,7 +43,9 @@ export function PaymentHistory({ providers, settled }: PaymentHistoryProps): Rea
 									providers.find(({ id }) => id === row.provider)?.label,
 								)}
 							>
-								<MoneyStatus of={row} />
+								<MoneyStatus of={{ amountTiyin: row.amountTiyin, status: paymentState(row) }} />
+								<ReceiptNumber payment={row} />
+								{row.refund === "due" && <PaymentAdvice payment={row} />}
 							</ListRow>
 						),
 					)}

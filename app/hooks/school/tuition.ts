@@ -1,16 +1,9 @@
-import {
-	checkoutSchema,
-	invoiceSchema,
-	SECOND,
-	type Invoice,
-	type PayRequest,
-	type Provider,
-	type ViewData,
-} from "@school-diary/core"
+import { invoiceSchema, SECOND, type Invoice, type Provider, type ViewData } from "@school-diary/core"
 import { useEffect } from "react"
 import { visitCheckoutPage } from "../../services/phone/checkoutPage"
+import { payInvoice } from "../../services/school/tuition"
 import type { ListItem } from "../../services/sync/pages"
-import { useAccount, useEngine } from "../engine/useEngine"
+import { useAccount, useEngine, useIsOffline } from "../engine/useEngine"
 import { usePagedView } from "../engine/usePagedView"
 import { useRemoteQuery } from "../engine/useRemoteQuery"
 import { useView } from "../engine/useView"
@@ -30,23 +23,26 @@ export function usePaymentHistory(): PagedQuery<ListItem<"payments">> {
 }
 
 /** Pays an invoice on a provider's page. Its status is only ever the server's, which is polled while it is pending. */
-export function usePayment({ id, status }: Invoice): Action<[Provider]> {
-	const { connection, pull } = useEngine()
+export function usePayment({ id, status, payment }: Invoice): Action<[Provider]> {
+	const engine = useEngine()
 	const { language } = useWords()
-	const path = `/invoices/${id}`
 
-	const polled = useRemoteQuery(status === "pending" ? path : null, invoiceSchema, POLL_EVERY).data
+	const polled = useRemoteQuery(
+		status === "pending" ? `/invoices/${id}` : null,
+		invoiceSchema,
+		POLL_EVERY,
+	).data
 	useEffect(() => {
-		if (polled && polled.status !== "pending") void pull()
-	}, [polled, pull])
+		if (polled && polled.status !== "pending") void engine.pull()
+	}, [engine, polled])
 
-	return useAction(async (provider) => {
-		const body: PayRequest = { provider, locale: language }
-		const { payUrl, paymentId } = await connection
-			.ask({ method: "POST", path: `${path}/pay`, body }, checkoutSchema)
-			.finally(() => void pull())
-		await visitCheckoutPage(payUrl)
-		await connection.ask({ method: "POST", path: `${path}/return`, body: { paymentId } }, invoiceSchema)
-		await pull()
-	})
+	const pay = useAction((provider: Provider) =>
+		payInvoice(engine, id, { provider, locale: language }, visitCheckoutPage),
+	)
+	const { forget } = pay
+	const isOffline = useIsOffline()
+	useEffect(() => {
+		if (!isOffline) forget()
+	}, [forget, isOffline, status, payment?.status])
+	return pay
 }

@@ -18,8 +18,17 @@ export const tuition = inThreeLanguages({
 		"tuition.status.overdue": "Overdue",
 		"tuition.status.pending": "Pending",
 		"tuition.status.paid": "Paid",
-		"tuition.status.failed": "Failed",
+		"tuition.status.failed": "Declined",
 		"tuition.status.cancelled": "Cancelled",
+		"tuition.status.refundDue": "Refund due",
+		"tuition.status.refunded": "Refunded",
+		"tuition.receipt": "Receipt {{number}}",
+		"tuition.advice.held":
+			"The provider holds this invoice until {{time}}. If you have paid, wait for it to confirm. If not, finish on its page, or pay again after that time.",
+		"tuition.advice.failed": "The last payment was declined. Check the card, or try another.",
+		"tuition.advice.refunded": "The last payment was refunded, so this invoice is unpaid.",
+		"tuition.advice.refundDue":
+			"The money was taken when it could no longer pay this invoice. Ask the school office to give it back.",
 	},
 	ru: {
 		"tuition.title": "Оплата обучения",
@@ -38,8 +47,17 @@ export const tuition = inThreeLanguages({
 		"tuition.status.overdue": "Просрочен",
 		"tuition.status.pending": "В обработке",
 		"tuition.status.paid": "Оплачен",
-		"tuition.status.failed": "Не прошёл",
+		"tuition.status.failed": "Отклонён",
 		"tuition.status.cancelled": "Отменён",
+		"tuition.status.refundDue": "Ожидает возврата",
+		"tuition.status.refunded": "Возвращён",
+		"tuition.receipt": "Квитанция №\u00a0{{number}}",
+		"tuition.advice.held":
+			"Платёжная система удерживает счёт до {{time}}. Если вы оплатили, дождитесь подтверждения. Если нет, завершите оплату на её странице или оплатите заново после этого времени.",
+		"tuition.advice.failed": "Последний платёж отклонён. Проверьте карту или попробуйте другую.",
+		"tuition.advice.refunded": "Последний платёж возвращён, поэтому счёт не оплачен.",
+		"tuition.advice.refundDue":
+			"Деньги списаны, когда зачесть их в оплату счёта было уже нельзя. Обратитесь в школу за возвратом.",
 	},
 	uz: {
 		"tuition.title": "O‘qish uchun to‘lov",
@@ -58,7 +76,16 @@ export const tuition = inThreeLanguages({
 		"tuition.status.overdue": "Muddati o‘tgan",
 		"tuition.status.pending": "Kutilmoqda",
 		"tuition.status.paid": "To‘langan",
-		"tuition.status.failed": "O‘tmadi",
+		"tuition.status.failed": "Rad etilgan",
 		"tuition.status.cancelled": "Bekor qilingan",
+		"tuition.status.refundDue": "Qaytarilishi kerak",
+		"tuition.status.refunded": "Qaytarilgan",
+		"tuition.receipt": "Kvitansiya №\u00a0{{number}}",
+		"tuition.advice.held":
+			"To‘lov tizimi hisobni {{time}} gacha band qilgan. To‘lagan bo‘lsangiz, tasdiqni kuting. Aks holda to‘lovni uning sahifasida yakunlang yoki shu vaqtdan keyin qayta to‘lang.",
+		"tuition.advice.failed": "Oxirgi to‘lov rad etildi. Kartani tekshiring yoki boshqasini sinab ko‘ring.",
+		"tuition.advice.refunded": "Oxirgi to‘lov qaytarildi, shuning uchun hisob to‘lanmagan.",
+		"tuition.advice.refundDue":
+			"Pul yechilganida uni bu hisobga o‘tkazib bo‘lmas edi. Qaytarish uchun maktabga murojaat qiling.",
 	},
 })

@@ -1,5 +1,9 @@
-const CLOSED_CHECK_MS = 400
+import { onForeground } from "./foreground"
 
+/**
+ * Opens a provider's page, and resolves when the payer is at the app's tab again. The other tab cannot be watched:
+ * under either side's opener policy it reads as closed as soon as it has loaded.
+ */
 export function visitCheckoutPage(url: string): Promise<void> {
 	return new Promise((resolve) => {
 		const page = window.open(url)
@@ -7,12 +11,14 @@ export function visitCheckoutPage(url: string): Promise<void> {
 		if (!page) return window.location.assign(url)
 		page.opener = null
 
-		const watch = setInterval(() => page.closed && onReturn(), CLOSED_CHECK_MS)
+		const listening = new AbortController()
+		const stop = onForeground(onReturn)
 		function onReturn(): void {
-			clearInterval(watch)
-			window.removeEventListener("focus", onReturn)
+			stop()
+			listening.abort()
 			resolve()
 		}
-		window.addEventListener("focus", onReturn)
+		for (const sign of ["focus", "pointerdown"])
+			window.addEventListener(sign, onReturn, { signal: listening.signal })
 	})
 }
