@@ -3,7 +3,7 @@ import { useEffect } from "react"
 import { visitCheckoutPage } from "../../services/phone/checkoutPage"
 import { payInvoice } from "../../services/school/tuition"
 import type { ListItem } from "../../services/sync/pages"
-import { useAccount, useEngine, useIsOffline } from "../engine/useEngine"
+import { useAccount, useEngine } from "../engine/useEngine"
 import { usePagedView } from "../engine/usePagedView"
 import { useRemoteQuery } from "../engine/useRemoteQuery"
 import { useView } from "../engine/useView"
@@ -36,13 +36,8 @@ export function usePayment({ id, status, payment }: Invoice): Action<[Provider]>
 		if (polled && polled.status !== "pending") void engine.pull()
 	}, [engine, polled])
 
-	const pay = useAction((provider: Provider) =>
-		payInvoice(engine, id, { provider, locale: language }, visitCheckoutPage),
+	return useAction(
+		(provider) => payInvoice(engine, id, { provider, locale: language }, visitCheckoutPage),
+		[status, payment?.status],
 	)
-	const { forget } = pay
-	const isOffline = useIsOffline()
-	useEffect(() => {
-		if (!isOffline) forget()
-	}, [forget, isOffline, status, payment?.status])
-	return pay
 }
