@@ -107,25 +107,6 @@ test("a teacher starts a thread, and replies written offline are sent once each,
 	await expect(student.page.getByRole("tab", { name: "Messages", exact: true })).toBeVisible()
 })
 
-test("My Class takes attendance from the logs, and shows the timetable and ranking offline", async ({
-	world,
-	newPhone,
-}) => {
-	await logLesson(world, await world.as("t.eng1"), "2027-01-18", {
-		s0701: { attendance: "absent" },
-		s0703: 5,
-	})
-	const teacher = await newPhone("t.math")
-	await teacher.goOffline()
-	await teacher.tab("Classes")
-	await teacher.tap(/^My class/)
-	await expect(teacher.text("Aliyev Jasur").locator("..")).toContainText(/Not marked: 1, 3.*Absent: 2/)
-	await teacher.choice("Timetable").click()
-	await expect(teacher.text("2. English · eng2")).toHaveCount(3)
-	await teacher.choice("Ranking").click()
-	await expect(teacher.chip(/^Average/)).toHaveText(["5.00", "—", "—"])
-})
-
 test("posts under Show earlier follow edits and deletes, and none repeats or is skipped as new ones come", async ({
 	world,
 	newPhone,

@@ -36,3 +36,9 @@ const CLASS_NAME = /\b(\d{1,2}-[A-ZА-ЯЁ])(?![A-Za-zА-Яа-яЁё])/
 export function splitAtClassNames(text: string): string[] {
 	return text.split(CLASS_NAME)
 }
+
+/** Parts "Aliyev Jasur (s0701)", as the server tells namesakes apart. */
+export function splitNamesake(title: string): { name: string; username?: string } {
+	const [, name = title, username] = /^(.+) \(([^\s()]+)\)$/.exec(title) ?? []
+	return { name, username }
+}

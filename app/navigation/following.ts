@@ -12,10 +12,15 @@ export function useFollowedLesson(opened: LessonRoute): LessonRoute | null {
 	return lesson ? { lessonId: lesson.id, date } : null
 }
 
+/** Finals and Attendance open no subject. */
+export function useHasNoSubjects(): boolean {
+	return usePlace((place) => place.gradesSection !== "grades")
+}
+
 /** In another quarter: the same subject. */
 export function useFollowedSubject(opened: SubjectRoute): SubjectRoute | null {
-	const section = usePlace((place) => place.gradesSection)
+	const hasNoSubjects = useHasNoSubjects()
 	const quarter = usePlace((place) => place.gradesQuarter)
-	if (section !== "grades") return null
+	if (hasNoSubjects) return null
 	return quarter === null || quarter === opened.quarter ? opened : { ...opened, quarter }
 }

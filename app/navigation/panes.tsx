@@ -40,11 +40,14 @@ export function withPanes<Params extends object>(
 	Detail: ComponentType<Params>,
 	prompt: "pane.lesson" | "pane.subject",
 	following?: Following<Params>,
+	/** A hook that says when the list has nothing to open beside it, and so takes the whole width. */
+	useIsAlone: () => boolean = () => false,
 ): () => ReactElement {
 	return function Panes(): ReactElement {
 		const { t } = useWords()
 		const styles = useStyles()
 		const isWide = useIsWide()
+		const isAlone = useIsAlone() && isWide
 		const tabBarHeight = use(BottomTabBarHeightContext)
 		return (
 			<Stack.Navigator
@@ -53,7 +56,7 @@ export function withPanes<Params extends object>(
 				layout={({ state, navigation, children }) => (
 					<View style={styles.panes}>
 						{isWide && (
-							<View style={styles.list}>
+							<View style={isAlone ? styles.detail : styles.list}>
 								{containCrash({
 									children: (
 										<List
@@ -64,7 +67,7 @@ export function withPanes<Params extends object>(
 								})}
 							</View>
 						)}
-						<View style={styles.detail}>
+						<View style={isAlone ? styles.hidden : styles.detail}>
 							<IsBesideList value={isWide}>{children}</IsBesideList>
 						</View>
 					</View>
@@ -99,5 +102,6 @@ const useStyles = themedStyles((palette) => ({
 	panes: { flex: 1, flexDirection: "row" },
 	list: { width: "40%", minWidth: 330, maxWidth: 440, borderRightWidth: 1, borderColor: palette.hairline },
 	detail: { flex: 1 },
+	hidden: { display: "none" },
 	prompt: { flex: 1, justifyContent: "center" },
 }))

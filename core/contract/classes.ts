@@ -1,6 +1,6 @@
 import { z } from "zod"
 import { dateQuerySchema, gradeSchema, idSchema, termSchema } from "./common"
-import { ATTENDANCE } from "./lessons"
+import { ATTENDANCE, lessonSchema } from "./lessons"
 import { subjectSchema } from "./school"
 import { defineView } from "./view"
 
@@ -47,10 +47,42 @@ const studentDaySchema = z.object({
 })
 export const classAttendanceSchema = z.object({ students: z.array(studentDaySchema) })
 
+/** Students' ids. */
+const absenteesSchema = z.object({ absent: z.array(idSchema), late: z.array(idSchema) })
+
+export const classLessonSchema = lessonSchema
+	.pick({
+		date: true,
+		period: true,
+		start: true,
+		end: true,
+		group: true,
+		subjectName: true,
+		teacherName: true,
+		room: true,
+		cancelled: true,
+		isSubstitution: true,
+		planned: true,
+		addedInFreePeriod: true,
+	})
+	.extend({
+		/** Null until attendance is taken. Everyone else on the roster was present. */
+		roll: absenteesSchema.extend({ notMarked: z.array(idSchema) }).nullable(),
+	})
+
+/** Small enough for a phone to keep a quarter of them, and for a save to send just one. */
+export const classDaySchema = z.object({
+	/** Every group's, in order of time. */
+	lessons: z.array(classLessonSchema),
+	/** What its students missed that day in the class they came from: an id for each lesson. */
+	elsewhere: absenteesSchema,
+})
+
+export type ClassDay = z.infer<typeof classDaySchema>
+export type ClassLesson = z.infer<typeof classLessonSchema>
 export type ClassFinals = z.infer<typeof classFinalsSchema>
 export type ClassTotals = z.infer<typeof classTotalsSchema>
 export type ClassAttendance = z.infer<typeof classAttendanceSchema>
-export type StudentDay = z.infer<typeof studentDaySchema>
 
 export function classDayId(classGroupId: string, date: string): string {
 	return `${classGroupId}/${date}`
@@ -58,6 +90,7 @@ export function classDayId(classGroupId: string, date: string): string {
 
 export const classViews = {
 	classFinals: defineView("/classes/:id/finals", classFinalsSchema),
+	classDay: defineView("/classes/:id/day", classDaySchema, { query: dateQuerySchema, keyedBy: "date" }),
 	attendance: defineView("/classes/:id/attendance", classAttendanceSchema, {
 		query: dateQuerySchema,
 		keyedBy: "date",

@@ -1,72 +1,107 @@
-import { groupBy, type StudentDay } from "@school-diary/core"
-import { useState, type ReactElement } from "react"
-import { useNow } from "../../hooks/school/calendar"
-import { useClassAttendance } from "../../hooks/school/classes"
+import {
+	groupBy,
+	presenceOver,
+	PRESENCES,
+	quarterOn,
+	rosterOf,
+	type Enrolment,
+	type Presence,
+} from "@school-diary/core"
+import { useMemo, useState, type ReactElement } from "react"
+import { StyleSheet } from "react-native"
+import { COLUMN_WIDTH, SPACE, TONES } from "../../helpers/theme"
+import { useCalendar, useNow } from "../../hooks/school/calendar"
+import { useClassDay, useClassMissed, useEnrolments } from "../../hooks/school/classes"
 import { useWords } from "../../hooks/ui/useWords"
 import type { ClassRoute } from "../../types/navigation"
-import { NoLessons } from "../diary/NoLessons"
-import { Hint } from "../ui/AppText"
-import { LoadingOrError } from "../ui/Blank"
-import { Card, RowsCard } from "../ui/Card"
-import { Row } from "../ui/Flex"
-import { ListRow } from "../ui/ListRow"
+import { AppText, Hint } from "../ui/AppText"
+import { Blank, LoadingOrError } from "../ui/Blank"
+import { Figure, Figures } from "../ui/Figures"
+import { Column } from "../ui/Flex"
 import { Pager } from "../ui/Pager"
-import { StateBadge } from "../ui/StateBadge"
+import { STATE_LOOKS } from "../ui/StateBadge"
+import { AttendanceTable } from "./AttendanceTable"
 
-/** A student's day counts as the first of these that any of their lessons has. */
-const DAY_STATES = ["absent", "late", "present", "notMarked"] as const
+const COUNTED = ["present", "late", "absent"] as const
 
-function dayStateOf({ marks }: StudentDay): (typeof DAY_STATES)[number] {
-	return DAY_STATES.find((state) => marks.some((mark) => mark.attendance === state)) ?? "notMarked"
-}
-
-function StudentDayRow({ student }: { student: StudentDay }): ReactElement {
-	const byState = groupBy(student.marks, (mark) => mark.attendance ?? ("notMarked" as const))
+function HeadCounts({ byState }: { byState: Map<Presence | null, Enrolment[]> }): ReactElement {
+	const { t } = useWords()
 	return (
-		<ListRow title={student.displayName}>
-			<Row wrap gap="hair">
-				{[...byState].map(([state, marks]) => (
-					<StateBadge key={state} state={state} detail={marks.map((mark) => mark.period).join(", ")} />
-				))}
-			</Row>
-		</ListRow>
+		<Figures>
+			{COUNTED.map((state) => {
+				const count = byState.get(state)?.length ?? 0
+				const { ink, wash } = TONES[STATE_LOOKS[state].tone]
+				return (
+					<Figure
+						key={state}
+						label={t(`myClass.count.${state}`)}
+						spoken={String(count)}
+						wash={count > 0 ? wash : "panel"}
+					>
+						<AppText size="title" bold color={count > 0 ? ink : "ink"}>
+							{count}
+						</AppText>
+					</Figure>
+				)
+			})}
+		</Figures>
 	)
 }
 
-/** A class's attendance on a day, as its lesson logs have it. Those missing come first. */
+/** A class's attendance on a day, as its lesson logs have it. Those missing come first. It fills its parent. */
 export function DayAttendance({ classGroupId }: ClassRoute): ReactElement {
 	const { t, format } = useWords()
-	const [date, setDate] = useState(useNow().today)
-	const query = useClassAttendance(classGroupId, date)
-	const expected = (query.data?.students ?? []).filter((student) => student.marks.length > 0)
-	const byState = groupBy(
-		format.sorted(expected, (student) => student.displayName),
-		dayStateOf,
-	)
+	const { today } = useNow()
+	const [chosen, setChosen] = useState<string>()
+	const date = chosen ?? today
+	const day = useClassDay(classGroupId, date)
+	const members = useEnrolments(classGroupId)
+	const missed = useClassMissed(classGroupId, quarterOn(useCalendar().quarters, date))
+	const lessons = useMemo(() => day.data?.lessons.filter(({ cancelled }) => !cancelled) ?? [], [day.data])
+	const byState = useMemo(() => {
+		const roster = rosterOf(members.data?.enrolments ?? [], { date, group: null })
+		return groupBy(
+			format.sorted(roster, ({ displayName }) => displayName),
+			(stay) => presenceOver(lessons, stay),
+		)
+	}, [date, format, lessons, members.data])
+	const marked = lessons.filter(({ roll }) => roll).length
+	const lacking = [day, members].find(({ data }) => !data)
 	return (
 		<>
-			<Pager step="day" date={date} onChange={setDate} />
-			{!query.data ? (
-				<LoadingOrError query={query} />
-			) : expected.length === 0 ? (
-				<NoLessons date={date} />
+			<Column gap="hair" style={styles.summary}>
+				<Pager step="day" date={date} onChange={(next) => setChosen(next === today ? undefined : next)} />
+				{!lacking && marked > 0 && <HeadCounts byState={byState} />}
+				{!lacking && (
+					<Hint centered>
+						{lessons.length > 0
+							? t("myClass.marked", { marked, total: lessons.length })
+							: t(date === today ? "diary.noLessonsToday" : "diary.noLessons")}
+					</Hint>
+				)}
+			</Column>
+			{lacking ? (
+				<LoadingOrError query={lacking} />
+			) : byState.size === 0 ? (
+				<Blank icon="people-outline" title={t("myClass.nobody")} text={t("gradebook.nobodyHelp")} />
 			) : (
-				<>
-					<Card>
-						<Row wrap gap="hair">
-							{DAY_STATES.map((state) => (
-								<StateBadge key={state} state={state} detail={String(byState.get(state)?.length ?? 0)} />
-							))}
-						</Row>
-					</Card>
-					<Hint centered>{t("myClass.periodsHelp")}</Hint>
-					<RowsCard>
-						{DAY_STATES.flatMap((state) => byState.get(state) ?? []).map((student) => (
-							<StudentDayRow key={student.studentId} student={student} />
-						))}
-					</RowsCard>
-				</>
+				<AttendanceTable
+					key={date}
+					students={[...PRESENCES, null].flatMap((state) => byState.get(state) ?? [])}
+					lessons={lessons}
+					missed={missed}
+				/>
 			)}
 		</>
 	)
 }
+
+const styles = StyleSheet.create({
+	summary: {
+		width: "100%",
+		maxWidth: COLUMN_WIDTH,
+		alignSelf: "center",
+		paddingHorizontal: SPACE.snug,
+		paddingBottom: SPACE.tight,
+	},
+})

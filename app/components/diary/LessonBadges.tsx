@@ -1,11 +1,11 @@
-import { isUnderWay, type Lesson } from "@school-diary/core"
+import { isUnderWay, type ClassLesson, type Lesson } from "@school-diary/core"
 import type { ReactElement } from "react"
 import { useWords } from "../../hooks/ui/useWords"
 import { Badge } from "../ui/Badge"
 import { StateBadge } from "../ui/StateBadge"
 
 interface LessonBadgesProps {
-	lesson: Lesson
+	lesson: Omit<ClassLesson, "roll"> & Partial<Pick<Lesson, "entry">>
 	now: number
 	isSlim?: boolean
 }

@@ -8,12 +8,12 @@ import { useRouter } from "../../hooks/ui/useRouter"
 import { useIsWide, useTextZoom } from "../../hooks/ui/useTheme"
 import { useWords } from "../../hooks/ui/useWords"
 import type { GradebookRoute } from "../../types/navigation"
-import { Hint } from "../ui/AppText"
 import { Table, type FixedColumn, type TableColumn } from "../ui/Table"
+import { ColumnHeading, FigureCell, useNameWidth } from "../ui/TableCells"
 import { LessonHeading, SortHeading } from "./Headings"
 import { Legend } from "./Legend"
 import { MarkCell } from "./MarkCell"
-import { FigureCell, NameCell } from "./RowCells"
+import { NameCell } from "./NameCell"
 
 export type GradebookOrder = "name" | "average"
 
@@ -23,8 +23,8 @@ interface GradebookTableProps extends ShownGradebook {
 	onOrder: (order: GradebookOrder) => void
 }
 
-/** At the usual text size. A phone's names stop growing, so that some lessons always show. */
-const WIDTHS = { name: 112, largestName: 132, wideName: 220, lesson: 34, figure: 44 }
+/** At the usual text size. */
+const WIDTHS = { lesson: 34, figure: 44 }
 
 function useLessonColumns(
 	route: GradebookRoute,
@@ -78,11 +78,7 @@ function useTotalColumns(width: number): FixedColumn<ShownRow>[] {
 			(["count", "absences", "final"] as const).map((key) => ({
 				key,
 				width,
-				header: (
-					<Hint size="badge" bold centered numberOfLines={1}>
-						{t(`gradebook.short.${key}`)}
-					</Hint>
-				),
+				header: <ColumnHeading title={t(`gradebook.short.${key}`)} />,
 				cell: ({ name, grades, absences, final }) => (
 					<FigureCell
 						label={`${name}, ${t(`gradebook.${key}`)}`}
@@ -117,12 +113,11 @@ export function GradebookTable({ route, lessons, rows, order, onOrder }: Gradebo
 	)
 	const names: FixedColumn<ShownRow> = {
 		key: "name",
-		width: isWide ? WIDTHS.wideName * Math.max(1, zoom) : Math.min(WIDTHS.name * zoom, WIDTHS.largestName),
+		width: useNameWidth(),
 		header: sorter("name"),
 		cell: (row) => (
 			<NameCell
 				row={row}
-				isWide={isWide}
 				onPress={() => navigation.push("Student", { ...route, studentId: row.studentId })}
 			/>
 		),

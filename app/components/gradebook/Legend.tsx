@@ -9,7 +9,7 @@ import { Hint } from "../ui/AppText"
 import { Row } from "../ui/Flex"
 import { Icon } from "../ui/Icon"
 import { MarkSign } from "./MarkCell"
-import { SHORTFALL_ICONS } from "./RowCells"
+import { SHORTFALL_ICONS } from "./NameCell"
 
 const SIGNS = [
 	{ means: "state.absent", sign: <Icon name="close" size={20} color="alertInk" /> },

@@ -2,7 +2,7 @@ import type { Ranking } from "@school-diary/core"
 import { useState, type ReactElement } from "react"
 import { ScrollView, StyleSheet, View } from "react-native"
 import { schoolYearName } from "../../helpers/format"
-import { SPACE } from "../../helpers/theme"
+import { COLUMN_WIDTH, SPACE } from "../../helpers/theme"
 import { useFinals, useFinalsYears } from "../../hooks/school/grades"
 import { useWords } from "../../hooks/ui/useWords"
 import { Announced } from "../ui/Announced"
@@ -59,7 +59,7 @@ export function FinalsByYear(): ReactElement {
 	const at = chosen !== undefined && years.includes(chosen) ? years.indexOf(chosen) : years.length - 1
 	const [earlier, year, later] = [years[at - 1], years[at], years[at + 1]]
 	return (
-		<>
+		<View style={styles.column}>
 			{year !== undefined && (
 				<Row style={styles.years}>
 					<View style={styles.turn}>
@@ -84,11 +84,12 @@ export function FinalsByYear(): ReactElement {
 				</Row>
 			)}
 			<FinalsOfYear key={year} year={year} />
-		</>
+		</View>
 	)
 }
 
 const styles = StyleSheet.create({
+	column: { flex: 1, width: "100%", maxWidth: COLUMN_WIDTH, alignSelf: "center" },
 	years: { justifyContent: "space-between", paddingHorizontal: SPACE.tight },
 	year: { paddingVertical: SPACE.tight },
 	turn: { minWidth: 48 },

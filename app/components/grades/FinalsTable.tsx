@@ -1,12 +1,14 @@
 import { groupBy, TERMS, type FinalGrade } from "@school-diary/core"
 import { useMemo, useState, type ReactElement, type ReactNode } from "react"
 import { StyleSheet, useWindowDimensions } from "react-native"
+import { lettersIn, linesOf, longestWord } from "../../helpers/textFit"
 import { SPACE, toneOfGrade, TONES } from "../../helpers/theme"
-import { useTextZoom } from "../../hooks/ui/useTheme"
+import { useFont, useTextZoom } from "../../hooks/ui/useTheme"
 import { useWords } from "../../hooks/ui/useWords"
 import { AppText, Hint } from "../ui/AppText"
 import { Column } from "../ui/Flex"
 import { Table, type FixedColumn, type TableColumn } from "../ui/Table"
+import { ColumnHeading } from "../ui/TableCells"
 
 type SubjectFinals = [name: string, finals: FinalGrade[]]
 
@@ -20,11 +22,7 @@ function useTermColumns(): TableColumn<SubjectFinals>[] {
 			TERMS.map((term) => ({
 				key: term,
 				isHighlighted: term === "year",
-				header: (
-					<Hint size="badge" bold centered numberOfLines={1}>
-						{t(`term.short.${term}`)}
-					</Hint>
-				),
+				header: <ColumnHeading title={t(`term.short.${term}`)} />,
 				cell: ([name, finals]) => {
 					const grade = finals.find((final) => final.term === term)?.grade
 					return (
@@ -61,16 +59,25 @@ export function FinalsTable({ finals, footer }: { finals: FinalGrade[]; footer: 
 	const termWidth = Math.ceil(Math.max(WIDTHS.leastTerm * zoom, Math.min(share, WIDTHS.mostTerm)))
 	const yearWidth = Math.max(termWidth, Math.ceil(WIDTHS.leastYear * zoom))
 	const quarters = terms.slice(0, -1)
+	const nameWidth = Math.max(WIDTHS.leastName, Math.floor(width) - termWidth * quarters.length - yearWidth)
+	const { fontSize, lineHeight } = useFont("small")
+	const letters = lettersIn(nameWidth - SPACE.snug, fontSize)
+	// A name with a word that would break is set smaller.
+	const lineOf = (name: string): number => Math.max(letters, longestWord(name))
+	const scaleOf = (name: string): number => letters / lineOf(name)
 	const names: FixedColumn<SubjectFinals> = {
 		key: "subject",
-		width: Math.max(WIDTHS.leastName, Math.floor(width) - termWidth * quarters.length - yearWidth),
+		width: nameWidth,
 		header: (
 			<Hint size="badge" bold style={styles.name}>
 				{t("finals.subject")}
 			</Hint>
 		),
 		cell: ([name]) => (
-			<AppText size="small" numberOfLines={2} style={styles.name}>
+			<AppText
+				size="small"
+				style={[styles.name, { fontSize: fontSize * scaleOf(name), lineHeight: lineHeight * scaleOf(name) }]}
+			>
 				{name}
 			</AppText>
 		),
@@ -86,6 +93,7 @@ export function FinalsTable({ finals, footer }: { finals: FinalGrade[]; footer: 
 				columns={quarters}
 				last={terms.slice(-1).map((year) => ({ ...year, width: yearWidth }))}
 				columnWidth={termWidth}
+				lines={Math.max(2, ...subjects.map(([name]) => linesOf(name, lineOf(name)) * scaleOf(name)))}
 				footer={footer}
 			/>
 		</Column>

@@ -3,46 +3,32 @@ import { RADIUS, SPACE } from "../../helpers/theme"
 import { themedStyles } from "../../hooks/ui/useTheme"
 import { AppText } from "./AppText"
 import { Column, Row } from "./Flex"
-import { Tappable } from "./Tappable"
+import { Radios, type OneOf } from "./Radios"
 
-export interface ChoicesProps<Value> {
+export interface ChoicesProps<Value> extends OneOf<Value> {
 	label: string
 	/** Otherwise the label is for screen readers alone. */
 	showLabel?: boolean
-	options: readonly { value: Value; label: string }[]
-	chosen: Value | undefined
-	onChoose: (value: Value) => void
 }
 
 /** Wrapping chips, of which one is chosen. */
 export function Choices<Value extends string | number>({
 	label,
 	showLabel,
-	options,
-	chosen,
-	onChoose,
+	...oneOf
 }: ChoicesProps<Value>): ReactElement {
 	const styles = useStyles()
 	return (
 		<Column gap="tight">
 			{showLabel && <AppText bold>{label}</AppText>}
 			<Row wrap role="radiogroup" aria-label={label}>
-				{options.map((option) => {
-					const isChosen = option.value === chosen
-					return (
-						<Tappable
-							key={option.value}
-							role="radio"
-							aria-checked={isChosen}
-							onPress={() => onChoose(option.value)}
-							style={[styles.chip, isChosen && styles.chosen]}
-						>
-							<AppText size="small" bold centered color={isChosen ? "onBrand" : "ink"}>
-								{option.label}
-							</AppText>
-						</Tappable>
-					)
-				})}
+				<Radios
+					{...oneOf}
+					look={(isChosen) => ({
+						style: [styles.chip, isChosen && styles.chosen],
+						color: isChosen ? "onBrand" : "ink",
+					})}
+				/>
 			</Row>
 		</Column>
 	)

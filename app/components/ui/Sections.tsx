@@ -1,43 +1,54 @@
-import type { ReactElement } from "react"
-import { View } from "react-native"
-import { SPACE } from "../../helpers/theme"
+import { useRef, type ReactElement } from "react"
+import { ScrollView, View } from "react-native"
+import { SPACE, TARGET } from "../../helpers/theme"
 import { themedStyles } from "../../hooks/ui/useTheme"
-import { AppText } from "./AppText"
-import type { ChoicesProps } from "./Choices"
-import { Tappable } from "./Tappable"
+import { Radios, type OneOf } from "./Radios"
 
-/** The parts of a screen, in a strip under its title. The one shown is underlined. */
+/** The parts of a screen, on one line under its title, which scrolls if it must. The one shown is underlined. */
 export function Sections<Value extends string>({
 	label,
-	options,
-	chosen,
 	onChoose,
-}: Omit<ChoicesProps<Value>, "showLabel">): ReactElement {
+	...oneOf
+}: OneOf<Value> & { label: string }): ReactElement {
 	const styles = useStyles()
+	const scroller = useRef<ScrollView>(null)
+	const starts = useRef(new Map<Value, number>())
+	function choose(value: Value): void {
+		// Enough of the one before stays in view to be tapped.
+		scroller.current?.scrollTo({ x: Math.max(0, (starts.current.get(value) ?? 0) - TARGET) })
+		onChoose(value)
+	}
 	return (
-		<View role="radiogroup" aria-label={label} style={styles.strip}>
-			{options.map((option) => {
-				const isChosen = option.value === chosen
-				return (
-					<Tappable
-						key={option.value}
-						role="radio"
-						aria-checked={isChosen}
-						onPress={() => onChoose(option.value)}
-						style={[styles.section, isChosen && styles.chosen]}
-					>
-						<AppText size="small" bold centered color={isChosen ? "brand" : "inkSoft"}>
-							{option.label}
-						</AppText>
-					</Tappable>
-				)
-			})}
-		</View>
+		<ScrollView
+			ref={scroller}
+			testID="sideways"
+			horizontal
+			bounces={false}
+			showsHorizontalScrollIndicator={false}
+			contentContainerStyle={styles.strip}
+		>
+			<View role="radiogroup" aria-label={label} style={styles.strip}>
+				<Radios
+					{...oneOf}
+					onChoose={choose}
+					onPlaced={(value, { x }) => starts.current.set(value, x)}
+					look={(isChosen) => ({
+						style: [styles.section, isChosen && styles.chosen],
+						color: isChosen ? "brand" : "inkSoft",
+					})}
+				/>
+			</View>
+		</ScrollView>
 	)
 }
 
 const useStyles = themedStyles((palette) => ({
-	strip: { flexDirection: "row", flexWrap: "wrap" },
-	section: { flexGrow: 1, paddingHorizontal: SPACE.hair, borderBottomWidth: 3, borderColor: "transparent" },
+	strip: { flexDirection: "row", flexGrow: 1 },
+	section: {
+		flexGrow: 1,
+		paddingHorizontal: SPACE.hair + 2,
+		borderBottomWidth: 3,
+		borderColor: "transparent",
+	},
 	chosen: { borderColor: palette.brand },
 }))

@@ -2,7 +2,7 @@ import type { ReactElement } from "react"
 import { useWords } from "../../hooks/ui/useWords"
 import { Badge, type BadgeLook } from "./Badge"
 
-const LOOKS = {
+export const STATE_LOOKS = {
 	unsaved: { tone: "brand", icon: "create-outline" },
 	pending: { tone: "caution", icon: "cloud-upload-outline" },
 	failed: { tone: "alert", icon: "alert-circle" },
@@ -16,7 +16,7 @@ const LOOKS = {
 } satisfies Record<string, BadgeLook>
 
 interface StateBadgeProps {
-	state: keyof typeof LOOKS
+	state: keyof typeof STATE_LOOKS
 	/** Follows the state's name. */
 	detail?: string
 	isSlim?: boolean
@@ -26,6 +26,10 @@ interface StateBadgeProps {
 export function StateBadge({ state, detail, isSlim }: StateBadgeProps): ReactElement {
 	const name = useWords().t(`state.${state}`)
 	return (
-		<Badge {...LOOKS[state]} isSlim={isSlim} label={detail === undefined ? name : `${name}: ${detail}`} />
+		<Badge
+			{...STATE_LOOKS[state]}
+			isSlim={isSlim}
+			label={detail === undefined ? name : `${name}: ${detail}`}
+		/>
 	)
 }

@@ -44,17 +44,25 @@ interface TableProps<Item> {
 	last?: readonly FixedColumn<Item>[]
 	/** The least width of a column that scrolls. They widen to fill the table. */
 	columnWidth?: number
+	/** Half of the next column shows, to say that there are more. */
+	peeks?: boolean
 	/** The column at the right edge as the table opens. */
 	openAt?: number
+	/** How many lines of small text a row has room for. */
+	lines?: number
 	/** Follows the last row. */
 	footer?: ReactNode
 }
 
-/** Two lines of small text at the usual size. */
-const TEXT_HEIGHT = 39
+/** A line of small text at the usual size. */
+const LINE = 19.5
 /** What is drawn moves on by this many rows or columns at a time. */
 const STEP = 3
 const SPARE = 2 * STEP
+
+function rowHeight(lines: number, zoom: number): number {
+	return Math.max(TARGET + 1, Math.ceil(LINE * lines * zoom) + SPACE.tight)
+}
 
 function indexesFrom(start: number, end: number, count: number): number[] {
 	const from = Math.max(start, 0)
@@ -71,7 +79,7 @@ function CellContent<Item>({ column, item }: { column: TableColumn<Item>; item: 
 const Cell = memo(CellContent) as typeof CellContent
 
 /**
- * Fills its parent, and keeps its header and outer columns in view. A row has room for two lines of small text.
+ * Fills its parent, and keeps its header and outer columns in view.
  * Only what shows is drawn at first, and a margin around it just after.
  */
 export function Table<Item>({
@@ -82,7 +90,9 @@ export function Table<Item>({
 	columns,
 	last = [],
 	columnWidth = TARGET,
+	peeks = false,
 	openAt = 0,
+	lines = 2,
 	footer,
 }: TableProps<Item>): ReactElement {
 	const { t } = useWords()
@@ -90,10 +100,13 @@ export function Table<Item>({
 	const screen = useWindowDimensions()
 	const isWide = useIsWide()
 	const [tableWidth, setTableWidth] = useState(screen.width)
-	const height = Math.max(TARGET + 1, Math.ceil(TEXT_HEIGHT * useTextZoom()) + SPACE.tight)
+	const zoom = useTextZoom()
+	const height = rowHeight(lines, zoom)
 	const room = tableWidth - [first, ...last].reduce((sum, column) => sum + column.width, 0)
-	const across = Math.max(1, Math.min(columns.length, Math.floor(room / columnWidth)))
-	const width = Math.max(columnWidth, room / across)
+	const firstWidth = first.width + (columns.length === 0 ? room : 0)
+	const peek = peeks && columns.length * columnWidth > room ? 0.5 : 0
+	const across = Math.max(1, Math.min(columns.length, Math.floor(room / columnWidth - peek)))
+	const width = Math.max(columnWidth, room / (across + peek))
 	const stripWidth = width * columns.length
 
 	const strip = useRef<ScrollView>(null)
@@ -160,8 +173,8 @@ export function Table<Item>({
 			// A covered screen measures nothing on the web.
 			onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setTableWidth(layout.width)}
 		>
-			<View style={[styles.header, { minHeight: height }]}>
-				<View style={[styles.row, styles.first, { width: first.width }]}>
+			<View style={[styles.header, { minHeight: rowHeight(2, zoom) }]}>
+				<View style={[styles.row, styles.first, { width: firstWidth }]}>
 					<View style={[styles.heading, styles.fill]}>{first.header}</View>
 					{isWide && across < columns.length && (
 						// A mouse cannot swipe.
@@ -184,12 +197,12 @@ export function Table<Item>({
 				onScroll={({ nativeEvent }) => setTopmost(follow(nativeEvent.contentOffset.y / height))}
 			>
 				<View style={[styles.row, { height: items.length * height }]}>
-					<View style={[styles.row, styles.first]}>{body(first, first.width)}</View>
+					<View style={[styles.row, styles.first]}>{body(first, firstWidth)}</View>
 					<Animated.ScrollView
 						ref={strip}
 						testID="sideways"
 						horizontal
-						tabIndex={0}
+						tabIndex={columns.length > 0 ? 0 : -1}
 						bounces={false}
 						contentOffset={opening}
 						scrollEventThrottle={1}

@@ -1,4 +1,16 @@
-import { classDayId, studentsTaught, type ViewData } from "@school-diary/core"
+import {
+	classDayId,
+	datesSoFar,
+	missedTotals,
+	studentsTaught,
+	type MissedTotals,
+	type QuarterSpan,
+	type ViewData,
+} from "@school-diary/core"
+import { useMemo } from "react"
+import { allKept } from "../../services/school/absences"
+import { useDerived } from "../engine/useDerived"
+import { useEngine } from "../engine/useEngine"
 import { useView } from "../engine/useView"
 import type { Query } from "../ui/query"
 import { useNow } from "./calendar"
@@ -17,12 +29,21 @@ export function useEnrolments(classGroupId: string | null): Query<ViewData<"enro
 	return useView("enrolments", classGroupId)
 }
 
-export function useClassAttendance(classGroupId: string, date: string): Query<ViewData<"attendance">> {
-	return useView("attendance", classDayId(classGroupId, date))
+/** A homeroom class's lessons on a date, and who missed them. */
+export function useClassDay(classGroupId: string, date: string): Query<ViewData<"classDay">> {
+	return useView("classDay", classDayId(classGroupId, date))
 }
 
-export function useClassTimetable(classGroupId: string): Query<ViewData<"classTimetable">> {
-	return useView("classTimetable", classGroupId)
+/** A quarter's absences and lateness by student, from the days that sync keeps. With one lacking there are none, since they would be too few. */
+export function useClassMissed(
+	classGroupId: string,
+	quarter: QuarterSpan | undefined,
+): Map<string, MissedTotals> | undefined {
+	const { cache } = useEngine()
+	const { today } = useNow()
+	const ids = quarter ? datesSoFar(quarter, today).map((date) => classDayId(classGroupId, date)) : []
+	const days = useDerived([cache.views], `${ids[0]} ${ids.length}`, () => allKept(cache, "classDay", ids))
+	return useMemo(() => (days?.length ? missedTotals(days) : undefined), [days])
 }
 
 export function useClassFinals(classGroupId: string): Query<ViewData<"classFinals">> {

@@ -9,8 +9,11 @@ import type { ClassRoute } from "../../types/navigation"
 export function ClassFinalsScreen({ classGroupId }: ClassRoute): ReactElement {
 	const { t } = useWords()
 	return (
-		<Screen header={<DetailHeader title={t("classes.finals")} subtitle={useClassName(classGroupId)} />}>
-			<ClassResults classGroupId={classGroupId} withFinals />
+		<Screen
+			isList
+			header={<DetailHeader title={t("classes.finals")} subtitle={useClassName(classGroupId)} />}
+		>
+			<ClassResults classGroupId={classGroupId} />
 		</Screen>
 	)
 }

@@ -6,7 +6,7 @@ import { Board } from "../../components/messages/Board"
 import { DetailHeader } from "../../components/shell/Headers"
 import { Screen } from "../../components/shell/Screen"
 import { Button } from "../../components/ui/Button"
-import { Choices } from "../../components/ui/Choices"
+import { Sections } from "../../components/ui/Sections"
 import { useCanWrite } from "../../hooks/school/account"
 import { useClassName } from "../../hooks/school/classes"
 import { useHasDraft } from "../../hooks/school/messages"
@@ -42,14 +42,19 @@ export function MyClassScreen({ classGroupId }: ClassRoute): ReactElement {
 	const { t } = useWords()
 	const [section, setSection] = useState<keyof typeof SECTIONS>("attendance")
 	const Section = SECTIONS[section]
-	return (
-		<Screen header={<DetailHeader title={t("myClass.title")} subtitle={useClassName(classGroupId)} />}>
-			<Choices
+	const header = (
+		<>
+			<DetailHeader title={t("myClass.title")} subtitle={useClassName(classGroupId)} />
+			<Sections
 				label={t("myClass.title")}
 				options={SECTION_NAMES.map((value) => ({ value, label: t(`myClass.${value}`) }))}
 				chosen={section}
 				onChoose={setSection}
 			/>
+		</>
+	)
+	return (
+		<Screen header={header} isList={section === "attendance" || section === "ranking"} page={section}>
 			<Section classGroupId={classGroupId} />
 		</Screen>
 	)

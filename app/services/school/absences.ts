@@ -1,10 +1,25 @@
-import { absencesIn, datesSoFar, viewKey, type Absences, type QuarterSpan } from "@school-diary/core"
+import {
+	absencesIn,
+	datesSoFar,
+	viewKey,
+	type Absences,
+	type QuarterSpan,
+	type ViewData,
+} from "@school-diary/core"
 import type { ViewCache } from "../sync/viewCache"
 
-/** A quarter's absences, from the days that sync keeps. With even one day lacking there is no answer, since it would count too few. */
+/** These days, as sync keeps them. With even one lacking there is no answer, since it would count too few. */
+export function allKept<Kind extends "day" | "classDay">(
+	cache: ViewCache,
+	kind: Kind,
+	ids: string[],
+): ViewData<Kind>[] | undefined {
+	const days = ids.map((id) => (cache.views.get(viewKey(kind, id))?.adHoc ? undefined : cache.get(kind, id)))
+	return days.every((day) => day !== undefined) ? days : undefined
+}
+
+/** A student's absences in a quarter. */
 export function keptAbsences(cache: ViewCache, quarter: QuarterSpan, today: string): Absences | undefined {
-	const days = datesSoFar(quarter, today).map((date) =>
-		cache.views.get(viewKey("day", date))?.adHoc ? undefined : cache.get("day", date),
-	)
-	return days.every((day) => day !== undefined) ? absencesIn(days) : undefined
+	const days = allKept(cache, "day", datesSoFar(quarter, today))
+	return days && absencesIn(days)
 }

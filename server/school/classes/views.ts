@@ -20,6 +20,8 @@ export const classSources: ViewSources<"calendar" | "classes" | "classTimetable"
 		summary: "A class's weekly timetable, for its homeroom teacher",
 		access: "teacher",
 		classes: homeroomClassIds,
+		// A phone shows the dated lessons of `classDay`.
+		kept: () => [],
 		read: (context, { id }) => ({ slots: classTimetable(context, id) }),
 		daily: true,
 	},

@@ -1,6 +1,6 @@
 import { keptQuarters, quarterId, type ClassFinals, type ClassTotals } from "@school-diary/core"
 import type { ReadContext } from "../../plumbing/sync/source"
-import { membersOf } from "../classes/enrolments"
+import { membersOf, membersToldApart } from "../classes/enrolments"
 import { findClass, listSubjects } from "../classes/lookups"
 import { classesTaught } from "../classes/teaching"
 import { finalGradesOf } from "./finals"
@@ -10,9 +10,9 @@ export function readClassFinals(context: ReadContext, classGroupId: string): Cla
 	const { db, today } = context
 	const { year } = findClass(db, classGroupId)
 	const taught = classesTaught(context).find((candidate) => candidate.id === classGroupId)
-	const finals = new Map(
-		membersOf(db, classGroupId).map(({ studentId }) => [studentId, finalGradesOf(db, studentId, year)]),
-	)
+	const members = membersToldApart(db, classGroupId)
+	const names = new Map(members.map(({ studentId, displayName }) => [studentId, displayName]))
+	const finals = new Map(members.map(({ studentId }) => [studentId, finalGradesOf(db, studentId, year)]))
 	const shownIds = new Set([
 		...(taught?.subjects.map((subject) => subject.id) ?? []),
 		...(taught?.isHomeroom ? [...finals.values()].flat().map((final) => final.subjectId) : []),
@@ -24,7 +24,7 @@ export function readClassFinals(context: ReadContext, classGroupId: string): Cla
 			term,
 			students: students.map(({ member: { studentId, displayName }, standing }) => ({
 				studentId,
-				displayName,
+				displayName: names.get(studentId) ?? displayName,
 				rank: standing?.rank ?? null,
 				average: standing?.average ?? null,
 				exactAverage: standing?.exactAverage ?? null,

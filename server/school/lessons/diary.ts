@@ -154,7 +154,7 @@ function readBeforeJoining(db: Db, stay: Stay): Lesson[] {
 }
 
 /** The viewer's own lessons on a date, in order of time. */
-export function readDay(db: Db, viewer: Viewer, date: string): Diary {
+export function readDay(db: Db, viewer: Pick<Viewer, "role" | "id" | "no">, date: string): Diary {
 	if (viewer.role === "teacher") return { lessons: readTeacherDay(db, viewer.id, date) }
 	const stay = stayOn(db, viewer.id, date)
 	const asked = { id: stay?.classGroupId, date, studentNo: viewer.no }

@@ -7,7 +7,7 @@ import { staysOf } from "../classes/enrolments"
 import { findClass } from "../classes/lookups"
 import { teachersOfSubject } from "../classes/timetable"
 import { followLesson } from "./feedItems"
-import { joinersAfter } from "./joining"
+import { classAndSuccessors, joinersAfter } from "./joining"
 import type { LessonRow, Seat } from "./log"
 import type { EntryChange } from "./storeLog"
 
@@ -26,8 +26,8 @@ export function touchLesson(
 	touch(db, `user:${teacherId}`, "day", date)
 	for (const { studentId, from } of joinersAfter(db, classGroupId, date))
 		touch(db, `user:${studentId}`, "day", from)
-	const { homeroomId } = findClass(db, classGroupId)
-	if (homeroomId) touch(db, `user:${homeroomId}`, "attendance", classDayId(classGroupId, date))
+	for (const { id, homeroomId } of classAndSuccessors(db, classGroupId, date))
+		if (homeroomId) touch(db, `user:${homeroomId}`, "classDay", classDayId(id, date))
 }
 
 export function touchLog(db: Db, { id, teacherId }: Pick<LessonRow, "id" | "teacherId">): void {

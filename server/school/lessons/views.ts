@@ -1,10 +1,11 @@
-import { datesBetween, logReplySchema, mondayOf } from "@school-diary/core"
+import { addDays, datesBetween, datesSoFar, logReplySchema, mondayOf, quarterOn } from "@school-diary/core"
 import { and, between, eq, gt, sql } from "drizzle-orm"
 import { prepared } from "../../plumbing/database/prepared"
 import type { ReadContext, ViewSources } from "../../plumbing/sync/source"
 import { membersToldApart } from "../classes/enrolments"
 import { homeroomClassIds, taughtClassIds } from "../classes/teaching"
 import { readAttendance } from "./attendance"
+import { readHomeroomDay } from "./classDay"
 import { readDay } from "./diary"
 import { findLesson, readLog, readRoster, withRoster } from "./log"
 import { readDisplacedPlans } from "./plans"
@@ -34,7 +35,7 @@ export function rosterReadableClassIds(context: ReadContext): string[] {
 }
 
 export const lessonSources: ViewSources<
-	"enrolments" | "attendance" | "displacedPlans" | "topics" | "day" | "log"
+	"enrolments" | "attendance" | "classDay" | "displacedPlans" | "topics" | "day" | "log"
 > = {
 	enrolments: {
 		summary: "Who is or was in a class, with dates and groups",
@@ -46,8 +47,22 @@ export const lessonSources: ViewSources<
 		summary: "A class's attendance on a date, for its homeroom teacher",
 		access: "teacher",
 		classes: homeroomClassIds,
-		kept: ({ today }) => datesBetween(mondayOf(today), today),
+		// A phone works it out from `classDay`.
+		kept: () => [],
 		read: ({ db, today }, { id, date = today }) => readAttendance(db, { classGroupId: id, date }),
+	},
+	classDay: {
+		summary: "A class's lessons on a date and who missed them, for its homeroom teacher",
+		access: "teacher",
+		classes: homeroomClassIds,
+		// The quarter so far, this week and the next.
+		kept({ quarters, today }) {
+			const quarter = quarterOn(quarters, today)
+			const monday = mondayOf(today)
+			const past = quarter ? datesSoFar(quarter, addDays(monday, -1)) : []
+			return [...past, ...datesBetween(monday, addDays(monday, 13))]
+		},
+		read: (context, { id, date = context.today }) => readHomeroomDay(context, id, date),
 	},
 	displacedPlans: {
 		summary: "Topics and homework of a class's lessons that were cancelled or became another subject",

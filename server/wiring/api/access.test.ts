@@ -129,6 +129,7 @@ function rulesFor({ world, student, lesson, threadId, noticeId, invoiceId }) {
 		"GET /classes/:id/finals": [OF_THE_CLASS, classGroupId],
 		"GET /classes/:id/totals": [OF_THE_CLASS, classGroupId],
 		"GET /classes/:id/timetable": [["homeroom"], classGroupId],
+		"GET /classes/:id/day": [["homeroom"], classGroupId],
 		"GET /classes/:id/attendance": [["homeroom"], classGroupId],
 		"GET /lessons/:id/log": [["teacher"], lesson.id],
 		"PUT /lessons/:id/log": [["teacher"], lesson.id, () => saveOf(world, {}, { baseVersion: 1 })],
