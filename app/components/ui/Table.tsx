@@ -44,7 +44,7 @@ interface TableProps<Item> {
 	last?: readonly FixedColumn<Item>[]
 	/** The least width of a column that scrolls. They widen to fill the table. */
 	columnWidth?: number
-	/** Half of the next column shows, to say that there are more. */
+	/** Up to half of the next column shows, to say that there are more. */
 	peeks?: boolean
 	/** The column at the right edge as the table opens. */
 	openAt?: number
@@ -105,7 +105,7 @@ export function Table<Item>({
 	const room = tableWidth - [first, ...last].reduce((sum, column) => sum + column.width, 0)
 	const firstWidth = first.width + (columns.length === 0 ? room : 0)
 	const peek = peeks && columns.length * columnWidth > room ? 0.5 : 0
-	const across = Math.max(1, Math.min(columns.length, Math.floor(room / columnWidth - peek)))
+	const across = Math.max(1, Math.min(columns.length, Math.floor(room / columnWidth - peek / 2)))
 	const width = Math.max(columnWidth, room / (across + peek))
 	const stripWidth = width * columns.length
 
