@@ -17,3 +17,6 @@ export const changes = sqliteTable(
 		index("changes_by_seq").on(table.seq),
 	],
 )
+
+/** Where that counter stood on each recent day, which tells how old a change is. */
+export const changeDays = sqliteTable("change_days", { date: text().primaryKey(), seq: integer().notNull() })
