@@ -19,14 +19,27 @@ import { StateBadge } from "../ui/StateBadge"
 import { BoardPost, OtherVersion } from "./BoardPost"
 import { DraftMark } from "./Drafts"
 
-function RefusedChange({ postId, unsent }: { postId: string; unsent: UnsentItem }): ReactElement {
+function UnsentChange({ postId, unsent }: { postId: string; unsent: UnsentItem }): ReactElement {
 	const { t } = useWords()
 	const change = useUnsentChange(postId)
+	const isRefused = unsent.state === "failed"
+	if (isRefused && change && change.action !== "create")
+		return (
+			<>
+				{change.action === "edit" ? (
+					<OtherVersion label={t("board.yourEdit")} text={change} />
+				) : (
+					<Notice tone="caution" text={t("board.notDeleted")} />
+				)}
+				<UnsentActions item={unsent} discardLabel={t("board.keep")} />
+			</>
+		)
 	return (
 		<>
-			{change?.action === "edit" && <OtherVersion label={t("board.yourEdit")} text={change} />}
-			{change?.action === "delete" && <Notice tone="caution" text={t("board.notDeleted")} />}
-			<UnsentActions item={unsent} />
+			<Row>
+				<StateBadge state={unsent.state} />
+			</Row>
+			{isRefused && <UnsentActions item={unsent} />}
 		</>
 	)
 }
@@ -44,18 +57,12 @@ export function OwnPost({
 	const canWrite = useCanWrite()
 	const { id, title, body, unsent } = post
 	const remove = useAction(useDeleteAnnouncement(classGroupId))
-	const isRefused = unsent?.state === "failed"
 	return (
 		<BoardPost post={post} audience={useClassName(classGroupId)}>
-			{unsent && (
-				<Row>
-					<StateBadge state={unsent.state} />
-				</Row>
-			)}
+			{unsent && <UnsentChange postId={id} unsent={unsent} />}
 			<DraftMark id={id} />
 			<FailureNotice failure={remove.failure} />
-			{isRefused && <RefusedChange postId={id} unsent={unsent} />}
-			{canWrite && !isRefused && (
+			{canWrite && unsent?.state !== "failed" && (
 				<Row wrap>
 					<Button
 						grow

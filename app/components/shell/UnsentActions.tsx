@@ -11,10 +11,12 @@ import { Column, Row } from "../ui/Flex"
 export function UnsentActions({
 	item,
 	onDiscard,
+	discardLabel,
 }: {
 	item: UnsentItem
 	/** For discarding more than this item. */
 	onDiscard?: () => void
+	discardLabel?: string
 }): ReactElement {
 	const { t } = useWords()
 	const { retry, discard, mayHaveArrived } = useUnsentActions(item)
@@ -27,7 +29,7 @@ export function UnsentActions({
 				<Button grow look="soft" label={t("common.retry")} isBusy={retry.isBusy} onPress={retry.run} />
 				<ConfirmButton
 					grow
-					label={t("unsent.discard")}
+					label={discardLabel ?? t("unsent.discard")}
 					text={t(mayHaveArrived ? "unsent.discardMayHaveArrived" : "unsent.discardEffect")}
 					onPress={onDiscard ?? discard}
 				/>
