@@ -131,7 +131,7 @@ test('"Forgot it?" keeps a typed announcement and reply', async ({ world, newPho
 		await phone.tab("Classes")
 		await phone.tap(/^My class/)
 		await phone.choice("Announcements").click()
-		await phone.tap("New announcement")
+		await phone.tap(/^(New announcement|Continue the draft)$/)
 		await act(phone.field("Title"), "Museum trip")
 	}
 	await inEachField((field, text) => field.fill(text))
