@@ -13,6 +13,7 @@ import { urlForOthers } from "../demo/networkAddress"
 import { scheduleBackups } from "./backupSchedule"
 import { listen, serverWithWebApp, type Address } from "./listen"
 import { dataOption, readAs, requireSchool, type WithData } from "./options"
+import { schedulePruning } from "./pruning"
 
 function withAddress(command: Command): Command {
 	return command
@@ -49,6 +50,7 @@ async function serve(options: WithData & Address & { rateLimit: number }): Promi
 	const school = openFolder(options.data, { payments: readPaymentSettings(options.data) })
 	const server = serverWithWebApp(school, options.data, options.rateLimit)
 	scheduleBackups(server, school, options.data)
+	schedulePruning(server, school)
 	console.log(`School Diary is listening on ${await listen(server, school, options)}`)
 }
 
