@@ -1,32 +1,34 @@
 import { loadFiles, logLesson } from "../server/testing/actions"
+import { BUDGET, counting, expectWithin } from "./support/budget"
 import { expect, test } from "./support/fixtures"
 
 const COURSE = "7-A Matematika"
 
-test("a grade of unknown date is corrected in five taps, offline, and is marked until it is sent", async ({
-	world,
-	newPhone,
-}) => {
-	const tablet = await world.as("t.math")
-	await logLesson(world, tablet, "2027-01-15", { s0701: 2 })
-	const teacher = await newPhone("t.math")
-	await teacher.goOffline()
-	await teacher.relaunch()
-	await teacher.page.evaluate("taps = 0, addEventListener('pointerup', () => taps++, true)")
+test(
+	"a grade of unknown date is corrected in five taps, offline, and is marked until it is sent",
+	BUDGET,
+	async ({ world, newPhone }) => {
+		const tablet = await world.as("t.math")
+		await logLesson(world, tablet, "2027-01-15", { s0701: 2 })
+		const teacher = await newPhone("t.math")
+		await teacher.goOffline()
+		await teacher.relaunch()
+		const tapped = await counting(teacher, "pointerup")
 
-	await teacher.tab("Classes")
-	await teacher.tap(COURSE, "Aliyev Jasur, 15 January, Grade 2")
-	await teacher.key("Aliyev Jasur", "Grade 4").click()
-	await teacher.tap("Save")
-	expect(await teacher.page.evaluate("taps")).toBe(5)
+		await teacher.tab("Classes")
+		await teacher.tap(COURSE, "Aliyev Jasur, 15 January, Grade 2")
+		await teacher.key("Aliyev Jasur", "Grade 4").click()
+		await teacher.tap("Save")
+		await expectWithin("Correcting a grade of unknown date: taps", 5, tapped)
 
-	await teacher.back()
-	await expect(teacher.button("Aliyev Jasur, 15 January, Grade 4, Not sent yet")).toBeVisible()
-	await teacher.goOnline()
-	await expect(teacher.button("Aliyev Jasur, 15 January, Grade 4")).toBeVisible()
-	await logLesson(world, tablet, "2027-01-16", { s0701: 5 })
-	await expect(teacher.chip("Aliyev Jasur, Average 4.50")).toBeVisible()
-})
+		await teacher.back()
+		await expect(teacher.button("Aliyev Jasur, 15 January, Grade 4, Not sent yet")).toBeVisible()
+		await teacher.goOnline()
+		await expect(teacher.button("Aliyev Jasur, 15 January, Grade 4")).toBeVisible()
+		await logLesson(world, tablet, "2027-01-16", { s0701: 5 })
+		await expect(teacher.chip("Aliyev Jasur, Average 4.50")).toBeVisible()
+	},
+)
 
 test("a gradebook opens at today with names and dates staying in view, and an old quarter needs the network", async ({
 	world,

@@ -1,4 +1,5 @@
 import { lessonsOn, loadFiles, logLesson } from "../server/testing/actions"
+import { BUDGET, counting, expectWithin } from "./support/budget"
 import { expect, test } from "./support/fixtures"
 
 const MATHS = /Lesson 1 .*7-A/
@@ -12,51 +13,54 @@ async function writeList(world, topics, baseVersion = 0) {
 	return laptop
 }
 
-test("offline, two absences, five grades, topic and homework take 10 taps and no typing, and an unsent save counts as used", async ({
-	world,
-	newPhone,
-}) => {
-	const names = ["Boboyev Anvar", "Davronov Eldor", "Fozilova Guli", "Hakimov Ilhom"]
-	const rows = names.map((name, index) => `n${index}.new,${name},7-A,2027-01-11`)
-	await loadFiles(
-		world,
-		{ "students.csv": ["username,name,class,from", ...rows].join("\n") },
-		{ confirm: true },
-	)
-	const laptop = await writeList(world, ["Fractions", "Powers"])
-	const teacher = await newPhone("t.math")
-	await teacher.goOffline()
-	const taps = [
-		teacher.button(MATHS),
-		teacher.button("Next in the list: Fractions · Read Fractions"),
-		...["Yo‘ldosheva Ra’no", "Семёнов Артём"].map((name) => teacher.key(name, "Absent")),
-		...["Aliyev Jasur", ...names].map((name) => teacher.key(name, "Grade 5")),
-		teacher.button("Save"),
-	]
-	expect(taps).toHaveLength(10)
-	for (const target of taps) await target.click()
-	await expect(teacher.text("Pending")).toBeVisible()
+test(
+	"offline, two absences, five grades, topic and homework take 10 taps and no typing, and an unsent save counts as used",
+	BUDGET,
+	async ({ world, newPhone }) => {
+		const names = ["Boboyev Anvar", "Davronov Eldor", "Fozilova Guli", "Hakimov Ilhom"]
+		const rows = names.map((name, index) => `n${index}.new,${name},7-A,2027-01-11`)
+		await loadFiles(
+			world,
+			{ "students.csv": ["username,name,class,from", ...rows].join("\n") },
+			{ confirm: true },
+		)
+		const laptop = await writeList(world, ["Fractions", "Powers"])
+		const teacher = await newPhone("t.math")
+		await teacher.goOffline()
+		const taps = [
+			teacher.button(MATHS),
+			teacher.button("Next in the list: Fractions · Read Fractions"),
+			...["Yo‘ldosheva Ra’no", "Семёнов Артём"].map((name) => teacher.key(name, "Absent")),
+			...["Aliyev Jasur", ...names].map((name) => teacher.key(name, "Grade 5")),
+			teacher.button("Save"),
+		]
+		const [tapped, typed] = [await counting(teacher, "pointerup"), await counting(teacher, "input")]
+		for (const target of taps) await target.click()
+		await expectWithin("Two absences, five grades, topic and homework: taps", 10, tapped)
+		await expectWithin("Two absences, five grades, topic and homework: texts typed", 0, typed)
+		await expect(teacher.text("Pending")).toBeVisible()
 
-	await teacher.back()
-	await teacher.tab("Week")
-	await teacher.button(MATHS).nth(1).click()
-	await expect(teacher.button(/^Next in the list: Powers/)).toBeVisible()
+		await teacher.back()
+		await teacher.tab("Week")
+		await teacher.button(MATHS).nth(1).click()
+		await expect(teacher.button(/^Next in the list: Powers/)).toBeVisible()
 
-	await teacher.goOnline()
-	await expect
-		.poll(async () => (await lessonsOn(laptop))[0])
-		.toMatchObject({ topic: "Fractions", homework: "Read Fractions", logStatus: "complete" })
-	const { entries } = (await laptop.get(`/lessons/${(await lessonsOn(laptop))[0].id}/log`)).body
-	expect(entries.map(({ grade, attendance }) => grade ?? attendance).sort()).toEqual([
-		5,
-		5,
-		5,
-		5,
-		5,
-		"absent",
-		"absent",
-	])
-})
+		await teacher.goOnline()
+		await expect
+			.poll(async () => (await lessonsOn(laptop))[0])
+			.toMatchObject({ topic: "Fractions", homework: "Read Fractions", logStatus: "complete" })
+		const { entries } = (await laptop.get(`/lessons/${(await lessonsOn(laptop))[0].id}/log`)).body
+		expect(entries.map(({ grade, attendance }) => grade ?? attendance).sort()).toEqual([
+			5,
+			5,
+			5,
+			5,
+			5,
+			"absent",
+			"absent",
+		])
+	},
+)
 
 test("a parallel class's topic is offered until a list is pasted, which is copied, and picked from without losing typed homework", async ({
 	world,
