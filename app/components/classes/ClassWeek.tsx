@@ -3,7 +3,6 @@ import { useState, type ReactElement } from "react"
 import { clockSpan, dotted, roomName } from "../../helpers/format"
 import { useNow } from "../../hooks/school/calendar"
 import { useClassDay } from "../../hooks/school/classes"
-import { useFirstThenAll } from "../../hooks/ui/useFirstThenAll"
 import { useWords } from "../../hooks/ui/useWords"
 import type { ClassRoute } from "../../types/navigation"
 import { LessonBadges } from "../diary/LessonBadges"
@@ -11,6 +10,7 @@ import { Hint } from "../ui/AppText"
 import { RowsCard } from "../ui/Card"
 import { Row } from "../ui/Flex"
 import { ListRow } from "../ui/ListRow"
+import { LongList } from "../ui/LongList"
 import { Pager } from "../ui/Pager"
 
 function LessonRow({ lesson, now }: { lesson: ClassLesson; now: number }): ReactElement {
@@ -41,7 +41,7 @@ function DayCard({ classGroupId, date }: ClassRoute & { date: string }): ReactEl
 	const { now, today } = useNow()
 	const { data, failure, retry } = useClassDay(classGroupId, date)
 	return (
-		<RowsCard title={dotted(format.weekdayAndDate(date), date === today && t("diary.today"))}>
+		<RowsCard rowHeight={80} title={dotted(format.weekdayAndDate(date), date === today && t("diary.today"))}>
 			{!data && !failure && <ListRow title={t("common.loading")} />}
 			{!data && failure && (
 				<ListRow title={t("common.notDownloaded")} detail={t("common.retry")} onPress={retry} />
@@ -62,9 +62,11 @@ export function ClassWeek({ classGroupId }: ClassRoute): ReactElement {
 	return (
 		<>
 			<Pager step="week" date={inWeek} onChange={setChosen} />
-			{useFirstThenAll(schoolWeekOf(inWeek), 1).map((date) => (
-				<DayCard key={date} classGroupId={classGroupId} date={date} />
-			))}
+			<LongList key={inWeek} rowHeight={500}>
+				{schoolWeekOf(inWeek).map((date) => (
+					<DayCard key={date} classGroupId={classGroupId} date={date} />
+				))}
+			</LongList>
 		</>
 	)
 }

@@ -3,7 +3,6 @@ import type { ReactElement } from "react"
 import { StyleSheet } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { SPACE } from "../../helpers/theme"
-import { useFirstThenAll } from "../../hooks/ui/useFirstThenAll"
 import { useWords } from "../../hooks/ui/useWords"
 import { Hint } from "../ui/AppText"
 import { Row } from "../ui/Flex"
@@ -30,7 +29,7 @@ export function Legend(): ReactElement {
 	const { t } = useWords()
 	return (
 		<Row wrap style={[styles.legend, { marginBottom: useSafeAreaInsets().bottom }]}>
-			{useFirstThenAll([...SIGNS], 0).map(({ means, sign }) => (
+			{SIGNS.map(({ means, sign }) => (
 				<Row key={means} style={styles.entry}>
 					{sign}
 					<Hint size="badge">{t(means)}</Hint>

@@ -36,6 +36,8 @@ function HeadCounts({ lessonId, members }: { lessonId: string; members: RosterMe
 
 /** From this width of the window, a name and its keys share a line, even beside the day's list. */
 const ONE_LINE_WIDTH = 960
+/** They fill the screen under the student at whom the log opens. */
+const ROWS_AROUND_SOUGHT = 12
 
 /** Stays the same function between draws, so that the rows do not draw again. */
 function useStudentOpener(lesson: Lesson): ((studentId: string) => void) | undefined {
@@ -61,6 +63,7 @@ export function Roster({ editor, soughtId }: { editor: LogEditor; soughtId?: str
 	const isOneLine = useWindowDimensions().width >= ONE_LINE_WIDTH
 	const isEditable = access === "full"
 	if (!roster.data) return <LoadingOrError query={roster} />
+	const soughtAt = roster.data.findIndex(({ studentId }) => studentId === soughtId)
 
 	function takeKey(key: string, isHeld: boolean): boolean {
 		if (key === "save" && isEditable && !isHeld) save()
@@ -69,7 +72,7 @@ export function Roster({ editor, soughtId }: { editor: LogEditor; soughtId?: str
 
 	return (
 		<View {...keyPressProps(takeKey)} style={!isOneLine && styles.edgeToEdge}>
-			<RowsCard>
+			<RowsCard rowHeight={isOneLine ? 51 : 73} atFirst={soughtAt < 0 ? 0 : soughtAt + ROWS_AROUND_SOUGHT}>
 				{!editor.isMissing && <HeadCounts lessonId={lesson.id} members={roster.data} />}
 				{HAS_KEYBOARD && isOneLine && isEditable && <Hint style={styles.hint}>{t("log.keyboard")}</Hint>}
 				{roster.data.map(({ studentId, displayName }, index) => (

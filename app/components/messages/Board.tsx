@@ -3,6 +3,7 @@ import { useUser } from "../../hooks/school/account"
 import { useBoard } from "../../hooks/school/announcements"
 import { useWords } from "../../hooks/ui/useWords"
 import { Blank, LoadingOrError } from "../ui/Blank"
+import { LongList } from "../ui/LongList"
 import { OlderButton } from "../ui/OlderButton"
 import { BoardPost } from "./BoardPost"
 import { OwnPost } from "./OwnPost"
@@ -24,13 +25,15 @@ export function Board({ classGroupId }: { classGroupId?: string }): ReactElement
 		)
 	return (
 		<>
-			{posts.map((post) =>
-				user.role === "teacher" && post.authorId !== null && post.classGroupId !== null ? (
-					<OwnPost key={post.id} post={post} classGroupId={post.classGroupId} />
-				) : (
-					<BoardPost key={post.id} post={post} />
-				),
-			)}
+			<LongList rowHeight={160}>
+				{posts.map((post) =>
+					user.role === "teacher" && post.authorId !== null && post.classGroupId !== null ? (
+						<OwnPost key={post.id} post={post} classGroupId={post.classGroupId} />
+					) : (
+						<BoardPost key={post.id} post={post} />
+					),
+				)}
+			</LongList>
 			<OlderButton older={board.older} />
 		</>
 	)

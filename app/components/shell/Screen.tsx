@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { COLUMN_WIDTH, SPACE } from "../../helpers/theme"
 import { ReportFocus, ScrollToPart, useFieldInView } from "../../hooks/ui/useFieldInView"
 import { themedStyles } from "../../hooks/ui/useTheme"
+import { ScreenViewport, useViewport } from "../../hooks/ui/useViewport"
 import { PullToSync } from "./PullToSync"
 import { StatusStrip } from "./StatusStrip"
 
@@ -24,6 +25,7 @@ export function Screen({ header, children, footer, isList, page }: ScreenProps):
 	const styles = useStyles()
 	const { reportFocus, scrollToPart, scrollProps, contentRef } = useFieldInView()
 	const scroller = scrollProps.ref
+	const viewport = useViewport(scroller, contentRef)
 	useEffect(() => {
 		if (page !== undefined) scroller.current?.scrollTo({ y: 0, animated: false })
 	}, [page, scroller])
@@ -38,6 +40,10 @@ export function Screen({ header, children, footer, isList, page }: ScreenProps):
 			) : (
 				<ScrollView
 					{...scrollProps}
+					onScroll={(event) => {
+						scrollProps.onScroll?.(event)
+						viewport.reportOffset(event.nativeEvent.contentOffset.y)
+					}}
 					tabIndex={0}
 					keyboardShouldPersistTaps="handled"
 					refreshControl={<PullToSync />}
@@ -48,7 +54,9 @@ export function Screen({ header, children, footer, isList, page }: ScreenProps):
 						style={[styles.column, !footer && { marginBottom: bottomInset }]}
 					>
 						<ReportFocus value={reportFocus}>
-							<ScrollToPart value={scrollToPart}>{children}</ScrollToPart>
+							<ScrollToPart value={scrollToPart}>
+								<ScreenViewport value={viewport}>{children}</ScreenViewport>
+							</ScrollToPart>
 						</ReportFocus>
 					</View>
 				</ScrollView>

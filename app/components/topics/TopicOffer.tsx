@@ -18,10 +18,10 @@ export function TopicOffer({ lesson }: { lesson: Lesson }): ReactElement {
 	const { t } = useWords()
 	const styles = useStyles()
 	const navigation = useRouter()
-	const offer = useTopicOffer(lesson)
 	const { hasTopic, fill } = useTopicFiller(lesson)
+	const offer = useTopicOffer(lesson, !!fill && !hasTopic)
 	const take = useAction(async (line: TopicLine) => fill?.(line))
-	const line = fill && !hasTopic ? offer?.line : undefined
+	const line = offer?.line
 	const source = offer?.parallel
 		? t("topics.asIn", { className: classAndGroup(offer.parallel) })
 		: t("topics.next")

@@ -29,7 +29,7 @@ export function TopicRows({ title, lines, uses, next, onPick }: TopicRowsProps):
 	const [isUnfolded, setUnfolded] = useState(false)
 	const first = isUnfolded ? 0 : (next ?? 0) - LINES_BEFORE_NEXT
 	return (
-		<RowsCard title={title}>
+		<RowsCard rowHeight={60} title={title}>
 			{first > 0 && <Button look="bare" label={t("common.older")} onPress={() => setUnfolded(true)} />}
 			{lines.map((line, index) => {
 				if (index < first) return null

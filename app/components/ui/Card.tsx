@@ -1,9 +1,9 @@
 import { Children, type ReactElement, type ReactNode } from "react"
 import { View } from "react-native"
 import { RADIUS, SPACE } from "../../helpers/theme"
-import { useFirstThenAll } from "../../hooks/ui/useFirstThenAll"
 import { themedStyles } from "../../hooks/ui/useTheme"
 import { AppText } from "./AppText"
+import { LongList, type LongListProps } from "./LongList"
 import { Tappable } from "./Tappable"
 
 interface CardProps {
@@ -15,7 +15,9 @@ interface CardProps {
 	isTight?: boolean
 }
 
-const ROWS_IN_VIEW = 7
+interface RowsCardProps extends Partial<LongListProps> {
+	title?: string
+}
 
 export function Card({ children, onPress, isHighlighted, isTight }: CardProps): ReactElement {
 	const styles = useStyles()
@@ -29,10 +31,12 @@ export function Card({ children, onPress, isHighlighted, isTight }: CardProps): 
 	)
 }
 
-/** Rows divided by lines, under a pale band when there is a title. */
-export function RowsCard({ title, children }: { title?: string; children: ReactNode }): ReactElement {
+/** Rows divided by lines, under a pale band when there is a title. With a `rowHeight`, they are a `LongList`. */
+export function RowsCard({ title, rowHeight, atFirst, children }: RowsCardProps): ReactElement {
 	const styles = useStyles()
-	const rows = useFirstThenAll(Children.toArray(children), ROWS_IN_VIEW)
+	const rows = Children.map(Children.toArray(children), (row, index) => (
+		<View style={index > 0 && styles.divided}>{row}</View>
+	))
 	return (
 		<View style={[styles.card, styles.clipped]}>
 			{title !== undefined && (
@@ -42,9 +46,13 @@ export function RowsCard({ title, children }: { title?: string; children: ReactN
 					</AppText>
 				</View>
 			)}
-			{Children.map(rows, (row, index) => (
-				<View style={index > 0 && styles.divided}>{row}</View>
-			))}
+			{rowHeight ? (
+				<LongList rowHeight={rowHeight} atFirst={atFirst}>
+					{rows}
+				</LongList>
+			) : (
+				rows
+			)}
 		</View>
 	)
 }

@@ -1,6 +1,6 @@
 import {
 	memo,
-	useDeferredValue,
+	startTransition,
 	useLayoutEffect,
 	useMemo,
 	useRef,
@@ -132,7 +132,7 @@ export function Table<Item>({
 			strip.current?.scrollTo({ x: (Math.round(x / width) + pages * across) * width }),
 		)
 
-	const spare = useDeferredValue(SPARE, 0)
+	const [spare, setSpare] = useState(0)
 	const down = Math.ceil(screen.height / height) - 2
 	const rowsDrawn = indexesFrom(topmost - spare, topmost + down + spare, items.length)
 	const columnsDrawn = indexesFrom(leftmost - spare, leftmost + across + spare, columns.length)
@@ -170,8 +170,11 @@ export function Table<Item>({
 			role="group"
 			aria-label={label}
 			style={styles.table}
-			// A covered screen measures nothing on the web.
-			onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setTableWidth(layout.width)}
+			onLayout={({ nativeEvent: { layout } }) => {
+				// A covered screen measures nothing on the web.
+				if (layout.width > 0) setTableWidth(layout.width)
+				startTransition(() => setSpare(SPARE))
+			}}
 		>
 			<View style={[styles.header, { minHeight: rowHeight(2, zoom) }]}>
 				<View style={[styles.row, styles.first, { width: firstWidth }]}>
@@ -213,7 +216,7 @@ export function Table<Item>({
 					</Animated.ScrollView>
 					<View style={[styles.row, styles.last]}>{last.map((column) => body(column, column.width))}</View>
 				</View>
-				{footer}
+				{topmost + down + spare >= items.length && footer}
 			</ScrollView>
 		</View>
 	)

@@ -14,7 +14,7 @@ import {
 } from "@school-diary/core"
 import { useCallback, useMemo, useState } from "react"
 import { classAndGroup } from "../../helpers/format"
-import { subjectMarks, type ShownLesson, type SubjectMarks } from "../../services/school/logs/gradebook"
+import { subjectMarks, type ShownLesson } from "../../services/school/logs/gradebook"
 import { Failure } from "../../services/sync/failure"
 import type { GradebookRoute } from "../../types/navigation"
 import { useDerived } from "../engine/useDerived"
@@ -37,17 +37,25 @@ export interface ShownGradebook {
 	rows: ShownRow[]
 }
 
+function totalsIn(lessons: ShownLesson[]): Map<string, GradeTotal> {
+	const byStudent = [
+		...groupBy(
+			lessons.flatMap(({ entries }) => entries),
+			(entry) => entry.studentId,
+		),
+	]
+	return new Map(byStudent.map(([studentId, own]) => [studentId, totalOf(own.map((entry) => entry.grade))]))
+}
+
 /** Each student's grades of this subject and quarter in every other lesson. Null if the phone does not hold them all. */
 export function useOtherGrades(lesson: Lesson): Map<string, GradeTotal> | null {
 	const engine = useEngine()
-	return useDerived([engine.cache.views, engine.outbox], lesson, () => {
+	const others = useDerived([engine.cache.views, engine.outbox], lesson, () => {
 		const quarter = quarterOn(engine.cache.get("calendar")?.quarters ?? [], lesson.date)
 		const marks = quarter && subjectMarks(engine, lesson, quarter)
-		if (!marks?.isWhole) return null
-		const entries = marks.lessons.flatMap((other) => (other.id === lesson.id ? [] : other.entries))
-		const byStudent = [...groupBy(entries, (entry) => entry.studentId)]
-		return new Map(byStudent.map(([studentId, own]) => [studentId, totalOf(own.map((entry) => entry.grade))]))
+		return marks?.isWhole ? marks.lessons.filter(({ id }) => id !== lesson.id) : null
 	})
+	return others && totalsIn(others)
 }
 
 /** The gradebook that shows a lesson. Null for a substitute, who has none of that class and subject. */
@@ -89,7 +97,7 @@ export function useCourseNames({
 function useSubjectMarks(
 	{ classGroupId, subjectId }: GradebookRoute,
 	quarter: QuarterSpan | undefined,
-): SubjectMarks | undefined {
+): ShownLesson[] | undefined {
 	const engine = useEngine()
 	const [drafts, setDrafts] = useState(engine.drafts.store.getState)
 	useFocusEffect(useCallback(() => setDrafts(engine.drafts.store.getState()), [engine]))
@@ -97,11 +105,10 @@ function useSubjectMarks(
 		() => ({ classGroupId, subjectId, quarter, drafts }),
 		[classGroupId, drafts, quarter, subjectId],
 	)
-	return useDerived(
-		[engine.cache.views, engine.outbox],
-		asked,
-		() => quarter && subjectMarks(engine, asked, quarter),
-	)
+	return useDerived([engine.cache.views, engine.outbox], asked, () => {
+		const marks = quarter && subjectMarks(engine, asked, quarter)
+		return marks?.isWhole ? marks.lessons : undefined
+	})
 }
 
 /** A course's quarter from what the phone holds, unsent marks included. An older quarter is fetched. */
@@ -119,9 +126,9 @@ export function useGradebook(route: GradebookRoute): Query<ShownGradebook> {
 	const marks = useSubjectMarks(route, quarter)
 
 	const data = useMemo(() => {
-		if (!quarter || !enrolments || !marks?.isWhole) return undefined
+		if (!quarter || !enrolments || !marks) return undefined
 		const course = { classGroupId, group, subjectId }
-		const { lessons, rows } = gradebookOf({ course, quarter, enrolments, lessons: marks.lessons, today })
+		const { lessons, rows } = gradebookOf({ course, quarter, enrolments, lessons: marks, today })
 		const results = finals?.terms.find(({ term }) => term === quarter.term)?.students
 		const column = finals?.subjects.findIndex(({ id }) => id === subjectId) ?? -1
 		const shown = rows.map((row) => ({

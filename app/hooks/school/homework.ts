@@ -1,5 +1,5 @@
+import weakMemoize from "@emotion/weak-memoize"
 import { assignmentsInDays, type Assignment } from "@school-diary/core"
-import { useMemo } from "react"
 import { useLocalState } from "../engine/useLocalState"
 import { useKeptViews } from "../engine/useView"
 
@@ -10,9 +10,11 @@ export type Tickable = Pick<Assignment, "set" | "text">
 /** Homework that the teacher rewrites after its tick is "changed", and is to be ticked again. */
 type Tick = "open" | "done" | "changed"
 
+/** Worked out once for all the screens that show homework. */
+const assignmentsOf = weakMemoize(assignmentsInDays)
+
 export function useAssignments(): Assignment[] {
-	const days = useKeptViews("day")
-	return useMemo(() => assignmentsInDays(days), [days])
+	return assignmentsOf(useKeptViews("day"))
 }
 
 /** Only this phone knows its ticks. Each is kept with the text that was ticked. */

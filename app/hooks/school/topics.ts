@@ -38,8 +38,8 @@ export function useTopicList({ classGroupId, subjectId, group }: NamedCourse): Q
 	return { ...view, data: view.data && (own ?? NO_LIST) }
 }
 
-/** The teacher's lessons in a subject, with the texts of saves that the day does not show yet. */
-function useLessonsAsSaved(subjectId: string): Lesson[] {
+/** The teacher's lessons in a subject, with the texts of saves that the day does not show yet. Null gives none. */
+function useLessonsAsSaved(subjectId: string | null): Lesson[] {
 	const engine = useEngine()
 	const kept = useKeptLessons()
 	const own = useMemo(
@@ -75,10 +75,14 @@ export function useTopicUses(course: NamedCourse, list: CourseTopics): (TopicUse
 }
 
 /** The list's next line or, with no list, what a parallel class last had. */
-export function useTopicOffer(lesson: Lesson): { line: TopicLine; parallel?: Lesson } | undefined {
+export function useTopicOffer(
+	lesson: Lesson,
+	isWanted: boolean,
+): { line: TopicLine; parallel?: Lesson } | undefined {
 	const list = useTopicList(lesson).data ?? NO_LIST
-	const lessons = useLessonsAsSaved(lesson.subjectId)
+	const lessons = useLessonsAsSaved(isWanted ? lesson.subjectId : null)
 	return useMemo(() => {
+		if (!isWanted) return undefined
 		const others = lessons.filter(({ id }) => id !== lesson.id)
 		if (list.lines.length > 0) {
 			const line = list.lines[nextLineAt(lesson, usesIn(lesson, list, others))]
@@ -86,7 +90,7 @@ export function useTopicOffer(lesson: Lesson): { line: TopicLine; parallel?: Les
 		}
 		const parallel = lastParallelLesson(lesson, others)
 		return parallel && { line: { topic: parallel.topic ?? "", homework: parallel.homework }, parallel }
-	}, [lesson, lessons, list])
+	}, [isWanted, lesson, lessons, list])
 }
 
 interface TopicFiller {

@@ -25,35 +25,39 @@ const ICONS = {
 	message: "chatbubble-outline",
 } as const
 
-function FeedList({ type, isNew }: { type: string; isNew: (item: FeedItem) => boolean }): ReactElement {
+function FeedRow({ item, today, isNew }: { item: FeedItem; today: string; isNew: boolean }): ReactElement {
 	const { t, format } = useWords()
 	const navigation = useRouter()
-	const { today } = useNow()
 	const { role } = useUser()
+	const { title, body } = wordNews(item.news, t, format)
+	return (
+		<ListRow
+			icon={ICONS[item.type]}
+			title={title}
+			onPress={() => navigation.navigate(...destinationOf(item, role))}
+		>
+			<AppText size="small">{body}</AppText>
+			<Row wrap>
+				<Hint size="badge">{format.moment(item.createdAt, today)}</Hint>
+				{isNew && <Badge tone="brand" label={t("feed.new")} />}
+			</Row>
+		</ListRow>
+	)
+}
+
+function FeedList({ type, isNew }: { type: string; isNew: (item: FeedItem) => boolean }): ReactElement {
+	const { t } = useWords()
+	const { today } = useNow()
 	const feed = useFeed(type)
 	const items = feed.data
 	if (!items) return <LoadingOrError query={feed} />
 	if (items.length === 0) return <Blank icon="notifications-outline" title={t("feed.none")} />
 	return (
 		<>
-			<RowsCard>
-				{items.map((item) => {
-					const { title, body } = wordNews(item.news, t, format)
-					return (
-						<ListRow
-							key={item.id}
-							icon={ICONS[item.type]}
-							title={title}
-							onPress={() => navigation.navigate(...destinationOf(item, role))}
-						>
-							<AppText size="small">{body}</AppText>
-							<Row wrap>
-								<Hint size="badge">{format.moment(item.createdAt, today)}</Hint>
-								{isNew(item) && <Badge tone="brand" label={t("feed.new")} />}
-							</Row>
-						</ListRow>
-					)
-				})}
+			<RowsCard rowHeight={100}>
+				{items.map((item) => (
+					<FeedRow key={item.id} item={item} today={today} isNew={isNew(item)} />
+				))}
 			</RowsCard>
 			<OlderButton older={feed.older} />
 		</>

@@ -49,7 +49,7 @@ export function ThreadsScreen(): ReactElement {
 			) : threads.length === 0 ? (
 				<Blank icon="chatbubbles-outline" title={t("messages.none")} text={t(`messages.noneHelp.${role}`)} />
 			) : (
-				<RowsCard>
+				<RowsCard rowHeight={96}>
 					{threads.map((thread) => {
 						const { id, withName, subject, preview, unread, updatedAt, unsent } = thread
 						if (unsent) return <UnsentThread key={id} thread={thread} unsent={unsent} />

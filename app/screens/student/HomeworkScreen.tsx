@@ -5,6 +5,7 @@ import { DetailHeader } from "../../components/shell/Headers"
 import { Screen } from "../../components/shell/Screen"
 import { Blank, LoadingOrError } from "../../components/ui/Blank"
 import { RowsCard } from "../../components/ui/Card"
+import { LongList } from "../../components/ui/LongList"
 import { useUser } from "../../hooks/school/account"
 import { useNow } from "../../hooks/school/calendar"
 import { useDiaryDay } from "../../hooks/school/diary"
@@ -24,20 +25,26 @@ export function HomeworkScreen(): ReactElement {
 			) : (
 				coming.length === 0 && <Blank icon="happy-outline" title={t("homework.none")} />
 			)}
-			{[...groupBy(coming, ({ due }) => due?.date ?? "")].map(([date, assignments]) => (
-				<RowsCard key={date} title={date ? format.weekdayAndDate(date) : t("homework.undated")}>
-					{assignments.map((assignment) => (
-						<HomeworkRow
-							key={assignment.set.id}
-							assignment={assignment}
-							title={assignment.set.subjectName}
-							detail={
-								date ? undefined : t("homework.setOn", { date: format.dayAndMonth(assignment.set.date) })
-							}
-						/>
-					))}
-				</RowsCard>
-			))}
+			<LongList rowHeight={400}>
+				{[...groupBy(coming, ({ due }) => due?.date ?? "")].map(([date, assignments]) => (
+					<RowsCard
+						rowHeight={84}
+						key={date}
+						title={date ? format.weekdayAndDate(date) : t("homework.undated")}
+					>
+						{assignments.map((assignment) => (
+							<HomeworkRow
+								key={assignment.set.id}
+								assignment={assignment}
+								title={assignment.set.subjectName}
+								detail={
+									date ? undefined : t("homework.setOn", { date: format.dayAndMonth(assignment.set.date) })
+								}
+							/>
+						))}
+					</RowsCard>
+				))}
+			</LongList>
 		</Screen>
 	)
 }

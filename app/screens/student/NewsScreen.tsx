@@ -43,7 +43,7 @@ function NewsRow({ item }: { item: MarkNews }): ReactElement {
 function NewsCard({ title, items }: { title: string; items: MarkNews[] }): ReactElement | null {
 	if (items.length === 0) return null
 	return (
-		<RowsCard title={title}>
+		<RowsCard rowHeight={76} title={title}>
 			{items.map((item) => (
 				<NewsRow key={item.lesson.id} item={item} />
 			))}

@@ -46,7 +46,7 @@ export function SubjectScreen({ subjectId, quarter }: SubjectRoute): ReactElemen
 				<TrendChart grades={values} />
 			</Card>
 			<GoalCard total={totalOf(values)} />
-			<RowsCard title={t("tab.Grades")}>
+			<RowsCard rowHeight={72} title={t("tab.Grades")}>
 				{[...subject.grades].reverse().map((given) => (
 					<ListRow
 						key={given.lessonId}

@@ -5,6 +5,7 @@ import { TimetableDay } from "../../components/diary/TimetableDay"
 import { TabHeader } from "../../components/shell/Headers"
 import { Screen } from "../../components/shell/Screen"
 import { Row } from "../../components/ui/Flex"
+import { LongList } from "../../components/ui/LongList"
 import { Pager } from "../../components/ui/Pager"
 import { COLUMN_WIDTH } from "../../helpers/theme"
 import { useNow } from "../../hooks/school/calendar"
@@ -37,13 +38,15 @@ export function TimetableScreen(): ReactElement {
 	return (
 		<Screen header={<TabHeader title={t("tab.Timetable")} />}>
 			<Pager step="week" date={inWeek} onChange={setChosen} />
-			{[...rows].map(([row, dates]) => (
-				<Row key={row}>
-					{dates.map((date) => (
-						<TimetableDay key={date} date={date} isToday={date === today} onPress={() => openDay(date)} />
-					))}
-				</Row>
-			))}
+			<LongList key={inWeek} rowHeight={300}>
+				{[...rows].map(([row, dates]) => (
+					<Row key={row}>
+						{dates.map((date) => (
+							<TimetableDay key={date} date={date} isToday={date === today} onPress={() => openDay(date)} />
+						))}
+					</Row>
+				))}
+			</LongList>
 		</Screen>
 	)
 }

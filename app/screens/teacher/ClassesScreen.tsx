@@ -39,7 +39,7 @@ export function ClassesScreen(): ReactElement {
 	return (
 		<Screen header={header}>
 			{quarter && courses.length > 0 && (
-				<RowsCard title={t("gradebook.all")}>
+				<RowsCard rowHeight={72} title={t("gradebook.all")}>
 					{format
 						.sorted(courses, ({ title, detail }) => dotted(title, detail))
 						.map(({ title, detail, course }) => (
@@ -65,7 +65,7 @@ export function ClassesScreen(): ReactElement {
 						/>
 					</RowsCard>
 				))}
-			<RowsCard title={t("classes.finals")}>
+			<RowsCard rowHeight={66} title={t("classes.finals")}>
 				{classes.map(({ id, name }) => (
 					<ListRow
 						key={id}

@@ -39,7 +39,7 @@ export function NewThreadScreen({ to }: NewThreadRoute): ReactElement {
 			{taught ? (
 				<>
 					<Choices {...choices} />
-					<RowsCard title={t("messages.chooseStudent")}>
+					<RowsCard rowHeight={48} title={t("messages.chooseStudent")}>
 						{format
 							.sorted(studentsTaught(taught, enrolments, today), (one) => one.displayName)
 							.map((one) => (

@@ -71,7 +71,7 @@ export function StudentScreen({ studentId, ...route }: StudentRoute): ReactEleme
 			{marked.length === 0 ? (
 				<Blank icon="star-outline" title={t("grades.none")} text={t("student.noneHelp")} />
 			) : (
-				<RowsCard title={t("student.marks")}>
+				<RowsCard rowHeight={72} title={t("student.marks")}>
 					{marked.reverse().map(({ lesson, attendance, grade, comment, isUnsent }) => {
 						const source = dotted(
 							!sameCourse(lesson, route) && classAndGroup(lesson),

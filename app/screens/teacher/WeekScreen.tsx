@@ -7,11 +7,11 @@ import { JournalCard } from "../../components/teacher/JournalCard"
 import { Button } from "../../components/ui/Button"
 import { RowsCard } from "../../components/ui/Card"
 import { ListRow } from "../../components/ui/ListRow"
+import { LongList } from "../../components/ui/LongList"
 import { Pager } from "../../components/ui/Pager"
 import { dotted } from "../../helpers/format"
 import { useNow } from "../../hooks/school/calendar"
 import { useDiaryDay } from "../../hooks/school/diary"
-import { useFirstThenAll } from "../../hooks/ui/useFirstThenAll"
 import { useWords } from "../../hooks/ui/useWords"
 
 function WeekDay({ date }: { date: string }): ReactElement {
@@ -19,7 +19,7 @@ function WeekDay({ date }: { date: string }): ReactElement {
 	const { today } = useNow()
 	const { data, failure } = useDiaryDay(date)
 	return (
-		<RowsCard title={dotted(format.weekdayAndDate(date), date === today && t("diary.today"))}>
+		<RowsCard rowHeight={100} title={dotted(format.weekdayAndDate(date), date === today && t("diary.today"))}>
 			{!data?.lessons.length && (
 				<ListRow title={t(data ? "diary.noLessons" : failure ? "common.notDownloaded" : "common.loading")} />
 			)}
@@ -35,16 +35,17 @@ export function WeekScreen(): ReactElement {
 	const { today } = useNow()
 	const home = skipSunday(today)
 	const [date = home, setDate] = useState<string>()
-	const days = useFirstThenAll(schoolWeekOf(date), 2)
 	return (
 		<Screen header={<TabHeader title={t("tab.Week")} action={<AddLessonButton date={date} />} />}>
 			<Pager step="week" date={date} onChange={setDate} />
 			{mondayOf(date) !== mondayOf(home) && (
 				<Button look="soft" label={t("week.back")} onPress={() => setDate(undefined)} />
 			)}
-			{days.map((day) => (
-				<WeekDay key={day} date={day} />
-			))}
+			<LongList key={mondayOf(date)} rowHeight={500}>
+				{schoolWeekOf(date).map((day) => (
+					<WeekDay key={day} date={day} />
+				))}
+			</LongList>
 		</Screen>
 	)
 }

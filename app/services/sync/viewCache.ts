@@ -1,4 +1,6 @@
+import weakMemoize from "@emotion/weak-memoize"
 import {
+	groupBy,
 	splitViewKey,
 	viewKey,
 	VIEWS_SHAPE,
@@ -21,17 +23,25 @@ export function viewIn<Kind extends ViewKind>(
 	return views[viewKey(kind, id)]?.data as ViewData<Kind> | undefined
 }
 
-/** Every view of a kind that sync keeps, in order of id. */
+const NONE: unknown[] = []
+
+const keptByKind = weakMemoize((views: Contents<StoredView>) => {
+	const kept = Object.keys(views).filter((key) => !views[key]?.adHoc)
+	const byKind = [...groupBy(kept.sort(), (key) => splitViewKey(key)?.kind)]
+	return new Map(byKind.map(([kind, keys]) => [kind, keys.map((key) => views[key]?.data)]))
+})
+
+/** Every view of a kind that sync keeps, in order of id. All callers share the list, so none may change it. */
 export function keptViewsIn<Kind extends ViewKind>(
 	views: Contents<StoredView>,
 	kind: Kind,
 ): ViewData<Kind>[] {
-	const keys = Object.keys(views).filter((key) => key.startsWith(viewKey(kind)) && !views[key]?.adHoc)
-	return keys.sort().map((key) => views[key]?.data as ViewData<Kind>)
+	return (keptByKind(views).get(kind) ?? NONE) as ViewData<Kind>[]
 }
 
 function isOfKind(kind: ViewKind): (key: string) => boolean {
-	return (key) => key.startsWith(viewKey(kind))
+	const prefix = viewKey(kind)
+	return (key) => key.startsWith(prefix)
 }
 
 export interface CachePolicy {

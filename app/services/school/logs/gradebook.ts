@@ -1,3 +1,4 @@
+import weakMemoize from "@emotion/weak-memoize"
 import {
 	EMPTY_LOG,
 	gradebookId,
@@ -7,6 +8,7 @@ import {
 	schoolDate,
 	type GradebookLesson,
 	type Lesson,
+	type Log,
 	type QuarterSpan,
 } from "@school-diary/core"
 import { markIn, shownLog } from "./logBook"
@@ -23,9 +25,7 @@ export interface SubjectMarks {
 	isWhole: boolean
 }
 
-function withOwnLog(engine: LogEngine, lesson: Lesson): ShownLesson {
-	const held = engine.cache.get("log", lesson.id) ?? EMPTY_LOG
-	const log = shownLog(engine, lesson.id)
+function withLog(lesson: Lesson, held: Log, log: Log): ShownLesson {
 	const changed =
 		log === held ? [] : log.entries.filter((entry) => !sameMark(entry, markIn(held, entry.studentId)))
 	const entries = log.entries.map((entry) => {
@@ -33,6 +33,15 @@ function withOwnLog(engine: LogEngine, lesson: Lesson): ShownLesson {
 		return former ? { ...entry, ...former } : entry
 	})
 	return { ...lesson, topic: log.topic, entries, unsent: changed.map(({ studentId }) => studentId) }
+}
+
+const keptWithLog = weakMemoize((lesson: Lesson) =>
+	weakMemoize((held: Log) => weakMemoize((log: Log) => withLog(lesson, held, log))),
+)
+
+/** The same object until the lesson or its log changes, so that a save works out no other lesson again. */
+function withOwnLog(engine: LogEngine, lesson: Lesson): ShownLesson {
+	return keptWithLog(lesson)(engine.cache.get("log", lesson.id) ?? EMPTY_LOG)(shownLog(engine, lesson.id))
 }
 
 /** A class's lessons in a subject and quarter, with their marks as the teacher sees them, unsent ones too. */
