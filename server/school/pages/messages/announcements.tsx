@@ -5,6 +5,7 @@ import { z } from "zod"
 import { publishAnnouncement, rewriteAnnouncement, setAnnouncementDeleted } from "../../announcements/publish"
 import { findClass } from "../../classes/lookups"
 import { currentClasses } from "../../office/addressees"
+import { digest } from "../../office/clerks/sessions"
 import {
 	findOfficeAnnouncement,
 	officeAnnouncements,
@@ -76,6 +77,27 @@ function Texts({ title, body }: Partial<AnnouncementText>): VNode {
 	)
 }
 
+function versionOf({ title, body }: AnnouncementText): string {
+	return digest(title, body)
+}
+
+/** A form that comes back stands under the announcement as it now reads. */
+function Editor({ of }: { of: OfficeAnnouncement }): VNode {
+	return (
+		<>
+			{useVisit().kept && <Posted of={of} />}
+			<Card>
+				<Byline of={of} />
+				<Form action={urlOf(PATHS.announcement, { id: of.id })} submit={say.save()}>
+					<input type="hidden" name="replaces" value={versionOf(of)} />
+					<Texts title={of.title} body={of.body} />
+					<Hint text={say.quietEdit()} />
+				</Form>
+			</Card>
+		</>
+	)
+}
+
 const list = definePage({
 	path: PATHS.announcements,
 	input: z.object({ page: pageNumber }),
@@ -139,30 +161,20 @@ const publish = defineForm({
 const editor = definePage({
 	path: PATHS.announcement,
 	input: z.object({ id: idSchema }),
-	answer({ school }, { id }) {
-		const posted = findOfficeAnnouncement(school.db, id)
-		return {
-			title: say.announcement(),
-			back: BACK,
-			body: (
-				<Card>
-					<Byline of={posted} />
-					<Form action={urlOf(PATHS.announcement, { id })} submit={say.save()}>
-						<Texts title={posted.title} body={posted.body} />
-						<Hint text={say.quietEdit()} />
-					</Form>
-				</Card>
-			),
-		}
-	},
+	answer: ({ school }, { id }) => ({
+		title: say.announcement(),
+		back: BACK,
+		body: <Editor of={findOfficeAnnouncement(school.db, id)} />,
+	}),
 })
 
 const edit = defineForm({
 	path: PATHS.announcement,
-	input: announcementTextSchema.extend({ id: idSchema }),
-	async act({ school: { db, write } }, { id, ...text }) {
+	input: announcementTextSchema.extend({ id: idSchema, replaces: z.string() }),
+	async act({ school: { db, write } }, { id, replaces, ...text }) {
 		const posted = findOfficeAnnouncement(db, id)
 		if (posted.deleted) throw new BadValue(say.restoreFirst())
+		if (replaces !== versionOf(posted)) throw new BadValue(say.changedMeanwhile())
 		await write(() => rewriteAnnouncement(db, posted, text))
 		return { notice: say.edited({ title: text.title }), to: PATHS.announcements }
 	},

@@ -138,3 +138,20 @@ test("an announcement reaches its class alone, and is edited, deleted and brough
 	await clerk.submit(BOARD, `${url}/deleted`)
 	expect(await titles(reader)).toEqual(["Museum"])
 })
+
+test("an edit begun before a colleague's comes back under their text, and replaces it only when sent again", async () => {
+	const { clerk } = await sampleOffice()
+	const board = await clerk.submit(`${BOARD}/new`, `${BOARD}/new`, {
+		to: "school",
+		title: "Trip",
+		body: "Friday",
+	})
+	const url = board.$("a:contains(Edit)").attr("href")
+	const openedEarlier = await clerk.open(url)
+	await clerk.submit(url, url, { body: "Saturday" })
+
+	const refused = await clerk.submit(openedEarlier, url, { body: "Friday at 9" })
+	expect(refused.errors.form).toContain("was changed while")
+	expect([refused.texts(".written"), refused.$("textarea").val()]).toEqual([["Saturday"], "Friday at 9"])
+	expect((await clerk.submit(refused, url)).texts(".written")).toEqual(["Friday at 9"])
+})

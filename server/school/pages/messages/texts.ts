@@ -127,6 +127,11 @@ export const say = phrases({
 		ru: "Объявление «{title}» удалено.",
 		uz: "“{title}” e’loni o‘chirildi.",
 	},
+	changedMeanwhile: {
+		en: "This announcement was changed while you were editing it. Read it below; saving again replaces it with your text.",
+		ru: "Пока вы редактировали, объявление изменили. Прочитайте его ниже: если сохранить ещё раз, его заменит ваш текст.",
+		uz: "Siz tahrirlayotganda e’lon o‘zgartirildi. Uni quyida o‘qing: yana saqlasangiz, o‘rniga sizning matningiz qo‘yiladi.",
+	},
 	restoreFirst: {
 		en: "This announcement has been deleted. Bring it back before changing it.",
 		ru: "Это объявление удалено. Чтобы изменить, сначала верните его.",
