@@ -81,8 +81,10 @@ test("after Android's AsyncStorage deletes its database, a sign-in sends the out
 		id: deviceId,
 		userId: user.id,
 		name: "Phone",
+		isNameChosen: false,
 		platform: "android",
 		revoked: false,
+		signedInAt: now,
 		lastSeenAt: now,
 	}
 	const sent = acceptMessages()
