@@ -73,6 +73,9 @@ const NO_ENGINE = [
 	},
 ].map((pattern) => ({ ...pattern, message: "A screen reads and writes through hooks/school." }))
 
+/** What makes the React compiler skip a component, besides the causes that Expo's rules refuse already. */
+const COMPILER_SKIPS = ["capitalized-calls", "hooks", "invariant", "rule-suppression", "syntax", "todo"]
+
 function forbid(files, ...patterns) {
 	return { files, ignores: TESTS, rules: { "no-restricted-imports": ["error", { patterns }] } }
 }
@@ -97,6 +100,11 @@ function importsDownwards(root, order) {
 export default defineConfig(
 	globalIgnores(["**/dist", "**/.expo", "app/android", "app/ios", "test-results", "playwright-report"]),
 	{ files: ["app/**"], extends: [expo] },
+	{
+		files: ["app/**"],
+		ignores: TESTS,
+		rules: Object.fromEntries(COMPILER_SKIPS.map((rule) => [`react-hooks/${rule}`, "error"])),
+	},
 	{ ignores: ["app/**"], extends: [typescript.configs.base, imports.flatConfigs.typescript] },
 	{
 		files: ["**/*.{ts,tsx}", "*.mjs", "scripts/*.mjs"],

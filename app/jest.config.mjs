@@ -3,6 +3,16 @@ export default {
 	setupFiles: ["react-native-gesture-handler/jestSetup", "./testing/standIns.ts"],
 	// The sync engine is tested against the real server, by Vitest.
 	testPathIgnorePatterns: ["/node_modules/", "/services/(sync|school)/"],
+	// The app's own code goes through the React compiler, as it does in a build.
+	transform: {
+		"^(?!.*node_modules).*\\.tsx?$": [
+			"babel-jest",
+			{
+				presets: ["babel-preset-expo"],
+				caller: { name: "metro", bundler: "jest", platform: "ios", supportsReactCompiler: true },
+			},
+		],
+	},
 	transformIgnorePatterns: [
 		"/node_modules/(?!(@?react-native|@?expo|@react-navigation|standard-navigation|@noble|uuid|nanoevents|intl-pluralrules))",
 	],

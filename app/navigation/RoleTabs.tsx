@@ -21,20 +21,14 @@ import { LogScreen } from "../screens/teacher/LogScreen"
 import { TodayScreen } from "../screens/teacher/TodayScreen"
 import { WeekScreen } from "../screens/teacher/WeekScreen"
 import type { TabRoutes } from "../types/navigation"
-import { useFollowedLesson, useFollowedSubject, useHasNoSubjects } from "./following"
+import { LessonFollower, SubjectFollower, useHasNoSubjects } from "./following"
 import { withPanes } from "./panes"
 import { GLYPH_SIZE, TabGlyph } from "./TabGlyph"
 
 const Tabs = createBottomTabNavigator<TabRoutes>()
 
-const DiaryPanes = withPanes(DiaryScreen, LessonScreen, "pane.lesson", useFollowedLesson)
-const GradesPanes = withPanes(
-	GradesScreen,
-	SubjectScreen,
-	"pane.subject",
-	useFollowedSubject,
-	useHasNoSubjects,
-)
+const DiaryPanes = withPanes(DiaryScreen, LessonScreen, "pane.lesson", LessonFollower)
+const GradesPanes = withPanes(GradesScreen, SubjectScreen, "pane.subject", SubjectFollower, useHasNoSubjects)
 const TodayPanes = withPanes(TodayScreen, LogScreen, "pane.lesson")
 
 function GradesTab(): ReactElement {

@@ -1,7 +1,6 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs"
-import { useNavigation } from "@react-navigation/native"
-import { createNativeStackNavigator, type NativeStackNavigationProp } from "@react-navigation/native-stack"
-import { use, useEffect, type ComponentType, type ReactElement } from "react"
+import { createNativeStackNavigator } from "@react-navigation/native-stack"
+import { use, type ComponentType, type ReactElement } from "react"
 import { View } from "react-native"
 import { containCrash } from "../components/shell/Boundaries"
 import { IsBesideList } from "../components/shell/StatusStrip"
@@ -12,25 +11,6 @@ import type { ListPaneProps, PaneRoutes } from "../types/navigation"
 
 const Stack = createNativeStackNavigator<PaneRoutes>()
 
-/** A hook that gives the detail which belongs beside the list as it now stands: the one opened, another, or none. */
-type Following<Params> = (opened: Params) => Params | null
-
-function Follower<Params extends object>({
-	opened,
-	useFollowed,
-}: {
-	opened: Params
-	useFollowed: Following<Params>
-}): null {
-	const navigation = useNavigation<NativeStackNavigationProp<PaneRoutes, "Detail">>()
-	const followed = useFollowed(opened)
-	useEffect(() => {
-		if (followed === null) navigation.popToTop()
-		else if (followed !== opened) navigation.setParams(followed)
-	}, [followed, opened, navigation])
-	return null
-}
-
 /**
  * A tab with a list and its detail. On a wide screen the list moves out beside the stack, while the detail
  * stays mounted where it is, so folding and unfolding keep its place and its input.
@@ -39,7 +19,7 @@ export function withPanes<Params extends object>(
 	List: ComponentType<ListPaneProps<Params>>,
 	Detail: ComponentType<Params>,
 	prompt: "pane.lesson" | "pane.subject",
-	following?: Following<Params>,
+	Follower?: ComponentType<{ opened: Params }>,
 	/** A hook that says when the list has nothing to open beside it, and so takes the whole width. */
 	useIsAlone: () => boolean = () => false,
 ): () => ReactElement {
@@ -89,7 +69,7 @@ export function withPanes<Params extends object>(
 						// On a phone the detail hides the tab bar, and so must clear the home bar itself.
 						<BottomTabBarHeightContext value={isWide ? tabBarHeight : 0}>
 							<Detail {...(route.params as Params)} />
-							{isWide && following && <Follower opened={route.params as Params} useFollowed={following} />}
+							{isWide && Follower && <Follower opened={route.params as Params} />}
 						</BottomTabBarHeightContext>
 					)}
 				</Stack.Screen>

@@ -44,7 +44,6 @@ function useLessonColumns(
 				const isInLog = ({ marks, stays }: ShownRow): boolean =>
 					marks.has(lessonId) ||
 					(!isElsewhere && date <= today && stays.some((stay) => attends(stay, lesson)))
-				let day: string | undefined
 				return {
 					key: lessonId,
 					isHighlighted: date === today,
@@ -58,7 +57,7 @@ function useLessonColumns(
 					),
 					cell: (row) => (
 						<MarkCell
-							place={`${row.name}, ${(day ??= format.dayAndMonth(date))}`}
+							place={`${row.name}, ${format.dayAndMonth(date)}`}
 							mark={row.marks.get(lessonId) ?? UNTOUCHED_MARK}
 							isUnsent={lesson.unsent?.includes(row.studentId)}
 							onPress={isOwn && isInLog(row) ? () => open(row.studentId) : undefined}

@@ -1,7 +1,8 @@
 import { useRoute } from "@react-navigation/native"
 import { createContext, use, type ReactElement } from "react"
 import { SPACE } from "../../helpers/theme"
-import { useCanWrite, useSyncStatus } from "../../hooks/school/account"
+import { useCanWrite, useIsOffline, useSyncedAt } from "../../hooks/school/account"
+import { useNow } from "../../hooks/school/calendar"
 import { useRouter } from "../../hooks/ui/useRouter"
 import { themedStyles } from "../../hooks/ui/useTheme"
 import { useWords } from "../../hooks/ui/useWords"
@@ -14,14 +15,19 @@ export const IsBesideList = createContext(false)
 
 /** Says when the screen shows saved data only: offline, or signed out. */
 export function StatusStrip(): ReactElement | null {
+	const isSigningIn = useRoute().name === "SignInAgain"
+	const isSignedIn = useCanWrite()
+	const isOffline = useIsOffline()
+	if ((isSignedIn && !isOffline) || isSigningIn || use(IsBesideList)) return null
+	return <Strip isSignedIn={isSignedIn} />
+}
+
+function Strip({ isSignedIn }: { isSignedIn: boolean }): ReactElement {
 	const { t, format } = useWords()
 	const styles = useStyles()
 	const navigation = useRouter()
-	const isSigningIn = useRoute().name === "SignInAgain"
-	const isSignedIn = useCanWrite()
-	const { isOffline, syncedAt, today } = useSyncStatus()
-	if ((isSignedIn && !isOffline) || isSigningIn || use(IsBesideList)) return null
-
+	const syncedAt = useSyncedAt()
+	const { today } = useNow()
 	const offline =
 		syncedAt === undefined
 			? t("status.nothingSaved")

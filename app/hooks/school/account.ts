@@ -1,14 +1,14 @@
-import { devicesSchema, okSchema, schoolDate, type Device, type User } from "@school-diary/core"
+import { devicesSchema, okSchema, type Device, type User } from "@school-diary/core"
 import { useStore } from "zustand"
 import { viewIn } from "../../services/sync/viewCache"
 import { engineOf, type Account } from "../../stores/session"
-import { useAccount, useEngine, useIsOffline } from "../engine/useEngine"
+import { useAccount, useEngine } from "../engine/useEngine"
 import { useRemoteQuery } from "../engine/useRemoteQuery"
 import type { Query } from "../ui/query"
 import { useAction, type Action } from "../ui/useAction"
 
 export { OwnReads } from "../engine/OwnReads"
-export { ShownAccount, useAccount, useCanWrite } from "../engine/useEngine"
+export { ShownAccount, useAccount, useCanWrite, useIsOffline } from "../engine/useEngine"
 
 export function useUserOf({ user }: Account): User {
 	return useStore(engineOf(user.id).cache.views.store, (views) => viewIn(views, "me")) ?? user
@@ -30,10 +30,8 @@ export function useDevices(): Query<Device[]> & { revoke: Action<[deviceId: stri
 	return { ...query, data: thisOneFirst, revoke }
 }
 
-export function useSyncStatus(): { isOffline: boolean; syncedAt: number | undefined; today: string } {
-	const engine = useEngine()
-	const syncedAt = useStore(engine.times.store, (times) => times.syncedAt)
-	return { isOffline: useIsOffline(), syncedAt, today: schoolDate(engine.now()) }
+export function useSyncedAt(): number | undefined {
+	return useStore(useEngine().times.store, (times) => times.syncedAt)
 }
 
 export function useSyncNow(): Action<[]> {
