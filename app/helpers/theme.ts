@@ -22,3 +22,12 @@ export const TARGET = 44
 export const TWO_PANE_WIDTH = 700
 /** A column of content is no wider than this. */
 export const COLUMN_WIDTH = 720
+
+/** Makes something of each value of a scale or palette, under the same names. */
+export function mapValues<Name extends string, From, To>(
+	scale: Record<Name, From>,
+	make: (value: From) => To,
+): Record<Name, To> {
+	const made = Object.entries<From>(scale).map(([name, value]) => [name, make(value)])
+	return Object.fromEntries(made) as Record<Name, To>
+}

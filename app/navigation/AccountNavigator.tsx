@@ -5,7 +5,7 @@ import {
 	type Theme,
 } from "@react-navigation/native"
 import { createNativeStackNavigator } from "@react-navigation/native-stack"
-import { memo, use, useEffect, useMemo, useState, type ReactElement } from "react"
+import { use, useEffect, useState, type ReactElement } from "react"
 import { containCrash } from "../components/shell/Boundaries"
 import { destinationOf } from "../helpers/news"
 import { ShownAccount } from "../hooks/school/account"
@@ -48,8 +48,7 @@ const Stack = createNativeStackNavigator<AppRoutes>()
 function useNavigationTheme(): Theme {
 	const { brand, canvas, panel, ink, hairline } = usePalette()
 	const dark = use(Scheme) === "dark"
-	return useMemo(
-		() => ({
+	return ({
 			...DefaultTheme,
 			dark,
 			colors: {
@@ -60,13 +59,11 @@ function useNavigationTheme(): Theme {
 				border: hairline,
 				notification: brand,
 			},
-		}),
-		[brand, canvas, dark, hairline, ink, panel],
-	)
+})
 }
 
 /** All the screens of one account. */
-export const AccountNavigator = memo(function AccountNavigator({
+export function AccountNavigator({
 	account,
 }: {
 	account: Account
@@ -137,4 +134,4 @@ export const AccountNavigator = memo(function AccountNavigator({
 			</NavigationContainer>
 		</ShownAccount>
 	)
-})
+}

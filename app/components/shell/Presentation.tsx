@@ -1,7 +1,7 @@
 import type { Locale } from "@school-diary/core"
 import { StatusBar } from "expo-status-bar"
 import { setBackgroundColorAsync } from "expo-system-ui"
-import { useEffect, useMemo, type ReactElement, type ReactNode } from "react"
+import { useEffect, type ReactElement, type ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 import { useColorScheme } from "react-native"
 import { FORMATS } from "../../helpers/format"
@@ -21,7 +21,7 @@ export function Presentation({ children }: { children: ReactNode }): ReactElemen
 
 	const { t, i18n } = useTranslation()
 	const language = i18n.language as Locale
-	const words = useMemo(() => ({ t, language, format: FORMATS[language] }), [language, t])
+	const words = { t, language, format: FORMATS[language] }
 
 	return (
 		<Scheme value={scheme}>

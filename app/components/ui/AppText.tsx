@@ -1,7 +1,7 @@
 import type { ReactElement } from "react"
-import { Text, type TextProps } from "react-native"
+import { StyleSheet, Text, type TextProps } from "react-native"
 import type { ColorName, TEXT_SIZES } from "../../helpers/theme"
-import { useFont, usePalette } from "../../hooks/ui/useTheme"
+import { useFont, useInks } from "../../hooks/ui/useTheme"
 import { unbroken } from "./unbroken"
 
 interface AppTextProps extends TextProps {
@@ -21,18 +21,14 @@ export function AppText({
 	...rest
 }: AppTextProps): ReactElement {
 	const font = useFont(size, bold)
+	const ink = useInks()[color]
 	// What can be copied stays exactly as it was written.
 	const mayWrapNames = typeof children === "string" && !rest.selectable && rest.numberOfLines === undefined
 	return (
 		<Text
 			allowFontScaling={false}
 			{...rest}
-			style={[
-				font,
-				{ color: usePalette()[color], flexShrink: 1 },
-				centered && { textAlign: "center" },
-				style,
-			]}
+			style={[styles.text, font, ink, centered && styles.centered, style]}
 		>
 			{mayWrapNames ? unbroken(children) : children}
 		</Text>
@@ -43,3 +39,8 @@ export function AppText({
 export function Hint(props: AppTextProps): ReactElement {
 	return <AppText size="small" color="inkSoft" {...props} />
 }
+
+const styles = StyleSheet.create({
+	text: { flexShrink: 1 },
+	centered: { textAlign: "center" },
+})

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react"
 import { StyleSheet } from "react-native"
 import { RADIUS, SPACE, TONES, type Tone } from "../../helpers/theme"
-import { usePalette } from "../../hooks/ui/useTheme"
+import { useGrounds } from "../../hooks/ui/useTheme"
 import { AppText } from "./AppText"
 import { Row } from "./Flex"
 import { Icon, type IconName } from "./Icon"
@@ -20,7 +20,7 @@ interface BadgeProps extends BadgeLook {
 export function Badge({ label, tone, icon, isSlim }: BadgeProps): ReactElement {
 	const { ink, wash } = TONES[tone]
 	return (
-		<Row gap="hair" style={[styles.badge, isSlim && styles.slim, { backgroundColor: usePalette()[wash] }]}>
+		<Row gap="hair" style={[styles.badge, isSlim && styles.slim, useGrounds()[wash]]}>
 			{icon && <Icon name={icon} size={isSlim ? 12 : 16} color={ink} />}
 			<AppText size="badge" bold color={ink}>
 				{label}

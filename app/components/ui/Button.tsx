@@ -1,7 +1,7 @@
 import type { ReactElement } from "react"
 import { ActivityIndicator, StyleSheet } from "react-native"
 import { RADIUS, SPACE } from "../../helpers/theme"
-import { usePalette } from "../../hooks/ui/useTheme"
+import { useGrounds, usePalette } from "../../hooks/ui/useTheme"
 import { AppText } from "./AppText"
 import { Icon, type IconName } from "./Icon"
 import { Tappable } from "./Tappable"
@@ -34,6 +34,7 @@ export function Button({
 	grow,
 }: ButtonProps): ReactElement {
 	const palette = usePalette()
+	const grounds = useGrounds()
 	const { ground, ink } = LOOKS[disabled ? "off" : look]
 	return (
 		<Tappable
@@ -41,7 +42,7 @@ export function Button({
 			disabled={disabled}
 			aria-label={label}
 			aria-busy={isBusy}
-			style={[styles.button, ground && { backgroundColor: palette[ground] }, grow && styles.grow]}
+			style={[styles.button, ground && grounds[ground], grow && styles.grow]}
 		>
 			{isBusy ? (
 				<ActivityIndicator color={palette[ink]} aria-hidden />

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react"
 import { StyleSheet, View, type ViewProps } from "react-native"
-import { SPACE } from "../../helpers/theme"
+import { mapValues, SPACE } from "../../helpers/theme"
 
 interface FlexProps extends ViewProps {
 	gap?: keyof typeof SPACE
@@ -9,12 +9,14 @@ interface FlexProps extends ViewProps {
 }
 
 export function Column({ gap, fill, style, ...rest }: FlexProps): ReactElement {
-	return <View {...rest} style={[gap && { gap: SPACE[gap] }, fill && styles.fill, style]} />
+	return <View {...rest} style={[gap && gaps[gap], fill && styles.fill, style]} />
 }
 
-export function Row({ gap = "tight", wrap, style, ...rest }: FlexProps & { wrap?: boolean }): ReactElement {
-	return <Column {...rest} gap={gap} style={[styles.row, wrap && styles.wrap, style]} />
+export function Row({ gap = "tight", fill, wrap, style, ...rest }: FlexProps & { wrap?: boolean }): ReactElement {
+	return <View {...rest} style={[styles.row, gaps[gap], fill && styles.fill, wrap && styles.wrap, style]} />
 }
+
+const gaps = StyleSheet.create(mapValues(SPACE, (gap) => ({ gap })))
 
 const styles = StyleSheet.create({
 	fill: { flex: 1, minWidth: 0 },

@@ -2,7 +2,7 @@ import { formatAverage } from "@school-diary/core"
 import type { ReactElement } from "react"
 import { View } from "react-native"
 import { RADIUS, SPACE, toneOfGrade, TONES } from "../../helpers/theme"
-import { themedStyles, usePalette } from "../../hooks/ui/useTheme"
+import { themedStyles, useGrounds } from "../../hooks/ui/useTheme"
 import { useWords } from "../../hooks/ui/useWords"
 import { AppText } from "./AppText"
 
@@ -25,7 +25,7 @@ export function GradeChip({ value, isAverage, isNew, inFull }: GradeChipProps): 
 			accessible
 			role="img"
 			aria-label={`${meaning} ${shown}`}
-			style={[styles.chip, { backgroundColor: usePalette()[wash] }]}
+			style={[styles.chip, useGrounds()[wash]]}
 		>
 			<AppText size="section" bold centered color={ink}>
 				{shown}

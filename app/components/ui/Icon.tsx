@@ -1,7 +1,8 @@
 import Ionicons from "@expo/vector-icons/Ionicons"
 import type { ReactElement } from "react"
+import { StyleSheet, Text } from "react-native"
 import type { ColorName } from "../../helpers/theme"
-import { usePalette } from "../../hooks/ui/useTheme"
+import { useInks } from "../../hooks/ui/useTheme"
 
 export type IconName = keyof typeof Ionicons.glyphMap
 
@@ -11,6 +12,15 @@ interface IconProps {
 	color?: ColorName
 }
 
+/** The app loads the font as it starts. The library's own component would look for it again for each icon. */
 export function Icon({ name, size = 24, color = "brand" }: IconProps): ReactElement {
-	return <Ionicons name={name} size={size} color={usePalette()[color]} aria-hidden />
+	return (
+		<Text aria-hidden allowFontScaling={false} style={[styles.icon, useInks()[color], { fontSize: size }]}>
+			{String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
+		</Text>
+	)
 }
+
+const styles = StyleSheet.create({
+	icon: { fontFamily: Ionicons.getFontFamily(), userSelect: "none" },
+})

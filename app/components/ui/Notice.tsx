@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from "react"
 import { StyleSheet } from "react-native"
 import { wordFailure } from "../../helpers/failures"
 import { RADIUS, SPACE, TONES, type Tone } from "../../helpers/theme"
-import { usePalette } from "../../hooks/ui/useTheme"
+import { useGrounds } from "../../hooks/ui/useTheme"
 import { useWords } from "../../hooks/ui/useWords"
 import { Announced } from "./Announced"
 import { AppText } from "./AppText"
@@ -20,7 +20,7 @@ export function Notice({ tone, text, children }: NoticeProps): ReactElement {
 			gap="tight"
 			role="alert"
 			text={text}
-			style={[styles.notice, { backgroundColor: usePalette()[wash] }]}
+			style={[styles.notice, useGrounds()[wash]]}
 		>
 			<AppText size="small" bold color={ink}>
 				{text}

@@ -5,7 +5,9 @@ const ON_ONE_LINE = { whiteSpace: "nowrap" } as const
 
 /** A style leaves the text as it is, for the browser's search and for copying. */
 export function unbroken(text: string): ReactNode {
-	return splitAtClassNames(text).map((part, index) =>
+	const parts = splitAtClassNames(text)
+	if (parts.length === 1) return text
+	return parts.map((part, index) =>
 		index % 2 === 0 ? (
 			part
 		) : (

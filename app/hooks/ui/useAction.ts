@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useRef, useState } from "react"
+import { useEffect, useRef, useState } from "react"
 import { shallow } from "zustand/shallow"
 import { logUnlessExpected } from "../../services/phone/errorLog"
 import { toFailure, type Failure } from "../../services/sync/failure"
@@ -15,14 +15,19 @@ export interface Action<Input extends unknown[]> {
 
 export type Asked = readonly (string | number | boolean | undefined)[]
 
+type Progress = Pick<Action<[]>, "isBusy" | "failure">
+
+function withoutFailure(last: Progress): Progress {
+	return last.failure ? { ...last, failure: undefined } : last
+}
+
 /** Its failure goes when the cause does: by itself, or by a change in `asked`, the values that the work sends. */
 export function useAction<Input extends unknown[]>(
 	work: (...input: Input) => Promise<unknown>,
 	asked: Asked = [],
 ): Action<Input> {
 	const isRunning = useRef(false)
-	const [state, setState] = useState<Omit<Action<Input>, "run" | "forget">>({
-		isBusy: false,
+	const [state, setState] = useState<Progress>({		isBusy: false,
 		failure: undefined,
 	})
 
@@ -41,15 +46,11 @@ export function useAction<Input extends unknown[]>(
 		setState({ isBusy: false, failure })
 	}
 
-	const forget = useCallback(
-		() => setState((last) => (last.failure ? { ...last, failure: undefined } : last)),
-		[],
-	)
 	const [lastAsked, setLastAsked] = useState(asked)
 	if (!shallow(asked, lastAsked)) {
 		setLastAsked(asked)
-		forget()
+		setState(withoutFailure)
 	}
-	useEffect(() => state.failure && onCausePassed(state.failure, forget), [forget, state.failure])
-	return { ...state, forget, run: (...input) => void run(...input) }
+	useEffect(() => state.failure && onCausePassed(state.failure, () => setState(withoutFailure)), [state.failure])
+	return { ...state, forget: () => setState(withoutFailure), run: (...input) => void run(...input) }
 }

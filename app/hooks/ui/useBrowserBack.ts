@@ -1,4 +1,4 @@
-import { use, useEffect, useEffectEvent, useLayoutEffect, useRef } from "react"
+import { use, useEffect, useEffectEvent } from "react"
 import { addBackLayer, matchHistory } from "../../services/phone/browserHistory"
 import { IsUnderLock } from "./useVisibility"
 
@@ -8,12 +8,7 @@ import { IsUnderLock } from "./useVisibility"
  */
 export function useBrowserBack(goBack: () => void, depth: () => number = () => 1): () => void {
 	const isLocked = use(IsUnderLock)
-	// In a memoised component, React 19.2 leaves an effect event with the values of its first render.
-	const isLockedNow = useRef(isLocked)
-	useLayoutEffect(() => {
-		isLockedNow.current = isLocked
-	}, [isLocked])
-	const onBack = useEffectEvent(() => isLockedNow.current || goBack())
+	const onBack = useEffectEvent(() => isLocked || goBack())
 	const depthNow = useEffectEvent(depth)
 	useEffect(() => addBackLayer({ depth: () => depthNow(), goBack: () => onBack() }), [])
 	return matchHistory

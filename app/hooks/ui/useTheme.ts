@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, type TextStyle } from "react-native"
 import {
 	FONT,
 	LINE_HEIGHT,
+	mapValues,
 	NARROW_WIDTH,
 	PALETTES,
 	TEXT_SIZES,
@@ -31,17 +32,34 @@ export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
 	}
 }
 
+/** Text of each colour. On the web a sheet's style is a ready class, and costs far less than one made while drawing. */
+export const useInks = themedStyles((palette) => mapValues(palette, (color) => ({ color })))
+
+/** A background of each colour. */
+export const useGrounds = themedStyles((palette) =>
+	mapValues(palette, (backgroundColor) => ({ backgroundColor })),
+)
+
+type Font = Required<Pick<TextStyle, "fontFamily" | "fontSize" | "lineHeight">>
+type Fonts = Record<keyof typeof TEXT_SIZES, Record<keyof typeof FONT, Font>>
+
+const fontsByZoom = new Map<number, Fonts>()
+
+function fontsAt(zoom: number): Fonts {
+	const fonts =
+		fontsByZoom.get(zoom) ??
+		mapValues(TEXT_SIZES, (size) => {
+			const fontSize = size * zoom
+			const lineHeight = Math.round(fontSize * LINE_HEIGHT)
+			return StyleSheet.create(mapValues(FONT, (fontFamily) => ({ fontFamily, fontSize, lineHeight })))
+		})
+	fontsByZoom.set(zoom, fonts)
+	return fonts
+}
+
 /** A font at the user's text size. The phone's own is part of it, so draw it with `allowFontScaling` off. */
-export function useFont(
-	size: keyof typeof TEXT_SIZES,
-	isBold: boolean = false,
-): Required<Pick<TextStyle, "fontFamily" | "fontSize" | "lineHeight">> {
-	const fontSize = TEXT_SIZES[size] * use(TextScale)
-	return {
-		fontFamily: isBold ? FONT.bold : FONT.regular,
-		fontSize,
-		lineHeight: Math.round(fontSize * LINE_HEIGHT),
-	}
+export function useFont(size: keyof typeof TEXT_SIZES, isBold: boolean = false): Font {
+	return fontsAt(use(TextScale))[size][isBold ? "bold" : "regular"]
 }
 
 /** How much larger text is drawn than its nominal size, by the app's setting and the phone's together. */

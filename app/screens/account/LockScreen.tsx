@@ -1,4 +1,5 @@
-import { useCallback, useEffect, useState, type ReactElement } from "react"
+import type { TFunction } from "i18next"
+import { useEffect, useState, type ReactElement } from "react"
 import { PasscodeCheck } from "../../components/account/PasscodeCheck"
 import { WelcomePage } from "../../components/account/WelcomePage"
 import { Hint } from "../../components/ui/AppText"
@@ -10,21 +11,22 @@ import { changePasscode, unlock, useLock } from "../../stores/lock"
 import { useSession } from "../../stores/session"
 import { signOutEveryAccount } from "../../stores/signIn"
 
+/** Nothing waits for the prompt, so the passcode works even if it never answers. */
+async function promptBiometrics(t: TFunction): Promise<void> {
+	if (!(await checkBiometrics(t("passcode.unlock"), t("passcode.usePasscode")))) return
+	unlock()
+	await changePasscode({ wrongTries: 0 })
+}
+
 export function LockScreen(): ReactElement {
 	const { t } = useWords()
 	const usesBiometrics = useLock((state) => state.passcode?.biometricEnabled)
 	const isShared = useSession((session) => session.accounts.length > 1)
 	const [hasForgotten, setForgotten] = useState(false)
 
-	// Nothing waits for the prompt, so the passcode works even if it never answers.
-	const promptBiometrics = useCallback(async () => {
-		if (!(await checkBiometrics(t("passcode.unlock"), t("passcode.usePasscode")))) return
-		unlock()
-		await changePasscode({ wrongTries: 0 })
-	}, [t])
 	useEffect(() => {
-		if (usesBiometrics) void promptBiometrics()
-	}, [promptBiometrics, usesBiometrics])
+		if (usesBiometrics) void promptBiometrics(t)
+	}, [t, usesBiometrics])
 
 	return (
 		<WelcomePage>
@@ -35,7 +37,7 @@ export function LockScreen(): ReactElement {
 					look="soft"
 					icon="finger-print"
 					label={t("passcode.biometrics")}
-					onPress={() => void promptBiometrics()}
+					onPress={() => void promptBiometrics(t)}
 				/>
 			)}
 			<Button look="bare" label={t("passcode.forgot")} onPress={() => setForgotten(!hasForgotten)} />
