@@ -3,7 +3,6 @@ import { Nunito_700Bold } from "@expo-google-fonts/nunito/700Bold"
 import Ionicons from "@expo/vector-icons/Ionicons"
 import { useFonts } from "expo-font"
 import { useEffect, type ReactElement } from "react"
-import { GestureHandlerRootView } from "react-native-gesture-handler"
 import { SafeAreaProvider } from "react-native-safe-area-context"
 import useSWRImmutable from "swr/immutable"
 import { WelcomePage } from "./components/account/WelcomePage"
@@ -60,19 +59,17 @@ export function App(): ReactElement {
 	// Unsent work goes out even if nothing below can be drawn.
 	useEffect(() => void startUp().catch(logUnlessExpected), [])
 	return (
-		<GestureHandlerRootView>
-			<SafeAreaProvider>
-				{/* The inner boundary has the user's theme. The outer one holds if the theme itself breaks. */}
-				<AppBoundary>
-					<Presentation>
-						<AppBoundary>
-							<OwnReads>
-								<Launch />
-							</OwnReads>
-						</AppBoundary>
-					</Presentation>
-				</AppBoundary>
-			</SafeAreaProvider>
-		</GestureHandlerRootView>
+		<SafeAreaProvider>
+			{/* The inner boundary has the user's theme. The outer one holds if the theme itself breaks. */}
+			<AppBoundary>
+				<Presentation>
+					<AppBoundary>
+						<OwnReads>
+							<Launch />
+						</OwnReads>
+					</AppBoundary>
+				</Presentation>
+			</AppBoundary>
+		</SafeAreaProvider>
 	)
 }

@@ -6,17 +6,21 @@ import {
 } from "@react-navigation/native"
 import { createNativeStackNavigator } from "@react-navigation/native-stack"
 import { use, useEffect, useState, type ReactElement } from "react"
+import { GestureHandlerRootView } from "react-native-gesture-handler"
 import { containCrash } from "../components/shell/Boundaries"
 import { destinationOf } from "../helpers/news"
 import { ShownAccount } from "../hooks/school/account"
 import { useBrowserBack } from "../hooks/ui/useBrowserBack"
 import { Scheme, usePalette } from "../hooks/ui/useTheme"
 import { useWords } from "../hooks/ui/useWords"
+import {
+	AddAccountScreen,
+	ChangePasscodeScreen,
+	SignInAgainScreen,
+} from "../screens/account/CredentialScreens"
 import { DevicesScreen } from "../screens/account/DevicesScreen"
 import { ErrorLogScreen } from "../screens/account/ErrorLogScreen"
-import { ChangePasscodeScreen } from "../screens/account/PasscodeScreens"
 import { SettingsScreen } from "../screens/account/SettingsScreen"
-import { AddAccountScreen, SignInAgainScreen } from "../screens/account/SignInScreens"
 import { BoardPostScreen, BoardScreen } from "../screens/shared/BoardScreens"
 import { FeedScreen } from "../screens/shared/FeedScreen"
 import { ThreadScreen } from "../screens/shared/ThreadScreen"
@@ -48,26 +52,58 @@ const Stack = createNativeStackNavigator<AppRoutes>()
 function useNavigationTheme(): Theme {
 	const { brand, canvas, panel, ink, hairline } = usePalette()
 	const dark = use(Scheme) === "dark"
-	return ({
-			...DefaultTheme,
-			dark,
-			colors: {
-				primary: brand,
-				background: canvas,
-				card: panel,
-				text: ink,
-				border: hairline,
-				notification: brand,
-			},
-})
+	return {
+		...DefaultTheme,
+		dark,
+		colors: {
+			primary: brand,
+			background: canvas,
+			card: panel,
+			text: ink,
+			border: hairline,
+			notification: brand,
+		},
+	}
+}
+
+function AccountStack(): ReactElement {
+	return (
+		<Stack.Navigator screenLayout={containCrash} screenOptions={{ headerShown: false }}>
+			<Stack.Screen name="Tabs" component={RoleTabs} />
+			<Stack.Screen name="Lesson">{({ route }) => <LessonScreen {...route.params} />}</Stack.Screen>
+			<Stack.Screen name="Homework" component={HomeworkScreen} />
+			<Stack.Screen name="Tuition">{({ route }) => <TuitionScreen {...route.params} />}</Stack.Screen>
+			<Stack.Screen name="Log">{({ route }) => <LogScreen {...route.params} />}</Stack.Screen>
+			<Stack.Screen name="Journals" component={JournalsScreen} />
+			<Stack.Screen name="AddLesson">{({ route }) => <AddLessonScreen {...route.params} />}</Stack.Screen>
+			<Stack.Screen name="Topics">{({ route }) => <TopicsScreen {...route.params} />}</Stack.Screen>
+			<Stack.Screen name="ClassFinals">{({ route }) => <ClassFinalsScreen {...route.params} />}</Stack.Screen>
+			<Stack.Screen name="MyClass">{({ route }) => <MyClassScreen {...route.params} />}</Stack.Screen>
+			<Stack.Screen name="AnnouncementEditor">
+				{({ route }) => <AnnouncementEditorScreen {...route.params} />}
+			</Stack.Screen>
+			<Stack.Screen name="Gradebook">{({ route }) => <GradebookScreen {...route.params} />}</Stack.Screen>
+			<Stack.Screen name="Student">{({ route }) => <StudentScreen {...route.params} />}</Stack.Screen>
+			<Stack.Screen name="NewThread">{({ route }) => <NewThreadScreen {...route.params} />}</Stack.Screen>
+			<Stack.Screen name="WriteToHomeroom" component={WriteToHomeroomScreen} />
+			<Stack.Screen name="Thread">{({ route }) => <ThreadScreen {...route.params} />}</Stack.Screen>
+			<Stack.Screen name="Feed" component={FeedScreen} />
+			<Stack.Screen name="News" component={NewsScreen} />
+			<Stack.Screen name="Board" component={BoardScreen} />
+			<Stack.Screen name="Announcement">{({ route }) => <BoardPostScreen {...route.params} />}</Stack.Screen>
+			<Stack.Screen name="Unsent" component={UnsentScreen} />
+			<Stack.Screen name="Settings" component={SettingsScreen} />
+			<Stack.Screen name="Devices" component={DevicesScreen} />
+			<Stack.Screen name="ErrorLog" component={ErrorLogScreen} />
+			<Stack.Screen name="ChangePasscode" component={ChangePasscodeScreen} />
+			<Stack.Screen name="AddAccount" component={AddAccountScreen} />
+			<Stack.Screen name="SignInAgain" component={SignInAgainScreen} />
+		</Stack.Navigator>
+	)
 }
 
 /** All the screens of one account. */
-export function AccountNavigator({
-	account,
-}: {
-	account: Account
-}): ReactElement {
+export function AccountNavigator({ account }: { account: Account }): ReactElement {
 	const { t } = useWords()
 	const navigation = useNavigationContainerRef<AppRoutes>()
 	const [isReady, setReady] = useState(false)
@@ -96,41 +132,9 @@ export function AccountNavigator({
 				onStateChange={onStateChange}
 				documentTitle={{ formatter: () => t("app.name") }}
 			>
-				<Stack.Navigator screenLayout={containCrash} screenOptions={{ headerShown: false }}>
-					<Stack.Screen name="Tabs" component={RoleTabs} />
-					<Stack.Screen name="Lesson">{({ route }) => <LessonScreen {...route.params} />}</Stack.Screen>
-					<Stack.Screen name="Homework" component={HomeworkScreen} />
-					<Stack.Screen name="Tuition">{({ route }) => <TuitionScreen {...route.params} />}</Stack.Screen>
-					<Stack.Screen name="Log">{({ route }) => <LogScreen {...route.params} />}</Stack.Screen>
-					<Stack.Screen name="Journals" component={JournalsScreen} />
-					<Stack.Screen name="AddLesson">{({ route }) => <AddLessonScreen {...route.params} />}</Stack.Screen>
-					<Stack.Screen name="Topics">{({ route }) => <TopicsScreen {...route.params} />}</Stack.Screen>
-					<Stack.Screen name="ClassFinals">
-						{({ route }) => <ClassFinalsScreen {...route.params} />}
-					</Stack.Screen>
-					<Stack.Screen name="MyClass">{({ route }) => <MyClassScreen {...route.params} />}</Stack.Screen>
-					<Stack.Screen name="AnnouncementEditor">
-						{({ route }) => <AnnouncementEditorScreen {...route.params} />}
-					</Stack.Screen>
-					<Stack.Screen name="Gradebook">{({ route }) => <GradebookScreen {...route.params} />}</Stack.Screen>
-					<Stack.Screen name="Student">{({ route }) => <StudentScreen {...route.params} />}</Stack.Screen>
-					<Stack.Screen name="NewThread">{({ route }) => <NewThreadScreen {...route.params} />}</Stack.Screen>
-					<Stack.Screen name="WriteToHomeroom" component={WriteToHomeroomScreen} />
-					<Stack.Screen name="Thread">{({ route }) => <ThreadScreen {...route.params} />}</Stack.Screen>
-					<Stack.Screen name="Feed" component={FeedScreen} />
-					<Stack.Screen name="News" component={NewsScreen} />
-					<Stack.Screen name="Board" component={BoardScreen} />
-					<Stack.Screen name="Announcement">
-						{({ route }) => <BoardPostScreen {...route.params} />}
-					</Stack.Screen>
-					<Stack.Screen name="Unsent" component={UnsentScreen} />
-					<Stack.Screen name="Settings" component={SettingsScreen} />
-					<Stack.Screen name="Devices" component={DevicesScreen} />
-					<Stack.Screen name="ErrorLog" component={ErrorLogScreen} />
-					<Stack.Screen name="ChangePasscode" component={ChangePasscodeScreen} />
-					<Stack.Screen name="AddAccount" component={AddAccountScreen} />
-					<Stack.Screen name="SignInAgain" component={SignInAgainScreen} />
-				</Stack.Navigator>
+				<GestureHandlerRootView>
+					<AccountStack />
+				</GestureHandlerRootView>
 			</NavigationContainer>
 		</ShownAccount>
 	)

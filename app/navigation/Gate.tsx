@@ -1,13 +1,14 @@
 import { useState, type ReactElement } from "react"
 import { SafeAreaView } from "react-native-safe-area-context"
+import { LoadingOrError } from "../components/ui/Blank"
 import { OwnReads } from "../hooks/school/account"
 import { themedStyles } from "../hooks/ui/useTheme"
-import { FirstPasscodeScreen } from "../screens/account/PasscodeScreens"
+import { FirstPasscodeScreen } from "../screens/account/FirstPasscodeScreen"
 import { RevokedScreen, SignInScreen } from "../screens/account/SignInScreens"
 import { lock, useLock } from "../stores/lock"
 import { currentAccount, useSession, type Account } from "../stores/session"
-import { AccountNavigator } from "./AccountNavigator"
 import { SwitcherCover, UnderLock } from "./Covers"
+import { useAccountScreens } from "./useAccountScreens"
 
 /** Decides what stands in front: Sign-in, the choice of a passcode, the lock, or an account's screens. */
 export function Gate(): ReactElement {
@@ -15,6 +16,7 @@ export function Gate(): ReactElement {
 	const account = useSession(currentAccount)
 	const hasPasscode = useLock((state) => state.passcode !== null)
 	const [readOnly, setReadOnly] = useState<Account>()
+	const screens = useAccountScreens()
 
 	function readSavedData(): void {
 		lock()
@@ -29,7 +31,11 @@ export function Gate(): ReactElement {
 		return (
 			<UnderLock>
 				<OwnReads key={account.user.id}>
-					<AccountNavigator account={account} />
+					{screens.data ? (
+						<screens.data.AccountNavigator account={account} />
+					) : (
+						<LoadingOrError query={screens} />
+					)}
 				</OwnReads>
 			</UnderLock>
 		)

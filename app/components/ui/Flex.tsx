@@ -12,7 +12,13 @@ export function Column({ gap, fill, style, ...rest }: FlexProps): ReactElement {
 	return <View {...rest} style={[gap && gaps[gap], fill && styles.fill, style]} />
 }
 
-export function Row({ gap = "tight", fill, wrap, style, ...rest }: FlexProps & { wrap?: boolean }): ReactElement {
+export function Row({
+	gap = "tight",
+	fill,
+	wrap,
+	style,
+	...rest
+}: FlexProps & { wrap?: boolean }): ReactElement {
 	return <View {...rest} style={[styles.row, gaps[gap], fill && styles.fill, wrap && styles.wrap, style]} />
 }
 

@@ -21,12 +21,7 @@ export function GradeChip({ value, isAverage, isNew, inFull }: GradeChipProps): 
 	const shown = inFull ?? (isAverage || value === null ? formatAverage(value) : String(value))
 	const meaning = isAverage ? t("grades.average") : t(isNew ? "grades.newGrade" : "grades.grade")
 	return (
-		<View
-			accessible
-			role="img"
-			aria-label={`${meaning} ${shown}`}
-			style={[styles.chip, useGrounds()[wash]]}
-		>
+		<View accessible role="img" aria-label={`${meaning} ${shown}`} style={[styles.chip, useGrounds()[wash]]}>
 			<AppText size="section" bold centered color={ink}>
 				{shown}
 			</AppText>

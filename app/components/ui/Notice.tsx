@@ -16,12 +16,7 @@ interface NoticeProps {
 export function Notice({ tone, text, children }: NoticeProps): ReactElement {
 	const { ink, wash } = TONES[tone]
 	return (
-		<Announced
-			gap="tight"
-			role="alert"
-			text={text}
-			style={[styles.notice, useGrounds()[wash]]}
-		>
+		<Announced gap="tight" role="alert" text={text} style={[styles.notice, useGrounds()[wash]]}>
 			<AppText size="small" bold color={ink}>
 				{text}
 			</AppText>

@@ -27,9 +27,7 @@ export function useAction<Input extends unknown[]>(
 	asked: Asked = [],
 ): Action<Input> {
 	const isRunning = useRef(false)
-	const [state, setState] = useState<Progress>({		isBusy: false,
-		failure: undefined,
-	})
+	const [state, setState] = useState<Progress>({ isBusy: false, failure: undefined })
 
 	async function run(...input: Input): Promise<void> {
 		if (isRunning.current) return
@@ -51,6 +49,9 @@ export function useAction<Input extends unknown[]>(
 		setLastAsked(asked)
 		setState(withoutFailure)
 	}
-	useEffect(() => state.failure && onCausePassed(state.failure, () => setState(withoutFailure)), [state.failure])
+	useEffect(
+		() => state.failure && onCausePassed(state.failure, () => setState(withoutFailure)),
+		[state.failure],
+	)
 	return { ...state, forget: () => setState(withoutFailure), run: (...input) => void run(...input) }
 }

@@ -3,20 +3,16 @@ import { LanguageChoices } from "../../components/account/LanguageChoices"
 import { SchoolName } from "../../components/account/SchoolName"
 import { SignInForm } from "../../components/account/SignInForm"
 import { WelcomePage } from "../../components/account/WelcomePage"
-import { DetailHeader } from "../../components/shell/Headers"
 import { WithInstallOffer } from "../../components/shell/InstallHint"
-import { Screen } from "../../components/shell/Screen"
 import { AppText, Hint } from "../../components/ui/AppText"
 import { Button } from "../../components/ui/Button"
 import { Notice } from "../../components/ui/Notice"
 import { briefName } from "../../helpers/format"
-import { useUser, useUserOf } from "../../hooks/school/account"
+import { useUserOf } from "../../hooks/school/account"
 import { useUnsentCountOf } from "../../hooks/school/unsent"
-import { useRouter } from "../../hooks/ui/useRouter"
 import { useWords } from "../../hooks/ui/useWords"
 import { changeSession, useSession, type Account } from "../../stores/session"
 import { isPhoneGivenUp } from "../../stores/signIn"
-import { BehindPasscode } from "./PasscodeScreens"
 
 export function SignInScreen(): ReactElement {
 	const { t } = useWords()
@@ -67,25 +63,5 @@ export function RevokedScreen({
 			<Button look="soft" label={t("signIn.readSaved")} onPress={onReadSaved} />
 			{isPhoneGivenUp(accounts) && <Hint centered>{t("signIn.someoneElse")}</Hint>}
 		</WelcomePage>
-	)
-}
-
-export function SignInAgainScreen(): ReactElement {
-	const { t } = useWords()
-	const navigation = useRouter()
-	return (
-		<Screen header={<DetailHeader title={t("signIn.again")} />}>
-			<SignInForm knownUsername={useUser().username} onDone={() => navigation.goBack()} />
-		</Screen>
-	)
-}
-
-export function AddAccountScreen(): ReactElement {
-	const { t } = useWords()
-	const navigation = useRouter()
-	return (
-		<BehindPasscode title={t("children.add")}>
-			<SignInForm hasShownPasscode onDone={() => navigation.goBack()} />
-		</BehindPasscode>
 	)
 }
