@@ -1,5 +1,13 @@
 import { expect } from "vitest"
+import { syncPage } from "../plumbing/sync/page"
+import { SYNC_WIRING } from "../wiring/api/views"
 import { syncAll } from "./actions"
+
+/** What a first sync must give, read from the tables alone: nothing that the server remembers is used. */
+export function freshViews(school, viewer, since?: string) {
+	const { views, more, cursor } = syncPage(school, SYNC_WIRING, SYNC_WIRING.contextOf(school, viewer), since)
+	return more ? { ...views, ...freshViews(school, viewer, cursor) } : views
+}
 
 /** Views as text, which compares many times faster than objects do. */
 export function textsOf(views: object) {

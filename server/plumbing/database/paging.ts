@@ -1,11 +1,13 @@
 import { sql, type Placeholder } from "drizzle-orm"
 
+/** A `limit` that is written into the SQL, because SQLite compiles a statement again each time that one is bound. */
+export function fixedLimit(rows: number): Placeholder {
+	return sql.raw(String(rows)) as unknown as Placeholder
+}
+
 export const PAGE_SIZE = 30
-/**
- * The `limit` of a page's query: the row past the page shows that there are more. It is written into the SQL,
- * because SQLite compiles a statement again each time that its limit is bound.
- */
-export const PAGE_PROBE = sql.raw(String(PAGE_SIZE + 1)) as unknown as Placeholder
+/** The `limit` of a page's query: the row past the page shows that there are more. */
+export const PAGE_PROBE: Placeholder = fixedLimit(PAGE_SIZE + 1)
 /** The `before` of a first page. */
 export const NEWEST = Number.MAX_SAFE_INTEGER
 

@@ -1,4 +1,5 @@
 import Sqlite from "better-sqlite3"
+import { atNextLull } from "./lull"
 import type { Db } from "./open"
 
 /** Runs `job` all or nothing, and resolves once its changes are on disk. The job must not await. */
@@ -11,6 +12,8 @@ interface Waiting {
 }
 
 const LOCK_RETRY_MS = 20
+/** The longest that a job waits while others keep arriving to join it. */
+const GATHER_MS = 20
 
 /**
  * Jobs that arrive together share one transaction, and so one sync to disk; each has its own savepoint.
@@ -54,6 +57,6 @@ export function createWriter(db: Db, onCommit: () => void): Write {
 				const result = job()
 				return () => resolve(result)
 			}
-			if (queue.push({ run, reject }) === 1) setImmediate(flush)
+			if (queue.push({ run, reject }) === 1) atNextLull(() => queue.length, GATHER_MS, flush)
 		})
 }

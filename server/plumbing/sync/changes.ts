@@ -1,5 +1,6 @@
 import { viewKey, type ViewKind } from "@school-diary/core"
-import { and, eq, gt, max, not, sql } from "drizzle-orm"
+import { and, getTableColumns, gt, max, not, sql } from "drizzle-orm"
+import { flatRows } from "../database/flatRows"
 import type { Db } from "../database/open"
 import { prepared } from "../database/prepared"
 import { ABOUT_GRADES, changes } from "./tables"
@@ -29,8 +30,11 @@ const latest = prepared((db) =>
 		.from(changes)
 		.prepare(),
 )
-const inScope = prepared((db) => {
-	const isNew = and(eq(changes.scope, sql.placeholder("scope")), gt(changes.seq, sql.placeholder("seq")))
+const inScopes = prepared((db) => {
+	const isNew = and(
+		sql`${changes.scope} in (select value from json_each(${sql.placeholder("scopes")}))`,
+		gt(changes.seq, sql.placeholder("seq")),
+	)
 	const keys = db.select({ key: changes.key })
 	return keys
 		.from(changes)
@@ -39,12 +43,15 @@ const inScope = prepared((db) => {
 		.prepare()
 })
 const anywhere = prepared((db) =>
-	db
-		.select()
-		.from(changes)
-		.where(gt(changes.seq, sql.placeholder("seq")))
-		.orderBy(changes.seq)
-		.prepare(),
+	flatRows(
+		getTableColumns(changes),
+		db
+			.select()
+			.from(changes)
+			.where(gt(changes.seq, sql.placeholder("seq")))
+			.orderBy(changes.seq)
+			.prepare(),
+	),
 )
 
 /**
@@ -82,14 +89,12 @@ export function latestSeq(db: Db): number {
 
 export function keysChangedSince(db: Db, scopes: readonly Scope[], seq: number): Set<string> {
 	return new Set(
-		scopes.flatMap((scope) =>
-			inScope(db)
-				.all({ scope, seq })
-				.map((row) => row.key),
-		),
+		inScopes(db)
+			.all({ scopes: JSON.stringify(scopes), seq })
+			.map((row) => row.key),
 	)
 }
 
 export function changesSince(db: Db, seq: number): (typeof changes.$inferSelect)[] {
-	return anywhere(db).all({ seq })
+	return anywhere(db)({ seq })
 }

@@ -1,8 +1,9 @@
-import { SOCKET_UNAUTHORIZED, type SocketEvent } from "@school-diary/core"
+import { schoolDate, SOCKET_UNAUTHORIZED, type SocketEvent } from "@school-diary/core"
 import type { WebSocket } from "ws"
 import type { School } from "../context"
 import { Refusal } from "../http/refusal"
 import { changesSince, EVERYTHING, latestSeq } from "./changes"
+import { inSnapshot } from "./memo"
 import type { SyncWiring } from "./source"
 
 interface Listener {
@@ -44,6 +45,11 @@ export class Hub {
 	}
 
 	broadcastChanges(): void {
+		const { db, clock } = this.school
+		inSnapshot({ db, today: schoolDate(clock()) }, () => this.tellListeners())
+	}
+
+	private tellListeners(): void {
 		const news = new Map<Listener, string[]>()
 		for (const { scope, key, seq } of changesSince(this.school.db, this.seq)) {
 			this.seq = seq

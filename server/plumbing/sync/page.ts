@@ -8,7 +8,7 @@ import {
 	type ViewRequest,
 } from "@school-diary/core"
 import { z } from "zod"
-import type { School, Viewer } from "../context"
+import type { School } from "../context"
 import { readEpoch } from "../database/epoch"
 import { latestSeq } from "./changes"
 import { decodeCursor, encodeCursor } from "./cursor"
@@ -44,13 +44,13 @@ function viewsAfter(sources: ViewSources, views: ViewName[], key: string | undef
 export function syncPage(
 	school: School,
 	wiring: SyncWiring,
-	viewer: Viewer,
+	context: ReadContext,
 	since: string | undefined,
 ): SyncPage {
-	const context = wiring.contextOf(school, viewer)
 	const { epoch, base, paging } = decodeCursor(since, readEpoch(school.db).epoch)
-	const target = paging?.target ?? { seq: latestSeq(school.db), date: context.today }
-	const plan = planSync(school, wiring, context, base)
+	const latest = { seq: latestSeq(school.db), date: context.today }
+	const target = paging?.target ?? latest
+	const plan = planSync(school, wiring, context, base, latest)
 
 	const remaining = viewsAfter(wiring.sources, plan.send, paging?.after)
 	const page = remaining.slice(0, VIEWS_PER_PAGE)

@@ -1,5 +1,13 @@
 import { crc32 } from "node:zlib"
-import { DAY, momentOf, splitViewKey, viewKey, type SyncPage, type ViewKind } from "@school-diary/core"
+import {
+	DAY,
+	groupBy,
+	momentOf,
+	splitViewKey,
+	viewKey,
+	type SyncPage,
+	type ViewKind,
+} from "@school-diary/core"
 import type { School } from "../context"
 import { EVERYTHING, keysChangedSince } from "./changes"
 import type { SyncPoint } from "./cursor"
@@ -18,14 +26,33 @@ export interface SyncPlan extends Pick<SyncPage, "gone" | "keep"> {
 /** Each view is sent again once in this many days, changed or not, so a missed `touch` mends itself. */
 const REFRESH_DAYS = 7
 
-function keptViews(sources: ViewSources, context: ReadContext, kinds?: ReadonlySet<unknown>): ViewName[] {
-	return (Object.keys(sources) as ViewKind[]).flatMap((kind) => {
-		const { access, classes, kept } = sources[kind]
-		if (kinds?.has(kind) === false || (access !== "account" && access !== context.viewer.role)) return []
-		const keys = kept?.(context) ?? [""]
-		const ids = classes?.(context).flatMap((id) => keys.map((key) => (key ? `${id}/${key}` : id))) ?? keys
-		return ids.toSorted().map((id) => ({ kind, id, key: viewKey(kind, id) }))
-	})
+function keptIds(sources: ViewSources, context: ReadContext, kind: ViewKind): string[] {
+	const { access, classes, kept } = sources[kind]
+	if (access !== "account" && access !== context.viewer.role) return []
+	const keys = kept?.(context) ?? [""]
+	return classes?.(context).flatMap((id) => keys.map((key) => (key ? `${id}/${key}` : id))) ?? keys
+}
+
+function named(kind: ViewKind, ids: string[]): ViewName[] {
+	return ids.toSorted().map((id) => ({ kind, id, key: viewKey(kind, id) }))
+}
+
+function keptViews(sources: ViewSources, context: ReadContext): ViewName[] {
+	return (Object.keys(sources) as ViewKind[]).flatMap((kind) => named(kind, keptIds(sources, context, kind)))
+}
+
+function keptAmong(sources: ViewSources, context: ReadContext, keys: ReadonlySet<string>): ViewName[] {
+	const byKind = groupBy(
+		[...keys].flatMap((key) => splitViewKey(key) ?? []),
+		({ kind }) => kind,
+	)
+	return (Object.keys(sources) as ViewKind[])
+		.filter((kind) => byKind.has(kind))
+		.flatMap((kind) => {
+			const ids = new Set(byKind.get(kind)?.map(({ id }) => id))
+			const kept = keptIds(sources, context, kind)
+			return named(kind, ids.has(EVERYTHING) ? kept : kept.filter((id) => ids.has(id)))
+		})
 }
 
 function isDaily(sources: ViewSources, context: ReadContext, { kind, id }: ViewName): boolean {
@@ -44,7 +71,9 @@ export function planSync(
 	wiring: SyncWiring,
 	context: ReadContext,
 	base: SyncPoint | null,
+	latest: SyncPoint,
 ): SyncPlan {
+	if (base?.seq === latest.seq && base.date === latest.date) return { send: [], gone: [], keep: null }
 	const { sources } = wiring
 	const changed = base
 		? keysChangedSince(school.db, wiring.scopesOf(context), base.seq)
@@ -68,11 +97,7 @@ export function planSync(
 				hadItsTurn(view.key, base.date, context.today),
 		)
 	}
-	const send = keptViews(
-		sources,
-		context,
-		new Set([...changed].map((key) => splitViewKey(key)?.kind)),
-	).filter(hasChanged)
+	const send = keptAmong(sources, context, changed)
 	const sent = new Set(send.map((view) => view.key))
 	return { send, gone: [...changed].filter((key) => !sent.has(key) && !key.endsWith(EVERYTHING)), keep: null }
 }

@@ -10,6 +10,8 @@ import {
 import type { School } from "../context"
 import type { Api } from "../http/api"
 import { Refusal } from "../http/refusal"
+import { createLine } from "./line"
+import { inSnapshot } from "./memo"
 import { syncPage } from "./page"
 import type { SyncWiring } from "./source"
 
@@ -34,9 +36,11 @@ function viewRoute<Kind extends ViewKind>(api: Api, school: School, wiring: Sync
 		({ viewer, params, query }) => {
 			const context = wiring.contextOf(school, viewer)
 			const request = Object.assign({ id: "" }, query, params) as ViewRequest<Kind>
-			if (classes) requireClass(classes(context), request.id)
-			const view = read(context, request)
-			return fuller?.read(context, request, view) ?? view
+			return inSnapshot(context, () => {
+				if (classes) requireClass(classes(context), request.id)
+				const view = read(context, request)
+				return fuller?.read(context, request, view) ?? view
+			})
 		},
 	)
 }
@@ -45,8 +49,8 @@ function viewRoute<Kind extends ViewKind>(api: Api, school: School, wiring: Sync
 export function syncRoutes(api: Api, school: School, wiring: SyncWiring): void {
 	for (const kind of Object.keys(wiring.sources) as ViewKind[]) viewRoute(api, school, wiring, kind)
 
-	// One snapshot for the whole page, even while an import commits.
-	const readPage = school.db.$client.transaction(syncPage)
+	// Saves go first, so that one sync brings them all.
+	const turn = createLine()
 	api.get(
 		"/sync",
 		{
@@ -57,6 +61,10 @@ export function syncRoutes(api: Api, school: School, wiring: SyncWiring): void {
 				response: { 200: syncPageSchema },
 			},
 		},
-		(request) => readPage(school, wiring, request.viewer, request.query.since),
+		async ({ viewer, query }) => {
+			await turn()
+			const context = wiring.contextOf(school, viewer)
+			return inSnapshot(context, () => syncPage(school, wiring, context, query.since))
+		},
 	)
 }

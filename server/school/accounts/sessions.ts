@@ -2,6 +2,7 @@ import { hash, randomBytes, randomUUID } from "node:crypto"
 import { DAY, MINUTE, schoolDate } from "@school-diary/core"
 import { eq, sql } from "drizzle-orm"
 import type { School, Viewer } from "../../plumbing/context"
+import { flatRows } from "../../plumbing/database/flatRows"
 import { placeholders, prepared } from "../../plumbing/database/prepared"
 import { Refusal } from "../../plumbing/http/refusal"
 import { users } from "../users/tables"
@@ -17,21 +18,25 @@ export const TOKEN_LIFE = 120 * DAY
 /** "Last seen" is this coarse so that reads do not each cost a write. */
 const SEEN_STEP = 10 * MINUTE
 
+const SESSION = {
+	no: users.no,
+	id: users.id,
+	role: users.role,
+	activeUntil: users.activeUntil,
+	deviceId: devices.id,
+	lastSeenAt: devices.lastSeenAt,
+	revoked: devices.revoked,
+}
 const byToken = prepared((db) =>
-	db
-		.select({
-			no: users.no,
-			id: users.id,
-			role: users.role,
-			activeUntil: users.activeUntil,
-			deviceId: devices.id,
-			lastSeenAt: devices.lastSeenAt,
-			revoked: devices.revoked,
-		})
-		.from(devices)
-		.innerJoin(users, eq(users.id, devices.userId))
-		.where(eq(devices.tokenHash, sql.placeholder("tokenHash")))
-		.prepare(),
+	flatRows(
+		SESSION,
+		db
+			.select(SESSION)
+			.from(devices)
+			.innerJoin(users, eq(users.id, devices.userId))
+			.where(eq(devices.tokenHash, sql.placeholder("tokenHash")))
+			.prepare(),
+	),
 )
 const markSeen = prepared((db) =>
 	db
@@ -73,7 +78,7 @@ export function hasLeft({ activeUntil }: { activeUntil: string | null }, now: nu
 /** The account that a token stands for, or a 401 that says why it no longer does. */
 export function authenticate(school: School, token: string): Viewer {
 	const now = school.clock()
-	const found = byToken(school.db).get({ tokenHash: hashToken(token) })
+	const [found] = byToken(school.db)({ tokenHash: hashToken(token) })
 	// A restore forgets the tokens issued since the backup; their phones keep their data and sign in again.
 	if (!found) throw new Refusal(401, "expired", "Sign in to continue.")
 	if (found.revoked || hasLeft(found, now)) {

@@ -3,6 +3,7 @@ import { eq, getTableColumns, sql } from "drizzle-orm"
 import { flatRows } from "../../plumbing/database/flatRows"
 import type { Db } from "../../plumbing/database/open"
 import { prepared } from "../../plumbing/database/prepared"
+import { remembered } from "../../plumbing/sync/memo"
 import { users } from "../users/tables"
 import { findUser, fullTitle } from "../users/users"
 import { classGroups, enrolments } from "./tables"
@@ -41,9 +42,12 @@ const byClass = prepared((db) =>
 )
 
 /** A student's stays in classes, earliest first. */
-export function staysOf(db: Db, studentId: string): Stay[] {
-	return byStudent(db).all({ studentId })
-}
+export const staysOf: (db: Db, studentId: string) => Stay[] = remembered({
+	max: 5000,
+	key: (studentId) => studentId,
+	until: (studentId) => [[`user:${studentId}`]],
+	read: (db, studentId: string) => byStudent(db).all({ studentId }),
+})
 
 /** The last stay begun by `date` or, for a student yet to join, the first to come. */
 export function stayOn(db: Db, studentId: string, date: string): Stay | undefined {

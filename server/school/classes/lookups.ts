@@ -2,6 +2,7 @@ import { eq, notInArray, sql } from "drizzle-orm"
 import { alias } from "drizzle-orm/sqlite-core"
 import type { Db } from "../../plumbing/database/open"
 import { prepared } from "../../plumbing/database/prepared"
+import { rememberedList } from "../../plumbing/sync/memo"
 import { found } from "../../plumbing/http/refusal"
 import { classGroups, mergedSubjects, subjects } from "./tables"
 
@@ -39,6 +40,14 @@ const allMerges = prepared((db) => {
 		.innerJoin(into, eq(into.id, mergedSubjects.intoId))
 		.prepare()
 })
+const successorNos = rememberedList(
+	(db) =>
+		new Map(
+			allMerges(db)
+				.all()
+				.map(({ no, intoNo }) => [no, intoNo]),
+		),
+)
 
 export function findClass(db: Db, id: string): ClassRow {
 	return found(classById(db).get({ id }), "class")
@@ -52,9 +61,7 @@ export function findSubject(db: Db, id: string): SubjectRow {
 	return found(subjectById(db).get({ id }), "subject")
 }
 
-export function listSubjects(db: Db): SubjectRow[] {
-	return allSubjects(db).all()
-}
+export const listSubjects: (db: Db) => SubjectRow[] = rememberedList((db) => allSubjects(db).all())
 
 /** A subject's id, and then those of the subjects that were merged into it. */
 export function idsOfSubject(db: Db, id: string): string[] {
@@ -77,10 +84,6 @@ export function currentSubjectId(db: Db, id: string): string {
 
 /** Gives the `no` of the subject that an entry's grade counts for. */
 export function currentSubjectNos(db: Db): (entry: { subjectNo: number }) => number {
-	const successors = new Map(
-		allMerges(db)
-			.all()
-			.map(({ no, intoNo }) => [no, intoNo]),
-	)
+	const successors = successorNos(db)
 	return ({ subjectNo }) => successors.get(subjectNo) ?? subjectNo
 }

@@ -1,5 +1,6 @@
 import { TERMS, type FinalGrade, type Finals, type Ranking } from "@school-diary/core"
 import { and, eq, sql } from "drizzle-orm"
+import { flatRows } from "../../plumbing/database/flatRows"
 import type { Db } from "../../plumbing/database/open"
 import { prepared } from "../../plumbing/database/prepared"
 import type { ReadContext } from "../../plumbing/sync/source"
@@ -8,24 +9,30 @@ import { subjects } from "../classes/tables"
 import { classStandings } from "./standings"
 import { finals } from "./tables"
 
+const FINAL = {
+	id: finals.id,
+	studentId: finals.studentId,
+	subjectId: finals.subjectId,
+	subjectName: subjects.name,
+	term: finals.term,
+	grade: finals.grade,
+}
 const ofStudent = prepared((db) =>
-	db
-		.select({
-			id: finals.id,
-			studentId: finals.studentId,
-			subjectId: finals.subjectId,
-			subjectName: subjects.name,
-			term: finals.term,
-			grade: finals.grade,
-		})
-		.from(finals)
-		.innerJoin(subjects, eq(subjects.id, finals.subjectId))
-		.where(and(eq(finals.studentId, sql.placeholder("studentId")), eq(finals.year, sql.placeholder("year"))))
-		.prepare(),
+	flatRows(
+		FINAL,
+		db
+			.select(FINAL)
+			.from(finals)
+			.innerJoin(subjects, eq(subjects.id, finals.subjectId))
+			.where(
+				and(eq(finals.studentId, sql.placeholder("studentId")), eq(finals.year, sql.placeholder("year"))),
+			)
+			.prepare(),
+	),
 )
 
 export function finalGradesOf(db: Db, studentId: string, year: number): FinalGrade[] {
-	return ofStudent(db).all({ studentId, year })
+	return ofStudent(db)({ studentId, year })
 }
 
 /** The years before `year` in which the student was in a class, earliest first. */

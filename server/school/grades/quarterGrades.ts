@@ -4,6 +4,7 @@ import type { Viewer } from "../../plumbing/context"
 import { flatRows } from "../../plumbing/database/flatRows"
 import type { Db } from "../../plumbing/database/open"
 import { prepared } from "../../plumbing/database/prepared"
+import { remembered } from "../../plumbing/sync/memo"
 import { staysOf } from "../classes/enrolments"
 import { currentSubjectNos, listSubjects } from "../classes/lookups"
 import { timetableSlots } from "../classes/tables"
@@ -47,6 +48,15 @@ const subjectsOfClass = prepared((db) =>
 		.orderBy(timetableSlots.from)
 		.prepare(),
 )
+const subjectsUpTo = remembered<
+	[string, string],
+	{ from: string; group: string | null; subjectId: string }[]
+>({
+	max: 500,
+	key: (classGroupId, end) => classGroupId + end,
+	until: (classGroupId) => [[`class:${classGroupId}`]],
+	read: (db, classGroupId: string, end: string) => subjectsOfClass(db).all({ classGroupId, end }),
+})
 
 /** The subjects on the student's timetable at any time in the quarter. */
 export function studiedSubjectIds(
@@ -59,7 +69,7 @@ export function studiedSubjectIds(
 	)
 	return new Set(
 		stays.flatMap(({ classGroupId, groups }) => {
-			const slots = subjectsOfClass(db).all({ classGroupId, end })
+			const slots = subjectsUpTo(db, classGroupId, end)
 			const firstInForce = slots.findLast((slot) => slot.from <= start)?.from ?? start
 			return slots
 				.filter((slot) => slot.from >= firstInForce && (slot.group === null || groups.includes(slot.group)))

@@ -1,15 +1,18 @@
 import {
 	addTotals,
+	quarterId,
 	rankStudents,
 	rosterOf,
 	type GradeTotal,
+	type QuarterSpan,
 	type Standing,
 	type Term,
 } from "@school-diary/core"
 import { count, sql } from "drizzle-orm"
+import { flatRows } from "../../plumbing/database/flatRows"
 import type { Db } from "../../plumbing/database/open"
 import { prepared } from "../../plumbing/database/prepared"
-import { ChangeMemo } from "../../plumbing/sync/memo"
+import { remembered } from "../../plumbing/sync/memo"
 import { listQuarters } from "../classes/calendar"
 import { membersOf, type ClassMember } from "../classes/enrolments"
 import { currentSubjectNos, findClass } from "../classes/lookups"
@@ -25,28 +28,37 @@ export interface TermStandings {
 	students: { member: ClassMember; standing: Standing | null }[]
 }
 
-const totalsInSpan = prepared((db) =>
-	db
-		.select({ subjectNo: entries.subjectNo, sum: sql<number>`sum(${entries.grade})`, count: count() })
-		.from(entries)
-		.where(GRADES_OF_STUDENT)
-		.groupBy(entries.subjectNo)
-		.prepare(),
-)
-// One grade makes thirty families ask for their rank at once.
-const memo = prepared((db) => new ChangeMemo<TermStandings[]>(db, 200))
+type TotalRow = GradeTotal & { subjectNo: number }
 
-function sumOfTotals(all: [subjectNo: number, total: GradeTotal][]): SubjectTotals {
+const TOTAL = { subjectNo: entries.subjectNo, sum: sql<number>`sum(${entries.grade})`, count: count() }
+const totalsInSpan = prepared((db) =>
+	flatRows(
+		TOTAL,
+		db.select(TOTAL).from(entries).where(GRADES_OF_STUDENT).groupBy(entries.subjectNo).prepare(),
+	),
+)
+// A save changes one quarter of a few students, so the rest of the class is not added up again.
+const totalsInQuarter = remembered<[ClassMember, QuarterSpan], TotalRow[]>({
+	max: 8000,
+	key: ({ studentNo }, { start }) => start + studentNo,
+	until: ({ studentId }, quarter) => [[`user:${studentId}`, "grades", quarterId(quarter)]],
+	read: (db, { studentNo }: ClassMember, quarter: QuarterSpan) =>
+		totalsInSpan(db)(gradesOf(studentNo, quarter)),
+})
+
+function sumBySubject(lists: TotalRow[][], subjectNoOf: (row: TotalRow) => number): SubjectTotals {
 	const sums: SubjectTotals = new Map()
-	for (const [subjectNo, total] of all)
-		sums.set(subjectNo, addTotals(total, sums.get(subjectNo) ?? { sum: 0, count: 0 }))
+	for (const rows of lists) {
+		for (const row of rows) {
+			const subjectNo = subjectNoOf(row)
+			sums.set(subjectNo, addTotals(row, sums.get(subjectNo) ?? { sum: 0, count: 0 }))
+		}
+	}
 	return sums
 }
 
 export function subjectTotals(db: Db, studentNo: number, span: Span): SubjectTotals {
-	const subjectNoOf = currentSubjectNos(db)
-	const rows = totalsInSpan(db).all(gradesOf(studentNo, span))
-	return sumOfTotals(rows.map((row) => [subjectNoOf(row), row]))
+	return sumBySubject([totalsInSpan(db)(gradesOf(studentNo, span))], currentSubjectNos(db))
 }
 
 function computeStandings(db: Db, classGroupId: string, today: string): TermStandings[] {
@@ -55,23 +67,15 @@ function computeStandings(db: Db, classGroupId: string, today: string): TermStan
 	const begun = ofYear.filter((quarter) => quarter.start <= today)
 	if (begun.length === 0) return []
 	const members = membersOf(db, classGroupId)
+	const subjectNoOf = currentSubjectNos(db)
 	const totals = new Map(
-		members.map(({ studentNo }) => [
-			studentNo,
-			begun.map((quarter) => subjectTotals(db, studentNo, quarter)),
-		]),
+		members.map((member) => [member, begun.map((quarter) => totalsInQuarter(db, member, quarter))]),
 	)
 
-	function rank(
-		term: Term,
-		end: string,
-		counted: (byQuarter: SubjectTotals[]) => SubjectTotals[],
-	): TermStandings {
+	function rank(term: Term, end: string, counted: (byQuarter: TotalRow[][]) => TotalRow[][]): TermStandings {
 		const roster = rosterOf(members, { date: end < today ? end : today, group: null })
 		const standings = rankStudents(
-			roster.map(({ studentNo }) => [
-				...sumOfTotals(counted(totals.get(studentNo) ?? []).flatMap((ofQuarter) => [...ofQuarter])).values(),
-			]),
+			roster.map((member) => [...sumBySubject(counted(totals.get(member) ?? []), subjectNoOf).values()]),
 		)
 		return { term, students: roster.map((member, index) => ({ member, standing: standings[index] ?? null })) }
 	}
@@ -83,8 +87,9 @@ function computeStandings(db: Db, classGroupId: string, today: string): TermStan
 }
 
 /** A class's ranking for each quarter begun, and for the year. */
-export function classStandings(db: Db, classGroupId: string, today: string): TermStandings[] {
-	return memo(db).get(`${classGroupId} ${today}`, ["school", `staff:${classGroupId}`], () =>
-		computeStandings(db, classGroupId, today),
-	)
-}
+export const classStandings: (db: Db, classGroupId: string, today: string) => TermStandings[] = remembered({
+	max: 300,
+	key: (classGroupId, today) => classGroupId + today,
+	until: (classGroupId) => [[`staff:${classGroupId}`, "classFinals"]],
+	read: computeStandings,
+})

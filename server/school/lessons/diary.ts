@@ -5,13 +5,16 @@ import type { Viewer } from "../../plumbing/context"
 import { flatRows } from "../../plumbing/database/flatRows"
 import type { Db } from "../../plumbing/database/open"
 import { prepared } from "../../plumbing/database/prepared"
+import { remembered } from "../../plumbing/sync/memo"
 import { stayOn, type Stay } from "../classes/enrolments"
 import { classGroups, subjects } from "../classes/tables"
 import { users } from "../users/tables"
 import { CATCH_UP_DAYS } from "./joining"
+import { offRosterDaysOf } from "./offRoster"
 import { entries, lessons } from "./tables"
 
-type LessonQuery = (values: Record<string, unknown> & { studentNo: number | null }) => Lesson[]
+type NumberedLesson = Lesson & { no: number }
+type LessonQuery = (values: Record<string, unknown>) => NumberedLesson[]
 
 const plannedSubjects = alias(subjects, "planned_subjects")
 const plannedTeachers = alias(users, "planned_teachers")
@@ -31,6 +34,7 @@ export const NAMED_LESSON = {
 }
 const LESSON = {
 	...NAMED_LESSON,
+	no: lessons.no,
 	start: lessons.start,
 	end: lessons.end,
 	room: lessons.room,
@@ -43,6 +47,9 @@ const LESSON = {
 	plannedSubject: plannedSubjects.name,
 	plannedTeacher: plannedTeachers.displayName,
 	plannedRoom: lessons.plannedRoom,
+}
+const MARK = {
+	lessonNo: entries.lessonNo,
 	attendance: entries.attendance,
 	grade: entries.grade,
 	comment: entries.comment,
@@ -57,26 +64,16 @@ function lessonQuery(db: Db, which: SQL | undefined): LessonQuery {
 		.innerJoin(users, eq(users.id, lessons.teacherId))
 		.leftJoin(plannedSubjects, eq(plannedSubjects.id, lessons.plannedSubjectId))
 		.leftJoin(plannedTeachers, eq(plannedTeachers.id, lessons.plannedTeacherId))
-		.leftJoin(
-			entries,
-			and(eq(entries.lessonNo, lessons.no), eq(entries.studentNo, sql.placeholder("studentNo"))),
-		)
 		.where(which)
 		.orderBy(lessons.start, lessons.no)
 		.prepare()
 	const rows = flatRows(LESSON, query)
 	return (values) =>
 		rows(values).map((row) => {
-			const {
-				plannedSubject: subjectName,
-				plannedTeacher: teacherName,
-				plannedRoom: room,
-				attendance,
-				grade,
-				comment,
-			} = row
+			const { plannedSubject: subjectName, plannedTeacher: teacherName, plannedRoom: room } = row
 			const isSubstitution = subjectName !== null && teacherName !== null && room !== null
 			return {
+				no: row.no,
 				id: row.id,
 				classGroupId: row.classGroupId,
 				className: row.className,
@@ -98,7 +95,7 @@ function lessonQuery(db: Db, which: SQL | undefined): LessonQuery {
 				cancelled: row.cancelledAt !== null,
 				isSubstitution,
 				planned: isSubstitution ? { subjectName, teacherName, room } : null,
-				entry: attendance === null ? null : { attendance, grade, comment },
+				entry: null,
 			}
 		})
 }
@@ -129,37 +126,69 @@ const offRoster = prepared((db) =>
 		)`,
 	),
 )
+const marksOfStudent = prepared((db) =>
+	flatRows(
+		MARK,
+		db
+			.select(MARK)
+			.from(entries)
+			.where(
+				and(
+					sql`${entries.lessonNo} in (select value from json_each(${sql.placeholder("lessonNos")}))`,
+					eq(entries.studentNo, sql.placeholder("studentNo")),
+				),
+			)
+			.prepare(),
+	),
+)
 
 export function readLesson(db: Db, id: string): Lesson | undefined {
-	return withId(db)({ id, studentNo: null })[0]
+	return withId(db)({ id })[0]
 }
 
 /** The lessons of every group of a class on a date. */
-export function readClassDay(db: Db, classGroupId: string, date: string): Lesson[] {
-	return ofClass(db)({ id: classGroupId, date, studentNo: null })
-}
+export const readClassDay: (db: Db, classGroupId: string, date: string) => NumberedLesson[] = remembered({
+	// A quarter of fifty classes, in about 15 MB.
+	max: 3000,
+	key: (classGroupId, date) => classGroupId + date,
+	until: (classGroupId, date) => [[`class:${classGroupId}`, "day", date]],
+	read: (db, classGroupId: string, date: string) => ofClass(db)({ id: classGroupId, date }),
+})
 
 export function readTeacherDay(db: Db, teacherId: string, date: string): Lesson[] {
-	return ofTeacher(db)({ id: teacherId, date, studentNo: null })
+	return ofTeacher(db)({ id: teacherId, date })
 }
 
 /** The lessons before a stay whose homework is still to be handed in as it begins. */
 function readBeforeJoining(db: Db, stay: Stay): Lesson[] {
 	const span = { from: addDays(stay.from, -CATCH_UP_DAYS), until: addDays(stay.from, -1) }
-	const earlier = ofClassBetween(db)({ id: stay.classGroupId, ...span, studentNo: null })
+	const earlier = ofClassBetween(db)({ id: stay.classGroupId, ...span })
 		.filter((lesson) => attends({ ...stay, ...span }, lesson))
 		.map(asFamiliesSee)
 		.sort((one, other) => one.date.localeCompare(other.date))
 	return assignmentsIn(earlier).flatMap(({ set, due }) => (due ? [] : [set]))
 }
 
+function withOwnMarks(db: Db, studentNo: number, own: NumberedLesson[]): Lesson[] {
+	const logged = own.filter((lesson) => lesson.logVersion > 0).map((lesson) => lesson.no)
+	if (logged.length === 0) return own
+	const marks = marksOfStudent(db)({ studentNo, lessonNos: JSON.stringify(logged) })
+	return own.map((lesson) => ({
+		...lesson,
+		entry: marks.find((mark) => mark.lessonNo === lesson.no) ?? null,
+	}))
+}
+
 /** The viewer's own lessons on a date, in order of time. */
 export function readDay(db: Db, viewer: Pick<Viewer, "role" | "id" | "no">, date: string): Diary {
 	if (viewer.role === "teacher") return { lessons: readTeacherDay(db, viewer.id, date) }
 	const stay = stayOn(db, viewer.id, date)
-	const asked = { id: stay?.classGroupId, date, studentNo: viewer.no }
-	const enrolled = stay ? ofClass(db)(asked).filter((lesson) => attends(stay, lesson)) : []
-	const own = [...enrolled, ...offRoster(db)(asked)]
+	const enrolled = stay
+		? readClassDay(db, stay.classGroupId, date).filter((lesson) => attends(stay, lesson))
+		: []
+	const isOffRoster = offRosterDaysOf(db, viewer).some((day) => day.date === date)
+	const marked = isOffRoster ? offRoster(db)({ studentNo: viewer.no, date }) : []
+	const own = withOwnMarks(db, viewer.no, [...enrolled, ...marked])
 		.map(asFamiliesSee)
 		.sort((one, other) => Number(one.start > other.start) - Number(one.start < other.start))
 	const beforeJoining = stay?.from === date ? readBeforeJoining(db, stay) : []

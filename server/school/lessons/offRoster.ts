@@ -1,12 +1,16 @@
 import { addDays, attends, isOnRecord, quarterOn } from "@school-diary/core"
 import { and, eq, getTableColumns, gt, gte, sql } from "drizzle-orm"
+import type { Viewer } from "../../plumbing/context"
 import type { Db } from "../../plumbing/database/open"
 import { prepared } from "../../plumbing/database/prepared"
+import { remembered } from "../../plumbing/sync/memo"
 import { listQuarters } from "../classes/calendar"
 import type { Stay } from "../classes/enrolments"
 import type { LessonRow } from "./log"
 import { entries, lessons } from "./tables"
 import { touchGradebooks, touchLog } from "./touches"
+
+type Student = Pick<Viewer, "id" | "no">
 
 const MARKED = {
 	...getTableColumns(lessons),
@@ -44,6 +48,16 @@ const inClassSince = prepared((db) =>
 export function offRosterLessonsOf(db: Db, studentNo: number): LessonRow[] {
 	return offRoster(db).all({ studentNo })
 }
+
+/** The class and date of each of those lessons. */
+export const offRosterDaysOf: (db: Db, student: Student) => Pick<LessonRow, "classGroupId" | "date">[] =
+	remembered({
+		max: 5000,
+		key: ({ id }) => id,
+		until: ({ id }) => [[`user:${id}`, "day"]],
+		read: (db, { no }: Student) =>
+			offRosterLessonsOf(db, no).map(({ classGroupId, date }) => ({ classGroupId, date })),
+	})
 
 /** Touches the logs and gradebooks that name a student whom their class's list does not. */
 export function touchOffRoster(db: Db, studentNo: number): void {

@@ -1,6 +1,15 @@
-import { addDays, datesBetween, datesSoFar, logReplySchema, mondayOf, quarterOn } from "@school-diary/core"
+import {
+	addDays,
+	datesBetween,
+	datesSoFar,
+	logReplySchema,
+	mondayOf,
+	quarterOn,
+	type DateRange,
+} from "@school-diary/core"
 import { and, between, eq, gt, sql } from "drizzle-orm"
 import { prepared } from "../../plumbing/database/prepared"
+import { remembered } from "../../plumbing/sync/memo"
 import type { ReadContext, ViewSources } from "../../plumbing/sync/source"
 import { membersToldApart } from "../classes/enrolments"
 import { homeroomClassIds, taughtClassIds } from "../classes/teaching"
@@ -27,6 +36,12 @@ const loggedByTeacher = prepared((db) =>
 		.where(and(OF_TEACHER, gt(lessons.version, 0)))
 		.prepare(),
 )
+const keptDates = remembered<[DateRange], string[]>({
+	max: 4,
+	key: ({ from, until }) => from + until,
+	until: () => [],
+	read: (_db, { from, until }: DateRange) => datesBetween(from, until),
+})
 
 /** The classes whose students the viewer may list: those taught, and those met only as a substitute. */
 export function rosterReadableClassIds(context: ReadContext): string[] {
@@ -81,7 +96,7 @@ export const lessonSources: ViewSources<
 	day: {
 		summary: "The account's own lessons on a date",
 		access: "account",
-		kept: ({ range }) => datesBetween(range.from, range.until),
+		kept: ({ db, range }) => keptDates(db, range),
 		read: ({ db, viewer, today }, { date = today }) => readDay(db, viewer, date),
 	},
 	log: {

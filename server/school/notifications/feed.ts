@@ -5,26 +5,32 @@ import {
 	NOTIFICATION_TYPES,
 	toInstant,
 	type Feed,
+	type FeedItem,
 	type FeedQuery,
 } from "@school-diary/core"
 import { and, desc, eq, gte, lt, max, ne, sql, type SQL } from "drizzle-orm"
 import type { Db } from "../../plumbing/database/open"
-import { NEWEST, PAGE_PROBE, pageOf } from "../../plumbing/database/paging"
+import { fixedLimit, NEWEST, PAGE_PROBE, PAGE_SIZE, pageOf } from "../../plumbing/database/paging"
 import { prepared } from "../../plumbing/database/prepared"
 import type { Scope } from "../../plumbing/sync/changes"
-import { endOfStay, staysOf } from "../classes/enrolments"
+import { remembered } from "../../plumbing/sync/memo"
+import { endOfStay, staysOf, type Stay } from "../classes/enrolments"
 import { touchFeed } from "./notify"
 import { feedReadPositions, notifications } from "./tables"
 
 /** An audience, for as long as the user belonged to it. */
 interface Membership {
 	scope: Scope
-	groups: string[]
+	/** As JSON. */
+	groups: string
 	since: number
 	till: number
 }
 
-type FeedRows = (values: Record<string, unknown>) => (typeof notifications.$inferSelect)[]
+type Item = Omit<FeedItem, "userId" | "read">
+type FeedRows = (values: Record<string, unknown>) => Item[]
+
+const ALWAYS = { groups: "[]", since: 0, till: NEWEST }
 
 const OF_MEMBERSHIP = and(
 	eq(notifications.scope, sql.placeholder("scope")),
@@ -42,7 +48,15 @@ function feedRows(db: Db, ofType: SQL | undefined): FeedRows {
 		.orderBy(desc(notifications.no))
 		.limit(PAGE_PROBE)
 		.prepare()
-	return (values) => query.all(values)
+	return (values) =>
+		query.all(values).map(({ id, no, type, targetId, news, createdAt }) => ({
+			id,
+			seq: no,
+			type,
+			targetId,
+			news,
+			createdAt: toInstant(createdAt),
+		}))
 }
 
 const ofAnyType = prepared((db) => feedRows(db, undefined))
@@ -53,7 +67,7 @@ const numbersOnly = prepared((db) =>
 		.from(notifications)
 		.where(and(OF_MEMBERSHIP, ne(notifications.type, "message")))
 		.orderBy(desc(notifications.no))
-		.limit(sql.placeholder("limit"))
+		.limit(fixedLimit(FEED_COUNT_LIMIT))
 		.prepare(),
 )
 const messageItems = prepared((db) =>
@@ -72,14 +86,12 @@ const readPositionOf = prepared((db) =>
 		.prepare(),
 )
 
-function membershipsOf(db: Db, userId: string): Membership[] {
-	const always = { groups: [], since: 0, till: NEWEST }
+function sharedMemberships(stays: Stay[]): Membership[] {
 	return [
-		{ scope: "school", ...always },
-		{ scope: `user:${userId}`, ...always },
-		...staysOf(db, userId).map((stay): Membership => ({
+		{ scope: "school", ...ALWAYS },
+		...stays.map((stay): Membership => ({
 			scope: `class:${stay.classGroupId}`,
-			groups: stay.groups,
+			groups: JSON.stringify(stay.groups),
 			since: momentOf(stay.from),
 			till: endOfStay(stay),
 		})),
@@ -90,37 +102,73 @@ function readUpToOf(db: Db, userId: string): number {
 	return readPositionOf(db).get({ userId })?.readUpTo ?? 0
 }
 
-function numbersBefore(db: Db, memberships: object[], before: number, limit: number): number[] {
-	return memberships
-		.flatMap((membership) => numbersOnly(db).all({ ...membership, before, limit }))
-		.map(({ no }) => no)
-		.sort((one, other) => other - one)
-		.slice(0, limit)
+function newestFirst(items: Item[]): Item[] {
+	return items.sort((one, other) => other.seq - one.seq)
 }
 
-export function readFeed(db: Db, userId: string, { type, before = NEWEST }: FeedQuery): Feed {
+function itemsOf(db: Db, memberships: Membership[], { type, before = NEWEST }: FeedQuery): Item[] {
 	const query = type ? ofOneType(db) : ofAnyType(db)
-	const memberships = membershipsOf(db, userId).map((one) => ({ ...one, groups: JSON.stringify(one.groups) }))
-	const probed = memberships
-		.flatMap((membership) => query({ ...membership, type, before }))
-		.sort((one, other) => other.no - one.no)
-	const { rows, next } = pageOf(probed, (row) => row.no)
+	return newestFirst(memberships.flatMap((membership) => query({ ...membership, type, before }))).slice(
+		0,
+		PAGE_SIZE + 1,
+	)
+}
+
+function highest(numbers: number[], limit: number): number[] {
+	return numbers.sort((one, other) => other - one).slice(0, limit)
+}
+
+/** The `seq` of the latest items that a badge counts. */
+function countedOf(db: Db, memberships: Membership[]): number[] {
+	const rows = memberships.flatMap((membership) => numbersOnly(db).all({ ...membership, before: NEWEST }))
+	return highest(
+		rows.map(({ no }) => no),
+		FEED_COUNT_LIMIT,
+	)
+}
+
+/** Classmates with the same stays hear the same from the school and their classes. */
+const BY_STAYS = {
+	max: 1000,
+	key: (stays: Stay[], { type, before }: FeedQuery = {}): string =>
+		`${type} ${before} ${stays.map((stay) => `${stay.classGroupId}${stay.from}${stay.until}${JSON.stringify(stay.groups)}`).join()}`,
+	until: (stays: Stay[]): [Scope, "feed"][] => sharedMemberships(stays).map(({ scope }) => [scope, "feed"]),
+}
+const sharedItems = remembered<[Stay[], FeedQuery], Item[]>({
+	...BY_STAYS,
+	read: (db, stays, query) => itemsOf(db, sharedMemberships(stays), query),
+})
+const sharedCounted = remembered<[Stay[]], number[]>({
+	...BY_STAYS,
+	read: (db, stays) => countedOf(db, sharedMemberships(stays)),
+})
+
+export function readFeed(db: Db, userId: string, query: FeedQuery): Feed {
+	const stays = staysOf(db, userId)
+	const own: Membership[] = [{ scope: `user:${userId}`, ...ALWAYS }]
+	const { rows, next } = pageOf(
+		newestFirst([...sharedItems(db, stays, query), ...itemsOf(db, own, query)]),
+		(row) => row.seq,
+	)
 	const readUpTo = readUpToOf(db, userId)
-	const counted = rows.filter((row) => row.type !== "message").length
-	return {
-		notifications: rows.map((row) => ({
-			...row,
-			seq: row.no,
+	const feed: Feed = {
+		notifications: rows.map(({ id, seq, type, targetId, news, createdAt }) => ({
+			id,
+			seq,
 			userId,
-			createdAt: toInstant(row.createdAt),
-			read: row.no <= readUpTo,
+			type,
+			targetId,
+			news,
+			createdAt,
+			read: seq <= readUpTo,
 		})),
 		next,
 		readUpTo,
-		...(!type &&
-			before === NEWEST &&
-			next !== null && { earlier: numbersBefore(db, memberships, next, FEED_COUNT_LIMIT - counted) }),
 	}
+	if (query.type || query.before !== undefined || next === null) return feed
+	const earlier = [...sharedCounted(db, stays), ...countedOf(db, own)].filter((seq) => seq < next)
+	const counted = rows.filter((row) => row.type !== "message").length
+	return { ...feed, earlier: highest(earlier, FEED_COUNT_LIMIT - counted) }
 }
 
 /** The `seq` of the user's latest items about each thread, newest first. */

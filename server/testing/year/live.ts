@@ -1,10 +1,8 @@
 import { attends, groupBy, MINUTE, overlaps } from "@school-diary/core"
-import { syncPage } from "../../plumbing/sync/page"
-import { SYNC_WIRING } from "../../wiring/api/views"
 import { BellSchedule } from "../../school/classes/bells"
 import { membersOf } from "../../school/classes/enrolments"
 import { findClass } from "../../school/classes/lookups"
-import { textsOf } from "../phone"
+import { freshViews, textsOf } from "../phone"
 import { checkGradebooks } from "./gradebooks"
 import { checkExports, checkUnaltered, checkViews, checkWholeYear, storedGrades } from "./grades"
 import { gradeRecentLessons, typeSave } from "./saves"
@@ -17,8 +15,7 @@ const DRAWS = Object.entries(STEPS).flatMap(([kind, { weight }]) => Array(weight
 /** One phone of each account syncs after every step. The other misses most, and so meets several changes at once. */
 async function checkSync(year: Year) {
 	for (const person of year.present()) {
-		// The route's own function, which is far cheaper. So small a school fits in one page.
-		person.views = syncPage(year.world.school, SYNC_WIRING, person, undefined).views
+		person.views = freshViews(year.world.school, person)
 		const fresh = textsOf(person.views)
 		for (const phone of year.dice.chance(15) ? ["phone", "idlePhone"] : ["phone"]) {
 			await person[phone].sync()

@@ -1,10 +1,11 @@
 import { randomUUID } from "node:crypto"
 import { DAY } from "@school-diary/core"
 import { expect, test } from "vitest"
+import { authenticate } from "../../school/accounts/sessions"
 import { sendOfficeAnnouncement, sendOfficeMessage } from "../../school/office/mail"
 import { lessonsOn, loadFiles, logLesson, syncAll } from "../../testing/actions"
 import { sampleSchool } from "../../testing/eachTest"
-import { Phone, textsOf } from "../../testing/phone"
+import { freshViews, Phone, textsOf } from "../../testing/phone"
 import { SCHOOL_MORNING } from "../../testing/sampleSchool"
 
 test("a sync that finds nothing new is a few hundred bytes", async () => {
@@ -128,7 +129,8 @@ test("after every kind of change, each account's phone holds just what a fresh s
 		const haveChanged = []
 		for (const [username, phone] of phones) {
 			haveChanged.push(await phone.sync())
-			phone.expectToHold(textsOf((await syncAll(phone.client)).views), `${username} after ${name}`)
+			const fresh = freshViews(world.school, authenticate(world.school, phone.client.token))
+			phone.expectToHold(textsOf(fresh), `${username} after ${name}`)
 		}
 		expect(haveChanged, `whether each phone saw ${name}`).toContain(true)
 	}
@@ -154,4 +156,15 @@ test("a change that nothing touched reaches the phone within a week", async () =
 		views = { ...views, ...page.views }
 	}
 	expect(views).toMatchObject((await syncAll(student)).views)
+})
+
+test("a write that arrives behind a crowd of syncs is stored first, and they bring it", async () => {
+	const world = await sampleSchool()
+	const [student, teacher] = [await world.as("s0701"), await world.as("t.math")]
+	const [{ classGroupId }] = await lessonsOn(teacher)
+	const { cursor } = await syncAll(student)
+	const crowd = Array.from({ length: 100 }, () => syncAll(student, cursor))
+	await teacher.post("/announcements", { clientId: randomUUID(), classGroupId, title: "A", body: "B" })
+	const told = (await Promise.all(crowd)).filter(({ views }) => "announcements:" in views)
+	expect(told.length).toBeGreaterThan(75)
 })

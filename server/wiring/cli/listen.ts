@@ -14,6 +14,8 @@ const WEB_ROOT = fileURLToPath(new URL("./web", import.meta.url))
 /** The build bundles this module into the command itself. */
 export const PROGRAM: string = fileURLToPath(import.meta.url)
 const DRAIN_LIMIT = 5 * SECOND
+/** Connections not yet taken in. Past Node's 511, a phone's is dropped and tried again a second later. */
+const BACKLOG = 4096
 
 export function serverWithWebApp(school: School, data: string, rateLimit?: number): Api {
 	const office = { data, program: PROGRAM }
@@ -34,7 +36,7 @@ export async function listen(server: Api, school: School, { host, port }: Addres
 
 	let stopping: Promise<void> | undefined
 	try {
-		const url = await server.listen({ host, port })
+		const url = await server.listen({ host, port, backlog: BACKLOG })
 		for (const signal of ["SIGTERM", "SIGINT"]) process.on(signal, () => void (stopping ??= stop()))
 		return url
 	} catch (error) {
