@@ -7,7 +7,7 @@ import {
 	type MissedTotals,
 	type Presence,
 } from "@school-diary/core"
-import { useMemo, type ReactElement } from "react"
+import type { ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
 import { dotted } from "../../helpers/format"
 import { TONES } from "../../helpers/theme"
@@ -56,65 +56,56 @@ function PresenceCell({ label, state }: { label: string; state: Presence }): Rea
 function usePeriodColumns(lessons: ClassLesson[]): TableColumn<Enrolment>[] {
 	const { t } = useWords()
 	const isWide = useIsWide()
-	return useMemo(
-		() =>
-			[...groupBy(lessons, ({ period }) => period)].map(([period, held]) => {
-				const title = t("lesson.period", { period })
-				const subjects = dotted(...new Set(held.map(({ subjectName }) => subjectName)))
-				return {
-					key: String(period),
-					header: (
-						<View accessible role="img" aria-label={dotted(title, subjects)}>
-							<AppText size="small" bold centered>
-								{period}
-							</AppText>
-							{isWide && <ColumnHeading title={subjects} />}
-						</View>
-					),
-					cell: (student) => {
-						const state = presenceOver(held, student)
-						return (
-							state && (
-								<PresenceCell
-									state={state}
-									label={`${student.displayName}, ${title}: ${t(`state.${state}`)}`}
-								/>
-							)
-						)
-					},
-				}
-			}),
-		[isWide, lessons, t],
-	)
+	return [...groupBy(lessons, ({ period }) => period)].map(([period, held]) => {
+		const title = t("lesson.period", { period })
+		const subjects = dotted(...new Set(held.map(({ subjectName }) => subjectName)))
+		return {
+			key: String(period),
+			header: (
+				<View accessible role="img" aria-label={dotted(title, subjects)}>
+					<AppText size="small" bold centered>
+						{period}
+					</AppText>
+					{isWide && <ColumnHeading title={subjects} />}
+				</View>
+			),
+			cell: (student) => {
+				const state = presenceOver(held, student)
+				return (
+					state && (
+						<PresenceCell state={state} label={`${student.displayName}, ${title}: ${t(`state.${state}`)}`} />
+					)
+				)
+			},
+		}
+	})
 }
 
 function useTotalColumns(missed: AttendanceTableProps["missed"]): FixedColumn<Enrolment>[] {
 	const { t } = useWords()
 	const width = Math.ceil(WIDTHS.total * useTextZoom())
-	return useMemo(() => {
-		if (!missed) return []
-		return TOTALS.map(([key, { icon, tone }]) => ({
-			key,
-			width,
-			isHighlighted: true,
-			header: (
-				<View accessible role="img" aria-label={t(`myClass.quarter.${key}`)} style={styles.cell}>
-					<Icon name={icon} size={18} color={TONES[tone].ink} />
-					<ColumnHeading title={t("myClass.quarter.short")} />
-				</View>
-			),
-			cell: ({ studentId, displayName }) => {
-				const value = missed.get(studentId)?.[key] ?? 0
-				return (
-					<FigureCell
-						label={`${displayName}, ${t(`myClass.quarter.${key}`)}`}
-						value={value}
-						color={value > 0 ? TONES[tone].ink : undefined}
-					/>
-				)
-			},
-		}))
-	}, [missed, t, width])
+	if (!missed) return []
+	return TOTALS.map(([key, { icon, tone }]) => ({
+		key,
+		width,
+		isHighlighted: true,
+		header: (
+			<View accessible role="img" aria-label={t(`myClass.quarter.${key}`)} style={styles.cell}>
+				<Icon name={icon} size={18} color={TONES[tone].ink} />
+				<ColumnHeading title={t("myClass.quarter.short")} />
+			</View>
+		),
+		cell: ({ studentId, displayName }) => {
+			const value = missed.get(studentId)?.[key] ?? 0
+			return (
+				<FigureCell
+					label={`${displayName}, ${t(`myClass.quarter.${key}`)}`}
+					value={value}
+					color={value > 0 ? TONES[tone].ink : undefined}
+				/>
+			)
+		},
+	}))
 }
 
 /** Students down and a day's periods across, then each student's totals for the quarter. */

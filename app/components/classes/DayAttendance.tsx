@@ -7,7 +7,7 @@ import {
 	type Enrolment,
 	type Presence,
 } from "@school-diary/core"
-import { useMemo, useState, type ReactElement } from "react"
+import { useState, type ReactElement } from "react"
 import { StyleSheet } from "react-native"
 import { COLUMN_WIDTH, SPACE, TONES } from "../../helpers/theme"
 import { useCalendar, useNow } from "../../hooks/school/calendar"
@@ -57,14 +57,12 @@ export function DayAttendance({ classGroupId }: ClassRoute): ReactElement {
 	const day = useClassDay(classGroupId, date)
 	const members = useEnrolments(classGroupId)
 	const missed = useClassMissed(classGroupId, quarterOn(useCalendar().quarters, date))
-	const lessons = useMemo(() => day.data?.lessons.filter(({ cancelled }) => !cancelled) ?? [], [day.data])
-	const byState = useMemo(() => {
-		const roster = rosterOf(members.data?.enrolments ?? [], { date, group: null })
-		return groupBy(
-			format.sorted(roster, ({ displayName }) => displayName),
-			(stay) => presenceOver(lessons, stay),
-		)
-	}, [date, format, lessons, members.data])
+	const lessons = day.data?.lessons.filter(({ cancelled }) => !cancelled) ?? []
+	const roster = rosterOf(members.data?.enrolments ?? [], { date, group: null })
+	const byState = groupBy(
+		format.sorted(roster, ({ displayName }) => displayName),
+		(stay) => presenceOver(lessons, stay),
+	)
 	const marked = lessons.filter(({ roll }) => roll).length
 	const lacking = [day, members].find(({ data }) => !data)
 	return (

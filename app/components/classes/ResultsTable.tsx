@@ -1,5 +1,5 @@
 import { decidingAverage, formatAverage, type ClassFinals } from "@school-diary/core"
-import { useMemo, type ReactElement } from "react"
+import type { ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
 import { dotted } from "../../helpers/format"
 import { linesOf, longestWord, textWidth } from "../../helpers/textFit"
@@ -34,38 +34,36 @@ function useSubjectColumns(subjects: ResultsTableProps["subjects"]): {
 	columnWidth?: number
 } {
 	const { fontSize, lineHeight } = useFont("badge")
-	return useMemo(() => {
-		if (!subjects) return { columns: [] }
-		const letters = Math.max(...subjects.map(({ name }) => lettersForTwoLines(name)))
-		const lines = Math.max(2, ...subjects.map(({ name }) => linesOf(name, letters)))
-		const length = textWidth(letters + 1, fontSize)
-		return {
-			columnWidth: lines * lineHeight + SPACE.hair,
-			columns: subjects.map(({ id, name }, index) => ({
-				key: id,
-				isHighlighted: index % 2 === 0,
-				header: (
-					<View style={[styles.upright, { height: length + SPACE.tight }]}>
-						<Hint size="badge" color="ink" style={[styles.turned, { width: length }]}>
-							{name}
-						</Hint>
-					</View>
-				),
-				cell: ({ displayName, finals }) => {
-					const grade = finals[index]
-					return (
-						grade && (
-							<FigureCell
-								label={`${displayName}, ${name}`}
-								value={grade}
-								color={TONES[toneOfGrade(grade)].ink}
-							/>
-						)
+	if (!subjects) return { columns: [] }
+	const letters = Math.max(...subjects.map(({ name }) => lettersForTwoLines(name)))
+	const lines = Math.max(2, ...subjects.map(({ name }) => linesOf(name, letters)))
+	const length = textWidth(letters + 1, fontSize)
+	return {
+		columnWidth: lines * lineHeight + SPACE.hair,
+		columns: subjects.map(({ id, name }, index) => ({
+			key: id,
+			isHighlighted: index % 2 === 0,
+			header: (
+				<View style={[styles.upright, { height: length + SPACE.tight }]}>
+					<Hint size="badge" color="ink" style={[styles.turned, { width: length }]}>
+						{name}
+					</Hint>
+				</View>
+			),
+			cell: ({ displayName, finals }) => {
+				const grade = finals[index]
+				return (
+					grade && (
+						<FigureCell
+							label={`${displayName}, ${name}`}
+							value={grade}
+							color={TONES[toneOfGrade(grade)].ink}
+						/>
 					)
-				},
-			})),
-		}
-	}, [fontSize, lineHeight, subjects])
+				)
+			},
+		})),
+	}
 }
 
 /** Students down by rank, their finals across, and the average that ranks them. */

@@ -1,5 +1,5 @@
 import { attends, formatAverage, sameCourse, UNTOUCHED_MARK } from "@school-diary/core"
-import { useMemo, type ReactElement } from "react"
+import type { ReactElement } from "react"
 import { TARGET, toneOfGrade, TONES } from "../../helpers/theme"
 import { useUser } from "../../hooks/school/account"
 import { useNow } from "../../hooks/school/calendar"
@@ -34,60 +34,51 @@ function useLessonColumns(
 	const navigation = useRouter()
 	const { today } = useNow()
 	const userId = useUser().id
-	return useMemo(
-		() =>
-			lessons.map((lesson) => {
-				const { id: lessonId, date } = lesson
-				const isOwn = lesson.teacherId === userId
-				const isElsewhere = !sameCourse(lesson, route)
-				const open = (studentId?: string): void => navigation.push("Log", { lessonId, date, studentId })
-				const isInLog = ({ marks, stays }: ShownRow): boolean =>
-					marks.has(lessonId) ||
-					(!isElsewhere && date <= today && stays.some((stay) => attends(stay, lesson)))
-				return {
-					key: lessonId,
-					isHighlighted: date === today,
-					header: (
-						<LessonHeading
-							lesson={lesson}
-							isToday={date === today}
-							isElsewhere={isElsewhere}
-							onPress={isOwn ? () => open() : undefined}
-						/>
-					),
-					cell: (row) => (
-						<MarkCell
-							place={`${row.name}, ${format.dayAndMonth(date)}`}
-							mark={row.marks.get(lessonId) ?? UNTOUCHED_MARK}
-							isUnsent={lesson.unsent?.includes(row.studentId)}
-							onPress={isOwn && isInLog(row) ? () => open(row.studentId) : undefined}
-						/>
-					),
-				}
-			}),
-		[format, lessons, navigation, route, today, userId],
-	)
+	return lessons.map((lesson) => {
+		const { id: lessonId, date } = lesson
+		const isOwn = lesson.teacherId === userId
+		const isElsewhere = !sameCourse(lesson, route)
+		const open = (studentId?: string): void => navigation.push("Log", { lessonId, date, studentId })
+		const isInLog = ({ marks, stays }: ShownRow): boolean =>
+			marks.has(lessonId) || (!isElsewhere && date <= today && stays.some((stay) => attends(stay, lesson)))
+		return {
+			key: lessonId,
+			isHighlighted: date === today,
+			header: (
+				<LessonHeading
+					lesson={lesson}
+					isToday={date === today}
+					isElsewhere={isElsewhere}
+					onPress={isOwn ? () => open() : undefined}
+				/>
+			),
+			cell: (row) => (
+				<MarkCell
+					place={`${row.name}, ${format.dayAndMonth(date)}`}
+					mark={row.marks.get(lessonId) ?? UNTOUCHED_MARK}
+					isUnsent={lesson.unsent?.includes(row.studentId)}
+					onPress={isOwn && isInLog(row) ? () => open(row.studentId) : undefined}
+				/>
+			),
+		}
+	})
 }
 
 /** The number of grades, the absences and the final. */
 function useTotalColumns(width: number): FixedColumn<ShownRow>[] {
 	const { t } = useWords()
-	return useMemo(
-		() =>
-			(["count", "absences", "final"] as const).map((key) => ({
-				key,
-				width,
-				header: <ColumnHeading title={t(`gradebook.short.${key}`)} />,
-				cell: ({ name, grades, absences, final }) => (
-					<FigureCell
-						label={`${name}, ${t(`gradebook.${key}`)}`}
-						value={{ count: grades.length, absences, final: final ?? "—" }[key]}
-						color={key === "final" ? TONES[toneOfGrade(final)].ink : undefined}
-					/>
-				),
-			})),
-		[t, width],
-	)
+	return (["count", "absences", "final"] as const).map((key) => ({
+		key,
+		width,
+		header: <ColumnHeading title={t(`gradebook.short.${key}`)} />,
+		cell: ({ name, grades, absences, final }) => (
+			<FigureCell
+				label={`${name}, ${t(`gradebook.${key}`)}`}
+				value={{ count: grades.length, absences, final: final ?? "—" }[key]}
+				color={key === "final" ? TONES[toneOfGrade(final)].ink : undefined}
+			/>
+		),
+	}))
 }
 
 /** On a phone only the average stays in view, and the other totals follow the last lesson. */

@@ -1,5 +1,5 @@
 import { groupBy, TERMS, type FinalGrade } from "@school-diary/core"
-import { useMemo, useState, type ReactElement, type ReactNode } from "react"
+import { useState, type ReactElement, type ReactNode } from "react"
 import { StyleSheet, useWindowDimensions } from "react-native"
 import { lettersIn, linesOf, longestWord } from "../../helpers/textFit"
 import { SPACE, toneOfGrade, TONES } from "../../helpers/theme"
@@ -17,50 +17,43 @@ const WIDTHS = { name: 170, leastName: 140, leastTerm: 20, mostTerm: 44, leastYe
 
 function useTermColumns(): TableColumn<SubjectFinals>[] {
 	const { t } = useWords()
-	return useMemo(
-		() =>
-			TERMS.map((term) => ({
-				key: term,
-				isHighlighted: term === "year",
-				header: <ColumnHeading title={t(`term.short.${term}`)} />,
-				cell: ([name, finals]) => {
-					const grade = finals.find((final) => final.term === term)?.grade
-					return (
-						grade && (
-							<AppText
-								role="img"
-								aria-label={`${name}, ${t(`term.${term}`)}: ${grade}`}
-								size="section"
-								bold
-								centered
-								color={TONES[toneOfGrade(grade)].ink}
-							>
-								{grade}
-							</AppText>
-						)
-					)
-				},
-			})),
-		[t],
-	)
+	return TERMS.map((term) => ({
+		key: term,
+		isHighlighted: term === "year",
+		header: <ColumnHeading title={t(`term.short.${term}`)} />,
+		cell: ([name, finals]) => {
+			const grade = finals.find((final) => final.term === term)?.grade
+			return (
+				grade && (
+					<AppText
+						role="img"
+						aria-label={`${name}, ${t(`term.${term}`)}: ${grade}`}
+						size="section"
+						bold
+						centered
+						color={TONES[toneOfGrade(grade)].ink}
+					>
+						{grade}
+					</AppText>
+				)
+			)
+		},
+	}))
 }
 
 /** Subjects down, and the quarters and the year across. */
 export function FinalsTable({ finals, footer }: { finals: FinalGrade[]; footer: ReactNode }): ReactElement {
 	const { t, format } = useWords()
 	const zoom = useTextZoom()
+	const { fontSize, lineHeight } = useFont("small")
 	const terms = useTermColumns()
 	const [width, setWidth] = useState(useWindowDimensions().width)
-	const subjects = useMemo(
-		() => format.sorted([...groupBy(finals, (final) => final.subjectName)], ([name]) => name),
-		[finals, format],
-	)
+	const subjects = format.sorted([...groupBy(finals, (final) => final.subjectName)], ([name]) => name)
 	const share = (width - WIDTHS.name * zoom) / TERMS.length
 	const termWidth = Math.ceil(Math.max(WIDTHS.leastTerm * zoom, Math.min(share, WIDTHS.mostTerm)))
 	const yearWidth = Math.max(termWidth, Math.ceil(WIDTHS.leastYear * zoom))
 	const quarters = terms.slice(0, -1)
 	const nameWidth = Math.max(WIDTHS.leastName, Math.floor(width) - termWidth * quarters.length - yearWidth)
-	const { fontSize, lineHeight } = useFont("small")
 	const letters = lettersIn(nameWidth - SPACE.snug, fontSize)
 	// A name with a word that would break is set smaller.
 	const lineOf = (name: string): number => Math.max(letters, longestWord(name))

@@ -6,7 +6,7 @@ import {
 	TOPIC_LIMIT,
 	type Lesson,
 } from "@school-diary/core"
-import { useMemo, type ReactElement } from "react"
+import type { ReactElement } from "react"
 import { useKeptLessons } from "../../hooks/school/diary"
 import type { LogEditor } from "../../hooks/school/logEditor"
 import { useShownLog } from "../../hooks/school/logs"
@@ -39,10 +39,7 @@ export function LogTexts({ editor }: { editor: LogEditor }): ReactElement {
 	}))
 	const { t } = useWords()
 	const lessons = useKeptLessons()
-	const previous = useMemo(
-		() => lessons.filter((earlier) => precedes(earlier, lesson)).at(-1),
-		[lesson, lessons],
-	)
+	const previous = lessons.filter((earlier) => precedes(earlier, lesson)).at(-1)
 	return (
 		<Card isTight>
 			{previous && <LastLesson lesson={previous} />}

@@ -1,5 +1,5 @@
 import type { Mark } from "@school-diary/core"
-import { memo, type ReactElement } from "react"
+import type { ReactElement } from "react"
 import { RADIUS, toneOfGrade, TONES } from "../../helpers/theme"
 import { themedStyles, usePalette } from "../../hooks/ui/useTheme"
 import { useWords } from "../../hooks/ui/useWords"
@@ -17,7 +17,7 @@ interface KeyProps<Value> {
 
 const ICONS = { absent: "close", late: "time-outline" } as const
 
-export const AttendanceKey = memo(function AttendanceKey({
+export function AttendanceKey({
 	value,
 	isOn,
 	isEnabled,
@@ -37,14 +37,9 @@ export const AttendanceKey = memo(function AttendanceKey({
 			<Icon name={ICONS[value]} size={20} color={isOn ? "onBright" : "inkSoft"} />
 		</Tappable>
 	)
-})
+}
 
-export const GradeKey = memo(function GradeKey({
-	value,
-	isOn,
-	isEnabled,
-	onChange,
-}: KeyProps<number>): ReactElement {
+export function GradeKey({ value, isOn, isEnabled, onChange }: KeyProps<number>): ReactElement {
 	const palette = usePalette()
 	const { ink, wash } = TONES[toneOfGrade(value)]
 	const { t } = useWords()
@@ -66,7 +61,7 @@ export const GradeKey = memo(function GradeKey({
 			</AppText>
 		</Tappable>
 	)
-})
+}
 
 interface CommentKeyProps {
 	hasComment: boolean
@@ -75,12 +70,7 @@ interface CommentKeyProps {
 	onToggle: (isOpen: boolean) => void
 }
 
-export const CommentKey = memo(function CommentKey({
-	hasComment,
-	isOpen,
-	isEnabled,
-	onToggle,
-}: CommentKeyProps): ReactElement {
+export function CommentKey({ hasComment, isOpen, isEnabled, onToggle }: CommentKeyProps): ReactElement {
 	const { t } = useWords()
 	const styles = useStyles()
 	return (
@@ -98,7 +88,7 @@ export const CommentKey = memo(function CommentKey({
 			/>
 		</Tappable>
 	)
-})
+}
 
 const useStyles = themedStyles((palette) => ({
 	key: {

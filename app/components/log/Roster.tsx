@@ -1,5 +1,5 @@
 import { ATTENDANCE, totalOf, type Lesson, type RosterMember } from "@school-diary/core"
-import { memo, useDeferredValue, useMemo, type ReactElement } from "react"
+import { useDeferredValue, type ReactElement } from "react"
 import { StyleSheet, useWindowDimensions, View } from "react-native"
 import { SPACE } from "../../helpers/theme"
 import { useGradebookRoute, useOtherGrades } from "../../hooks/school/gradebook"
@@ -18,7 +18,7 @@ import { RosterRow } from "./RosterRow"
 
 const NO_GRADES = totalOf([])
 
-const Badges = memo(function Badges({ counts }: { counts: number[] }): ReactElement {
+function Badges({ counts }: { counts: number[] }): ReactElement {
 	return (
 		<Row wrap gap="hair" style={styles.counts}>
 			{ATTENDANCE.map((state, index) => (
@@ -26,7 +26,7 @@ const Badges = memo(function Badges({ counts }: { counts: number[] }): ReactElem
 			))}
 		</Row>
 	)
-})
+}
 
 /** The counts also explain the keys' icons. They follow a moment after the key that was tapped. */
 function HeadCounts({ lessonId, members }: { lessonId: string; members: RosterMember[] }): ReactElement {
@@ -39,19 +39,14 @@ const ONE_LINE_WIDTH = 960
 /** They fill the screen under the student at whom the log opens. */
 const ROWS_AROUND_SOUGHT = 12
 
-/** Stays the same function between draws, so that the rows do not draw again. */
 function useStudentOpener(lesson: Lesson): ((studentId: string) => void) | undefined {
 	const navigation = useRouter()
 	const { classGroupId, group, subjectId } = lesson
 	const quarter = useGradebookRoute(lesson)?.quarter
-	return useMemo(
-		() =>
-			quarter === undefined
-				? undefined
-				: (studentId: string): void =>
-						navigation.navigate("Student", { classGroupId, group, subjectId, quarter, studentId }),
-		[classGroupId, group, navigation, quarter, subjectId],
-	)
+	return quarter === undefined
+		? undefined
+		: (studentId: string): void =>
+				navigation.navigate("Student", { classGroupId, group, subjectId, quarter, studentId })
 }
 
 export function Roster({ editor, soughtId }: { editor: LogEditor; soughtId?: string }): ReactElement {

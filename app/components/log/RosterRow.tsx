@@ -7,7 +7,7 @@ import {
 	type GradeTotal,
 	type Mark,
 } from "@school-diary/core"
-import { memo, useCallback, useState, type ReactElement, type Ref } from "react"
+import { useCallback, useState, type ReactElement, type Ref } from "react"
 import { Platform, View } from "react-native"
 import { RADIUS, SPACE, TARGET } from "../../helpers/theme"
 import { useShownMark } from "../../hooks/school/logs"
@@ -45,7 +45,7 @@ interface RosterRowProps extends StudentProps {
 
 const GRADES = [2, 3, 4, 5]
 
-const NameLine = memo(function NameLine({
+function NameLine({
 	studentId,
 	index,
 	name,
@@ -79,9 +79,9 @@ const NameLine = memo(function NameLine({
 			{line}
 		</View>
 	)
-})
+}
 
-export const RosterRow = memo(function RosterRow({
+export function RosterRow({
 	lessonId,
 	ofQuarter,
 	isEditable,
@@ -150,7 +150,7 @@ export const RosterRow = memo(function RosterRow({
 			)}
 		</View>
 	)
-})
+}
 
 /** A browser would otherwise paint all forty rows again on each tap. */
 const paintedInView = (height: number): object | undefined =>

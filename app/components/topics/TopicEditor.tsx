@@ -8,7 +8,7 @@ import {
 	writeTopicText,
 	type TopicLine,
 } from "@school-diary/core"
-import { useDeferredValue, useMemo, type ReactElement, type ReactNode } from "react"
+import { useDeferredValue, type ReactElement, type ReactNode } from "react"
 import type { TopicDraft } from "../../hooks/school/topics"
 import { useAction } from "../../hooks/ui/useAction"
 import { useWords } from "../../hooks/ui/useWords"
@@ -48,18 +48,15 @@ function useExcess(lines: TopicLine[]): string | undefined {
 export function TopicEditor({ header, saved, draft, onClose, children }: TopicEditorProps): ReactElement {
 	const { t } = useWords()
 	const text = draft.text ?? writeTopicText(saved)
-	const lines = useMemo(() => readTopicText(text), [text])
+	const lines = readTopicText(text)
 	const previewed = useDeferredValue(lines)
 	const excess = useExcess(lines)
 	const save = useAction(() => draft.save(lines).then(onClose))
-	const preview = useMemo(
-		() => (
-			<TopicRows
-				title={t("topics.preview", { count: previewed.length })}
-				lines={previewed.slice(0, TOPIC_LINES_LIMIT)}
-			/>
-		),
-		[previewed, t],
+	const preview = (
+		<TopicRows
+			title={t("topics.preview", { count: previewed.length })}
+			lines={previewed.slice(0, TOPIC_LINES_LIMIT)}
+		/>
 	)
 	function discard(): void {
 		draft.change(undefined)

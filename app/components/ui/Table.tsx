@@ -34,7 +34,7 @@ export interface FixedColumn<Item> extends TableColumn<Item> {
 	width: number
 }
 
-/** Memoize the columns and items: a cell is drawn again only when one of its two changes. */
+/** A cell is drawn again only when its column or its item is another object. */
 interface TableProps<Item> {
 	label: string
 	items: readonly Item[]

@@ -1,5 +1,5 @@
 import { MINUTE, schoolDate, SECOND, type Calendar } from "@school-diary/core"
-import { useCallback, useSyncExternalStore } from "react"
+import { useSyncExternalStore } from "react"
 import { onForeground } from "../../services/phone/foreground"
 import { useEngine } from "../engine/useEngine"
 import { useView } from "../engine/useView"
@@ -14,18 +14,15 @@ export function useCalendar(): Calendar {
 /** The school's time to the minute, and its date. */
 export function useNow(): { now: number; today: string } {
 	const engine = useEngine()
-	const subscribe = useCallback(
-		(onChange: () => void) => {
-			const timer = setInterval(onChange, CHECK_EVERY)
-			const stops = [
-				onForeground(onChange),
-				engine.times.store.subscribe(onChange),
-				(): void => clearInterval(timer),
-			]
-			return (): void => stops.forEach((stop) => stop())
-		},
-		[engine],
-	)
+	const subscribe = (onChange: () => void): (() => void) => {
+		const timer = setInterval(onChange, CHECK_EVERY)
+		const stops = [
+			onForeground(onChange),
+			engine.times.store.subscribe(onChange),
+			(): void => clearInterval(timer),
+		]
+		return (): void => stops.forEach((stop) => stop())
+	}
 	const now = useSyncExternalStore(subscribe, () => Math.floor(engine.now() / MINUTE) * MINUTE)
 	return { now, today: schoolDate(now) }
 }

@@ -7,7 +7,6 @@ import {
 	type QuarterSpan,
 	type ViewData,
 } from "@school-diary/core"
-import { useMemo } from "react"
 import { allKept } from "../../services/school/absences"
 import { useDerived } from "../engine/useDerived"
 import { useEngine } from "../engine/useEngine"
@@ -43,7 +42,7 @@ export function useClassMissed(
 	const { today } = useNow()
 	const ids = quarter ? datesSoFar(quarter, today).map((date) => classDayId(classGroupId, date)) : []
 	const days = useDerived([cache.views], `${ids[0]} ${ids.length}`, () => allKept(cache, "classDay", ids))
-	return useMemo(() => (days?.length ? missedTotals(days) : undefined), [days])
+	return days?.length ? missedTotals(days) : undefined
 }
 
 export function useClassFinals(classGroupId: string): Query<ViewData<"classFinals">> {

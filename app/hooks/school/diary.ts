@@ -1,5 +1,4 @@
 import { type Lesson, type Mark, type ViewData } from "@school-diary/core"
-import { useMemo } from "react"
 import { usePlace } from "../../stores/place"
 import { useKeptViews, useView } from "../engine/useView"
 import type { Query } from "../ui/query"
@@ -17,7 +16,7 @@ export function useLesson(lessonId: string, date: string): Lesson | undefined {
 /** Every lesson saved on the phone, in order of time. */
 export function useKeptLessons(): Lesson[] {
 	const days = useKeptViews("day")
-	return useMemo(() => days.flatMap((day) => day.lessons), [days])
+	return days.flatMap((day) => day.lessons)
 }
 
 /** What teachers recorded for the student on a date. */

@@ -12,7 +12,7 @@ import {
 	type Lesson,
 	type QuarterSpan,
 } from "@school-diary/core"
-import { useCallback, useMemo, useState } from "react"
+import { useCallback, useState } from "react"
 import { classAndGroup } from "../../helpers/format"
 import { subjectMarks, type ShownLesson } from "../../services/school/logs/gradebook"
 import { Failure } from "../../services/sync/failure"
@@ -101,10 +101,7 @@ function useSubjectMarks(
 	const engine = useEngine()
 	const [drafts, setDrafts] = useState(engine.drafts.store.getState)
 	useFocusEffect(useCallback(() => setDrafts(engine.drafts.store.getState()), [engine]))
-	const asked = useMemo(
-		() => ({ classGroupId, subjectId, quarter, drafts }),
-		[classGroupId, drafts, quarter, subjectId],
-	)
+	const asked = { classGroupId, subjectId, quarter, drafts }
 	return useDerived([engine.cache.views, engine.outbox], asked, () => {
 		const marks = quarter && subjectMarks(engine, asked, quarter)
 		return marks?.isWhole ? marks.lessons : undefined
@@ -125,7 +122,7 @@ export function useGradebook(route: GradebookRoute): Query<ShownGradebook> {
 	const finals = useClassFinals(classGroupId).data
 	const marks = useSubjectMarks(route, quarter)
 
-	const data = useMemo(() => {
+	function workOut(): ShownGradebook | undefined {
 		if (!quarter || !enrolments || !marks) return undefined
 		const course = { classGroupId, group, subjectId }
 		const { lessons, rows } = gradebookOf({ course, quarter, enrolments, lessons: marks, today })
@@ -137,7 +134,8 @@ export function useGradebook(route: GradebookRoute): Query<ShownGradebook> {
 			final: results?.find(({ studentId }) => studentId === row.studentId)?.finals[column] ?? null,
 		}))
 		return { lessons, rows: format.sorted(shown, (row) => row.name) }
-	}, [classGroupId, enrolments, finals, format, group, marks, quarter, subjectId, today])
+	}
+	const data = workOut()
 
 	function retry(): void {
 		view.retry()

@@ -8,7 +8,7 @@ import {
 	type Mark,
 	type RosterMember,
 } from "@school-diary/core"
-import { useCallback, useMemo, useRef, useState } from "react"
+import { useRef, useState } from "react"
 import { logUnlessExpected } from "../../services/phone/errorLog"
 import { editMark, editText, markIn, moveSaves, saveLog, shownLog } from "../../services/school/logs/logBook"
 import { Failure, toFailure } from "../../services/sync/failure"
@@ -46,15 +46,12 @@ function useRoster(
 ): Query<RosterMember[]> {
 	const { format } = useWords()
 	const view = useEnrolments(classGroupId)
-	const data = useMemo(
-		() =>
-			view.data &&
-			format.sorted(
-				rosterOfLog(view.data.enrolments, { date, group }, formerStudents ?? []),
-				(member) => member.displayName,
-			),
-		[date, format, formerStudents, group, view.data],
-	)
+	const data =
+		view.data &&
+		format.sorted(
+			rosterOfLog(view.data.enrolments, { date, group }, formerStudents ?? []),
+			(member) => member.displayName,
+		)
 	return { ...view, data }
 }
 
@@ -76,16 +73,13 @@ export function useLogEditor(lesson: Lesson): LogEditor {
 	const [failure, setFailure] = useState<Failure>()
 	const isSaving = useRef(false)
 
-	const changeMark = useCallback(
-		(studentId: string, change: Partial<Mark>) => {
-			const before = markIn(shownLog(engine, lesson.id), studentId)
-			if (change.attendance === "absent" && before.grade !== null) setCleared({ ...before, studentId })
-			else if (change.attendance && before.attendance === "absent")
-				setCleared((last) => (last?.studentId === studentId ? null : last))
-			void editMark(engine, lesson, studentId, change).then(failureOfDraft).then(setFailure)
-		},
-		[lesson, engine],
-	)
+	const changeMark = (studentId: string, change: Partial<Mark>): void => {
+		const before = markIn(shownLog(engine, lesson.id), studentId)
+		if (change.attendance === "absent" && before.grade !== null) setCleared({ ...before, studentId })
+		else if (change.attendance && before.attendance === "absent")
+			setCleared((last) => (last?.studentId === studentId ? null : last))
+		void editMark(engine, lesson, studentId, change).then(failureOfDraft).then(setFailure)
+	}
 
 	function save(): void {
 		if (isSaving.current) return

@@ -9,7 +9,7 @@ import {
 	type Mark,
 	type RosterMember,
 } from "@school-diary/core"
-import { useCallback, useMemo, useSyncExternalStore } from "react"
+import { useSyncExternalStore } from "react"
 import { useStore } from "zustand"
 import { useShallow } from "zustand/react/shallow"
 import { logAsSaved, markIn, shownLog } from "../../services/school/logs/logBook"
@@ -25,15 +25,12 @@ import { useDiaryDay, useKeptLessons, useLesson } from "./diary"
 /** A part of the log as the teacher sees it. Only a change of that part draws the caller again, so a tap draws one row. */
 export function useShownLog<Part>(lessonId: string, pick: (log: Log) => Part): Part {
 	const engine = useEngine()
-	const subscribe = useCallback(
-		(onChange: () => void) => {
-			const stops = [engine.cache.views, engine.outbox, engine.drafts].map(({ store }) =>
-				store.subscribe(onChange),
-			)
-			return (): void => stops.forEach((stop) => stop())
-		},
-		[engine],
-	)
+	const subscribe = (onChange: () => void): (() => void) => {
+		const stops = [engine.cache.views, engine.outbox, engine.drafts].map(({ store }) =>
+			store.subscribe(onChange),
+		)
+		return (): void => stops.forEach((stop) => stop())
+	}
 	const pickStably = useShallow(pick)
 	return useSyncExternalStore(subscribe, () => pickStably(shownLog(engine, lessonId)))
 }
@@ -98,10 +95,7 @@ export function useJournals(): Lesson[] {
 	const { quarters } = useCalendar()
 	const { now } = useNow()
 	const queued = useQueued(logWrite)
-	const incomplete = useMemo(
-		() => lessons.filter((lesson) => needsCompleting(lesson, quarters, now)).reverse(),
-		[lessons, now, quarters],
-	)
+	const incomplete = lessons.filter((lesson) => needsCompleting(lesson, quarters, now)).reverse()
 	return incomplete.filter(({ id, topic }) => {
 		const saves = queued.filter(({ state, payload }) => state === "pending" && payload.lesson.id === id)
 		return !saves.some(({ payload: { roster } }) => {

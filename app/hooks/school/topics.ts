@@ -13,7 +13,6 @@ import {
 	type TopicList,
 	type TopicUse,
 } from "@school-diary/core"
-import { useMemo } from "react"
 import { editFields, logAsSaved } from "../../services/school/logs/logBook"
 import { logWrite } from "../../services/school/logs/logWrite"
 import { Failure, toFailure } from "../../services/sync/failure"
@@ -42,10 +41,7 @@ export function useTopicList({ classGroupId, subjectId, group }: NamedCourse): Q
 function useLessonsAsSaved(subjectId: string | null): Lesson[] {
 	const engine = useEngine()
 	const kept = useKeptLessons()
-	const own = useMemo(
-		() => kept.filter((one) => one.subjectId === subjectId && !one.cancelled),
-		[kept, subjectId],
-	)
+	const own = kept.filter((one) => one.subjectId === subjectId && !one.cancelled)
 	return useDerived([engine.outbox], own, () =>
 		own.map((lesson) => {
 			const isAhead =
@@ -71,7 +67,7 @@ function usesIn(course: NamedCourse, list: CourseTopics, lessons: Lesson[]): (To
 /** For each line, the lesson that used it. */
 export function useTopicUses(course: NamedCourse, list: CourseTopics): (TopicUse | null)[] {
 	const lessons = useLessonsAsSaved(course.subjectId)
-	return useMemo(() => usesIn(course, list, lessons), [course, lessons, list])
+	return usesIn(course, list, lessons)
 }
 
 /** The list's next line or, with no list, what a parallel class last had. */
@@ -81,16 +77,14 @@ export function useTopicOffer(
 ): { line: TopicLine; parallel?: Lesson } | undefined {
 	const list = useTopicList(lesson).data ?? NO_LIST
 	const lessons = useLessonsAsSaved(isWanted ? lesson.subjectId : null)
-	return useMemo(() => {
-		if (!isWanted) return undefined
-		const others = lessons.filter(({ id }) => id !== lesson.id)
-		if (list.lines.length > 0) {
-			const line = list.lines[nextLineAt(lesson, usesIn(lesson, list, others))]
-			return line && { line }
-		}
-		const parallel = lastParallelLesson(lesson, others)
-		return parallel && { line: { topic: parallel.topic ?? "", homework: parallel.homework }, parallel }
-	}, [isWanted, lesson, lessons, list])
+	if (!isWanted) return undefined
+	const others = lessons.filter(({ id }) => id !== lesson.id)
+	if (list.lines.length > 0) {
+		const line = list.lines[nextLineAt(lesson, usesIn(lesson, list, others))]
+		return line && { line }
+	}
+	const parallel = lastParallelLesson(lesson, others)
+	return parallel && { line: { topic: parallel.topic ?? "", homework: parallel.homework }, parallel }
 }
 
 interface TopicFiller {

@@ -17,7 +17,9 @@ export function HomeworkScreen(): ReactElement {
 	const { t, format } = useWords()
 	const { now, today } = useNow()
 	const saved = useDiaryDay(today)
-	const coming = assignmentsAhead(useAssignments(), now, useUser().classGroupId)
+	const { classGroupId } = useUser()
+	const all = useAssignments()
+	const coming = assignmentsAhead(all, now, classGroupId)
 	return (
 		<Screen header={<DetailHeader title={t("homework.title")} />}>
 			{!saved.data ? (

@@ -23,11 +23,11 @@ export function TimetableScreen(): ReactElement {
 	const navigation = useRouter()
 	const { today } = useNow()
 	const [chosen, setChosen] = useState<string>()
-	const inWeek = chosen ?? skipSunday(today)
 	const { goTo } = useDiaryDate()
 	const { width } = useWindowDimensions()
 	const cellWidth = CELL_EMS * useFont("small").fontSize
 	const across = Math.max(1, Math.min(MOST_ACROSS, Math.floor(Math.min(width, COLUMN_WIDTH) / cellWidth)))
+	const inWeek = chosen ?? skipSunday(today)
 	const rows = groupBy(schoolWeekOf(inWeek), (date) => Math.ceil(weekdayOf(date) / across))
 
 	function openDay(date: string): void {

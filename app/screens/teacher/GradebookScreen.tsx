@@ -1,5 +1,5 @@
 import { quarterId } from "@school-diary/core"
-import { useMemo, useState, type ReactElement } from "react"
+import { useState, type ReactElement } from "react"
 import { GradebookTable, type GradebookOrder } from "../../components/gradebook/GradebookTable"
 import { DetailHeader } from "../../components/shell/Headers"
 import { Screen } from "../../components/shell/Screen"
@@ -21,10 +21,7 @@ export function GradebookScreen({ classGroupId, group, subjectId, quarter }: Gra
 	const { t } = useWords()
 	const styles = useStyles()
 	const navigation = useRouter()
-	const route = useMemo(
-		() => ({ classGroupId, group, subjectId, quarter }),
-		[classGroupId, group, subjectId, quarter],
-	)
+	const route = { classGroupId, group, subjectId, quarter }
 	const names = useCourseNames(route)
 	const quarters = useGradebookQuarters()
 	const query = useGradebook(route)
