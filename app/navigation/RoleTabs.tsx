@@ -1,14 +1,8 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs"
-import { getFocusedRouteNameFromRoute } from "@react-navigation/native"
 import type { ReactElement } from "react"
-import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { containCrash } from "../components/shell/Boundaries"
-import { SPACE } from "../helpers/theme"
 import { useUser } from "../hooks/school/account"
-import { useGradesSeenOnLeaving, useNewGradeCount } from "../hooks/school/news"
-import { useUnreadMessageCount } from "../hooks/school/messages"
-import { useIsWide } from "../hooks/ui/useTheme"
-import { useWords } from "../hooks/ui/useWords"
+import { useGradesSeenOnLeaving } from "../hooks/school/news"
 import { MoreScreen } from "../screens/shared/MoreScreen"
 import { ThreadsScreen } from "../screens/shared/ThreadsScreen"
 import { DiaryScreen } from "../screens/student/DiaryScreen"
@@ -23,7 +17,7 @@ import { WeekScreen } from "../screens/teacher/WeekScreen"
 import type { TabRoutes } from "../types/navigation"
 import { LessonFollower, SubjectFollower, useHasNoSubjects } from "./following"
 import { withPanes } from "./panes"
-import { GLYPH_SIZE, TabGlyph } from "./TabGlyph"
+import { TabBar } from "./TabBar"
 
 const Tabs = createBottomTabNavigator<TabRoutes>()
 
@@ -37,33 +31,14 @@ function GradesTab(): ReactElement {
 }
 
 export function RoleTabs(): ReactElement {
-	const { t } = useWords()
 	const isStudent = useUser().role === "student"
-	const isWide = useIsWide()
-	const height = GLYPH_SIZE + SPACE.gutter + useSafeAreaInsets().bottom
-	const counts: Partial<Record<keyof TabRoutes, number>> = {
-		Grades: useNewGradeCount(),
-		Messages: useUnreadMessageCount(),
-	}
-
 	return (
 		<Tabs.Navigator
 			initialRouteName={isStudent ? "Diary" : "Today"}
 			backBehavior="initialRoute"
 			screenLayout={containCrash}
-			screenOptions={({ route }) => ({
-				headerShown: false,
-				tabBarShowLabel: false,
-				tabBarLabelPosition: "below-icon",
-				tabBarHideOnKeyboard: true,
-				tabBarAccessibilityLabel: [t(`tab.${route.name}`), counts[route.name]].filter(Boolean).join(", "),
-				tabBarIcon: ({ focused }) => (
-					<TabGlyph tab={route.name} isActive={focused} count={counts[route.name] ?? 0} />
-				),
-				tabBarIconStyle: { flex: 1, width: GLYPH_SIZE },
-				tabBarStyle:
-					!isWide && getFocusedRouteNameFromRoute(route) === "Detail" ? { display: "none" } : { height },
-			})}
+			screenOptions={{ headerShown: false }}
+			tabBar={(bar) => <TabBar {...bar} />}
 		>
 			{isStudent ? (
 				<>

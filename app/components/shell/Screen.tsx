@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs"
-import { use, useEffect, type ReactElement, type ReactNode } from "react"
+import { use, useEffect, useRef, type ReactElement, type ReactNode } from "react"
 import { KeyboardAvoidingView, ScrollView, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { COLUMN_WIDTH, SPACE } from "../../helpers/theme"
@@ -26,8 +26,10 @@ export function Screen({ header, children, footer, isList, page }: ScreenProps):
 	const { reportFocus, scrollToPart, scrollProps, contentRef } = useFieldInView()
 	const scroller = scrollProps.ref
 	const viewport = useViewport(scroller, contentRef)
+	const shownPage = useRef(page)
 	useEffect(() => {
-		if (page !== undefined) scroller.current?.scrollTo({ y: 0, animated: false })
+		if (page !== shownPage.current) scroller.current?.scrollTo({ y: 0, animated: false })
+		shownPage.current = page
 	}, [page, scroller])
 	const insets = useSafeAreaInsets()
 	const bottomInset = use(BottomTabBarHeightContext) ? 0 : insets.bottom

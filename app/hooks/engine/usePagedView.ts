@@ -35,6 +35,7 @@ export function usePagedView<Kind extends PagedKind>(
 	const engine = useEngine()
 	const key = viewKey(kind, id)
 	const saved = useSavedView(kind, id)
+	// An effect below fetches whenever this changes, so its identity is not left to the compiler.
 	const first = useMemo(() => saved.data && toPage(kind, saved.data), [kind, saved.data])
 	const [reach, setReach] = useState<Reach>()
 
@@ -64,7 +65,7 @@ export function usePagedView<Kind extends PagedKind>(
 	)
 
 	const longer = data?.key === key ? data : undefined
-	const list = useMemo(() => (first && longer ? continueList(first, longer) : first), [first, longer])
+	const list = first && longer ? continueList(first, longer) : first
 	const items = useWithUnsent(kind, id, (list?.items ?? NO_ITEMS) as Shown<Kind>) as ShownItem<Kind>[]
 	const next = list?.next ?? null
 	const isAskedFor = reach?.key === key && reach.lastCursor === next

@@ -1,5 +1,5 @@
 import { viewKey, VIEWS, type ViewData, type ViewKind } from "@school-diary/core"
-import { useEffect, useMemo } from "react"
+import { useEffect } from "react"
 import useSWR from "swr"
 import { useStore } from "zustand"
 import type { Failure } from "../../services/sync/failure"
@@ -64,5 +64,5 @@ export function useView<Kind extends Exclude<ViewKind, PagedKind>>(
 /** Every view of a kind that sync keeps, in order of id. */
 export function useKeptViews<Kind extends ViewKind>(kind: Kind): ViewData<Kind>[] {
 	const views = useStore(useEngine().cache.views.store)
-	return useMemo(() => keptViewsIn(views, kind), [kind, views])
+	return keptViewsIn(views, kind)
 }

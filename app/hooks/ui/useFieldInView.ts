@@ -1,4 +1,4 @@
-import { createContext, useCallback, useRef, type RefObject } from "react"
+import { createContext, useRef, type RefObject } from "react"
 import type { ScrollView, ScrollViewProps, View } from "react-native"
 import { SPACE } from "../../helpers/theme"
 
@@ -31,14 +31,14 @@ export function useFieldInView(): FieldInView {
 	const ref = useRef<ScrollView>(null)
 	const contentRef = useRef<View>(null)
 	const state = useRef({ field: null as FocusedField, offset: 0, height: 0 })
-	const reportFocus = useCallback((field: FocusedField) => void (state.current.field = field), [])
+	const reportFocus = (field: FocusedField): void => void (state.current.field = field)
 
-	const scrollToPart = useCallback((part: View) => {
+	function scrollToPart(part: View): void {
 		if (!contentRef.current) return
 		part.measureLayout(contentRef.current, (_left, top) =>
 			ref.current?.scrollTo({ y: Math.max(0, top - LEAD_IN), animated: false }),
 		)
-	}, [])
+	}
 
 	function reveal(formerHeight: number): void {
 		const { field, offset, height } = state.current

@@ -1,6 +1,6 @@
 import { useIsFocused } from "@react-navigation/native"
 import { createContext, use, useSyncExternalStore } from "react"
-import { AppState } from "react-native"
+import { AppState, Keyboard } from "react-native"
 
 /** True in the screens that the lock covers, and false on the lock's own. */
 export const IsUnderLock = createContext(false)
@@ -26,4 +26,16 @@ export function useIsUncovered(): boolean {
 export function useIsOnScreen(): boolean {
 	const isFocused = useIsFocused()
 	return useIsUncovered() && isFocused
+}
+
+function onKeyboard(onChange: () => void): () => void {
+	const subscriptions = [
+		Keyboard.addListener("keyboardDidShow", onChange),
+		Keyboard.addListener("keyboardDidHide", onChange),
+	]
+	return () => subscriptions.forEach((subscription) => subscription.remove())
+}
+
+export function useIsKeyboardOpen(): boolean {
+	return useSyncExternalStore(onKeyboard, () => Keyboard.isVisible())
 }
