@@ -37,7 +37,7 @@ export type SaveVerdict = { refusal: SaveRefusal } | { refusal?: never; update: 
 export function updateOfSave(save: LogSave, now: number): LogUpdate {
 	const stamped = (values: FieldValue[], stamp: string | null): LogEdit[] => {
 		const editedAt = stamp === null ? FILLER_STAMP : settleStamp(stamp, now)
-		return values.map((value) => ({ ...value, editedAt, replaces: null }))
+		return values.map((value) => ({ editedAt, replaces: null, ...value }))
 	}
 	const texts = LOG_TEXTS.flatMap((field) => {
 		const { [field]: value, [`${field}EditedAt` as const]: stamp = toInstant(now) } = save

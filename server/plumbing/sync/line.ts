@@ -5,8 +5,11 @@ const INTAKE_MS = 300
 /** A few milliseconds' work, after which other requests are heard. */
 const AT_A_TIME = 8
 
-/** A line for work that gives way to every other request. The function resolves when it is the caller's turn. */
-export function createLine(): () => Promise<void> {
+/** Resolves when it is the caller's turn. */
+export type Line = () => Promise<void>
+
+/** A line for work that gives way to every other request. */
+export function createLine(): Line {
 	const waiting: { start: () => void; since: number }[] = []
 
 	function serveNext(): void {

@@ -10,7 +10,7 @@ import {
 import type { School } from "../context"
 import type { Api } from "../http/api"
 import { Refusal } from "../http/refusal"
-import { createLine } from "./line"
+import type { Line } from "./line"
 import { inSnapshot } from "./memo"
 import { syncPage } from "./page"
 import type { SyncWiring } from "./source"
@@ -46,11 +46,9 @@ function viewRoute<Kind extends ViewKind>(api: Api, school: School, wiring: Sync
 }
 
 /** `/sync`, and each view's own route. */
-export function syncRoutes(api: Api, school: School, wiring: SyncWiring): void {
+export function syncRoutes(api: Api, school: School, wiring: SyncWiring, turn: Line): void {
 	for (const kind of Object.keys(wiring.sources) as ViewKind[]) viewRoute(api, school, wiring, kind)
 
-	// Saves go first, so that one sync brings them all.
-	const turn = createLine()
 	api.get(
 		"/sync",
 		{

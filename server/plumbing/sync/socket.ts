@@ -4,6 +4,7 @@ import type { School } from "../context"
 import type { Api } from "../http/api"
 import { repeatWhileOpen, runLogged } from "../http/repeat"
 import { Hub } from "./hub"
+import type { Line } from "./line"
 import type { SyncWiring } from "./source"
 
 const HELLO_WAIT = 10 * SECOND
@@ -31,10 +32,19 @@ function keepAlive(socket: WebSocket): void {
 	socket.once("close", () => clearInterval(timer))
 }
 
-export function socketRoute(api: Api, school: School, wiring: SyncWiring): void {
+export function socketRoute(api: Api, school: School, wiring: SyncWiring, turn: Line): void {
 	const hub = new Hub(school, wiring)
-	school.events.on("commit", () => void runLogged(api, () => hub.broadcastChanges()))
-	repeatWhileOpen(api, POLL_EVERY, () => hub.broadcastChanges())
+	let isInLine = false
+	/** One event then tells a phone of all the saves that came together. */
+	async function broadcastInTurn(): Promise<void> {
+		if (isInLine) return
+		isInLine = true
+		await turn()
+		isInLine = false
+		if (school.db.$client.open) hub.broadcastChanges()
+	}
+	school.events.on("commit", () => void runLogged(api, broadcastInTurn))
+	repeatWhileOpen(api, POLL_EVERY, broadcastInTurn)
 
 	// Public because a browser cannot set a header on a socket: the first message signs it in.
 	api.get("/ws", { websocket: true, config: { access: "public" }, schema: { hide: true } }, (socket) => {

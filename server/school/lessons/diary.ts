@@ -148,7 +148,7 @@ export function readLesson(db: Db, id: string): Lesson | undefined {
 
 /** The lessons of every group of a class on a date. */
 export const readClassDay: (db: Db, classGroupId: string, date: string) => NumberedLesson[] = remembered({
-	// A quarter of fifty classes, in about 15 MB.
+	// About a quarter of fifty classes.
 	max: 3000,
 	key: (classGroupId, date) => classGroupId + date,
 	until: (classGroupId, date) => [[`class:${classGroupId}`, "day", date]],

@@ -108,7 +108,7 @@ function newestFirst(items: Item[]): Item[] {
 
 function itemsOf(db: Db, memberships: Membership[], { type, before = NEWEST }: FeedQuery): Item[] {
 	const query = type ? ofOneType(db) : ofAnyType(db)
-	return newestFirst(memberships.flatMap((membership) => query({ ...membership, type, before }))).slice(
+	return newestFirst(memberships.flatMap((membership) => query({ type, before, ...membership }))).slice(
 		0,
 		PAGE_SIZE + 1,
 	)
@@ -120,7 +120,7 @@ function highest(numbers: number[], limit: number): number[] {
 
 /** The `seq` of the latest items that a badge counts. */
 function countedOf(db: Db, memberships: Membership[]): number[] {
-	const rows = memberships.flatMap((membership) => numbersOnly(db).all({ ...membership, before: NEWEST }))
+	const rows = memberships.flatMap((membership) => numbersOnly(db).all({ before: NEWEST, ...membership }))
 	return highest(
 		rows.map(({ no }) => no),
 		FEED_COUNT_LIMIT,
