@@ -24,6 +24,15 @@ const upsert = prepared((db) =>
 		.onConflictDoUpdate(RENUMBER)
 		.prepare(),
 )
+const upsertAll = prepared((db) =>
+	db
+		.insert(changes)
+		.select(
+			sql`select value ->> 0, value ->> 1, ${sql.placeholder("seq")} + key from json_each(${sql.placeholder("pairs")}) where true`,
+		)
+		.onConflictDoUpdate(RENUMBER)
+		.prepare(),
+)
 const latest = prepared((db) =>
 	db
 		.select({ seq: max(changes.seq) })
@@ -72,15 +81,10 @@ export function touchEverything(db: Db, scope: Scope): void {
 	upsert(db).run({ scope, key: EVERYTHING })
 }
 
-/** Makes, in one statement, the touches that a rehearsal made. */
+/** Makes many touches in one statement. */
 export function touchAll(db: Db, touched: readonly { scope: string; key: string }[]): void {
 	const pairs = JSON.stringify(touched.map(({ scope, key }) => [scope, key]))
-	db.insert(changes)
-		.select(
-			sql`select value ->> 0, value ->> 1, ${latestSeq(db) + 1} + key from json_each(${pairs}) where true`,
-		)
-		.onConflictDoUpdate(RENUMBER)
-		.run()
+	upsertAll(db).run({ pairs, seq: latestSeq(db) + 1 })
 }
 
 export function latestSeq(db: Db): number {

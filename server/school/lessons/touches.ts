@@ -1,7 +1,15 @@
-import { classDayId, gradebookId, quarterId, quarterOn, type Log, type QuarterSpan } from "@school-diary/core"
+import {
+	classDayId,
+	gradebookId,
+	quarterId,
+	quarterOn,
+	viewKey,
+	type Log,
+	type QuarterSpan,
+} from "@school-diary/core"
 import type { School } from "../../plumbing/context"
 import type { Db } from "../../plumbing/database/open"
-import { touch } from "../../plumbing/sync/changes"
+import { touch, touchAll } from "../../plumbing/sync/changes"
 import { listQuarters } from "../classes/calendar"
 import { staysOf } from "../classes/enrolments"
 import { findClass } from "../classes/lookups"
@@ -86,9 +94,12 @@ function touchGrades(db: Db, lesson: LessonRow, { log, changes, roster }: Applie
 		...regraded.map(({ after }) => after),
 		...reworded.filter((entry) => entry.grade !== null),
 	]
-	for (const studentId of new Set(affected.map((entry) => entry.studentId))) {
-		touch(db, `user:${studentId}`, "grades", quarterId(quarter))
-	}
+	const key = viewKey("grades", quarterId(quarter))
+	const scopes = new Set(affected.map(({ studentId }) => `user:${studentId}`))
+	touchAll(
+		db,
+		[...scopes].map((scope) => ({ scope, key })),
+	)
 
 	touchGradebooks(db, lesson, quarter, roster)
 	if (regraded.length === 0) return
