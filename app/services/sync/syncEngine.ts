@@ -1,5 +1,13 @@
 import weakMemoize from "@emotion/weak-memoize"
-import { retryDelay, SECOND, syncPageSchema, viewKey, type SyncPage, type ViewKind } from "@school-diary/core"
+import {
+	groupBy,
+	retryDelay,
+	SECOND,
+	syncPageSchema,
+	viewKey,
+	type SyncPage,
+	type ViewKind,
+} from "@school-diary/core"
 import { createNanoEvents } from "nanoevents"
 import { z } from "zod"
 import { coalesce } from "./coalesce"
@@ -65,6 +73,10 @@ export abstract class SyncEngine {
 	/** The same item over the same data gives the same object, so that nothing is drawn again for it. */
 	private readonly overlayOf = weakMemoize((item: OutboxItem) =>
 		weakMemoize((shown: Shown<ViewKind>) => this.writeOf(item).overlay(shown, item, this)),
+	)
+	/** Once for each state of the outbox, since after a save every row and lesson on screen asks. */
+	private readonly unsentByView = weakMemoize<object, Map<string, OutboxItem[]>>(() =>
+		groupBy(this.outbox.items(), (item) => viewKey(...this.writeOf(item).view(item.payload))),
 	)
 	private loading: Promise<void> | null = null
 	private storingPage: Promise<unknown> = Promise.resolve()
@@ -145,10 +157,8 @@ export abstract class SyncEngine {
 
 	/** A view's saved data, with the unsent writes that show in it laid over it, oldest first. */
 	withUnsent<Kind extends ViewKind>(kind: Kind, id: string, saved: Shown<Kind>): Shown<Kind> {
-		return this.outbox
-			.items()
-			.filter((item) => viewKey(...this.writeOf(item).view(item.payload)) === viewKey(kind, id))
-			.reduce((shown, item) => this.overlayOf(item)(shown) as Shown<Kind>, saved)
+		const items = this.unsentByView(this.outbox.store.getState()).get(viewKey(kind, id)) ?? []
+		return items.reduce((shown, item) => this.overlayOf(item)(shown) as Shown<Kind>, saved)
 	}
 
 	/** Sends and fetches at once: at launch, on reconnect, on foreground and from the background task. */
