@@ -24,6 +24,8 @@ export interface Conversation {
 
 const IS_LAST = sql`not exists (select 1 from ${messages} later where later.thread_id = ${messages.threadId} and later.seq > ${messages.seq})`
 const AWAITS_ANSWER = sql`(${messages.authorId} is not null and ${messages.seq} > ${threads.dismissedUpTo})`
+const OFFICE_THREADS = sql`from ${threadMembers} alone group by alone.thread_id having count(*) = 1`
+const LAST_SEQ = sql`(select max(own.seq) from ${messages} own where own.thread_id = alone.thread_id)`
 
 function conversations(db: Db, which: SQL | undefined): Conversation[] {
 	return db
@@ -48,25 +50,18 @@ function conversations(db: Db, which: SQL | undefined): Conversation[] {
 }
 
 export function unansweredConversations(db: Db): Conversation[] {
-	return conversations(db, AWAITS_ANSWER)
+	return conversations(db, and(sql`${messages.seq} in (select ${LAST_SEQ} ${OFFICE_THREADS})`, AWAITS_ANSWER))
 }
 
 /** The ids of the office's threads, latest first. They are many, so a list reads only one page's with `conversationsWithIds`. */
 export function conversationIds(db: Db, userIds?: string[]): string[] {
+	const isAmong = userIds
+		? sql`alone.user_id in (select value from json_each(${JSON.stringify(userIds)}))`
+		: sql`true`
 	return db
-		.select({ id: threadMembers.threadId })
-		.from(threadMembers)
-		.groupBy(threadMembers.threadId)
-		.having(
-			and(
-				sql`count(*) = 1`,
-				userIds && sql`${threadMembers.userId} in (select value from json_each(${JSON.stringify(userIds)}))`,
-			),
+		.all<{ id: string }>(
+			sql`select alone.thread_id as id ${OFFICE_THREADS} and ${isAmong} order by ${LAST_SEQ} desc`,
 		)
-		.orderBy(
-			sql`(select max(own.seq) from ${messages} own where own.thread_id = thread_members.thread_id) desc`,
-		)
-		.all()
 		.map(({ id }) => id)
 }
 

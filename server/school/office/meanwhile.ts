@@ -1,5 +1,5 @@
 import { quarterOn, rosterOf, schoolDate } from "@school-diary/core"
-import { gt, inArray, sql } from "drizzle-orm"
+import { and, gt, inArray, ne, notInArray, sql } from "drizzle-orm"
 import type { SQLiteTable } from "drizzle-orm/sqlite-core"
 import type { School } from "../../plumbing/context"
 import type { Db } from "../../plumbing/database/open"
@@ -47,12 +47,17 @@ function watchSaves(db: Db): () => unknown {
 }
 
 function watchPayments(db: Db): () => unknown {
-	const isLive = inArray(payments.status, ["created", "pending", "paid"])
+	const fields = { no: payments.no, status: payments.status, invoiceId: payments.invoiceId }
+	// Most payments are paid, and one that is can take hold of no invoice anew.
+	const unpaid = db.select(fields).from(payments).where(ne(payments.status, "paid"))
+	const last = lastRowOf(db, payments)
+	const before = new Map(unpaid.all().map(({ no, status }) => [no, status]))
+	const isWatched = sql`${payments.no} in (
+		select value from json_each(${JSON.stringify([...before.keys()])}) union all select no from payments where no > ${last})`
 	const live = db
-		.select({ no: payments.no, status: payments.status, invoiceId: payments.invoiceId })
+		.select(fields)
 		.from(payments)
-		.where(isLive)
-	const before = new Map(live.all().map(({ no, status }) => [no, status]))
+		.where(and(isWatched, notInArray(payments.status, ["cancelled", "failed"])))
 	return () =>
 		live
 			.all()

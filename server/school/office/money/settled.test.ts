@@ -1,8 +1,10 @@
+import { sql } from "drizzle-orm"
 import { describe, expect, test } from "vitest"
 import { loadFiles } from "../../../testing/actions"
 import { sampleSchool } from "../../../testing/eachTest"
 import { schoolWorkbook } from "../workbooks/schoolWorkbook"
 import { debtsGrid } from "./debts"
+import { IS_OWED } from "./standing"
 
 const sheet = (...rows) => ({
 	"invoices.csv": ["number,username,title,amount,due,withdrawn,settled", ...rows].join("\n"),
@@ -75,4 +77,10 @@ test("debts go by class and name, keep a leaver's, and count the days overdue", 
 		["s0705", 50_000.5, 1],
 		["s0705", 7, null],
 	])
+})
+
+test("whether an invoice is owed is looked up by the invoice, however many others are paid", async () => {
+	const { db } = (await sampleSchool()).school
+	const plan = db.all(sql`explain query plan select id from invoices where ${IS_OWED}`)
+	expect(plan.find(({ detail }) => detail.includes(" own ")).detail).toContain("(invoice_id=?)")
 })

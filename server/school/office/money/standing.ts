@@ -10,9 +10,15 @@ import { findUser, type UserRow } from "../../users/users"
 /** `hold` is what `holdOn` would say of it. */
 export type StandingInvoice = InvoiceRow & { username: string; hold: InvoiceHold | null }
 
-export const IS_PAID = sql`exists (select 1 from payments own where own.invoice_id = invoices.id and own.status = 'paid')`
-/** An invoice that a provider has only reserved is still owed. */
-export const IS_OWED = sql`(not invoices.withdrawn and invoices.settled_on is null and not ${IS_PAID})`
+// Held, and not merely reserved. Asked for `status = 'paid'`, SQLite reads every paid payment for each invoice.
+const IS_PAID = sql`(exists (select 1 from payments own where own.invoice_id = invoices.id and own.status in ('pending', 'paid'))
+	and invoices.id not in (select invoice_id from payments where status = 'pending'))`
+/**
+ * An invoice that a provider has only reserved is still owed. For reads of the whole school: the inner select passes
+ * over the paid ones, which are most, in two indexes and without their rows.
+ */
+export const IS_OWED = sql`(invoices.rowid in (select rowid from invoices where not ${IS_PAID})
+	and not invoices.withdrawn and invoices.settled_on is null)`
 
 function reservedIds({ db, clock }: School): string[] {
 	return db

@@ -3,7 +3,12 @@ import { z } from "zod"
 import { listQuarters } from "../../classes/calendar"
 import { defineJob } from "../../office/apart/jobs"
 import { courseTitle } from "../../office/journals/journalLayout"
-import { unfinishedGrid, unfinishedLogs, whatIsLacking } from "../../office/journals/unfinished"
+import {
+	unfinishedGrid,
+	unfinishedLogs,
+	unfinishedTallies,
+	whatIsLacking,
+} from "../../office/journals/unfinished"
 import type { Phrase } from "../../office/phrases"
 import { cellsOf, toWorkbook } from "../../office/spreadsheet"
 import { journalWords } from "../../office/texts/journals"
@@ -37,12 +42,12 @@ function whyNone({ school, today }: Visit): Phrase {
 }
 
 /** Today's logs are left out, since on any school day some lesson is under way. */
-export function overdueLogs({ school, today }: Visit): Attention[] {
-	const overdue = unfinishedLogs(school).flatMap(({ logs }) => logs.filter(({ date }) => date < today))
+export function overdueLogs({ school }: Visit): Attention[] {
+	const overdue = unfinishedTallies(school).filter(({ beforeToday }) => beforeToday > 0)
 	if (overdue.length === 0) return []
-	const teachers = new Set(overdue.map((log) => log.teacherId)).size
+	const logs = overdue.reduce((sum, { beforeToday }) => sum + beforeToday, 0)
 	return [
-		{ text: say.unfinishedBeforeToday({ logs: overdue.length, teachers }), url: JOURNALS, tone: "caution" },
+		{ text: say.unfinishedBeforeToday({ logs, teachers: overdue.length }), url: JOURNALS, tone: "caution" },
 	]
 }
 
@@ -51,7 +56,7 @@ const byTeacher = definePage({
 	input: z.object({ page: pageNumber }),
 	answer(visit, { page }) {
 		const { school, format, today } = visit
-		const backlogs = unfinishedLogs(school)
+		const backlogs = unfinishedTallies(school)
 		return {
 			title: say.unfinished(),
 			actions: backlogs.length > 0 && <LinkButton to={UNFINISHED_FILE} label={say.download()} />,
@@ -72,8 +77,8 @@ const byTeacher = definePage({
 									</>
 								),
 							},
-							{ title: say.lessons(), kind: "number", cell: ({ logs }) => logs.length },
-							{ title: say.earliest(), kind: "number", cell: ({ logs }) => format.dayAndMonth(logs[0].date) },
+							{ title: say.lessons(), kind: "number", cell: ({ count }) => count },
+							{ title: say.earliest(), kind: "number", cell: ({ earliest }) => format.dayAndMonth(earliest) },
 						]}
 					/>
 					<Pager page={page} total={backlogs.length} />
@@ -89,7 +94,7 @@ const ofTeacher = definePage({
 	answer(visit, { id, page }) {
 		const { school, format, t } = visit
 		const { displayName } = findUser(school.db, id)
-		const logs = unfinishedLogs(school).flatMap((one) => (one.teacher.id === id ? one.logs : []))
+		const logs = unfinishedLogs(school, id).flatMap((one) => one.logs)
 		return {
 			title: displayName,
 			back: { title: say.unfinished(), url: JOURNALS },
