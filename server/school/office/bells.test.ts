@@ -93,3 +93,10 @@ test("every lesson of release 0.1.0 keeps the times that it showed", async () =>
 	)
 	expect(after.prepare("select id from lessons where start = ''").all()).toEqual([])
 })
+
+test("a period that ends before it starts is refused", async () => {
+	const { world } = await inClass()
+	await expect(loadFiles(world, bells("1,1,08:30,07:15,"))).rejects.toThrow(
+		"The period ends before it starts.",
+	)
+})

@@ -19,6 +19,7 @@ type SheetBell = DatedBell & { place: Place }
 function storeBell(context: ImportContext, row: Row<"bells">, dated: string[]): SheetBell[] {
 	const { db, tomorrow } = context
 	const { place, shift, period, start, end } = row
+	if (end <= start) throw new BadValue(say.periodEndsFirst(), "end")
 	const ofPeriod = and(eq(bells.shift, shift), eq(bells.period, period))
 	const held = db.select().from(bells).where(ofPeriod).orderBy(bells.from).all()
 	const isAsWanted = (bell?: DatedBell): boolean => bell?.start === start && bell.end === end
