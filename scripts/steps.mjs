@@ -83,10 +83,15 @@ export function buildServer() {
 	return whenChanged("dist/.server", ["package.json", "package-lock.json", "core", "server"], async () => {
 		const { build } = await import("esbuild")
 		const { dependencies } = JSON.parse(readFileSync(join(ROOT, "package.json"), "utf8"))
+		const dist = join(ROOT, "dist")
+		mkdirSync(dist, { recursive: true })
+		for (const name of readdirSync(dist)) if (name.startsWith("cli-")) rmSync(join(dist, name))
 		await build({
 			absWorkingDir: ROOT,
-			entryPoints: ["server/wiring/cli/main.ts"],
-			outfile: "dist/cli.js",
+			entryPoints: { cli: "server/wiring/cli/main.ts" },
+			outdir: dist,
+			splitting: true,
+			chunkNames: "cli-[name]-[hash]",
 			bundle: true,
 			platform: "node",
 			target: "node20",

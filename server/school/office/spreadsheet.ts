@@ -1,11 +1,11 @@
 import { writeFile } from "node:fs/promises"
 import { extname } from "node:path"
-import { dateSchema, type Locale } from "@school-diary/core"
+import { dateSchema, type Locale, type Term } from "@school-diary/core"
 import { stringify } from "csv-stringify/sync"
-import writeWorkbook, { type Cell } from "write-excel-file/node"
+import type { Cell, Sheet } from "write-excel-file/node"
 import { word, type Phrase } from "./phrases"
 import { BadValue } from "./problems"
-import { exportTexts } from "./texts/exports"
+import { cellWords, exportTexts } from "./texts/exports"
 import { headingOf, sheetNames } from "./texts/headings"
 
 export type Value = string | number | null | Phrase
@@ -25,6 +25,11 @@ const BOLD = { fontWeight: "bold" } as const
 /** With a byte order mark for Excel, and with nothing that a spreadsheet would run as a formula. */
 export function toCsv(rows: (string | number | null)[][]): string {
 	return stringify(rows, { bom: true, escape_formulas: true, quoted_match: /[;\t]/ })
+}
+
+/** A term as a clerk would type it. */
+export function termCell(term: Term): Value {
+	return term === "year" ? cellWords.year() : Number(term.slice(1))
 }
 
 export function worded([keys = [], ...rows]: Grid, language: Locale): (string | number | null)[][] {
@@ -48,8 +53,13 @@ export function cellsOf(grid: Grid, language: Locale): Cell[][] {
 	]
 }
 
+export async function workbookOf(tabs: Sheet<Buffer>[]): Promise<Buffer> {
+	const { default: writeWorkbook } = await import("write-excel-file/node")
+	return writeWorkbook(tabs).toBuffer()
+}
+
 export function toWorkbook(tabs: Tab[], language: Locale): Promise<Buffer> {
-	return writeWorkbook(
+	return workbookOf(
 		tabs.map(([name, data]) => ({
 			sheet: word(sheetNames[name](), language),
 			data,
@@ -58,7 +68,7 @@ export function toWorkbook(tabs: Tab[], language: Locale): Promise<Buffer> {
 				.reduce((widest, row) => (row.length > widest.length ? row : widest))
 				.map(() => ({ width: 22 })),
 		})),
-	).toBuffer()
+	)
 }
 
 /** Never over an existing file, which may be a sheet that the office has filled in. */

@@ -9,10 +9,9 @@ export interface Address {
 	port: number
 }
 
-/** The build puts the web app beside the bundled command. */
+/** The build puts the web app and the command beside this module's chunk. */
 const WEB_ROOT = fileURLToPath(new URL("./web", import.meta.url))
-/** The build bundles this module into the command itself. */
-export const PROGRAM: string = fileURLToPath(import.meta.url)
+export const PROGRAM: string = fileURLToPath(new URL("./cli.js", import.meta.url))
 const DRAIN_LIMIT = 5 * SECOND
 /** Connections not yet taken in. Past Node's 511, a phone's is dropped and tried again a second later. */
 const BACKLOG = 4096

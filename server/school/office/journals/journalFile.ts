@@ -1,10 +1,10 @@
 import { groupBy, type Locale } from "@school-diary/core"
-import writeWorkbook, { type Cell } from "write-excel-file/node"
+import type { Cell } from "write-excel-file/node"
 import type { School } from "../../../plumbing/context"
 import type { ClassRow } from "../../classes/lookups"
 import { word } from "../phrases"
 import { BadValue } from "../problems"
-import { cellsOf, toCsv, worded, type Grid } from "../spreadsheet"
+import { cellsOf, toCsv, worded, workbookOf, type Grid } from "../spreadsheet"
 import { journalWords as say } from "../texts/journals"
 import { classJournal, type CourseJournal } from "./classJournal"
 import { courseTitle, inJournalOrder, markSign, rowTitle, termTitle } from "./journalLayout"
@@ -98,11 +98,11 @@ export function journalWorkbook(courses: CourseJournal[], language: Locale): Pro
 		columns: TOPIC_WIDTHS,
 		stickyRowsCount: 1,
 	}
-	return writeWorkbook(
+	return workbookOf(
 		[...tabs, topics].map((tab) => ({
 			...tab,
 			columns: tab.columns.map((width) => ({ width })),
 			orientation: "landscape" as const,
 		})),
-	).toBuffer()
+	)
 }

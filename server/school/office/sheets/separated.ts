@@ -1,4 +1,3 @@
-import { legacyHookDecode } from "@exodus/bytes/encoding-lite.js"
 import { CsvError, parse } from "csv-parse/sync"
 import { BadValue } from "../problems"
 import { fileTexts } from "../texts/files"
@@ -18,6 +17,7 @@ const OPTIONS = {
 /** The rows of a CSV file, split by the separator under which its top rows `fit` best. */
 export async function readSeparated(bytes: Buffer, fit: (top: string[][]) => number): Promise<string[][]> {
 	const { chardet } = await import("jschardet")
+	const { legacyHookDecode } = await import("@exodus/bytes/encoding-lite.js")
 	const { encoding } = chardet.detect(bytes, { includeEncodings: ENCODINGS, maxBytes: bytes.length + 1 })
 	if (!encoding) throw new BadValue(fileTexts.notText())
 	// The web's "decode", which unlike `TextDecoder` takes UTF-16's byte order from its mark.
