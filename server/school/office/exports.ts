@@ -15,7 +15,7 @@ import { gradersIn } from "./journals/graders"
 import { termResults } from "./journals/termResults"
 import { termSpan, type TermChoice } from "./journals/termSpan"
 import { Staff } from "./load/staff"
-import type { Grid } from "./spreadsheet"
+import { termCell, type Grid } from "./spreadsheet"
 import { cellWords } from "./texts/exports"
 
 export interface FinalsChoice extends TermChoice {
@@ -40,7 +40,7 @@ export function finalsGrid(school: School, choice: FinalsChoice): Grid {
 	const rows = classes.flatMap((classGroup) => {
 		const gradersOf = teacher && gradersIn(db, classGroup.id, span)
 		return termResults(db, classGroup.id, span).flatMap(({ studentId, displayName, groups, subjects }) => {
-			const student = [year, term, classGroup.name, findUser(db, studentId).username, displayName]
+			const student = [year, termCell(term), classGroup.name, findUser(db, studentId).username, displayName]
 			return subjects
 				.filter(
 					({ id, isCurrent }) => isCurrent && (!gradersOf || gradersOf(id, groups).includes(teacher.id)),

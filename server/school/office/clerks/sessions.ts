@@ -10,8 +10,8 @@ import { lookOfUsername } from "../../users/users"
 import { officeBrowsers, officeSessions } from "../tables"
 import { officeAccountNamed, storeOfficeAccount, type OfficeAccount } from "./accounts"
 
-export const IDLE_LIMIT = 2 * HOUR
-export const SESSION_LIMIT = 12 * HOUR
+const IDLE_LIMIT = 2 * HOUR
+const SESSION_LIMIT = 12 * HOUR
 
 export interface OfficeAttempt {
 	username: string

@@ -13,7 +13,7 @@ import { countLateChanges, listLateChanges } from "./lateChanges"
 import { reportCards } from "./reportCards"
 import { classesWithoutFinals } from "./termResults"
 import { termSpan } from "./termSpan"
-import { unfinishedGrid, unfinishedLogs } from "./unfinished"
+import { unfinishedGrid, unfinishedLogs, unfinishedTallies } from "./unfinished"
 
 const ABSENT = { attendance: "absent" }
 const journalOf = ({ school }, name, choice = {}, language = "en") =>
@@ -48,6 +48,10 @@ describe("unfinished logs", () => {
 		const backlogs = unfinishedLogs(world.school)
 		expect(backlogs).toHaveLength(5)
 		for (const { teacher, logs } of backlogs) {
+			expect(unfinishedLogs(world.school, teacher.id)).toEqual([{ teacher, logs }])
+			expect(unfinishedTallies(world.school).filter((one) => one.teacher.id === teacher.id)).toMatchObject([
+				{ count: logs.length, earliest: logs[0].date },
+			])
 			const { views } = await syncAll(await world.as(teacher.username))
 			const onPhone = Object.keys(views)
 				.flatMap((key) => (key.startsWith("day:") ? views[key].lessons : []))
@@ -197,4 +201,9 @@ test("a report card has the year's finals so far, and the absences that the fami
 	expect(cardsOf("7-A", "q1")[0].displayName).toBe("Aliyev Jasur")
 	expect(cardsOf("7-A", "year")[0].terms.at(-1)).toEqual({ term: "year", absences: 0, days: 0, lates: 1 })
 	expect(classesWithoutFinals(school.db, termSpan(school, { term: "q1" }))).toMatchObject([{ name: "7-B" }])
+})
+
+test("the finals sheet names its term as a clerk would", async () => {
+	const { school } = await sampleSchool()
+	expect(["q3", "year"].map((term) => worded(finalsGrid(school, { term }), "ru")[1][1])).toEqual([3, "год"])
 })

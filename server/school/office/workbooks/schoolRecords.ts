@@ -1,4 +1,4 @@
-import { closedReason, weekdayOf, type Term } from "@school-diary/core"
+import { closedReason, weekdayOf } from "@school-diary/core"
 import { and, eq, isNotNull, or } from "drizzle-orm"
 import type { Db } from "../../../plumbing/database/open"
 import { readCalendar } from "../../classes/calendar"
@@ -9,7 +9,7 @@ import { lessons } from "../../lessons/tables"
 import { invoices } from "../../tuition/tables"
 import { users } from "../../users/tables"
 import { timetableOn, timetablesOf } from "../load/timetables"
-import type { Value } from "../spreadsheet"
+import { termCell, type Value } from "../spreadsheet"
 import { nameplates } from "../tables"
 import { cellWords } from "../texts/exports"
 import type { Records } from "./records"
@@ -18,10 +18,6 @@ const WEEKDAYS = (["monday", "tuesday", "wednesday", "thursday", "friday", "satu
 	cellWords[day](),
 )
 const inOrder = new Intl.Collator("ru", { numeric: true }).compare
-
-function termOf(term: Term): Value {
-	return term === "year" ? cellWords.year() : Number(term.slice(1))
-}
 
 function yesIf(condition: boolean): Value {
 	return condition ? cellWords.yes() : null
@@ -82,7 +78,7 @@ export function schoolRecords(db: Db): Records {
 			.from(quarters)
 			.orderBy(quarters.start)
 			.all()
-			.map((quarter) => ({ ...quarter, term: termOf(quarter.term) })),
+			.map((quarter) => ({ ...quarter, term: termCell(quarter.term) })),
 		bells: db.select().from(bells).orderBy(bells.from, bells.shift, bells.period).all(),
 		teachers: db
 			.select({ ...person, until: users.activeUntil })
@@ -149,7 +145,7 @@ export function schoolRecords(db: Db): Records {
 			.innerJoin(subjects, eq(subjects.id, finals.subjectId))
 			.orderBy(finals.year, finals.term, users.username, subjects.name)
 			.all()
-			.map((final) => ({ ...final, term: termOf(final.term) })),
+			.map((final) => ({ ...final, term: termCell(final.term) })),
 		invoices: db
 			.select()
 			.from(invoices)

@@ -31,7 +31,7 @@ interface ButtonProps {
 	value?: string
 }
 
-export function Button({ label, look = "main", name, value }: ButtonProps): VNode {
+function Button({ label, look = "main", name, value }: ButtonProps): VNode {
 	return (
 		<button class={`button ${look}`} name={name} value={value}>
 			{useVisit().t(label)}

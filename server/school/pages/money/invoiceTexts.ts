@@ -63,6 +63,11 @@ export const billing = phrases({
 	bills: { en: "Invoices", ru: "Счета", uz: "Hisoblar" },
 	newBill: { en: "New invoice", ru: "Выставить счёт", uz: "Hisob chiqarish" },
 	to: { en: "To", ru: "Кому", uz: "Kimga" },
+	nobodyToBill: {
+		en: "There is no class to bill yet. Load the classes and students under Sheets first.",
+		ru: "Выставить счёт пока некому. Сначала загрузите классы и учеников в разделе «Таблицы».",
+		uz: "Hisob chiqarish uchun hozircha sinflar yo‘q. Avval «Jadvallar» bo‘limida sinflar va o‘quvchilarni yuklang.",
+	},
 	toHelp: {
 		en: "Everyone who is in the class on the due date gets an invoice with its own number.",
 		ru: "Каждый, кто числится в классе на дату срока оплаты, получит счёт со своим номером.",

@@ -179,3 +179,9 @@ test("an invoice's title stays text on a page and in the download", async () => 
 	expect(utils.sheet_to_json(debts)).toMatchObject([{ name: "O‘rinov Bekzod", title, amount: 120_000 }])
 	expect(debts.E2.f).toBeUndefined()
 })
+
+test("a school with no classes is told to load them before it bills anyone", async () => {
+	const { clerk } = await sampleOffice({ sheets: null })
+	const { text, $ } = await clerk.open("/office/money/bills/new")
+	expect([text, $("main form").length]).toEqual([expect.stringContaining("no class to bill"), 0])
+})

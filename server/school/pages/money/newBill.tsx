@@ -18,6 +18,7 @@ import {
 	Field,
 	Form,
 	fullDate,
+	Hint,
 	importRows,
 	many,
 	money,
@@ -74,25 +75,30 @@ function Whom({ student }: { student?: string }): VNode {
 const page = definePage({
 	path: PATHS.newBill,
 	input: billSchema.pick({ student: true }),
-	answer: (_visit, { student }) => ({
+	answer: ({ school }, { student }) => ({
 		title: billing.newBill(),
 		back: { title: billing.bills(), url: student ? urlOf(PATHS.student, { id: student }) : PATHS.bills },
-		body: (
-			<Card>
-				<Form action={PATHS.newBill} hidden={{ student }} submit={billing.preview()}>
-					<Whom student={student} />
-					<Field
-						name="title"
-						label={say.purpose()}
-						hint={billing.purposeHelp()}
-						maxLength={TITLE_LIMIT}
-						required
-					/>
-					<Field name="amount" label={billing.amountEach()} inputMode="decimal" maxLength={30} required />
-					<Field type="date" name="due" label={say.due()} required />
-				</Form>
-			</Card>
-		),
+		body:
+			!student && currentClasses(school).length === 0 ? (
+				<Card>
+					<Hint text={billing.nobodyToBill()} />
+				</Card>
+			) : (
+				<Card>
+					<Form action={PATHS.newBill} hidden={{ student }} submit={billing.preview()}>
+						<Whom student={student} />
+						<Field
+							name="title"
+							label={say.purpose()}
+							hint={billing.purposeHelp()}
+							maxLength={TITLE_LIMIT}
+							required
+						/>
+						<Field name="amount" label={billing.amountEach()} inputMode="decimal" maxLength={30} required />
+						<Field type="date" name="due" label={say.due()} required />
+					</Form>
+				</Card>
+			),
 	}),
 })
 

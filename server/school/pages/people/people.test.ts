@@ -192,3 +192,10 @@ test("a reset signs out the devices and gives a slip, and the record holds no pa
 		"Aliyev Jasur (s0701) has a new password, and every device is signed out.",
 	)
 })
+
+test("a student's page leads to their invoices, and a teacher's to none", async () => {
+	const { world, clerk, url } = await atPageOf("s0706")
+	const linkOn = async (page) => (await clerk.open(page)).$("main a:contains(Invoices)").attr("href")
+	expect((await clerk.open(await linkOn(url))).text).toMatch(/Пак Виктория.*All invoices/)
+	expect(await linkOn(`${LIST}/person/${world.user("t.art").id}`)).toBeUndefined()
+})

@@ -19,10 +19,13 @@ import {
 	Form,
 	Hint,
 	inSection,
+	LinkButton,
 	SLIPS_PAGE,
 	Table,
+	urlOf,
 	useVisit,
 } from "../kit"
+import { PATHS as MONEY } from "../money/paths"
 import { LastDay, NameFields, PlaceFields } from "./fields"
 import {
 	DETAILS,
@@ -229,7 +232,12 @@ export const personPage = definePage({
 		return {
 			title: person.displayName,
 			back: { title: say.title(), url: PEOPLE },
-			actions: <OwnSlip person={person} />,
+			actions: (
+				<>
+					<OwnSlip person={person} />
+					{isStudent && <LinkButton to={urlOf(MONEY.student, { id })} label={say.invoices()} />}
+				</>
+			),
 			body: (
 				<Columns>
 					<div class="stack">

@@ -160,6 +160,7 @@ export const say = phrases({
 		ru: "Аккаунт закрыт, и никакой пароль не подойдёт. Сначала отмените выбытие.",
 		uz: "Hisob yopilgan, hech qanday parol bilan kirib bo‘lmaydi. Avval ketishni bekor qiling.",
 	},
+	invoices: { en: "Invoices", ru: "Счета", uz: "Hisoblar" },
 	openSlip: {
 		en: "Open the slip to print",
 		ru: "Открыть карточку для печати",
