@@ -11,7 +11,7 @@ test("Sign-in needs only the first script, and screens that did not arrive can b
 		serviceWorkers: "block",
 		before: (page) => page.route(LATER_SCRIPTS, (route) => route.abort()),
 	})
-	await phone.submitCredentials("s7a.1", world.passwordOf("s7a.1"))
+	await phone.submitCredentials("t.math", world.passwordOf("t.math"))
 	await phone.field("Choose a passcode").fill(PASSCODE)
 	await phone.tap("Continue")
 	await phone.field("Repeat the passcode").fill(PASSCODE)
@@ -20,5 +20,5 @@ test("Sign-in needs only the first script, and screens that did not arrive can b
 	const retry = await phone.button("Try again").elementHandle()
 	await phone.page.unroute(LATER_SCRIPTS)
 	await retry.dispatchEvent("click")
-	await expect(phone.page.getByRole("tab", { name: "Diary" })).toBeVisible()
+	await expect(phone.page.getByRole("tab", { name: "Today" })).toBeVisible()
 })
