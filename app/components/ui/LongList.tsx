@@ -10,6 +10,7 @@ import {
 	type ReactNode,
 } from "react"
 import { Dimensions, Platform, StyleSheet, View } from "react-native"
+import { TARGET } from "../../helpers/theme"
 import { ScreenViewport } from "../../hooks/ui/useViewport"
 
 export interface LongListProps {
@@ -40,7 +41,7 @@ export function LongList({ rowHeight, atFirst = 0, children }: LongListProps): R
 	function draw(screensAhead: number): void {
 		if (!rest.current || !viewport) return
 		const ahead = screensAhead * Dimensions.get("window").height
-		const room = viewport.roomFrom(rest.current, count * rowHeight) + ahead
+		const room = viewport.roomFrom(rest.current, count * TARGET) + ahead
 		const needed = count + Math.ceil(room / rowHeight)
 		if (room > 0) setReached((held) => ({ count: Math.max(held.count, needed), of: rows.length }))
 	}
