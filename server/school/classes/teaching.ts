@@ -20,7 +20,8 @@ const assignments = prepared((db) =>
 			and(
 				eq(timetableSlots.teacherId, sql.placeholder("teacherId")),
 				eq(classGroups.year, sql.placeholder("year")),
-				gte(timetableSlots.from, startOfTimetableInForce),
+				// By the joined class, so that it is not worked out for the slots of earlier years.
+				gte(timetableSlots.from, startOfTimetableInForce(classGroups.id)),
 			),
 		)
 		.prepare(),

@@ -1,5 +1,5 @@
 import { schoolYearOn, type TimetableSlot } from "@school-diary/core"
-import { and, eq, sql, type SQL } from "drizzle-orm"
+import { and, eq, sql, type Column, type SQL } from "drizzle-orm"
 import type { Db } from "../../plumbing/database/open"
 import { prepared } from "../../plumbing/database/prepared"
 import type { ReadContext } from "../../plumbing/sync/source"
@@ -8,11 +8,13 @@ import { BellSchedule } from "./bells"
 import { ownStay } from "./ownStays"
 import { classGroups, subjects, timetableSlots } from "./tables"
 
-/** The `from` of the slot's class's timetable on the `date` placeholder: the last begun, or else its first. */
-export const startOfTimetableInForce = sql<string>`(
-	select coalesce(max(other."from") filter (where other."from" <= ${sql.placeholder("date")}), min(other."from"))
-	from ${timetableSlots} other where other.class_group_id = ${timetableSlots.classGroupId}
-)`
+/** The `from` of a class's timetable on the `date` placeholder: the last begun, or else its first. */
+export function startOfTimetableInForce(classGroupId: Column): SQL<string> {
+	return sql<string>`(
+		select coalesce(max(other."from") filter (where other."from" <= ${sql.placeholder("date")}), min(other."from"))
+		from ${timetableSlots} other where other.class_group_id = ${classGroupId}
+	)`
+}
 
 const teachersWithSlots = prepared((db) =>
 	db
@@ -54,7 +56,7 @@ function slotsInForce(
 		.innerJoin(classGroups, eq(classGroups.id, timetableSlots.classGroupId))
 		.innerJoin(subjects, eq(subjects.id, timetableSlots.subjectId))
 		.innerJoin(users, eq(users.id, timetableSlots.teacherId))
-		.where(and(whose, eq(timetableSlots.from, startOfTimetableInForce)))
+		.where(and(whose, eq(timetableSlots.from, startOfTimetableInForce(timetableSlots.classGroupId))))
 		.orderBy(timetableSlots.group)
 		.prepare()
 	return (values) => {
