@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from "react"
 import { StyleSheet, View } from "react-native"
-import { Gesture, GestureDetector } from "react-native-gesture-handler"
+import { Gesture, GestureDetector, type PanGesture } from "react-native-gesture-handler"
 import { SPACE } from "../../helpers/theme"
 
 interface SwipeProps {
@@ -12,16 +12,19 @@ interface SwipeProps {
 const INTENT = 20
 const DISTANCE = 50
 
-export function Swipe({ onSwipe, children }: SwipeProps): ReactElement {
-	const pan = Gesture.Pan()
+function sidewaysPan(onSwipe: SwipeProps["onSwipe"]): PanGesture {
+	return Gesture.Pan()
 		.runOnJS(true)
 		.activeOffsetX([-INTENT, INTENT])
 		.failOffsetY([-INTENT, INTENT])
 		.onEnd(({ translationX }, isFinished) => {
 			if (isFinished && Math.abs(translationX) >= DISTANCE) onSwipe(-Math.sign(translationX))
 		})
+}
+
+export function Swipe({ onSwipe, children }: SwipeProps): ReactElement {
 	return (
-		<GestureDetector gesture={pan} touchAction="pan-y">
+		<GestureDetector gesture={sidewaysPan(onSwipe)} touchAction="pan-y">
 			<View collapsable={false} style={styles.area}>
 				{children}
 			</View>
