@@ -1,5 +1,5 @@
 import { cpSync, readdirSync, readFileSync, symlinkSync, writeFileSync } from "node:fs"
-import { join } from "node:path"
+import { dirname, join } from "node:path"
 import Sqlite from "better-sqlite3"
 import { expect, test } from "vitest"
 import { BUILT, runProgram } from "../../testing/commandLine"
@@ -23,8 +23,9 @@ const REBUILD_USERS = [
 /** The built command with one more migration. Gives what opens a data folder with it. */
 function laterRelease(statements) {
 	const home = scratchFolder()
-	cpSync(BUILT, join(home, "cli.mjs"))
-	cpSync(join(BUILT, "../migrations"), join(home, "migrations"), { recursive: true })
+	for (const name of readdirSync(dirname(BUILT)).filter((name) => /^(cli|migrations)/.test(name)))
+		cpSync(join(dirname(BUILT), name), join(home, name), { recursive: true })
+	writeFileSync(join(home, "package.json"), JSON.stringify({ type: "module" }))
 	symlinkSync(join(BUILT, "../../node_modules"), join(home, "node_modules"))
 	const journal = join(home, "migrations/meta/_journal.json")
 	const { entries } = JSON.parse(readFileSync(journal, "utf8"))
@@ -33,7 +34,7 @@ function laterRelease(statements) {
 		JSON.stringify({ entries: [...entries, { when: entries.at(-1).when + 1, tag: "later" }] }),
 	)
 	writeFileSync(join(home, "migrations/later.sql"), statements.join(";--> statement-breakpoint\n"))
-	return (folder) => runProgram([process.execPath, join(home, "cli.mjs")], "replies", "--data", folder)
+	return (folder) => runProgram([process.execPath, join(home, "cli.js")], "replies", "--data", folder)
 }
 
 async function expectRefusal(open, folder, cause) {
