@@ -11,12 +11,8 @@ test.each(["2027-01-03", "2027-07-14", "2028-04-10"])(
 			classes: 3,
 			classSize: 2,
 		})
-		const { views } = syncPage(
-			school,
-			SYNC_WIRING,
-			{ ...accountNamed(school.db, DEMO_SIGN_INS[0].username), deviceId: "" },
-			undefined,
-		)
+		const student = { ...accountNamed(school.db, DEMO_SIGN_INS[0].username), deviceId: "" }
+		const { views } = syncPage(school, SYNC_WIRING, SYNC_WIRING.contextOf(school, student), undefined)
 		const quarters = Object.keys(views).filter((key) => key.startsWith("grades:"))
 		expect(
 			quarters.map((key) => views[key].subjects.flatMap((subject) => subject.grades).length > 30),
