@@ -36,8 +36,8 @@ function HeadCounts({ lessonId, members }: { lessonId: string; members: RosterMe
 
 /** From this width of the window, a name and its keys share a line, even beside the day's list. */
 const ONE_LINE_WIDTH = 960
-/** They fill the screen under the student at whom the log opens. */
-const ROWS_AROUND_SOUGHT = 12
+/** They fill the screen under the student at whom the log opens, or whom the keyboard has reached. */
+const ROWS_BELOW = 12
 
 function useStudentOpener(lesson: Lesson): ((studentId: string) => void) | undefined {
 	const navigation = useRouter()
@@ -54,11 +54,12 @@ export function Roster({ editor, soughtId }: { editor: LogEditor; soughtId?: str
 	const { t } = useWords()
 	const totals = useOtherGrades(lesson)
 	const openStudent = useStudentOpener(lesson)
-	const { refs, focusRow } = useRowFocus(roster.data?.length ?? 0)
+	const { refs, focusRow, furthest } = useRowFocus(roster.data?.length ?? 0)
 	const isOneLine = useWindowDimensions().width >= ONE_LINE_WIDTH
 	const isEditable = access === "full"
 	if (!roster.data) return <LoadingOrError query={roster} />
 	const soughtAt = roster.data.findIndex(({ studentId }) => studentId === soughtId)
+	const neededAt = Math.max(soughtAt, furthest)
 
 	function takeKey(key: string, isHeld: boolean): boolean {
 		if (key === "save" && isEditable && !isHeld) save()
@@ -67,7 +68,7 @@ export function Roster({ editor, soughtId }: { editor: LogEditor; soughtId?: str
 
 	return (
 		<View {...keyPressProps(takeKey)} style={!isOneLine && styles.edgeToEdge}>
-			<RowsCard rowHeight={isOneLine ? 51 : 73} atFirst={soughtAt < 0 ? 0 : soughtAt + ROWS_AROUND_SOUGHT}>
+			<RowsCard rowHeight={isOneLine ? 51 : 73} atFirst={neededAt < 0 ? 0 : neededAt + ROWS_BELOW}>
 				{!editor.isMissing && <HeadCounts lessonId={lesson.id} members={roster.data} />}
 				{HAS_KEYBOARD && isOneLine && isEditable && <Hint style={styles.hint}>{t("log.keyboard")}</Hint>}
 				{roster.data.map(({ studentId, displayName }, index) => (

@@ -1,5 +1,5 @@
 import type { Mark } from "@school-diary/core"
-import { createRef, useCallback, useMemo, type RefObject } from "react"
+import { createRef, useCallback, useLayoutEffect, useMemo, useState, type RefObject } from "react"
 import type { View } from "react-native"
 
 /** A minus, or the letter that paper journals use. */
@@ -20,11 +20,21 @@ export function effectOfKey(
 	return key === "arrowup" ? { step: -1 } : undefined
 }
 
-/** A ref for each row's name, and a way to focus one. */
-export function useRowFocus(count: number): {
+interface RowFocus {
+	/** One for each row's name. */
 	refs: RefObject<View | null>[]
 	focusRow: (index: number) => void
-} {
+	/** The furthest row asked for, or -1. The caller must draw it, or the next key would mark the wrong student. */
+	furthest: number
+}
+
+export function useRowFocus(count: number): RowFocus {
 	const refs = useMemo(() => Array.from({ length: count }, () => createRef<View>()), [count])
-	return { refs, focusRow: useCallback((index: number) => refs[index]?.current?.focus(), [refs]) }
+	const [asked, setAsked] = useState<{ furthest: number; ref?: RefObject<View | null> }>({ furthest: -1 })
+	useLayoutEffect(() => asked.ref?.current?.focus(), [asked])
+	const focusRow = useCallback(
+		(index: number) => setAsked((held) => ({ furthest: Math.max(held.furthest, index), ref: refs[index] })),
+		[refs],
+	)
+	return { refs, focusRow, furthest: asked.furthest }
 }

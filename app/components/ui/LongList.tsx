@@ -16,7 +16,7 @@ import { ScreenViewport } from "../../hooks/ui/useViewport"
 export interface LongListProps {
 	/** A usual row's. It is only a guess, since what has been drawn is measured. */
 	rowHeight: number
-	/** So many rows are drawn from the start, for a screen that opens further down. */
+	/** So many rows are drawn whatever shows, for a screen that opens or moves its focus further down. */
 	atFirst?: number
 	children: ReactNode
 }
