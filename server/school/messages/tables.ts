@@ -1,3 +1,4 @@
+import { sql } from "drizzle-orm"
 import { index, integer, primaryKey, sqliteTable, text, unique } from "drizzle-orm/sqlite-core"
 import { users } from "../users/tables"
 
@@ -26,6 +27,8 @@ export const threadMembers = sqliteTable(
 	],
 )
 
+export const IS_FROM_OFFICE = sql`author_id is null`
+
 export const messages = sqliteTable(
 	"messages",
 	{
@@ -40,5 +43,9 @@ export const messages = sqliteTable(
 		sentAt: integer().notNull(),
 		clientId: text().notNull(),
 	},
-	(table) => [index("messages_by_thread").on(table.threadId), unique().on(table.threadId, table.clientId)],
+	(table) => [
+		index("messages_by_thread").on(table.threadId),
+		index("office_messages").on(table.threadId).where(IS_FROM_OFFICE),
+		unique().on(table.threadId, table.clientId),
+	],
 )

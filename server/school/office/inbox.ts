@@ -4,7 +4,7 @@ import type { School } from "../../plumbing/context"
 import type { Db } from "../../plumbing/database/open"
 import { found } from "../../plumbing/http/refusal"
 import { postMessage } from "../messages/send"
-import { messages, threadMembers, threads } from "../messages/tables"
+import { IS_FROM_OFFICE, messages, threadMembers, threads } from "../messages/tables"
 import { users } from "../users/tables"
 import { withOffice } from "./mail"
 
@@ -50,7 +50,11 @@ function conversations(db: Db, which: SQL | undefined): Conversation[] {
 }
 
 export function unansweredConversations(db: Db): Conversation[] {
-	return conversations(db, and(sql`${messages.seq} in (select ${LAST_SEQ} ${OFFICE_THREADS})`, AWAITS_ANSWER))
+	// The office begins each of its threads.
+	const lastWords = sql`(select thread_id, max(seq) as seq from ${messages} where ${IS_FROM_OFFICE} group by thread_id)`
+	const replies = sql`select reply.seq from ${lastWords} said
+		cross join ${messages} reply on reply.thread_id = said.thread_id and reply.seq > said.seq`
+	return conversations(db, and(sql`${messages.seq} in (${replies})`, AWAITS_ANSWER))
 }
 
 /** The ids of the office's threads, latest first. They are many, so a list reads only one page's with `conversationsWithIds`. */

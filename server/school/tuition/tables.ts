@@ -8,7 +8,8 @@ export const invoices = sqliteTable(
 	"invoices",
 	{
 		id: text().primaryKey(),
-		number: text().notNull().unique(),
+		/** Unique with no index of its own, since the id is made from it. */
+		number: text().notNull(),
 		studentId: text()
 			.notNull()
 			.references(() => users.id),
@@ -21,6 +22,8 @@ export const invoices = sqliteTable(
 	},
 	(table) => [index("invoices_by_student").on(table.studentId)],
 )
+
+export const IS_REFUND_DUE = sql`refund_due`
 
 export const payments = sqliteTable(
 	"payments",
@@ -53,6 +56,7 @@ export const payments = sqliteTable(
 	(table) => [
 		index("payments_by_invoice").on(table.invoiceId),
 		index("payments_by_status").on(table.status),
+		index("refunds_due").on(table.no).where(IS_REFUND_DUE),
 		unique().on(table.provider, table.providerTxnId),
 		uniqueIndex("one_payment_holds_an_invoice")
 			.on(table.invoiceId)

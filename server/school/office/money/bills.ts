@@ -29,18 +29,27 @@ export const REVISIONS = {
 
 export function listBills(db: Db): BillTally[] {
 	const terms = { dueDate: invoices.dueDate, title: invoices.title, amountTiyin: invoices.amountTiyin }
+	const keyOf = ({ dueDate, amountTiyin, title }: Bill): string => [dueDate, amountTiyin, title].join()
+	// Counted apart, so that the sort of every invoice carries as little as it can.
+	const owed = db
+		.select({ ...terms, owed: count() })
+		.from(invoices)
+		.where(IS_OWED)
+		.groupBy(...Object.values(terms))
+		.all()
+	const owedByBill = new Map(owed.map((bill) => [keyOf(bill), bill.owed]))
 	return db
 		.select({
 			...terms,
 			id: sql<string>`min(${invoices.id})`,
 			issued: count(),
-			owed: sql<number>`sum(${IS_OWED})`,
 			withdrawn: sql<number>`sum(${invoices.withdrawn})`,
 		})
 		.from(invoices)
 		.groupBy(...Object.values(terms))
 		.orderBy(desc(invoices.dueDate), invoices.title, desc(count()))
 		.all()
+		.map((bill) => ({ ...bill, owed: owedByBill.get(keyOf(bill)) ?? 0 }))
 }
 
 /** By class and student's name. */

@@ -35,7 +35,8 @@ export function debtsByStudent({ db, clock }: School): Map<string, Debt> {
 		})
 		.from(invoices)
 		.where(IS_OWED)
-		.groupBy(invoices.studentId)
+		// The plus keeps SQLite from walking every student's invoices to spare itself a small sort.
+		.groupBy(sql`+${invoices.studentId}`)
 		.all()
 	return new Map(rows.map(({ studentId, ...debt }) => [studentId, debt]))
 }

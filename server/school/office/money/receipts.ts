@@ -3,7 +3,7 @@ import { and, between, desc, eq, type SQL } from "drizzle-orm"
 import type { Db } from "../../../plumbing/database/open"
 import { found } from "../../../plumbing/http/refusal"
 import { touchTuition, type PaymentRow } from "../../tuition/ledger"
-import { invoices, payments } from "../../tuition/tables"
+import { invoices, IS_REFUND_DUE, payments } from "../../tuition/tables"
 import { users } from "../../users/tables"
 
 interface Whose {
@@ -99,7 +99,7 @@ export function receiptsBetween(db: Db, from: string, until: string): Receipt[] 
 
 /** Money that a provider took though it paid no invoice, whether or not it has been given back. */
 export function listRefunds(db: Db): ProviderPayment[] {
-	return providerPayments(db, eq(payments.refundDue, true))
+	return providerPayments(db, IS_REFUND_DUE)
 }
 
 /** Notes the day on which the office gave the money back. Null takes the note back. */
