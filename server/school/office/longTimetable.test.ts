@@ -6,7 +6,14 @@ import { Dice } from "../../wiring/demo/random"
 import { madeUpSheets } from "../../wiring/demo/sheets"
 import { lessons } from "../lessons/tables"
 
-const PLAN = { today: "2027-01-18", quarterIndex: 0, weeksGone: 0, classes: 5, classSize: 1, password: "made-up-1" }
+const PLAN = {
+	today: "2027-01-18",
+	quarterIndex: 0,
+	weeksGone: 0,
+	classes: 5,
+	classSize: 1,
+	password: "made-up-1",
+}
 const SHEETS = madeUpSheets(PLAN, new Dice(1))
 const [HEADER, ...SLOTS] = SHEETS.at(-1).rows
 /** From tomorrow, about 7,000 lessons are a period later, and one slot has a subject that the school lacks. */
@@ -57,7 +64,14 @@ test("a lesson that a teacher adds while a year's timetable is being stored stay
 	const world = await school()
 	const teacher = await world.as("t.math")
 	const [{ classGroupId, subjectId }] = await lessonsOn(teacher)
-	const added = { clientId: crypto.randomUUID(), classGroupId, subjectId, date: PLAN.today, period: 8, room: "1" }
+	const added = {
+		clientId: crypto.randomUUID(),
+		classGroupId,
+		subjectId,
+		date: PLAN.today,
+		period: 8,
+		room: "1",
+	}
 	let writes = 0
 	const write = async (job) => {
 		if (++writes === 2) expect((await teacher.post("/lessons", added)).status).toBe(200)

@@ -1,7 +1,8 @@
-import { quarterOn, rosterOf, schoolDate } from "@school-diary/core"
-import { and, gt, inArray, ne, notInArray, sql } from "drizzle-orm"
+import { groupBy, quarterOn, rosterOf, schoolDate } from "@school-diary/core"
+import { and, getTableColumns, gt, inArray, ne, notInArray, sql } from "drizzle-orm"
 import type { SQLiteTable } from "drizzle-orm/sqlite-core"
 import type { School } from "../../plumbing/context"
+import { flatRows } from "../../plumbing/database/flatRows"
 import type { Db } from "../../plumbing/database/open"
 import { devices } from "../accounts/tables"
 import { listQuarters } from "../classes/calendar"
@@ -17,6 +18,8 @@ import { imports } from "./tables"
 export interface Meanwhile {
 	/** Another import, a lesson that a teacher added or a new day may change what any row means. */
 	overturnsAll: () => boolean
+	/** Runs a write of the import's own, which overturns nothing. */
+	ignore: (write: () => void) => void
 	/**
 	 * What the saves, payments, sign-ins and threads since then rest on. If the import leaves all of that as it is,
 	 * the school ends as if they had come just after it.
@@ -33,17 +36,26 @@ function watchSaves(db: Db): () => unknown {
 		.select({ no: saves.lessonNo })
 		.from(saves)
 		.where(gt(saves.no, lastRowOf(db, saves)))
-	return () =>
-		db
-			.select()
-			.from(lessons)
-			.where(inArray(lessons.no, saved))
-			.all()
-			.map((lesson) => [
-				lesson,
-				quarterOn(listQuarters(db), lesson.date)?.term,
-				new Set(rosterOf(membersOf(db, lesson.classGroupId), lesson).map((member) => member.studentId)),
-			])
+	const savedLessons = flatRows(
+		getTableColumns(lessons),
+		db.select().from(lessons).where(inArray(lessons.no, saved)).prepare(),
+	)
+	return () => {
+		const quarters = listQuarters(db)
+		return [...groupBy(savedLessons({}), (lesson) => lesson.classGroupId)].flatMap(
+			([classGroupId, ofClass]) => {
+				const members = membersOf(db, classGroupId)
+				return ofClass.map((lesson) => [
+					lesson,
+					quarterOn(quarters, lesson.date)?.term,
+					rosterOf(members, lesson)
+						.map((member) => member.studentId)
+						.sort()
+						.join(),
+				])
+			},
+		)
+	}
 }
 
 function watchPayments(db: Db): () => unknown {
@@ -75,13 +87,21 @@ function watchUsersOf(db: Db, table: typeof devices | typeof threadMembers): () 
 
 /** Call it just before the snapshot is taken. */
 export function watch({ db, clock }: School): Meanwhile {
-	const standing = (): string => [lastRowOf(db, imports), lastRowOf(db, lessons), schoolDate(clock())].join()
-	const stood = standing()
+	const standing = (): string => [lastRowOf(db, imports), lastRowOf(db, lessons)].join()
+	let stood = standing()
+	const today = schoolDate(clock())
 	const watches = [
 		watchSaves(db),
 		watchPayments(db),
 		watchUsersOf(db, devices),
 		watchUsersOf(db, threadMembers),
 	]
-	return { overturnsAll: () => standing() !== stood, grounds: () => watches.map((read) => read()) }
+	return {
+		overturnsAll: () => standing() !== stood || schoolDate(clock()) !== today,
+		ignore(write) {
+			write()
+			stood = standing()
+		},
+		grounds: () => watches.map((read) => read()),
+	}
 }

@@ -1,4 +1,5 @@
 import { createHash, randomUUID } from "node:crypto"
+import { setTimeout as sleep } from "node:timers/promises"
 import { isDeepStrictEqual } from "node:util"
 import type { School } from "../../plumbing/context"
 import { rehearse, type Rehearsal, type Staging } from "../../plumbing/database/rehearsal/rehearse"
@@ -21,13 +22,23 @@ import { imports, officeRecord } from "./tables"
 /** Thrown to take back what was being stored. */
 class Overtaken extends Error {}
 
-function stagingFor(sheets: Sheets): Staging {
+const LESSONS_AT_ONCE = 5000
+/** Long enough for a server that waits for the write lock to try again. */
+const GIVE_WAY_MS = 50
+
+function stagingFor(sheets: Sheets, now: number): Staging {
 	const history = [entries, entryHistory, saves, messages, notifications]
 	const unwritten = [
 		...(sheets.finals.length + sheets.renames.length === 0 ? [finals] : []),
 		...(sheets.invoices.length === 0 ? [invoices] : []),
 	]
-	return { inPlace: [...history, officeRecord, ...unwritten], scratch: [changes] }
+	const lessons = {
+		// Between imports, a lesson is only saved or removed.
+		telltales: ["version", "retired"],
+		// As a timetable leaves them that was loaded and taken back.
+		dormancy: { values: { retired: 1, cancelled_at: now }, rowsAtOnce: LESSONS_AT_ONCE },
+	}
+	return { inPlace: [...history, officeRecord, ...unwritten], scratch: [changes], wholesale: { lessons } }
 }
 
 /** The sheets, loaded into a private snapshot of the school. Nobody waits for it, and it can then be stored at once. */
@@ -45,7 +56,7 @@ export class Trial {
 	) {
 		this.problems = new Problems(readingProblems)
 		this.meanwhile = watch(school)
-		this.rehearsal = rehearse(school.db, stagingFor(sheets), () => {
+		this.rehearsal = rehearse(school.db, stagingFor(sheets, school.clock()), () => {
 			const context = new ImportContext(school, this.problems)
 			loadSheets(context, sheets, accounts)
 			return { log: context.changes, touched: changesSince(school.db, 0) }
@@ -62,6 +73,13 @@ export class Trial {
 		const { school, rehearsal, meanwhile } = this
 		if (!rehearsal.hasChanges) return true
 		try {
+			for (const prepare of rehearsal.preparations) {
+				await school.write(() => {
+					if (meanwhile.overturnsAll()) throw new Overtaken()
+					meanwhile.ignore(prepare)
+				})
+				await sleep(GIVE_WAY_MS)
+			}
 			await school.write(() => {
 				if (meanwhile.overturnsAll() || rehearsal.isOutdated()) throw new Overtaken()
 				const grounds = meanwhile.grounds()

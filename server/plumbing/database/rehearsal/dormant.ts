@@ -18,13 +18,16 @@ export function stageDormant(
 	{ values, rowsAtOnce }: Dormancy,
 ): string[] {
 	const { name, columns, parents } = shape
-	const lastOf = (table: string): number => Number(client.prepare(`select max(rowid) from ${table}`).pluck().get())
+	const lastOf = (table: string): number =>
+		Number(client.prepare(`select max(rowid) from ${table}`).pluck().get())
 	const held = lastOf(`main.${name}`)
 	const parts = Math.ceil((lastOf(now) - held) / rowsAtOnce)
 	if (parts <= 1) return []
 
 	const cells = columns.map((column) => values[column.slice(1, -1)] ?? column)
-	const hasParents = parents.map(({ table, from, to }) => `("${from}" is null or "${from}" in (select "${to}" from main.${table}))`)
+	const hasParents = parents.map(
+		({ table, from, to }) => `("${from}" is null or "${from}" in (select "${to}" from main.${table}))`,
+	)
 	client.exec(`
 		insert into ${was} (rowid, ${columns}) select rowid, ${cells} from ${now}
 		where ${[`rowid > ${held}`, ...hasParents].join(" and ")}`)

@@ -1,20 +1,25 @@
 import { getTableName, type Table } from "drizzle-orm"
 import type { Db } from "../open"
-import { createDelta, dropDelta, isOutdated, statementsOf, type Delta } from "./delta"
+import { createDelta, dropDelta, finds, planOf, type Delta, type Storing } from "./delta"
+import { stageDormant, type Dormancy } from "./dormant"
 import { tableShapes } from "./shapes"
 import { blank, copy, overlay } from "./standIns"
 
-/** The tables that are not to be copied. */
+/** The tables that are too long for the usual way: to be copied, compared and stored whole. */
 export interface Staging {
 	/** Long ones, read where they are. They take no upsert, and their new rows are numbered again when stored. */
 	inPlace: Table[]
 	/** These start empty, and are not stored. */
 	scratch: Table[]
+	/** Copied ones that a job may change wholesale, by their names in SQL. */
+	wholesale?: Record<string, Pick<Storing, "telltales"> & { dormancy?: Dormancy }>
 }
 
 export interface Rehearsal<Result> {
 	result: Result
 	hasChanges: boolean
+	/** These write dormant rows. Call them before the next two, each inside a `school.write` of its own. */
+	preparations: (() => void)[]
 	/** Whether a row that the job changed or removed has been changed since. What it only read is not checked. */
 	isOutdated: () => boolean
 	/** Stores the job's changes. Call it inside `school.write`, after `isOutdated`. */
@@ -35,7 +40,7 @@ function isAmong(tables: Table[], { shape }: Delta): boolean {
  */
 export function rehearse<Result>(
 	db: Db,
-	{ inPlace, scratch }: Staging,
+	{ inPlace, scratch, wholesale }: Staging,
 	job: () => Result,
 ): Rehearsal<Result> {
 	const client = db.$client
@@ -50,11 +55,18 @@ export function rehearse<Result>(
 		const result = job()
 		for (const { leave } of standIns) client.exec(leave)
 
-		const statements = deltas.flatMap((delta) => statementsOf(client, delta, !isAmong(inPlace, delta)))
+		const preparing: string[] = []
+		const plans = deltas.flatMap((delta) => {
+			const { telltales, dormancy } = wholesale?.[delta.shape.name] ?? {}
+			if (dormancy) preparing.push(...stageDormant(client, delta, dormancy))
+			return planOf(client, delta, { keepsSerials: !isAmong(inPlace, delta), telltales }) ?? []
+		})
+		const statements = plans.flatMap((plan) => plan.statements)
 		return {
 			result,
 			hasChanges: statements.length > 0,
-			isOutdated: () => deltas.some((delta) => isOutdated(client, delta)),
+			preparations: preparing.map((statement) => () => void client.exec(statement)),
+			isOutdated: () => plans.some(({ outdatedRows }) => finds(client, outdatedRows)),
 			apply: () => void client.exec(["pragma defer_foreign_keys = ON", ...statements].join(";")),
 			discard: () => deltas.forEach((delta) => dropDelta(client, delta)),
 		}

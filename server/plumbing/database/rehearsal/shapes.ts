@@ -12,6 +12,8 @@ export interface Shape {
 	columns: string[]
 	primaryKey: string[]
 	indexes: { columns: string[]; isUnique: boolean }[]
+	/** Its foreign keys, with no quotes. */
+	parents: { table: string; from: string; to: string }[]
 }
 
 // While any foreign key is unmet, SQLite searches a table's children for each row that it adds.
@@ -50,6 +52,9 @@ export const tableShapes: (db: Db) => Shape[] = prepared(({ $client: client }) =
 				columns: quoted("pragma_index_info(?)", index.name),
 				isUnique: index.unique === 1,
 			})),
+			parents: client
+				.prepare<[string], Shape["parents"][number]>("select * from pragma_foreign_key_list(?)")
+				.all(name),
 		}
 	})
 })

@@ -65,7 +65,7 @@ function followSlot(context: ImportContext, planned: Planned, held: HeldLesson):
 		...(!isSameSlot && !held.wasTaught && withSlotOf(planned, held)),
 	}
 	if (Object.keys(change).length === 0) return []
-	context.count("lessons", "changed")
+	context.count("lessons", held.retired ? "added" : "changed")
 	const after = alterLesson(context.school, held, change)
 	if (held.retired && held.staysCancelled)
 		context.problems.note(say.staysCancelled(namesOf(context.db, after)))
