@@ -65,6 +65,29 @@ describe("a database that release 0.1.0 wrote", () => {
 		expect(await newsOf("s0701", "invoice")).toMatchObject([{ closed: "paid" }])
 	})
 
+	test("keeps only the last item about a lesson in each feed, and every one about a message", async () => {
+		const file = databaseIn(releasedFolder())
+		new Sqlite(file)
+			.exec(
+				`
+			insert into notifications (id, scope, "group", type, target_id, news, created_at)
+			select 'again', scope, "group", type, target_id, news, created_at from notifications`,
+			)
+			.close()
+		const itemsOf = ({ school }, types) =>
+			school.db.$client
+				.prepare(`select id, scope, target_id, news from notifications where type in (${types}) order by no`)
+				.all()
+		const [single, doubled] = [await releasedSchool(), await releasedSchool({ file })]
+
+		const aboutLessons = itemsOf(single, "'homework', 'substitution'")
+		expect(aboutLessons).toHaveLength(21)
+		expect(itemsOf(doubled, "'homework', 'substitution'")).toEqual(
+			aboutLessons.map((item) => ({ ...item, id: "again" })),
+		)
+		expect(itemsOf(doubled, "'message'")).toHaveLength(8)
+	})
+
 	test("takes every password, and keeps a signed-out device out", async () => {
 		const world = await releasedSchool()
 		for (const username of Object.keys(RELEASED.accounts)) {

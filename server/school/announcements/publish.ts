@@ -6,7 +6,7 @@ import { found, Refusal } from "../../plumbing/http/refusal"
 import { touch, type Scope } from "../../plumbing/sync/changes"
 import type { ReadContext } from "../../plumbing/sync/source"
 import { homeroomClassIds } from "../classes/teaching"
-import { notify, reviseNotifications } from "../notifications/notify"
+import { notify, reviseNotifications, withholdNotifications } from "../notifications/notify"
 import { announcements } from "./tables"
 
 export type AnnouncementRow = typeof announcements.$inferSelect
@@ -65,11 +65,10 @@ export function rewriteAnnouncement(
 	})
 }
 
-/** One that is brought back notifies nobody again. */
+/** One that is brought back has its old place in the feeds, and so notifies nobody twice. */
 export function setAnnouncementDeleted(db: Db, row: AnnouncementRow, deleted: boolean): void {
 	db.update(announcements).set({ deleted }).where(eq(announcements.id, row.id)).run()
-	const audience = touchReaders(db, row)
-	if (deleted) reviseNotifications(db, audience, "announcement", row.id, null)
+	withholdNotifications(db, touchReaders(db, row), "announcement", row.id, deleted)
 }
 
 export function editAnnouncement(

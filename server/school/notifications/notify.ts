@@ -15,6 +15,7 @@ export interface Audience {
 }
 
 const PREVIEW_LENGTH = 120
+const NOBODY: Scope = "user:"
 
 const insert = prepared((db) =>
 	db
@@ -80,6 +81,21 @@ export function reviseNotifications(
 	const about = { scope, type, targetId }
 	if (news) reword(db).run({ ...about, news: JSON.stringify(news) })
 	else remove(db).run(about)
+	touchFeed(db, scope, [type])
+}
+
+/** Takes the items about a target out of an audience's feed, or puts them back where they stood. */
+export function withholdNotifications(
+	db: Db,
+	scope: Scope,
+	type: NotificationType,
+	targetId: string,
+	isWithheld: boolean,
+): void {
+	db.update(notifications)
+		.set({ scope: isWithheld ? NOBODY : scope })
+		.where(OF_TARGET)
+		.run({ type, targetId })
 	touchFeed(db, scope, [type])
 }
 

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto"
 import { describe, expect, test } from "vitest"
-import { loadFiles } from "../../../testing/actions"
+import { loadFiles, syncAll } from "../../../testing/actions"
 import { sampleOffice } from "../../../testing/eachTest"
 import { classNamed } from "../../office/classNamed"
 
@@ -137,6 +137,23 @@ test("an announcement reaches its class alone, and is edited, deleted and brough
 	expect((await clerk.submit(url, url)).errors.form).toContain("has been deleted")
 	await clerk.submit(BOARD, `${url}/deleted`)
 	expect(await titles(reader)).toEqual(["Museum"])
+})
+
+test("an announcement that is brought back has its old place in the feed", async () => {
+	const { world, clerk } = await sampleOffice()
+	const reader = await world.as("s0701")
+	for (const title of ["Trip", "Fair"])
+		await clerk.submit(`${BOARD}/new`, `${BOARD}/new`, { to: "school", title, body: "Friday" })
+	let { cursor, views } = await syncAll(reader)
+	const [fair, trip, ...older] = views["feed:"].notifications
+	for (const expected of [
+		[fair, ...older],
+		[fair, trip, ...older],
+	]) {
+		await clerk.submit(BOARD, `${BOARD}/${trip.targetId}/deleted`)
+		;({ cursor, views } = await syncAll(reader, cursor))
+		expect(views["feed:"].notifications).toEqual(expected)
+	}
 })
 
 test("an edit begun before a colleague's comes back under their text, and replaces it only when sent again", async () => {
