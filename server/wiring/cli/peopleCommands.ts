@@ -4,12 +4,12 @@ import type { Command } from "commander"
 import type { School } from "../../plumbing/context"
 import { hasLeft } from "../../school/accounts/sessions"
 import { accountNamed, resetPassword } from "../../school/office/accounts"
-import { addToRecord } from "../../school/office/clerks/record"
+import { recording } from "../../school/office/clerks/record"
 import { schoolMoment } from "../../school/office/exports"
 import { repliesToOffice, sendOfficeAnnouncement, sendOfficeMessage } from "../../school/office/mail"
 import { readNameplate } from "../../school/office/nameplate"
 import type { Credentials } from "../../school/office/newAccounts"
-import { word, type Phrase } from "../../school/office/phrases"
+import { word } from "../../school/office/phrases"
 import { parseDate } from "../../school/office/sheets/dates"
 import { checkFileSize } from "../../school/office/sheets/limits"
 import { writePasswordFiles } from "../../school/office/slips/files"
@@ -27,10 +27,6 @@ function printSlips(school: School, { data }: WithData, issued: Credentials[]): 
 	if (missing) console.error(word(missing, "en"))
 }
 
-function record(school: School, what: Phrase): Promise<void> {
-	return school.write(() => addToRecord(school, null, what))
-}
-
 export function addPeopleCommands(program: Command): void {
 	program
 		.command("reset-password <username>")
@@ -38,11 +34,11 @@ export function addPeopleCommands(program: Command): void {
 		.addOption(dataOption())
 		.action((username: string, options: WithData) =>
 			withSchool(options, async (school) => {
-				const issued = await resetPassword(school, username)
+				const user = accountNamed(school.db, username)
+				const line = say.passwordReset({ name: user.displayName, username: user.username })
+				const issued = await resetPassword(recording(school, null, line), username)
 				console.log(`The new password of ${issued.username} is ${issued.password}`)
 				printSlips(school, options, [issued])
-				await record(school, say.passwordReset({ name: issued.name, username: issued.username }))
-				const user = accountNamed(school.db, username)
 				if (hasLeft(user, school.clock()))
 					console.error(`It will not sign in: this account's last day was ${user.activeUntil}.`)
 			}),
@@ -73,10 +69,8 @@ export function addPeopleCommands(program: Command): void {
 		.requiredOption("--body <text>", "the message")
 		.action(async (usernames: string[], options: WithData) => {
 			const text = threadTextSchema.parse(options)
-			await withSchool(options, async (school) => {
-				await sendOfficeMessage(school, usernames, text)
-				await record(school, say.messageSent({ subject: text.subject, to: usernames }))
-			})
+			const line = say.messageSent({ subject: text.subject, to: usernames })
+			await withSchool(options, (school) => sendOfficeMessage(recording(school, null, line), usernames, text))
 			console.log("Sent.")
 		})
 
@@ -89,10 +83,10 @@ export function addPeopleCommands(program: Command): void {
 		.option("--class <class>", "one class; the whole school by default")
 		.action(async (options: WithData & { class?: string }) => {
 			const text = announcementTextSchema.parse(options)
-			await withSchool(options, async (school) => {
-				await sendOfficeAnnouncement(school, options.class, text)
-				await record(school, say.announced({ title: text.title, to: options.class ?? say.wholeSchool() }))
-			})
+			const line = say.announced({ title: text.title, to: options.class ?? say.wholeSchool() })
+			await withSchool(options, (school) =>
+				sendOfficeAnnouncement(recording(school, null, line), options.class, text),
+			)
 			console.log("Published.")
 		})
 

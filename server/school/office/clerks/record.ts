@@ -23,6 +23,16 @@ export function addToRecord({ db, clock }: School, username: string | null, what
 	db.insert(officeRecord).values({ at: clock(), username, what }).run()
 }
 
+/** The school, for a function that makes one write: the line is then stored with that change, or neither is. */
+export function recording(school: School, username: string | null, what: Phrase): School {
+	const write: School["write"] = (job) =>
+		school.write(() => {
+			addToRecord(school, username, what)
+			return job()
+		})
+	return { ...school, write }
+}
+
 /** SQLite's LIKE knows the cases of Latin letters alone, so each sign becomes the set of its forms. */
 function globFor(text: string): string {
 	const sets = [...text].map((sign) => {

@@ -7,8 +7,10 @@ import type { Db } from "../../../plumbing/database/open"
 import { hashPassword } from "../../accounts/passwords"
 import { throttleOf } from "../../accounts/throttle"
 import { lookOfUsername } from "../../users/users"
+import type { Phrase } from "../phrases"
 import { officeBrowsers, officeSessions } from "../tables"
 import { officeAccountNamed, storeOfficeAccount, type OfficeAccount } from "./accounts"
+import { addToRecord } from "./record"
 
 const IDLE_LIMIT = 2 * HOUR
 const SESSION_LIMIT = 12 * HOUR
@@ -97,6 +99,7 @@ export async function changeOfficePassword(
 	school: School,
 	attempt: OfficeAttempt & { session: string },
 	newPassword: string,
+	forRecord: Phrase,
 ): Promise<boolean> {
 	const account = await checkPassword(school, attempt)
 	if (!account) return false
@@ -105,6 +108,7 @@ export async function changeOfficePassword(
 		if (!isUnchanged(school.db, account)) return false
 		storeOfficeAccount(school.db, { ...account, passwordHash })
 		startSession(school, account.username, attempt.browser, attempt.session)
+		addToRecord(school, account.username, forRecord)
 		return true
 	})
 }

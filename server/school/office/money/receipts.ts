@@ -102,13 +102,13 @@ export function listRefunds(db: Db): ProviderPayment[] {
 	return providerPayments(db, IS_REFUND_DUE)
 }
 
+export function findRefund(db: Db, paymentId: string): ProviderPayment {
+	const [payment] = providerPayments(db, IS_REFUND_DUE, eq(payments.id, paymentId))
+	return found(payment, "payment")
+}
+
 /** Notes the day on which the office gave the money back. Null takes the note back. */
-export function markRefunded(db: Db, paymentId: string, refundedOn: string | null): ProviderPayment {
-	const payment = found(
-		listRefunds(db).find(({ id }) => id === paymentId),
-		"payment",
-	)
-	db.update(payments).set({ refundedOn }).where(eq(payments.id, paymentId)).run()
-	touchTuition(db, payment.studentId)
-	return payment
+export function markRefunded(db: Db, { id, studentId }: ProviderPayment, refundedOn: string | null): void {
+	db.update(payments).set({ refundedOn }).where(eq(payments.id, id)).run()
+	touchTuition(db, studentId)
 }

@@ -6,6 +6,12 @@ export const say = phrases({
 		ru: "Загружены таблицы.\n{changes}",
 		uz: "Jadvallar yuklandi.\n{changes}",
 	},
+	loaded: {
+		en: "Loaded from {files} — {changes}.",
+		ru: "Загружено из {files} — {changes}.",
+		uz: "{files} yuklandi — {changes}.",
+	},
+	andAlso: { en: "{before}; {next}", ru: "{before}; {next}", uz: "{before}; {next}" },
 	passwordReset: {
 		en: "{name} ({username}) got a new password.",
 		ru: "Выдан новый пароль: {name} ({username}).",

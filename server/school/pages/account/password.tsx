@@ -48,8 +48,9 @@ export const passwordForm = defineForm({
 	path: ACCOUNT,
 	input: passwords,
 	async act({ school, clerk: username, caller }, { password, newPassword }) {
-		if (!(await changeOfficePassword(school, { username, password, ...caller }, newPassword)))
+		const notice = say.changed({ username })
+		if (!(await changeOfficePassword(school, { username, password, ...caller }, newPassword, notice)))
 			throw new BadValue(say.wrongPresent(), "password")
-		return { notice: say.changed({ username }) }
+		return { notice, record: null }
 	},
 })

@@ -7,6 +7,8 @@ import { runCommand } from "../../../testing/commandLine"
 import { sampleOffice, scratchFolder } from "../../../testing/eachTest"
 import { addToRecord } from "../../office/clerks/record"
 import { say } from "../../office/texts/record"
+import { PATHS } from "../messages/paths"
+import { NEW_TEACHER, RESET, urlFor } from "../people/paths"
 import { SECTIONS } from "../sections"
 
 test("the first page tells of the last good backup, and of one that is missing, old or failed", async () => {
@@ -89,4 +91,28 @@ test("commands that change the school are recorded, and those that change nothin
 	])
 	expect((await clerk.open("/office/record")).texts("details")[0]).toMatch(/teachers: 1 added .*New Teacher/)
 	expect(world.school.db.$client.serialize().includes(/is (\w+)/.exec(stdout)[1])).toBe(false)
+})
+
+test("a change whose line of the record cannot be stored is not stored either", async () => {
+	const { world, clerk } = await sampleOffice()
+	const { $client } = world.school.db
+	const person = world.user("s0701")
+	const [board, write, hire] = [PATHS.announce, PATHS.write, NEW_TEACHER]
+	const change = async () => {
+		await clerk.submit(board, board, { to: "school", title: "Trip", body: "Text" })
+		await clerk.submit(`${write}?name=aliyev`, write, { subject: "Photos", body: "Text" })
+		await clerk.submit(hire, hire, { name: "Yangi Ustoz" })
+		await clerk.submit(urlFor(person), urlFor(person, RESET), { agreed: "on" })
+		await runCommand("announce", "--title", "Fair", "--body", "Text", "--data", world.data)
+	}
+	const held = () =>
+		["announcements", "messages", "users"].map((table) => $client.prepare(`select * from ${table}`).all())
+	const before = held()
+
+	$client.exec("create trigger fail before insert on office_record begin select raise(abort, 'disk'); end")
+	await change()
+	expect(held()).toEqual(before)
+	$client.exec("drop trigger fail")
+	await change()
+	expect(world.record()).toHaveLength(5)
 })

@@ -26,6 +26,8 @@ export type Answer =
 	| { html: string; policy: string }
 
 export interface Outcome {
+	/** What the form writes. It is stored in one transaction with its line of the record. */
+	change?: () => void
 	/** What happened. It is null only when nothing changed, as on the way to a preview. */
 	notice: Phrase | null
 	/** The line for the record of changes: the notice by default, and null for none. Further lines are its details. */

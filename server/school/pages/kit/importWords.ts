@@ -6,12 +6,6 @@ import { LANGUAGE_NAMES } from "./shell"
 
 export const say = phrases({
 	noFiles: { en: "Choose a file first.", ru: "Сначала выберите файл.", uz: "Avval faylni tanlang." },
-	loaded: {
-		en: "Loaded from {files} — {changes}.",
-		ru: "Загружено из {files} — {changes}.",
-		uz: "{files} yuklandi — {changes}.",
-	},
-	andAlso: { en: "{before}; {next}", ru: "{before}; {next}", uz: "{before}; {next}" },
 	changedSincePreview: {
 		en: "The school’s data changed while you were reading, so nothing was stored. This is what would happen now: read it again.",
 		ru: "Пока вы читали, данные школы изменились, поэтому ничего не сохранено. Ниже — что произойдёт теперь: проверьте ещё раз.",

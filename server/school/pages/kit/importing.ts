@@ -2,12 +2,10 @@ import { randomUUID } from "node:crypto"
 import { HOUR } from "@school-diary/core"
 import { LRUCache } from "lru-cache"
 import { importJob, type FormRows, type ImportOutcome, type ImportSource } from "../../office/apart/importJob"
-import { inLines, type Phrase, type Wordable } from "../../office/phrases"
+import type { Phrase, Wordable } from "../../office/phrases"
 import { BadValue } from "../../office/problems"
 import type { ImportReport } from "../../office/report/report"
-import { tallyOf } from "../../office/report/wordReport"
 import { MB } from "../../office/sheets/limits"
-import { changesInBrief } from "../../office/report/wordReport"
 import { say as ofReport } from "../../office/texts/report"
 import type { FileLimits, Outcome, SentFile } from "./define"
 import { inPageWords, say } from "./importWords"
@@ -27,12 +25,14 @@ export const SLIPS_PAGE = `${ROOT}/:section/slips/:id`
 
 /** How an import ends once it is stored. One that leaves slips or notes shows them on its way. */
 interface Ending {
-	notice: Phrase | ((outcome: ImportOutcome) => Phrase)
+	/** By default, the files' names and the count of each change. */
+	notice?: Phrase
 	/** Back to the form's page by default. */
 	to?: string | ((outcome: ImportOutcome) => string)
 }
 
 interface RowOptions extends Ending {
+	notice: Phrase
 	/** Asks for confirmation even when nothing is in doubt. A text stands at the top of the preview. */
 	preview?: boolean | Phrase
 	/** The form's field for each column that it names otherwise. */
@@ -49,7 +49,7 @@ export interface HeldImport extends ImportOutcome {
 	source?: ImportSource
 	isStoring?: boolean
 	intro?: Phrase
-	ending: Required<Ending>
+	ending: Ending & Required<Pick<Ending, "to">>
 	/** The form's page, as it was filled in. */
 	backUrl: string
 }
@@ -89,12 +89,10 @@ function hold(visit: Visit, one: HeldImport): string {
 }
 
 function conclude(visit: Visit, one: HeldImport): Outcome {
-	const { report, slipsId, fileNames, ending } = one
+	const { report, slipsId, fileNames, notice = ofReport.nothingChanged() } = one
 	if (report.outcome !== "stored") return { notice: null, to: hold(visit, one) }
 	const to = slipsId || report.notes.length + fileNames.length > 0 ? hold(visit, one) : nextUrl(one)
-	if (report.changes.length === 0) return { notice: ofReport.nothingChanged(), record: null, to }
-	const notice = typeof ending.notice === "function" ? ending.notice(one) : ending.notice
-	return { notice, record: inLines([notice, changesInBrief(report)]), to }
+	return { notice, record: null, to }
 }
 
 async function begin(
@@ -103,7 +101,7 @@ async function begin(
 	dryRun: boolean,
 	{ notice, to = visit.url }: Ending,
 ): Promise<HeldImport> {
-	const outcome = await visit.tools.runApart(importJob, { source, dryRun })
+	const outcome = await visit.tools.runApart(importJob, { source, dryRun, clerk: visit.clerk, notice })
 	const awaitsAnswer = outcome.report.outcome === "previewed" || outcome.report.outcome === "unconfirmed"
 	return {
 		...outcome,
@@ -140,25 +138,19 @@ export async function importRows(visit: Visit, rows: FormRows, options: RowOptio
 /** Ends the `act` of a form with a `FileField` named `files`. It always leads to the preview or the problems. */
 export async function importFiles(visit: Visit, files: SentFile[], to?: string): Promise<Outcome> {
 	if (files.length === 0) throw new BadValue(say.noFiles(), "files")
-	const names = files.map((file) => file.name)
-	const shown = names.length > 5 ? ofReport.firstOf({ first: names.slice(0, 5), count: names.length }) : names
-	const notice = ({ report }: ImportOutcome): Phrase =>
-		say.loaded({
-			files: shown,
-			changes: report.changes.map(tallyOf).reduce((before, next) => say.andAlso({ before, next })),
-		})
-	return conclude(visit, await begin(visit, { files }, true, { notice, to }))
+	return conclude(visit, await begin(visit, { files }, true, { to }))
 }
 
 /** Stores what the preview with this fingerprint showed. If it would now do anything else, it is previewed again. */
 export async function confirmImport(visit: Visit, one: HeldImport, fingerprint: string): Promise<Outcome> {
 	const { source } = one
 	if (!source || one.isStoring) return { notice: null }
+	const order = { source, clerk: one.clerk, notice: one.ending.notice }
 	one.isStoring = true
 	try {
-		const outcome = await visit.tools.runApart(importJob, { source, confirm: true, fingerprint })
+		const outcome = await visit.tools.runApart(importJob, { ...order, confirm: true, fingerprint })
 		if (outcome.report.outcome === "stored") return conclude(visit, Object.assign(one, outcome))
-		hold(visit, Object.assign(one, await visit.tools.runApart(importJob, { source, dryRun: true })))
+		hold(visit, Object.assign(one, await visit.tools.runApart(importJob, { ...order, dryRun: true })))
 		throw new BadValue(say.changedSincePreview())
 	} finally {
 		one.isStoring = false

@@ -45,12 +45,10 @@ export class SentForms {
 
 	private async run(key: string, visit: Visit, act: () => Outcome | Promise<Outcome>): Promise<string> {
 		const { db, write, clock } = this.school
-		const own = eq(officeForms.key, key)
 		const earlier = this.find(key)
 		if (earlier?.leadsTo)
 			return withQuery(earlier.leadsTo, { again: clock() - earlier.sentAt > DOUBLE_CLICK ? 1 : null })
 
-		let outcome: Outcome
 		try {
 			if (earlier) throw new BadForm([{ cause: say.interrupted() }])
 			await write(() => {
@@ -59,18 +57,24 @@ export class SentForms {
 					.run()
 				db.insert(officeForms).values({ key, sentAt: clock() }).run()
 			})
-			outcome = await act()
+			return await this.store(key, visit, await act())
 		} catch (error) {
-			await write(() => db.delete(officeForms).where(own).run())
+			await write(() => db.delete(officeForms).where(eq(officeForms.key, key)).run())
 			throw error
 		}
-		const { notice, record = notice, to = visit.url } = outcome
+	}
+
+	private async store(key: string, visit: Visit, outcome: Outcome): Promise<string> {
+		const { db, write, clock } = this.school
+		const { change, notice, record = notice, to = visit.url } = outcome
 		const leadsTo = withQuery(to, { done: notice && key })
 		const done = { key, leadsTo, notice, sentAt: clock() }
 		await write(() => {
-			db.update(officeForms).set(done).where(own).run()
+			change?.()
+			db.update(officeForms).set(done).where(eq(officeForms.key, key)).run()
 			if (record) addToRecord(this.school, visit.clerk, record)
 		}).catch((error: unknown) => {
+			if (change) throw error
 			this.unstored.set(key, done)
 			visit.logError(error)
 		})

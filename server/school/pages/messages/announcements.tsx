@@ -147,11 +147,11 @@ const blank = definePage({
 const publish = defineForm({
 	path: PATHS.announce,
 	input: announcementTextSchema.extend({ to: z.string() }),
-	async act({ school }, { to, ...text }) {
+	act({ school }, { to, ...text }) {
 		const readers = to === SCHOOL ? undefined : findClass(school.db, to)
 		const published = { id: randomUUID(), authorId: null, classGroupId: readers?.id ?? null, ...text }
-		await school.write(() => publishAnnouncement(school, published))
 		return {
+			change: () => publishAnnouncement(school, published),
 			notice: say.published({ title: text.title, readers: readers?.name ?? say.wholeSchool() }),
 			to: PATHS.announcements,
 		}
@@ -171,22 +171,27 @@ const editor = definePage({
 const edit = defineForm({
 	path: PATHS.announcement,
 	input: announcementTextSchema.extend({ id: idSchema, replaces: z.string() }),
-	async act({ school: { db, write } }, { id, replaces, ...text }) {
+	act({ school: { db } }, { id, replaces, ...text }) {
 		const posted = findOfficeAnnouncement(db, id)
 		if (posted.deleted) throw new BadValue(say.restoreFirst())
 		if (replaces !== versionOf(posted)) throw new BadValue(say.changedMeanwhile())
-		await write(() => rewriteAnnouncement(db, posted, text))
-		return { notice: say.edited({ title: text.title }), to: PATHS.announcements }
+		return {
+			change: () => rewriteAnnouncement(db, posted, text),
+			notice: say.edited({ title: text.title }),
+			to: PATHS.announcements,
+		}
 	},
 })
 
 const setDeleted = defineForm({
 	path: PATHS.deleted,
 	input: z.object({ id: idSchema, deleted: z.stringbool() }),
-	async act({ school: { db, write } }, { id, deleted }) {
+	act({ school: { db } }, { id, deleted }) {
 		const posted = findOfficeAnnouncement(db, id)
-		await write(() => setAnnouncementDeleted(db, posted, deleted))
-		return { notice: (deleted ? say.removed : say.restored)({ title: posted.title }) }
+		return {
+			change: () => setAnnouncementDeleted(db, posted, deleted),
+			notice: (deleted ? say.removed : say.restored)({ title: posted.title }),
+		}
 	},
 })
 

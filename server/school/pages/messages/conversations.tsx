@@ -147,23 +147,28 @@ const conversation = definePage({
 const reply = defineForm({
 	path: PATHS.conversation,
 	input: z.object({ id: idSchema, body: bodySchema }),
-	async act({ school }, { id, body }) {
+	act({ school }, { id, body }) {
 		const thread = findConversation(school.db, id)
 		const name = thread.displayName
 		if (hasLeft(findUser(school.db, thread.userId), school.clock())) throw new BadValue(say.hasLeft({ name }))
-		await school.write(() => answer(school, thread, body))
-		return { notice: say.sentTo({ subject: thread.subject, name }) }
+		return {
+			change: () => answer(school, thread, body),
+			notice: say.sentTo({ subject: thread.subject, name }),
+		}
 	},
 })
 
 const dismiss = defineForm({
 	path: PATHS.dismiss,
 	input: z.object({ id: idSchema, upTo: z.coerce.number().int().min(0) }),
-	async act({ school: { db, write } }, { id, upTo }) {
+	act({ school: { db } }, { id, upTo }) {
 		const thread = findConversation(db, id)
-		await write(() => dismissReplies(db, thread, upTo))
 		const said = upTo === 0 ? say.recalled : say.dismissed
-		return { notice: said({ name: thread.displayName, subject: thread.subject }), to: PATHS.conversations }
+		return {
+			change: () => dismissReplies(db, thread, upTo),
+			notice: said({ name: thread.displayName, subject: thread.subject }),
+			to: PATHS.conversations,
+		}
 	},
 })
 

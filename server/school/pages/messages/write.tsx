@@ -134,12 +134,12 @@ const send = defineForm({
 			.refine((ids) => ids.length > 0, because(say.tickSomeone()))
 			.refine((ids) => ids.length <= MOST_RECIPIENTS, because(say.tooMany({ most: MOST_RECIPIENTS }))),
 	}),
-	async act({ school }, { to, subject, body }) {
+	act({ school }, { to, subject, body }) {
 		const people = [...new Set(to)].map((id) => findUser(school.db, id))
 		const leaver = people.find((one) => hasLeft(one, school.clock()))
 		if (leaver) throw new BadValue(say.hasLeft({ name: leaver.displayName }), "to")
-		await school.write(() => writeAsOffice(school, to, { subject, body }))
 		return {
+			change: () => writeAsOffice(school, to, { subject, body }),
 			notice:
 				people.length > 3
 					? say.sentToMany({ subject, count: people.length })

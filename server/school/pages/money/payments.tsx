@@ -2,7 +2,13 @@ import { dateSchema, idSchema, schoolDate, type Provider } from "@school-diary/c
 import type { VNode } from "preact"
 import { z } from "zod"
 import { paymentsFile } from "../../office/money/files"
-import { listRefunds, markRefunded, receiptsBetween, type ProviderPayment } from "../../office/money/receipts"
+import {
+	findRefund,
+	listRefunds,
+	markRefunded,
+	receiptsBetween,
+	type ProviderPayment,
+} from "../../office/money/receipts"
 import { totalOf } from "../../office/money/standing"
 import {
 	Badge,
@@ -163,13 +169,11 @@ const download = definePage({
 const refund = defineForm({
 	path: PATHS.refund,
 	input: z.object({ id: idSchema, refunded: z.stringbool() }),
-	async act({ school: { db, write }, today }, { id, refunded }) {
-		const {
-			amountTiyin,
-			displayName: name,
-			number,
-		} = await write(() => markRefunded(db, id, refunded ? today : null))
+	act({ school: { db }, today }, { id, refunded }) {
+		const payment = findRefund(db, id)
+		const { amountTiyin, displayName: name, number } = payment
 		return {
+			change: () => markRefunded(db, payment, refunded ? today : null),
 			notice: (refunded ? say.refunded : say.notRefunded)({ amount: money(amountTiyin), name, number }),
 		}
 	},

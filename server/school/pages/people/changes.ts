@@ -1,6 +1,7 @@
 import { z } from "zod"
 import { hasLeft } from "../../accounts/sessions"
 import { resetPassword } from "../../office/accounts"
+import { recording } from "../../office/clerks/record"
 import { BadValue } from "../../office/problems"
 import { lastStay, placeName } from "../../office/register/people"
 import {
@@ -95,10 +96,11 @@ export const changeForms: FormRoute[] = [
 	formOfPerson(
 		RESET,
 		z.object({ agreed: ticked.refine(Boolean, because(say.tickFirst())) }),
-		async ({ school, tools }, user) => {
+		async ({ school, tools, clerk }, user) => {
 			if (hasLeft(user, school.clock())) throw new BadValue(say.accountClosed())
-			keepSlips(school, tools.data, [await resetPassword(school, user.username)])
-			return { notice: say.wasReset({ person: fullTitle(user) }) }
+			const notice = say.wasReset({ person: fullTitle(user) })
+			keepSlips(school, tools.data, [await resetPassword(recording(school, clerk, notice), user.username)])
+			return { notice, record: null }
 		},
 	),
 ]
