@@ -5,6 +5,7 @@ import { openSession } from "../server/school/accounts/sessions"
 import { closeSchool } from "../server/plumbing/context"
 import { DEMO_PASSWORD, openDemoSchool } from "../server/wiring/demo/demoSchool"
 import { buildServer } from "../server/wiring/api/server"
+import { feedReadPositions } from "../server/school/notifications/tables"
 import { accountNamed } from "../server/school/office/accounts"
 import { users } from "../server/school/users/tables"
 import { loadFiles } from "../server/testing/actions"
@@ -31,6 +32,8 @@ const test = base.extend({
 		// No sheet can give an account a wholly different name.
 		for (const [username, displayName] of Object.entries(LONG_NAMES))
 			school.db.update(users).set({ displayName }).where(eq(users.username, username)).run()
+		// With nothing read, the bell has its widest count.
+		school.db.delete(feedReadPositions).run()
 		await loadFiles(
 			{ school },
 			{

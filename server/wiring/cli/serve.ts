@@ -28,6 +28,8 @@ export async function demo(address: Address): Promise<void> {
 		console.log(
 			`  ${username.padEnd(7)} / ${DEMO_PASSWORD}   ${accountNamed(school.db, username).displayName}, ${who}`,
 		)
+	const child = accountNamed(school.db, DEMO_SIGN_INS[0].username).displayName
+	console.log(`\nAs the maths teacher, open 7-A under "journals to complete", grade ${child} and save.`)
 	console.log(`\nThe office's pages are at ${url}/office (${DEMO_CLERK} / ${DEMO_PASSWORD})`)
 	const forOthers = urlForOthers(server.server.address() as AddressInfo)
 	if (forOthers !== url) console.log(`\nOn a phone in the same network: ${forOthers}`)

@@ -20,5 +20,10 @@ test.each(["2027-01-03", "2027-07-14", "2028-04-10"])(
 		expect(views["finals:"].finals.length).toBeGreaterThan(8)
 		expect(views["invoices:"].invoices.map((invoice) => invoice.status)).toEqual(["paid", "overdue", "open"])
 		expect(new Set(views["feed:"].notifications.map((item) => item.type)).size).toBe(5)
+		expect(views["feed:"].notifications.filter((item) => !item.read).length).toBeLessThan(20)
+		const unlogged = Object.entries(views)
+			.flatMap(([key, day]) => (key.startsWith("day:") && key <= `day:${date}` ? day.lessons : []))
+			.filter(({ subjectName, topic }) => subjectName === "Matematika" && !topic)
+		expect(unlogged).toHaveLength(1)
 	},
 )
