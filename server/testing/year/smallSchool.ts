@@ -1,7 +1,7 @@
 import { loadTables } from "../loading"
 
 export const FIRST_DAY = "2026-09-07"
-export const LAST_DAY = "2026-10-19"
+const LAST_DAY = "2026-10-19"
 export const SUBJECTS = ["Maths", "English", "Art"]
 export const GROUPS = ["g1", "g2"]
 export const WEEKDAYS = [1, 3, 5]

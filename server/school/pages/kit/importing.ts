@@ -13,8 +13,6 @@ import { BadForm } from "./input"
 import { ROOT, urlOf } from "./urls"
 import type { FormError, Visit } from "./visit"
 
-export type { FormRows }
-
 /** The `files` of a form that calls `importFiles`. */
 export const SHEET_FILES: FileLimits = { count: 100, bytes: 20 * MB }
 /** The `accept` of its `FileField`. */

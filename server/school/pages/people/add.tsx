@@ -35,7 +35,6 @@ function NewcomerForm({ action, children }: { action: string; children: Componen
 			<NameFields />
 			<NamesakeBox />
 			{children}
-			<Hint text={say.slipFollows()} />
 		</Form>
 	)
 }
@@ -59,6 +58,7 @@ const studentPage = definePage({
 			) : (
 				<NewcomerForm action={NEW_STUDENT}>
 					<PlaceFields from={visit.today} />
+					<Hint text={say.slipFollows()} />
 				</NewcomerForm>
 			),
 		),
@@ -70,6 +70,7 @@ const teacherPage = definePage({
 		viewOf(
 			say.addTeacher(),
 			<NewcomerForm action={NEW_TEACHER}>
+				<Hint text={say.slipFollows()} />
 				<Hint text={say.lessonsComeLater()} />
 			</NewcomerForm>,
 		),

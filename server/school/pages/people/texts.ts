@@ -31,7 +31,11 @@ export const say = phrases({
 	student: { en: "Student", ru: "Ученик", uz: "O‘quvchi" },
 	teacher: { en: "Teacher", ru: "Учитель", uz: "O‘qituvchi" },
 	role: { en: "Role", ru: "Кто", uz: "Kim" },
-	slipLanguage: { en: "Language of the slip", ru: "Язык карточки", uz: "Varaqcha tili" },
+	slipLanguage: {
+		en: "Language of the password slip",
+		ru: "Язык карточки с паролем",
+		uz: "Parol varaqchasi tili",
+	},
 	uz: { en: "Uzbek", ru: "Узбекский", uz: "O‘zbekcha" },
 	ru: { en: "Russian", ru: "Русский", uz: "Ruscha" },
 	en: { en: "English", ru: "Английский", uz: "Inglizcha" },
