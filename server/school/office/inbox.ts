@@ -24,8 +24,9 @@ export interface Conversation {
 
 const IS_LAST = sql`not exists (select 1 from ${messages} later where later.thread_id = ${messages.threadId} and later.seq > ${messages.seq})`
 const AWAITS_ANSWER = sql`(${messages.authorId} is not null and ${messages.seq} > ${threads.dismissedUpTo})`
-const OFFICE_THREADS = sql`from ${threadMembers} alone group by alone.thread_id having count(*) = 1`
-const LAST_SEQ = sql`(select max(own.seq) from ${messages} own where own.thread_id = alone.thread_id)`
+/** Its last word in each. The office begins every thread of its own. */
+const OFFICE_THREADS = sql`(select thread_id, max(seq) as seq from ${messages} where ${IS_FROM_OFFICE} group by thread_id) said`
+const LAST_SEQ = sql`(select max(own.seq) from ${messages} own where own.thread_id = said.thread_id)`
 
 function conversations(db: Db, which: SQL | undefined): Conversation[] {
 	return db
@@ -50,9 +51,7 @@ function conversations(db: Db, which: SQL | undefined): Conversation[] {
 }
 
 export function unansweredConversations(db: Db): Conversation[] {
-	// The office begins each of its threads.
-	const lastWords = sql`(select thread_id, max(seq) as seq from ${messages} where ${IS_FROM_OFFICE} group by thread_id)`
-	const replies = sql`select reply.seq from ${lastWords} said
+	const replies = sql`select reply.seq from ${OFFICE_THREADS}
 		cross join ${messages} reply on reply.thread_id = said.thread_id and reply.seq > said.seq`
 	return conversations(db, and(sql`${messages.seq} in (${replies})`, AWAITS_ANSWER))
 }
@@ -60,11 +59,11 @@ export function unansweredConversations(db: Db): Conversation[] {
 /** The ids of the office's threads, latest first. They are many, so a list reads only one page's with `conversationsWithIds`. */
 export function conversationIds(db: Db, userIds?: string[]): string[] {
 	const isAmong = userIds
-		? sql`alone.user_id in (select value from json_each(${JSON.stringify(userIds)}))`
+		? sql`said.thread_id in (select thread_id from ${threadMembers} where user_id in (select value from json_each(${JSON.stringify(userIds)})))`
 		: sql`true`
 	return db
 		.all<{ id: string }>(
-			sql`select alone.thread_id as id ${OFFICE_THREADS} and ${isAmong} order by ${LAST_SEQ} desc`,
+			sql`select said.thread_id as id from ${OFFICE_THREADS} where ${isAmong} order by ${LAST_SEQ} desc`,
 		)
 		.map(({ id }) => id)
 }

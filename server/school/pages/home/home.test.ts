@@ -1,7 +1,7 @@
 import { mkdirSync, utimesSync, writeFileSync } from "node:fs"
 import { join } from "node:path"
 import { DAY, HOUR } from "@school-diary/core"
-import { expect, onTestFinished, test } from "vitest"
+import { expect, onTestFinished, test, vi } from "vitest"
 import { backUp } from "../../../plumbing/folder/backup"
 import { runCommand } from "../../../testing/commandLine"
 import { sampleOffice, scratchFolder } from "../../../testing/eachTest"
@@ -45,6 +45,22 @@ test("the sections' lines stand most urgent first, and a section that fails hide
 	])
 	expect(lines).toContain("Can wait")
 	expect(page.$(".attention a").attr("href")).toBe("/office/record")
+})
+
+test("the first page finds replies and refunds without reading every message, thread or payment", async () => {
+	const { world, clerk } = await sampleOffice()
+	const { $client } = world.school.db
+	const prepare = vi.spyOn($client, "prepare")
+	await clerk.open("/office")
+	const scans = prepare.mock.calls
+		.filter(([query]) => /refund_due|dismissed_up_to/.test(query))
+		.flatMap(([query]) => $client.prepare(`explain query plan ${query}`).all())
+		.map(({ detail }) => detail)
+		.filter((step) => step.startsWith("SCAN") && step !== "SCAN said")
+	expect(scans).toEqual([
+		expect.stringContaining("INDEX refunds_due"),
+		expect.stringContaining("INDEX office_messages"),
+	])
 })
 
 test("the record is paged newest first, and found by name, clerk and date", async () => {
