@@ -10,7 +10,7 @@ export interface Dormancy {
 
 /**
  * Turns the delta's new rows into changes of dormant ones, and returns the statements that must first write those.
- * To wake a row costs a quarter of inserting it, since no index changes.
+ * To wake a row costs a quarter of inserting it, since no index changes. A row whose parent is new too cannot go ahead.
  */
 export function stageDormant(
 	client: Sqlite.Database,
@@ -28,9 +28,10 @@ export function stageDormant(
 	const hasParents = parents.map(
 		({ table, from, to }) => `("${from}" is null or "${from}" in (select "${to}" from main.${table}))`,
 	)
-	client.exec(`
+	const staging = client.prepare(`
 		insert into ${was} (rowid, ${columns}) select rowid, ${cells} from ${now}
 		where ${[`rowid > ${held}`, ...hasParents].join(" and ")}`)
+	if (staging.run().changes === 0) return []
 	return Array.from({ length: parts }, (_, part) => held + part * rowsAtOnce).map(
 		(after) => `
 			insert into main.${name} (rowid, ${columns}) select rowid, ${columns} from ${was}
