@@ -10,3 +10,8 @@ export function groupBy<Item, Key>(
 	}
 	return groups
 }
+
+/** Orders texts by their characters' codes, which suits dates and times, and is the same in every language. */
+export function compareCodes(one: string, other: string): number {
+	return one < other ? -1 : Number(one > other)
+}

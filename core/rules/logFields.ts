@@ -19,6 +19,15 @@ export interface HeldValue {
 	editedAt: string | null
 }
 
+/** Where each field's stamp is kept. */
+export const STAMP_OF = {
+	topic: "topicEditedAt",
+	homework: "homeworkEditedAt",
+	attendance: "attendanceEditedAt",
+	grade: "gradeEditedAt",
+	comment: "commentEditedAt",
+} as const
+
 export const UNTOUCHED_MARK: Mark = { attendance: "present", grade: null, comment: null }
 
 export const EMPTY_LOG: Log = {
@@ -67,13 +76,13 @@ export function sameField(one: FieldValue, other: FieldValue): boolean {
 /** The value as it was edited, so an overruled absence is still an absence. */
 export function heldInEntry(entry: LogEntry, field: MarkField): HeldValue {
 	const value = field === "attendance" && entry.isAbsenceOverruled ? "absent" : entry[field]
-	return { value, editedAt: entry[`${field}EditedAt`] }
+	return { value, editedAt: entry[STAMP_OF[field]] }
 }
 
 /** What the log holds in the field that `named` names. */
 export function heldIn(log: LogContent, named: FieldValue): HeldValue {
 	return named.studentId === undefined
-		? { value: log[named.field], editedAt: log[`${named.field}EditedAt`] }
+		? { value: log[named.field], editedAt: log[STAMP_OF[named.field]] }
 		: heldInEntry(entryIn(log, named.studentId) ?? untouchedEntry(named.studentId), named.field)
 }
 
@@ -88,10 +97,9 @@ export function withValue(
 /** The fields that a change of a student's mark edits. Absent also edits the grade to none. */
 export function fieldsOfMark(studentId: string, change: Partial<Mark>): FieldValue[] {
 	const whole = change.attendance === "absent" ? { grade: null, ...change } : change
-	return MARK_FIELDS.flatMap((field) => {
-		const value = whole[field]
-		return value === undefined ? [] : withValue({ field, studentId }, value)
-	})
+	return MARK_FIELDS.filter((field) => whole[field] !== undefined).map((field) =>
+		withValue({ field, studentId }, whole[field] ?? null),
+	)
 }
 
 /** The edits that would make this log from an empty one, each under its own stamp. */
@@ -108,9 +116,9 @@ export function editsIn(log: LogContent): LogEdit[] {
 
 /** As the server stores it: no spaces around a text, and null for an empty one. */
 export function tidyEdit(edit: LogEdit): LogEdit {
-	return edit.field === "attendance" || edit.field === "grade"
+	return edit.field === "attendance" || edit.field === "grade" || edit.value === null
 		? edit
-		: { ...edit, value: edit.value?.trim() || null }
+		: { ...edit, value: edit.value.trim() || null }
 }
 
 export interface LogChanges {

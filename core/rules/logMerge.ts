@@ -1,5 +1,5 @@
 import type { LogEdit, LogEntry, MarkField } from "../contract/logs"
-import { heldInEntry, sameField, untouchedEntry, type LogContent } from "./logFields"
+import { heldInEntry, sameField, STAMP_OF, untouchedEntry, type LogContent } from "./logFields"
 import { isTouched, latestStamp } from "./stamps"
 
 /** What one save, or a draft, does to a log. */
@@ -17,10 +17,11 @@ function wins({ editedAt }: LogEdit, ofField: string | null, ofRow: string | nul
 /** An absence is kept under a later grade, since clearing it would make the result depend on the order of arrival. */
 function editEntry(entry: LogEntry, edit: LogEdit & { field: MarkField }): LogEntry {
 	const edited = { ...entry, editedAt: latestStamp([entry.editedAt, edit.editedAt]) }
-	edited[`${edit.field}EditedAt`] = edit.editedAt
-	if (edit.field === "attendance")
-		Object.assign(edited, { attendance: edit.value, isAbsenceOverruled: false })
-	else if (edit.field === "grade") edited.grade = edit.value
+	edited[STAMP_OF[edit.field]] = edit.editedAt
+	if (edit.field === "attendance") {
+		edited.attendance = edit.value
+		edited.isAbsenceOverruled = false
+	} else if (edit.field === "grade") edited.grade = edit.value
 	else edited.comment = edit.value
 
 	if (heldInEntry(edited, "attendance").value !== "absent") return edited
@@ -37,13 +38,13 @@ export function mergeLog<Held extends LogContent>(log: Held, { edits, roster }: 
 
 	for (const edit of edits) {
 		if (edit.studentId === undefined) {
-			const stamp = `${edit.field}EditedAt` as const
+			const stamp = STAMP_OF[edit.field]
 			if (!wins(edit, merged[stamp], merged[stamp])) continue
 			merged[edit.field] = edit.value
 			merged[stamp] = edit.editedAt
 		} else {
 			const entry = entries.get(edit.studentId) ?? untouchedEntry(edit.studentId)
-			if (wins(edit, entry[`${edit.field}EditedAt`], entry.editedAt))
+			if (wins(edit, entry[STAMP_OF[edit.field]], entry.editedAt))
 				entries.set(edit.studentId, editEntry(entry, edit))
 		}
 	}

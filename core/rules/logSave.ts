@@ -4,7 +4,7 @@ import type { QuarterSpan } from "../contract/school"
 import { closedReason } from "./calendar"
 import { hasBegun } from "./lessonTime"
 import { logLocksAt, takesLateSaves, type Restore } from "./logAccess"
-import { fieldsOfMark, isOnRecord, sameField, tidyEdit } from "./logFields"
+import { fieldsOfMark, isOnRecord, sameField, STAMP_OF, tidyEdit } from "./logFields"
 import { hasMarks, type LogUpdate } from "./logMerge"
 import { FILLER_STAMP, isTouched, latestStamp, settleStamp } from "./stamps"
 import { schoolDate, toInstant } from "./time"
@@ -35,30 +35,31 @@ export type SaveVerdict = { refusal: SaveRefusal } | { refusal?: never; update: 
 
 /** A save in either of its forms as edits with settled stamps, and a roster. */
 export function updateOfSave(save: LogSave, now: number): LogUpdate {
-	const stamped = (values: FieldValue[], stamp: string | null): LogEdit[] => {
-		const editedAt = stamp === null ? FILLER_STAMP : settleStamp(stamp, now)
-		return values.map((value) => ({ editedAt, replaces: null, ...value }))
-	}
-	const texts = LOG_TEXTS.flatMap((field) => {
-		const { [field]: value, [`${field}EditedAt` as const]: stamp = toInstant(now) } = save
-		return value === undefined || (value ?? stamp) === null ? [] : stamped([{ field, value }], stamp)
-	})
 	const { entries = [], edits = [], roster = [] } = save
-	const ofEntries = entries.flatMap((entry) =>
-		entry.editedAt !== null || isOnRecord(entry)
-			? stamped(fieldsOfMark(entry.studentId, entry), entry.editedAt)
-			: [],
-	)
-	const implied = edits
-		.flatMap((edit) =>
-			edit.field === "attendance"
-				? stamped(fieldsOfMark(edit.studentId, { attendance: edit.value }), edit.editedAt)
-				: [],
+	const all: LogEdit[] = []
+	function add(values: FieldValue[], stamp: string | null, replaces: string | null = null): void {
+		const editedAt = stamp === null ? FILLER_STAMP : settleStamp(stamp, now)
+		for (const { field, studentId, value } of values)
+			all.push(tidyEdit({ field, studentId, value, editedAt, replaces } as LogEdit))
+	}
+
+	for (const field of LOG_TEXTS) {
+		const { [field]: value, [STAMP_OF[field]]: stamp = toInstant(now) } = save
+		if (value !== undefined && (value ?? stamp) !== null) add([{ field, value }], stamp)
+	}
+	for (const entry of entries)
+		if (entry.editedAt !== null || isOnRecord(entry))
+			add(fieldsOfMark(entry.studentId, entry), entry.editedAt)
+	for (const edit of edits) add([edit], edit.editedAt, edit.replaces)
+	for (const edit of edits.filter((edit) => edit.field === "attendance")) {
+		const implied = fieldsOfMark(edit.studentId, { attendance: edit.value })
+		add(
+			implied.filter((value) => !edits.some((given) => sameField(value, given))),
+			edit.editedAt,
 		)
-		.filter((edit) => !edits.some((given) => sameField(edit, given)))
-	const given = edits.map((edit) => ({ ...edit, editedAt: settleStamp(edit.editedAt, now) }))
+	}
 	return {
-		edits: [...texts, ...ofEntries, ...given, ...implied].map(tidyEdit),
+		edits: all,
 		roster: [...entries.map((entry) => entry.studentId), ...roster],
 	}
 }

@@ -2,6 +2,8 @@ import { toInstant } from "./time"
 
 // A stamp says when a field was edited. Once settled it is in UTC, so stamps compare as text.
 
+const IN_UTC = /\.\d{3}Z$/
+
 export const EARLIEST_STAMP_TIME = Date.UTC(2000, 0, 1)
 
 /** Earlier than any edit. A value under it fills only what nobody has touched, and loses to whoever does. */
@@ -13,7 +15,9 @@ export function isTouched(stamp: string | null | undefined): boolean {
 
 /** A client's stamp as the server keeps it: no earlier than 2000, and no later than its arrival. */
 export function settleStamp(stamp: string, arrivedAt: number): string {
-	return toInstant(Math.max(EARLIEST_STAMP_TIME, Math.min(Date.parse(stamp), arrivedAt)))
+	const time = Date.parse(stamp)
+	const settled = Math.max(EARLIEST_STAMP_TIME, Math.min(time, arrivedAt))
+	return settled === time && IN_UTC.test(stamp) ? stamp : toInstant(settled)
 }
 
 /** The stamp of an edit made at `now`: always later than that of the value it replaces. */

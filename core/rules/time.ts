@@ -13,9 +13,14 @@ export function toInstant(time: number): string {
 	return new Date(time).toISOString()
 }
 
+/** Nearly every caller asks for today, and writing a date is slow. */
+let lastAsked = { day: NaN, date: "" }
+
 /** The school's date at a moment, whatever zone this machine is in. */
 export function schoolDate(time: number): string {
-	return toInstant(time + SCHOOL_OFFSET).slice(0, 10)
+	const day = Math.floor((time + SCHOOL_OFFSET) / DAY)
+	if (day !== lastAsked.day) lastAsked = { day, date: toInstant(day * DAY).slice(0, 10) }
+	return lastAsked.date
 }
 
 /** The school's wall clock at a moment, `08:30`. */

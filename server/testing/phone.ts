@@ -1,11 +1,13 @@
 import { expect } from "vitest"
+import { fromJson } from "../plumbing/http/json"
 import { syncPage } from "../plumbing/sync/page"
 import { SYNC_WIRING } from "../wiring/api/views"
 import { syncAll } from "./actions"
 
 /** What a first sync must give, read from the tables alone: nothing that the server remembers is used. */
 export function freshViews(school, viewer, since?: string) {
-	const { views, more, cursor } = syncPage(school, SYNC_WIRING, SYNC_WIRING.contextOf(school, viewer), since)
+	const { json } = syncPage(school, SYNC_WIRING, viewer, since)
+	const { views, more, cursor } = fromJson(json)
 	return more ? { ...views, ...freshViews(school, viewer, cursor) } : views
 }
 

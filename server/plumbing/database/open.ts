@@ -17,7 +17,6 @@ function prepare(client: Sqlite.Database, clock: Clock): Db {
 	client.pragma("wal_autocheckpoint = 5000")
 	// Otherwise each savepoint copies the pages that it changes to a temporary file.
 	client.pragma("temp_store = MEMORY")
-	client.pragma("cache_size = -32000")
 	client.pragma("foreign_keys = ON")
 
 	const isNew = stamp === null

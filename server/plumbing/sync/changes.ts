@@ -1,54 +1,42 @@
 import { viewKey, type ViewKind } from "@school-diary/core"
-import { and, getTableColumns, gt, max, not, sql } from "drizzle-orm"
+import { and, eq, getTableColumns, gt, sql } from "drizzle-orm"
 import { flatRows } from "../database/flatRows"
+import { jsonRows, LISTED, listIn } from "../database/jsonRows"
 import type { Db } from "../database/open"
-import { prepared } from "../database/prepared"
-import { ABOUT_GRADES, changes } from "./tables"
+import { placeholders, prepared, rowWriter } from "../database/prepared"
+import { changes } from "./tables"
 
-/** Who hears of a change: everyone, one account, a class's students, or a class's teachers. */
-export type Scope = "school" | `user:${string}` | `class:${string}` | `staff:${string}`
+/** Who hears of a change: everyone, one account, a class's students, some of those, or a class's teachers. */
+export type Scope = "school" | `${"user" | "class" | "some" | "staff"}:${string}`
+
+export type Change = Omit<typeof changes.$inferSelect, "seqByUser">
 
 /** The key that stands for every view of an audience. */
 export const EVERYTHING = "*"
 
-const RENUMBER = { target: [changes.scope, changes.key], set: { seq: sql`excluded.seq` } }
+const LATEST = "select coalesce(max(seq), 0) from changes"
 
 const upsert = prepared((db) =>
-	db
-		.insert(changes)
-		.values({
-			scope: sql.placeholder("scope"),
-			key: sql.placeholder("key"),
-			seq: sql`(select coalesce(max(seq), 0) + 1 from ${changes})`,
-		})
-		.onConflictDoUpdate(RENUMBER)
-		.prepare(),
+	rowWriter(
+		db,
+		db
+			.insert(changes)
+			.values({ ...placeholders("scope", "key", "seqByUser"), seq: sql`(${sql.raw(LATEST)}) + 1` })
+			.onConflictDoUpdate({
+				target: [changes.scope, changes.key],
+				set: { seq: sql`excluded.seq`, seqByUser: sql`json_patch(seq_by_user, excluded.seq_by_user)` },
+			}),
+	),
 )
-const upsertAll = prepared((db) =>
-	db
-		.insert(changes)
-		.select(
-			sql`select value ->> 0, value ->> 1, ${sql.placeholder("seq")} + key from json_each(${sql.placeholder("pairs")}) where true`,
-		)
-		.onConflictDoUpdate(RENUMBER)
-		.prepare(),
-)
-const latest = prepared((db) =>
-	db
-		.select({ seq: max(changes.seq) })
-		.from(changes)
-		.prepare(),
-)
+const latest = prepared((db) => db.$client.prepare<[], number>(LATEST).pluck())
 const inScopes = prepared((db) => {
-	const isNew = and(
-		sql`${changes.scope} in (select value from json_each(${sql.placeholder("scopes")}))`,
-		gt(changes.seq, sql.placeholder("seq")),
-	)
-	const keys = db.select({ key: changes.key })
-	return keys
-		.from(changes)
-		.where(and(isNew, not(ABOUT_GRADES)))
-		.unionAll(keys.from(changes).where(and(isNew, ABOUT_GRADES)))
+	const since = sql.placeholder("seq")
+	const isForUser = sql`(${changes.seqByUser} is null or ${changes.seqByUser} ->> ${sql.placeholder("userId")} > ${since})`
+	return db
+		.select({ rows: jsonRows(changes.key) })
+		.from(listIn("scopes"))
+		.crossJoin(changes)
+		.where(and(eq(changes.scope, LISTED), gt(changes.seq, since), isForUser))
 		.prepare()
 })
 const anywhere = prepared((db) =>
@@ -68,7 +56,15 @@ const anywhere = prepared((db) =>
  * Call it in the same `school.write` as the change, from any process.
  */
 export function touch(db: Db, scope: Scope, kind: ViewKind, id?: string): void {
-	upsert(db).run({ scope, key: viewKey(kind, id) })
+	upsert(db)({ scope, key: viewKey(kind, id), seqByUser: null })
+}
+
+/** As a `touch` for each of these students of a class, but in one row where a save would write thirty. */
+export function touchSome(db: Db, classGroupId: string, userIds: string[], kind: ViewKind, id: string): void {
+	if (userIds.length === 0) return
+	const seq = latestSeq(db) + 1
+	const seqByUser = `{${userIds.map((userId) => `"${userId}":${seq}`).join()}}`
+	upsert(db)({ scope: `some:${classGroupId}`, key: viewKey(kind, id), seqByUser })
 }
 
 /** Says that every view of a kind changed for an audience. */
@@ -78,27 +74,31 @@ export function touchKind(db: Db, scope: Scope, kind: ViewKind): void {
 
 /** Makes an audience download all of its views again. */
 export function touchEverything(db: Db, scope: Scope): void {
-	upsert(db).run({ scope, key: EVERYTHING })
+	upsert(db)({ scope, key: EVERYTHING, seqByUser: null })
 }
 
-/** Makes many touches in one statement. */
+/** Repeats touches that were made elsewhere. */
 export function touchAll(db: Db, touched: readonly { scope: string; key: string }[]): void {
-	const pairs = JSON.stringify(touched.map(({ scope, key }) => [scope, key]))
-	upsertAll(db).run({ pairs, seq: latestSeq(db) + 1 })
+	for (const { scope, key } of touched) upsert(db)({ scope, key, seqByUser: null })
 }
 
 export function latestSeq(db: Db): number {
-	return latest(db).get()?.seq ?? 0
+	return latest(db).get() ?? 0
 }
 
-export function keysChangedSince(db: Db, scopes: readonly Scope[], seq: number): Set<string> {
-	return new Set(
-		inScopes(db)
-			.all({ scopes: JSON.stringify(scopes), seq })
-			.map((row) => row.key),
-	)
+export function keysChangedSince(db: Db, userId: string, scopes: readonly Scope[], seq: number): Set<string> {
+	const rows = inScopes(db).get({ userId, scopes: JSON.stringify(scopes), seq })?.rows ?? []
+	return new Set(rows.map(([key]) => key))
 }
 
-export function changesSince(db: Db, seq: number): (typeof changes.$inferSelect)[] {
-	return anywhere(db)({ seq })
+/** What `touchSome` wrote comes as a change for each account. */
+export function changesSince(db: Db, since: number): Change[] {
+	const all: Change[] = []
+	for (const { scope, key, seq, seqByUser } of anywhere(db)({ seq: since })) {
+		if (!seqByUser) all.push({ scope, key, seq })
+		else
+			for (const [id, own] of Object.entries(seqByUser))
+				if (own > since) all.push({ scope: `user:${id}`, key, seq: own })
+	}
+	return all
 }

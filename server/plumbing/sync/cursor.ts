@@ -11,7 +11,7 @@ const cursorSchema = z.object({
 	paging: z.object({ target: pointSchema, after: z.string() }).optional(),
 })
 
-const encodedSchema = cursorSchema.extend({ shape: z.literal(VIEWS_SHAPE) })
+const encodedSchema = z.compile(cursorSchema.extend({ shape: z.literal(VIEWS_SHAPE) }))
 
 export type SyncPoint = z.infer<typeof pointSchema>
 export type Cursor = z.infer<typeof cursorSchema>

@@ -1,8 +1,8 @@
-import { schoolDate, SOCKET_UNAUTHORIZED, type SocketEvent } from "@school-diary/core"
+import { SOCKET_UNAUTHORIZED, type SocketEvent } from "@school-diary/core"
 import type { WebSocket } from "ws"
-import type { School } from "../context"
+import type { School, Viewer } from "../context"
 import { Refusal } from "../http/refusal"
-import { changesSince, EVERYTHING, latestSeq } from "./changes"
+import { changesSince, EVERYTHING, latestSeq, type Change } from "./changes"
 import { inSnapshot } from "./memo"
 import type { SyncWiring } from "./source"
 
@@ -12,13 +12,13 @@ interface Listener {
 	scopes: string[]
 }
 
-function eventFor(key: string): SocketEvent["type"] {
+function eventFor({ key }: Change): SocketEvent["type"] {
 	if (key.startsWith("grades:")) return "grade.new"
 	return key.startsWith("thread:") ? "message.new" : "changed"
 }
 
 /** A change to these views may put the account in other classes. */
-function movesAudience(key: string): boolean {
+function movesAudience({ key }: Change): boolean {
 	return key === EVERYTHING || key.startsWith("classes:") || key.startsWith("enrolments:")
 }
 
@@ -29,6 +29,8 @@ function send(socket: WebSocket, type: SocketEvent["type"]): void {
 /** Tells open sockets of the rows in `changes` that concern them, whichever process wrote them. */
 export class Hub {
 	private readonly byScope = new Map<string, Set<Listener>>()
+	/** The last change that a sync has brought each device. */
+	private readonly syncedTo = new Map<string, number>()
 	private seq: number
 
 	constructor(
@@ -44,24 +46,26 @@ export class Hub {
 		if (this.admit(listener, true)) send(socket, "ready")
 	}
 
-	broadcastChanges(): void {
-		const { db, clock } = this.school
-		inSnapshot({ db, today: schoolDate(clock()) }, () => this.tellListeners())
+	noteSync({ deviceId }: Viewer, seq: number): void {
+		this.syncedTo.set(deviceId, seq)
 	}
 
-	private tellListeners(): void {
-		const news = new Map<Listener, string[]>()
-		for (const { scope, key, seq } of changesSince(this.school.db, this.seq)) {
-			this.seq = seq
-			for (const listener of this.byScope.get(scope) ?? []) {
-				const keys = news.get(listener) ?? []
-				keys.push(key)
-				news.set(listener, keys)
-			}
+	broadcastChanges(): void {
+		const news = new Map<Listener, Change[]>()
+		for (const change of changesSince(this.school.db, this.seq)) {
+			this.seq = Math.max(this.seq, change.seq)
+			for (const listener of this.byScope.get(change.scope) ?? [])
+				if (!news.get(listener)?.push(change)) news.set(listener, [change])
 		}
-		for (const [listener, keys] of news) {
-			if (!this.admit(listener, keys.some(movesAudience))) continue
-			const types = new Set(keys.map(eventFor))
+		if (news.size > 0) inSnapshot(this.school, () => this.tell(news))
+	}
+
+	private tell(news: Map<Listener, Change[]>): void {
+		for (const [listener, changes] of news) {
+			const viewer = this.admit(listener, changes.some(movesAudience))
+			if (!viewer) continue
+			const syncedTo = this.syncedTo.get(viewer.deviceId) ?? 0
+			const types = new Set(changes.filter(({ seq }) => seq > syncedTo).map(eventFor))
 			// Any event makes the phone sync, so the plain one is not sent beside a named one.
 			if (types.size > 1) types.delete("changed")
 			for (const type of types) send(listener.socket, type)
@@ -69,18 +73,18 @@ export class Hub {
 	}
 
 	/** Checks the token before each delivery, and closes the socket of one that no longer holds. */
-	private admit(listener: Listener, refreshScopes: boolean): boolean {
+	private admit(listener: Listener, refreshScopes: boolean): Viewer | null {
 		const { authenticate, contextOf, scopesOf } = this.wiring
 		try {
 			const viewer = authenticate(this.school, listener.token)
 			if (refreshScopes) this.subscribe(listener, scopesOf(contextOf(this.school, viewer)))
-			return true
+			return viewer
 		} catch (error) {
 			if (!(error instanceof Refusal)) throw error
 			if (error.code === "revoked") send(listener.socket, "device.revoked")
 			this.subscribe(listener, [])
 			listener.socket.close(SOCKET_UNAUTHORIZED, error.code)
-			return false
+			return null
 		}
 	}
 

@@ -16,7 +16,7 @@ function open(file = ":memory:") {
 function counter({ db }, until = () => [["class:7", "day", "Monday"]]) {
 	let reads = 0
 	const read = remembered({ max: 1, key: () => "", until, read: () => ++reads })
-	return (today = "2027-01-18") => inSnapshot({ db, today }, () => read(db))
+	return (today = "2027-01-18") => inSnapshot({ db, clock: () => Date.parse(today) }, () => read(db))
 }
 
 test.each([

@@ -1,5 +1,6 @@
-import { viewKey, type ViewKind } from "@school-diary/core"
+import { schoolDate, splitViewKey, viewKey, type ViewKind } from "@school-diary/core"
 import { LRUCache } from "lru-cache"
+import type { School } from "../context"
 import type { Db } from "../database/open"
 import { prepared } from "../database/prepared"
 import { changesSince, EVERYTHING, latestSeq, type Scope } from "./changes"
@@ -8,12 +9,19 @@ import { changesSince, EVERYTHING, latestSeq, type Scope } from "./changes"
 type Touch = [scope: Scope, kind?: ViewKind, id?: string]
 
 interface Memo<Args extends unknown[], Value> {
-	/** How many results to hold. */
+	/** How many results to hold or, with `sizeOf`, how much of them. */
 	max: number
+	sizeOf?: (value: Value) => number
 	key: (...args: Args) => string
 	/** The touches that outdate a result, as one of the whole school always does. By default, any touch. */
-	until?: (...args: Args) => Touch[]
+	until?: (...argsAndValue: [...Args, Value]) => Touch[]
 	read: (db: Db, ...args: Args) => Value
+}
+
+interface Held<Value> {
+	value: Value
+	era: number
+	seq: number
 }
 
 /** Past this many it is cheaper to forget every result than to follow them. */
@@ -26,67 +34,89 @@ class Watch {
 	/** Rises when all that is remembered is void. */
 	era = 0
 	private date = ""
-	private readonly lastTouched = new Map<string, number>()
+	private followed = 0
+	/** By audience, and then by a view's key or its kind. */
+	private readonly lastTouched = new Map<string, Map<string, number>>()
 
 	constructor(private readonly db: Db) {}
 
-	catchUp(today: string): void {
+	read<Result>(today: string, read: () => Result): Result {
+		this.catchUp(today)
+		this.isReading = true
+		try {
+			return read()
+		} finally {
+			this.isReading = false
+		}
+	}
+
+	private catchUp(today: string): void {
 		const seq = latestSeq(this.db)
 		// Each day starts afresh, so that a missed touch still mends itself.
-		if (today !== this.date || seq < this.seq || this.lastTouched.size + seq - this.seq > MOST_TOUCHES) {
+		if (today !== this.date || seq < this.seq || this.followed + seq - this.seq > MOST_TOUCHES) {
 			this.era++
+			this.followed = 0
 			this.lastTouched.clear()
 		} else if (seq > this.seq) {
-			for (const { scope, key } of changesSince(this.db, this.seq))
-				this.lastTouched.set(`${scope} ${key}`, seq).set(`${scope} ${key.split(":", 1)[0]}`, seq)
+			for (const { scope, key } of changesSince(this.db, this.seq)) {
+				const ofScope = this.lastTouched.get(scope) ?? new Map<string, number>()
+				if (!ofScope.has(key)) this.followed++
+				this.lastTouched.set(scope, ofScope.set(key, seq).set(splitViewKey(key)?.kind ?? key, seq))
+			}
 		}
 		this.date = today
 		this.seq = seq
 	}
 
 	isTouchedSince(seq: number, [scope, kind, id]: Touch): boolean {
-		const keys = [EVERYTHING]
-		if (kind) keys.push(...(id === undefined ? [kind] : [viewKey(kind, id), viewKey(kind, EVERYTHING)]))
-		return keys.some((key) => (this.lastTouched.get(`${scope} ${key}`) ?? 0) > seq)
+		const ofScope = this.lastTouched.get(scope)
+		if (!ofScope) return false
+		const isLater = (key: string): boolean => (ofScope.get(key) ?? 0) > seq
+		if (isLater(EVERYTHING)) return true
+		if (!kind) return false
+		return id === undefined ? isLater(kind) : isLater(viewKey(kind, id)) || isLater(viewKey(kind, EVERYTHING))
 	}
 }
 
 const watchOf = prepared((db) => new Watch(db))
 const snapshotOf = prepared((db) =>
-	db.$client.transaction((today: string, read: () => unknown) => {
-		const watch = watchOf(db)
-		watch.catchUp(today)
-		watch.isReading = true
-		try {
-			return read()
-		} finally {
-			watch.isReading = false
-		}
-	}),
+	db.$client.transaction((today: string, read: () => unknown) => watchOf(db).read(today, read)),
 )
 
 /** Reads from one state of the database, even while an import commits. `read` must not write or await. */
-export function inSnapshot<Result>({ db, today }: { db: Db; today: string }, read: () => Result): Result {
+export function inSnapshot<Result>({ db, clock }: Pick<School, "db" | "clock">, read: () => Result): Result {
 	// An open transaction may yet be rolled back, so nothing that it sees is remembered.
-	return db.$client.inTransaction ? read() : (snapshotOf(db)(today, read) as Result)
+	return db.$client.inTransaction ? read() : (snapshotOf(db)(schoolDate(clock()), read) as Result)
+}
+
+/** As `inSnapshot`, for a read of one statement, which needs no transaction. */
+export function upToDate<Result>({ db, clock }: Pick<School, "db" | "clock">, read: () => Result): Result {
+	return db.$client.inTransaction ? read() : watchOf(db).read(schoolDate(clock()), read)
+}
+
+/** The last change that a read can see. */
+export function snapshotSeq(db: Db): number {
+	const watch = watchOf(db)
+	return watch.isReading ? watch.seq : latestSeq(db)
 }
 
 /**
  * A read whose result is shared between requests until it is touched, so callers must not alter it.
- * Anywhere but under `inSnapshot`, it reads the database each time.
+ * Anywhere but under `inSnapshot` or `upToDate`, it reads the database each time.
  */
 export function remembered<Args extends unknown[], Value>({
 	max,
+	sizeOf,
 	key,
 	until,
 	read,
 }: Memo<Args, Value>): (db: Db, ...args: Args) => Value {
-	const results = prepared(() => new LRUCache<string, { value: Value; era: number; seq: number }>({ max }))
+	const results = prepared(() => new LRUCache<string, Held<Value>>({ maxSize: max }))
 
-	function holds(watch: Watch, seq: number, args: Args): boolean {
+	function holds(watch: Watch, { seq, value }: Held<Value>, args: Args): boolean {
 		if (seq === watch.seq) return true
 		if (!until || watch.isTouchedSince(seq, ["school"])) return false
-		return !until(...args).some((touch) => watch.isTouchedSince(seq, touch))
+		return !until(...args, value).some((touch) => watch.isTouchedSince(seq, touch))
 	}
 
 	return (db, ...args) => {
@@ -94,12 +124,12 @@ export function remembered<Args extends unknown[], Value>({
 		if (!watch.isReading) return read(db, ...args)
 		const name = key(...args)
 		const held = results(db).get(name)
-		if (held?.era === watch.era && holds(watch, held.seq, args)) {
+		if (held?.era === watch.era && holds(watch, held, args)) {
 			held.seq = watch.seq
 			return held.value
 		}
 		const value = read(db, ...args)
-		results(db).set(name, { value, era: watch.era, seq: watch.seq })
+		results(db).set(name, { value, era: watch.era, seq: watch.seq }, { size: sizeOf?.(value) ?? 1 })
 		return value
 	}
 }

@@ -1,5 +1,6 @@
 import {
 	splitViewKey,
+	syncPageSchema,
 	toInstant,
 	VIEW_FORMAT,
 	VIEWS,
@@ -7,25 +8,28 @@ import {
 	type ViewKind,
 	type ViewRequest,
 } from "@school-diary/core"
-import { z } from "zod"
-import type { School } from "../context"
+import type { School, Viewer } from "../context"
 import { readEpoch } from "../database/epoch"
-import { latestSeq } from "./changes"
+import { EMPTY_OBJECT, isJson, jsonWriter, withFields, type Json } from "../http/json"
 import { decodeCursor, encodeCursor } from "./cursor"
+import { snapshotSeq } from "./memo"
 import { planSync, type ViewName } from "./plan"
 import type { ReadContext, SyncWiring, ViewSources } from "./source"
 
 const VIEWS_PER_PAGE = 250
-const SHAPES = new Map(Object.entries(VIEWS).map(([kind, { schema }]) => [kind, z.compile(schema)]))
+const WRITERS = Object.fromEntries(
+	Object.entries(VIEWS).map(([kind, { schema }]) => [kind, jsonWriter<unknown>(schema)]),
+) as Record<ViewKind, (view: unknown) => Json<unknown>>
+const writeEnvelope = jsonWriter(syncPageSchema.omit({ views: true }))
 
-/** Parsing drops any field that the view's own route would not show. */
 function readView<Kind extends ViewKind>(
 	sources: ViewSources,
 	context: ReadContext,
 	kind: Kind,
 	id: string,
-): unknown {
-	return SHAPES.get(kind)?.parse(sources[kind].read(context, VIEWS[kind].requestOf(id) as ViewRequest<Kind>))
+): Json<unknown> {
+	const view = sources[kind].read(context, VIEWS[kind].requestOf(id) as ViewRequest<Kind>)
+	return isJson(view) ? view : WRITERS[kind](view)
 }
 
 function viewsAfter(sources: ViewSources, views: ViewName[], key: string | undefined): ViewName[] {
@@ -39,16 +43,17 @@ function viewsAfter(sources: ViewSources, views: ViewName[], key: string | undef
 
 /**
  * One page of what changed for the viewer since a cursor. The last page's cursor points at the moment of
- * the first, so whatever changed between pages comes again with the next sync.
+ * the first, so whatever changed between pages comes again with the next sync. `syncedTo` is that moment.
  */
 export function syncPage(
 	school: School,
 	wiring: SyncWiring,
-	context: ReadContext,
+	viewer: Viewer,
 	since: string | undefined,
-): SyncPage {
+): { json: Json<SyncPage>; syncedTo: number | null } {
+	const context = wiring.contextOf(school, viewer)
 	const { epoch, base, paging } = decodeCursor(since, readEpoch(school.db).epoch)
-	const latest = { seq: latestSeq(school.db), date: context.today }
+	const latest = { seq: snapshotSeq(school.db), date: context.today }
 	const target = paging?.target ?? latest
 	const plan = planSync(school, wiring, context, base, latest)
 
@@ -56,10 +61,9 @@ export function syncPage(
 	const page = remaining.slice(0, VIEWS_PER_PAGE)
 	const cutAt = remaining.length > page.length ? page.at(-1) : undefined
 
-	return {
-		views: Object.fromEntries(
-			page.map(({ kind, id, key }) => [key, readView(wiring.sources, context, kind, id)]),
-		),
+	const views: Record<string, Json<unknown>> = {}
+	for (const { kind, id, key } of page) views[key] = readView(wiring.sources, context, kind, id)
+	const envelope = writeEnvelope({
 		format: VIEW_FORMAT,
 		gone: cutAt ? [] : plan.gone,
 		keep: cutAt ? null : plan.keep,
@@ -69,5 +73,9 @@ export function syncPage(
 		epoch,
 		more: cutAt !== undefined,
 		serverTime: toInstant(school.clock()),
+	})
+	return {
+		json: withFields(envelope, { views: withFields(EMPTY_OBJECT, views) }),
+		syncedTo: cutAt ? null : target.seq,
 	}
 }

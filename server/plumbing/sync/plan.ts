@@ -42,17 +42,16 @@ function keptViews(sources: ViewSources, context: ReadContext): ViewName[] {
 }
 
 function keptAmong(sources: ViewSources, context: ReadContext, keys: ReadonlySet<string>): ViewName[] {
-	const byKind = groupBy(
-		[...keys].flatMap((key) => splitViewKey(key) ?? []),
-		({ kind }) => kind,
-	)
-	return (Object.keys(sources) as ViewKind[])
-		.filter((kind) => byKind.has(kind))
-		.flatMap((kind) => {
-			const ids = new Set(byKind.get(kind)?.map(({ id }) => id))
-			const kept = keptIds(sources, context, kind)
-			return named(kind, ids.has(EVERYTHING) ? kept : kept.filter((id) => ids.has(id)))
-		})
+	const changed = [...keys].map(splitViewKey).filter((view) => view !== null)
+	const byKind = groupBy(changed, (view) => view.kind)
+	const send: ViewName[] = []
+	for (const kind of Object.keys(sources) as ViewKind[]) {
+		const ids = byKind.get(kind)?.map((view) => view.id)
+		if (!ids) continue
+		const kept = keptIds(sources, context, kind)
+		send.push(...named(kind, ids.includes(EVERYTHING) ? kept : ids.filter((id) => kept.includes(id))))
+	}
+	return send
 }
 
 function isDaily(sources: ViewSources, context: ReadContext, { kind, id }: ViewName): boolean {
@@ -76,7 +75,7 @@ export function planSync(
 	if (base?.seq === latest.seq && base.date === latest.date) return { send: [], gone: [], keep: null }
 	const { sources } = wiring
 	const changed = base
-		? keysChangedSince(school.db, wiring.scopesOf(context), base.seq)
+		? keysChangedSince(school.db, context.viewer.id, wiring.scopesOf(context), base.seq)
 		: new Set([EVERYTHING])
 	const hasChanged = ({ kind, key }: ViewName): boolean =>
 		changed.has(key) || changed.has(viewKey(kind, EVERYTHING))

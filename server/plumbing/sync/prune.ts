@@ -34,7 +34,7 @@ export function foldChanges(db: Db, floor: number, after: number, count: number)
 	const last = db.select().from(changes).where(upTo(floor)).orderBy(changes.seq).limit(count).all().at(-1)
 	if (!last) return null
 	db.insert(changes)
-		.select(sql`select scope, ${EVERYTHING}, seq from ${changes} where ${upTo(last.seq)}`)
+		.select(sql`select scope, ${EVERYTHING}, seq, null from ${changes} where ${upTo(last.seq)}`)
 		.onConflictDoUpdate({ target: [changes.scope, changes.key], set: { seq: sql`max(seq, excluded.seq)` } })
 		.run()
 	db.delete(changes).where(upTo(last.seq)).run()

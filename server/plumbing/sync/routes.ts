@@ -9,10 +9,13 @@ import {
 } from "@school-diary/core"
 import type { School } from "../context"
 import type { Api } from "../http/api"
+import { isJson, asBody } from "../http/json"
 import { Refusal } from "../http/refusal"
-import type { Line } from "./line"
+import { Hub } from "./hub"
+import { Line } from "./line"
 import { inSnapshot } from "./memo"
 import { syncPage } from "./page"
+import { socketRoute } from "./socket"
 import type { SyncWiring } from "./source"
 
 export function requireClass(allowed: string[], classGroupId: string): void {
@@ -33,20 +36,24 @@ function viewRoute<Kind extends ViewKind>(api: Api, school: School, wiring: Sync
 				response: { 200: fuller?.schema ?? schema },
 			},
 		},
-		({ viewer, params, query }) => {
-			const context = wiring.contextOf(school, viewer)
+		({ viewer, params, query }, reply) => {
 			const request = Object.assign({ id: "" }, query, params) as ViewRequest<Kind>
-			return inSnapshot(context, () => {
+			const view = inSnapshot(school, () => {
+				const context = wiring.contextOf(school, viewer)
 				if (classes) requireClass(classes(context), request.id)
-				const view = read(context, request)
-				return fuller?.read(context, request, view) ?? view
+				return (fuller?.read ?? read)(context, request)
 			})
+			return isJson(view) ? asBody(reply, view) : view
 		},
 	)
 }
 
-/** `/sync`, and each view's own route. */
-export function syncRoutes(api: Api, school: School, wiring: SyncWiring, turn: Line): void {
+/** `/sync`, the socket, and each view's own route. */
+export function syncRoutes(api: Api, school: School, wiring: SyncWiring): void {
+	// Saves go first, so that one sync brings them all.
+	const line = new Line(api.server)
+	const hub = new Hub(school, wiring)
+	socketRoute(api, school, hub, line)
 	for (const kind of Object.keys(wiring.sources) as ViewKind[]) viewRoute(api, school, wiring, kind)
 
 	api.get(
@@ -59,10 +66,11 @@ export function syncRoutes(api: Api, school: School, wiring: SyncWiring, turn: L
 				response: { 200: syncPageSchema },
 			},
 		},
-		async ({ viewer, query }) => {
-			await turn()
-			const context = wiring.contextOf(school, viewer)
-			return inSnapshot(context, () => syncPage(school, wiring, context, query.since))
+		async ({ viewer, query }, reply) => {
+			await line.turn()
+			const { json, syncedTo } = inSnapshot(school, () => syncPage(school, wiring, viewer, query.since))
+			if (syncedTo !== null) hub.noteSync(viewer, syncedTo)
+			return asBody(reply, json)
 		},
 	)
 }

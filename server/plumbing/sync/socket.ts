@@ -3,13 +3,14 @@ import type { RawData, WebSocket } from "ws"
 import type { School } from "../context"
 import type { Api } from "../http/api"
 import { repeatWhileOpen, runLogged } from "../http/repeat"
-import { Hub } from "./hub"
+import type { Hub } from "./hub"
 import type { Line } from "./line"
-import type { SyncWiring } from "./source"
 
 const HELLO_WAIT = 10 * SECOND
 /** How soon a change made by a command, in another process, is noticed. */
 const POLL_EVERY = SECOND / 2
+/** How long events give way to syncs, which bring the news themselves. */
+const SYNCS_FIRST = 2 * SECOND
 const PING_EVERY = 30 * SECOND
 
 function tokenOf(message: RawData): string {
@@ -32,14 +33,13 @@ function keepAlive(socket: WebSocket): void {
 	socket.once("close", () => clearInterval(timer))
 }
 
-export function socketRoute(api: Api, school: School, wiring: SyncWiring, turn: Line): void {
-	const hub = new Hub(school, wiring)
+export function socketRoute(api: Api, school: School, hub: Hub, line: Line): void {
 	let isInLine = false
 	/** One event then tells a phone of all the saves that came together. */
 	async function broadcastInTurn(): Promise<void> {
 		if (isInLine) return
 		isInLine = true
-		await turn()
+		await line.lastTurn(SYNCS_FIRST)
 		isInLine = false
 		if (school.db.$client.open) hub.broadcastChanges()
 	}

@@ -1,6 +1,7 @@
 import type { DateRange, QuarterSpan, Role, ViewData, ViewKind, ViewRequest } from "@school-diary/core"
 import type { z } from "zod"
 import type { School, Viewer } from "../context"
+import type { Json } from "../http/json"
 import type { Scope } from "./changes"
 
 /** Who reads, and when. */
@@ -22,14 +23,11 @@ export interface ViewSource<Kind extends ViewKind> {
 	/** Which ones a phone keeps, where there are several: dates, quarters or ids. */
 	kept?: (context: ReadContext) => string[]
 	/** Refuses what is not the viewer's, where `access` and `classes` cannot tell. */
-	read: (context: ReadContext, request: ViewRequest<Kind>) => ViewData<Kind>
+	read: (context: ReadContext, request: ViewRequest<Kind>) => ViewData<Kind> | Json<ViewData<Kind>>
 	/** Set on a view that changes with the date alone: it is sent again on each new day. A function picks by id. */
 	daily?: true | ((id: string, context: ReadContext) => boolean)
 	/** For a route that says more than a phone needs to keep. */
-	fuller?: {
-		schema: z.ZodType
-		read: (context: ReadContext, request: ViewRequest<Kind>, view: ViewData<Kind>) => unknown
-	}
+	fuller?: { schema: z.ZodType; read: (context: ReadContext, request: ViewRequest<Kind>) => object }
 }
 
 export type ViewSources<Kinds extends ViewKind = ViewKind> = { [Kind in Kinds]: ViewSource<Kind> }

@@ -5,6 +5,8 @@ import type { School, Viewer } from "../../plumbing/context"
 import { flatRows } from "../../plumbing/database/flatRows"
 import { placeholders, prepared } from "../../plumbing/database/prepared"
 import { Refusal } from "../../plumbing/http/refusal"
+import { touch } from "../../plumbing/sync/changes"
+import { remembered, upToDate } from "../../plumbing/sync/memo"
 import { users } from "../users/tables"
 import { devices } from "./tables"
 
@@ -13,6 +15,7 @@ type NewDevice = Pick<
 	typeof devices.$inferInsert,
 	"userId" | "installationId" | "name" | "isNameChosen" | "platform"
 >
+type Session = Viewer & Pick<DeviceRow, "lastSeenAt" | "revoked"> & { activeUntil: string | null }
 
 export const TOKEN_LIFE = 120 * DAY
 /** "Last seen" is this coarse so that reads do not each cost a write. */
@@ -46,8 +49,21 @@ const markSeen = prepared((db) =>
 		.prepare(),
 )
 
-/** By device, until `storeLastSeenTimes`. */
-const lastSeenTimes = prepared(() => new Map<string, number>())
+/** Whatever ends a session, in any process, touches its account's `me`. */
+const sessionOf = remembered<[string], Session>({
+	max: 5000,
+	key: (tokenHash) => tokenHash,
+	until: (_tokenHash, { id }) => [[`user:${id}`, "me"]],
+	read(db, tokenHash) {
+		const [session] = byToken(db)({ tokenHash })
+		// A restore forgets the tokens issued since the backup; their phones keep their data and sign in again.
+		if (!session) throw new Refusal(401, "expired", "Sign in to continue.")
+		return session
+	},
+})
+
+/** By device, and those of them that `storeLastSeenTimes` has yet to store. */
+const sightings = prepared(() => ({ times: new Map<string, number>(), unstored: new Set<string>() }))
 
 function hashToken(token: string): string {
 	return hash("sha256", token, "base64url")
@@ -57,17 +73,25 @@ function hashToken(token: string): string {
 export function openSession(
 	{ db, clock }: School,
 	described: NewDevice,
-	id: string = randomUUID(),
+	heldId?: string,
 ): { token: string; device: DeviceRow } {
 	const token = randomBytes(32).toString("base64url")
 	const now = clock()
-	const values = { ...described, id, tokenHash: hashToken(token), signedInAt: now, lastSeenAt: now }
+	const values = {
+		...described,
+		id: heldId ?? randomUUID(),
+		tokenHash: hashToken(token),
+		signedInAt: now,
+		lastSeenAt: now,
+	}
 	const device = db
 		.insert(devices)
 		.values(values)
 		.onConflictDoUpdate({ target: devices.id, set: values })
 		.returning()
 		.get()
+	// The device's former token ends here.
+	if (heldId) touch(db, `user:${device.userId}`, "me")
 	return { token, device }
 }
 
@@ -76,26 +100,28 @@ export function hasLeft({ activeUntil }: { activeUntil: string | null }, now: nu
 }
 
 /** The account that a token stands for, or a 401 that says why it no longer does. */
-export function authenticate(school: School, token: string): Viewer {
-	const now = school.clock()
-	const [found] = byToken(school.db)({ tokenHash: hashToken(token) })
-	// A restore forgets the tokens issued since the backup; their phones keep their data and sign in again.
-	if (!found) throw new Refusal(401, "expired", "Sign in to continue.")
+export function authenticate({ db, clock }: School, token: string): Viewer {
+	const now = clock()
+	const found = upToDate({ db, clock }, () => sessionOf(db, hashToken(token)))
 	if (found.revoked || hasLeft(found, now)) {
 		throw new Refusal(401, "revoked", "This device was signed out.")
 	}
-	const unusedFor = now - Math.max(found.lastSeenAt, lastSeenTimes(school.db).get(found.deviceId) ?? 0)
+	const { times, unstored } = sightings(db)
+	const unusedFor = now - Math.max(found.lastSeenAt, times.get(found.deviceId) ?? 0)
 	if (unusedFor > TOKEN_LIFE) throw new Refusal(401, "expired", "Sign in again to continue.")
-	if (unusedFor > SEEN_STEP) lastSeenTimes(school.db).set(found.deviceId, now)
+	if (unusedFor > SEEN_STEP) {
+		times.set(found.deviceId, now)
+		unstored.add(found.deviceId)
+	}
 	return found
 }
 
 /** Stores when devices were last seen, many in one write, so that no read waits for the disk. */
 export async function storeLastSeenTimes({ db, write }: School): Promise<void> {
-	const unstored = lastSeenTimes(db)
+	const { times, unstored } = sightings(db)
 	if (unstored.size === 0) return
 	await write(() => {
-		for (const [id, lastSeenAt] of unstored) markSeen(db).run({ id, lastSeenAt })
+		for (const id of unstored) markSeen(db).run({ id, lastSeenAt: times.get(id) })
 		unstored.clear()
 	})
 }

@@ -1,7 +1,9 @@
+import { join } from "node:path"
 import { DAY, SECOND } from "@school-diary/core"
 import { expect, test } from "vitest"
-import { openSocket } from "../../testing/actions"
-import { sampleSchool } from "../../testing/eachTest"
+import { closeSchool, openSchool } from "../../plumbing/context"
+import { loadFiles, openSocket } from "../../testing/actions"
+import { sampleSchool, scratchFolder } from "../../testing/eachTest"
 import { resetPassword } from "../office/accounts"
 
 function signIn(world, username, rest = {}) {
@@ -49,6 +51,7 @@ test("the same installation reuses its slot, and its old token stops working", a
 	const world = await sampleSchool()
 	const first = await signIn(world, "s0701", { installationId: "one" })
 	await Promise.all([signIn(world, "s0701"), signIn(world, "s0701")])
+	expect((await world.clientFor(first.body.token).get("/me")).status).toBe(200)
 	const again = await signIn(world, "s0701", { installationId: "one" })
 	expect(again.body.device.id).toBe(first.body.device.id)
 	expect((await world.clientFor(first.body.token).get("/me")).status).toBe(401)
@@ -110,6 +113,28 @@ test("a reset replaces the password and revokes the devices", async () => {
 	expect((await device.get("/me")).body.code).toBe("revoked")
 	expect((await signIn(world, "s0701")).status).toBe(401)
 	expect((await signIn(world, "s0701", { password })).status).toBe(200)
+})
+
+test.each([
+	["resets the password", (command) => resetPassword(command, "s0701")],
+	[
+		"imports a past last day",
+		(school) =>
+			loadFiles(
+				{ school },
+				{ "students.csv": "username,name,class,until\ns0701,Aliyev Jasur,7-A,2027-01-15" },
+				{ confirm: true },
+			),
+	],
+])("a token in use is refused as soon as another process %s", async (_, revoke) => {
+	const file = join(scratchFolder(), "school.sqlite")
+	const world = await sampleSchool({ file })
+	const student = await world.as("s0701")
+	expect((await student.get("/diary")).status).toBe(200)
+	const command = openSchool(file, { clock: world.school.clock })
+	await revoke(command)
+	expect((await student.get("/diary")).body.code).toBe("revoked")
+	await closeSchool(command)
 })
 
 test("no log line and no stored byte holds a password or a token", async () => {

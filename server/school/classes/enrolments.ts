@@ -1,6 +1,6 @@
-import { addDays, groupBy, momentOf, type Enrolment } from "@school-diary/core"
+import { addDays, compareCodes, groupBy, momentOf, type Enrolment } from "@school-diary/core"
 import { eq, getTableColumns, sql } from "drizzle-orm"
-import { flatRows } from "../../plumbing/database/flatRows"
+import { jsonRows } from "../../plumbing/database/jsonRows"
 import type { Db } from "../../plumbing/database/open"
 import { prepared } from "../../plumbing/database/prepared"
 import { remembered } from "../../plumbing/sync/memo"
@@ -20,25 +20,22 @@ const byStudent = prepared((db) =>
 		.orderBy(enrolments.from)
 		.prepare(),
 )
-const MEMBER = {
-	studentId: users.id,
-	studentNo: users.no,
-	displayName: users.displayName,
-	groups: enrolments.groups,
-	from: enrolments.from,
-	until: enrolments.until,
-}
 const byClass = prepared((db) =>
-	flatRows(
-		MEMBER,
-		db
-			.select(MEMBER)
-			.from(enrolments)
-			.innerJoin(users, eq(users.id, enrolments.studentId))
-			.where(eq(enrolments.classGroupId, sql.placeholder("classGroupId")))
-			.orderBy(users.displayName)
-			.prepare(),
-	),
+	db
+		.select({
+			rows: jsonRows(
+				users.id,
+				users.no,
+				users.displayName,
+				enrolments.groups,
+				enrolments.from,
+				enrolments.until,
+			),
+		})
+		.from(enrolments)
+		.innerJoin(users, eq(users.id, enrolments.studentId))
+		.where(eq(enrolments.classGroupId, sql.placeholder("classGroupId")))
+		.prepare(),
 )
 
 /** A student's stays in classes, earliest first. */
@@ -57,7 +54,11 @@ export function stayOn(db: Db, studentId: string, date: string): Stay | undefine
 
 /** Every stay in a class, past and coming. `rosterOf` narrows them to a date. */
 export function membersOf(db: Db, classGroupId: string): ClassMember[] {
-	return byClass(db)({ classGroupId })
+	return (byClass(db).get({ classGroupId })?.rows ?? [])
+		.map(([studentId, studentNo, displayName, groups, from, until]) => {
+			return { studentId, studentNo, displayName, groups, from, until }
+		})
+		.sort((one, other) => compareCodes(one.displayName, other.displayName))
 }
 
 /** As `membersOf`, with the username after a name that two students share, since the child can say which is theirs. */

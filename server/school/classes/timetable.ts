@@ -18,7 +18,7 @@ export function startOfTimetableInForce(classGroupId: Column): SQL<string> {
 
 const teachersWithSlots = prepared((db) =>
 	db
-		.selectDistinct({ id: timetableSlots.teacherId })
+		.select({ id: timetableSlots.teacherId })
 		.from(timetableSlots)
 		.where(
 			and(
@@ -31,9 +31,8 @@ const teachersWithSlots = prepared((db) =>
 
 /** Whoever has the subject with the class in any of its timetables. */
 export function teachersOfSubject(db: Db, classGroupId: string, subjectId: string): string[] {
-	return teachersWithSlots(db)
-		.all({ classGroupId, subjectId })
-		.map((row) => row.id)
+	const slots = teachersWithSlots(db).all({ classGroupId, subjectId })
+	return [...new Set(slots.map((slot) => slot.id))]
 }
 
 function slotsInForce(

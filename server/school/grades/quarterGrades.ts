@@ -1,36 +1,34 @@
-import { averageOf, groupBy, totalOf, type Grades, type QuarterSpan } from "@school-diary/core"
+import {
+	averageOf,
+	compareCodes,
+	groupBy,
+	totalOf,
+	type GivenGrade,
+	type Grades,
+	type QuarterSpan,
+} from "@school-diary/core"
 import { and, eq, lte, sql } from "drizzle-orm"
 import type { Viewer } from "../../plumbing/context"
-import { flatRows } from "../../plumbing/database/flatRows"
+import { jsonRows } from "../../plumbing/database/jsonRows"
 import type { Db } from "../../plumbing/database/open"
 import { prepared } from "../../plumbing/database/prepared"
 import { remembered } from "../../plumbing/sync/memo"
 import { staysOf } from "../classes/enrolments"
 import { currentSubjectNos, listSubjects } from "../classes/lookups"
 import { timetableSlots } from "../classes/tables"
-import { GRADES_OF_STUDENT, gradesOf } from "../lessons/gradeIndex"
+import { GRADES_OF_STUDENT, gradesOf, WEEKS } from "../lessons/gradeIndex"
 import { entries, lessons } from "../lessons/tables"
 
-const GRADE = {
-	subjectNo: entries.subjectNo,
-	lessonId: lessons.id,
-	date: entries.date,
-	grade: sql<number>`${entries.grade}`,
-	topic: lessons.topic,
-	comment: entries.comment,
-}
-const gradesInSpan = prepared((db) =>
-	flatRows(
-		GRADE,
-		db
-			.select(GRADE)
-			.from(entries)
-			.innerJoin(lessons, eq(lessons.no, entries.lessonNo))
-			.where(GRADES_OF_STUDENT)
-			.orderBy(entries.week, entries.date, entries.lessonNo)
-			.prepare(),
-	),
-)
+const gradesInSpan = prepared((db) => {
+	const { lessonNo, subjectNo, date, grade, comment } = entries
+	return db
+		.select({ rows: jsonRows(lessonNo, subjectNo, lessons.id, date, grade, lessons.topic, comment) })
+		.from(WEEKS)
+		.crossJoin(entries)
+		.innerJoin(lessons, eq(lessons.no, lessonNo))
+		.where(GRADES_OF_STUDENT)
+		.prepare()
+})
 const subjectsOfClass = prepared((db) =>
 	db
 		.selectDistinct({
@@ -78,9 +76,23 @@ export function studiedSubjectIds(
 	)
 }
 
+/** Earliest first. */
+function gradesGiven(
+	db: Db,
+	studentNo: number,
+	quarter: QuarterSpan,
+): (GivenGrade & { subjectNo: number })[] {
+	const rows = gradesInSpan(db).get(gradesOf(studentNo, quarter))?.rows ?? []
+	return rows
+		.map(([no, subjectNo, lessonId, date, grade, topic, comment]) => {
+			return { no, subjectNo, lessonId, date, grade: Number(grade), topic, comment }
+		})
+		.sort((one, other) => compareCodes(one.date, other.date) || one.no - other.no)
+}
+
 export function readGrades(db: Db, student: Viewer, quarter: QuarterSpan | undefined): Grades {
 	if (!quarter) return { year: null, term: null, subjects: [] }
-	const bySubject = groupBy(gradesInSpan(db)(gradesOf(student.no, quarter)), currentSubjectNos(db))
+	const bySubject = groupBy(gradesGiven(db, student.no, quarter), currentSubjectNos(db))
 	const studied = studiedSubjectIds(db, student.id, quarter)
 	const subjects = listSubjects(db)
 		.filter((subject) => studied.has(subject.id) || bySubject.has(subject.no))

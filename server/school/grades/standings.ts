@@ -1,5 +1,4 @@
 import {
-	addTotals,
 	quarterId,
 	rankStudents,
 	rosterOf,
@@ -8,15 +7,14 @@ import {
 	type Standing,
 	type Term,
 } from "@school-diary/core"
-import { count, sql } from "drizzle-orm"
-import { flatRows } from "../../plumbing/database/flatRows"
+import { jsonRows } from "../../plumbing/database/jsonRows"
 import type { Db } from "../../plumbing/database/open"
 import { prepared } from "../../plumbing/database/prepared"
 import { remembered } from "../../plumbing/sync/memo"
 import { listQuarters } from "../classes/calendar"
 import { membersOf, type ClassMember } from "../classes/enrolments"
 import { currentSubjectNos, findClass } from "../classes/lookups"
-import { GRADES_OF_STUDENT, gradesOf, type Span } from "../lessons/gradeIndex"
+import { GRADES_OF_STUDENT, gradesOf, WEEKS, type Span } from "../lessons/gradeIndex"
 import { entries } from "../lessons/tables"
 
 /** A student's grades as sums, by the subject's `no`. */
@@ -30,35 +28,50 @@ export interface TermStandings {
 
 type TotalRow = GradeTotal & { subjectNo: number }
 
-const TOTAL = { subjectNo: entries.subjectNo, sum: sql<number>`sum(${entries.grade})`, count: count() }
-const totalsInSpan = prepared((db) =>
-	flatRows(
-		TOTAL,
-		db.select(TOTAL).from(entries).where(GRADES_OF_STUDENT).groupBy(entries.subjectNo).prepare(),
-	),
+const gradesInSpan = prepared((db) =>
+	db
+		.select({ rows: jsonRows(entries.subjectNo, entries.grade) })
+		.from(WEEKS)
+		.crossJoin(entries)
+		.where(GRADES_OF_STUDENT)
+		.prepare(),
 )
+
+function totalsInSpan(db: Db, studentNo: number, span: Span): TotalRow[] {
+	const rows = gradesInSpan(db).get(gradesOf(studentNo, span))?.rows ?? []
+	const subjectNoOf = currentSubjectNos(db)
+	return sumBySubject([
+		rows.map(([subjectNo, grade]) => ({
+			subjectNo: subjectNoOf({ subjectNo }),
+			sum: Number(grade),
+			count: 1,
+		})),
+	])
+}
+
 // A save changes one quarter of a few students, so the rest of the class is not added up again.
 const totalsInQuarter = remembered<[ClassMember, QuarterSpan], TotalRow[]>({
 	max: 8000,
 	key: ({ studentNo }, { start }) => start + studentNo,
 	until: ({ studentId }, quarter) => [[`user:${studentId}`, "grades", quarterId(quarter)]],
-	read: (db, { studentNo }: ClassMember, quarter: QuarterSpan) =>
-		totalsInSpan(db)(gradesOf(studentNo, quarter)),
+	read: (db, { studentNo }: ClassMember, quarter: QuarterSpan) => totalsInSpan(db, studentNo, quarter),
 })
 
-function sumBySubject(lists: TotalRow[][], subjectNoOf: (row: TotalRow) => number): SubjectTotals {
-	const sums: SubjectTotals = new Map()
+function sumBySubject(lists: TotalRow[][]): TotalRow[] {
+	const sums = new Map<number, TotalRow>()
 	for (const rows of lists) {
-		for (const row of rows) {
-			const subjectNo = subjectNoOf(row)
-			sums.set(subjectNo, addTotals(row, sums.get(subjectNo) ?? { sum: 0, count: 0 }))
+		for (const { subjectNo, sum, count } of rows) {
+			const held = sums.get(subjectNo)
+			sums.set(subjectNo, { subjectNo, sum: sum + (held?.sum ?? 0), count: count + (held?.count ?? 0) })
 		}
 	}
-	return sums
+	return [...sums.values()]
 }
 
 export function subjectTotals(db: Db, studentNo: number, span: Span): SubjectTotals {
-	return sumBySubject([totalsInSpan(db)(gradesOf(studentNo, span))], currentSubjectNos(db))
+	return new Map(
+		totalsInSpan(db, studentNo, span).map(({ subjectNo, sum, count }) => [subjectNo, { sum, count }]),
+	)
 }
 
 function computeStandings(db: Db, classGroupId: string, today: string): TermStandings[] {
@@ -67,22 +80,19 @@ function computeStandings(db: Db, classGroupId: string, today: string): TermStan
 	const begun = ofYear.filter((quarter) => quarter.start <= today)
 	if (begun.length === 0) return []
 	const members = membersOf(db, classGroupId)
-	const subjectNoOf = currentSubjectNos(db)
 	const totals = new Map(
 		members.map((member) => [member, begun.map((quarter) => totalsInQuarter(db, member, quarter))]),
 	)
 
-	function rank(term: Term, end: string, counted: (byQuarter: TotalRow[][]) => TotalRow[][]): TermStandings {
+	function rank(term: Term, end: string, counted: (byQuarter: TotalRow[][]) => TotalRow[]): TermStandings {
 		const roster = rosterOf(members, { date: end < today ? end : today, group: null })
-		const standings = rankStudents(
-			roster.map((member) => [...sumBySubject(counted(totals.get(member) ?? []), subjectNoOf).values()]),
-		)
+		const standings = rankStudents(roster.map((member) => counted(totals.get(member) ?? [])))
 		return { term, students: roster.map((member, index) => ({ member, standing: standings[index] ?? null })) }
 	}
 
 	return [
-		...begun.map(({ term, end }, index) => rank(term, end, (byQuarter) => byQuarter.slice(index, index + 1))),
-		rank("year", ofYear.at(-1)?.end ?? today, (byQuarter) => byQuarter),
+		...begun.map(({ term, end }, index) => rank(term, end, (byQuarter) => byQuarter[index] ?? [])),
+		rank("year", ofYear.at(-1)?.end ?? today, sumBySubject),
 	]
 }
 

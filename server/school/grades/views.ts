@@ -7,10 +7,11 @@ import {
 	schoolYearOn,
 	type QuarterSpan,
 } from "@school-diary/core"
+import { fromJson } from "../../plumbing/http/json"
 import { found } from "../../plumbing/http/refusal"
 import type { ReadContext, ViewSources } from "../../plumbing/sync/source"
 import { taughtClassIds } from "../classes/teaching"
-import { readDay } from "../lessons/diary"
+import { readStudentDay } from "../lessons/studentDay"
 import { readClassFinals } from "./classResults"
 import { readFinals, yearsBefore } from "./finals"
 import { readGradebook } from "./gradebook"
@@ -35,7 +36,7 @@ export const gradeSources: ViewSources<"absences" | "grades" | "finals" | "class
 		read(context, { quarter }) {
 			const span = quarterAsked(context, quarter)
 			const dates = span ? datesSoFar(span, context.today) : []
-			return absencesIn(dates.map((date) => readDay(context.db, context.viewer, date)))
+			return absencesIn(dates.map((date) => fromJson(readStudentDay(context.db, context.viewer, date))))
 		},
 	},
 	grades: {
@@ -47,10 +48,12 @@ export const gradeSources: ViewSources<"absences" | "grades" | "finals" | "class
 	finals: {
 		summary: "A year's final grades and the student's own ranks",
 		access: "student",
-		// The current year's has no id.
+		// This year's, which has no id, and the last before it. Older ones are fetched when they are opened.
 		kept: (context) => [
 			"",
-			...yearsBefore(context, schoolYearOn(context.quarters, context.today) ?? 0).map(String),
+			...yearsBefore(context, schoolYearOn(context.quarters, context.today) ?? 0)
+				.slice(-1)
+				.map(String),
 		],
 		read: (context, { year }) =>
 			readFinals(context, year ? Number(year) : schoolYearOn(context.quarters, context.today)),

@@ -12,9 +12,11 @@ import {
 import { and, eq, ne, sql } from "drizzle-orm"
 import type { Db } from "../../plumbing/database/open"
 import { prepared } from "../../plumbing/database/prepared"
+import { fromJson } from "../../plumbing/http/json"
 import type { ReadContext } from "../../plumbing/sync/source"
 import { membersOf, type ClassMember } from "../classes/enrolments"
-import { readClassDay, readDay } from "./diary"
+import { readClassDay } from "./diary"
+import { readStudentDay } from "./studentDay"
 import { entries, lessons } from "./tables"
 
 const marksIn = prepared((db) =>
@@ -83,7 +85,7 @@ function readElsewhere(
 	)
 	return absenteesAmong(
 		[...new Map(movers.map((one) => [one.studentId, one.studentNo]))].flatMap(([id, no]) => {
-			const own = readDay(db, { role: "student", id, no }, date).lessons
+			const own = fromJson(readStudentDay(db, { id, no }, date)).lessons
 			const missed = absencesIn([{ lessons: own.filter((lesson) => lesson.classGroupId !== classGroupId) }])
 			return missed.lessons.map(({ attendance }) => ({ studentId: id, attendance }))
 		}),

@@ -1,19 +1,16 @@
-import { addDays, asFamiliesSee, assignmentsIn, attends, type Diary, type Lesson } from "@school-diary/core"
+import { addDays, asFamiliesSee, assignmentsIn, attends, type Lesson } from "@school-diary/core"
 import { and, between, eq, sql, type SQL } from "drizzle-orm"
 import { alias } from "drizzle-orm/sqlite-core"
-import type { Viewer } from "../../plumbing/context"
 import { flatRows } from "../../plumbing/database/flatRows"
 import type { Db } from "../../plumbing/database/open"
 import { prepared } from "../../plumbing/database/prepared"
-import { remembered } from "../../plumbing/sync/memo"
-import { stayOn, type Stay } from "../classes/enrolments"
+import type { Stay } from "../classes/enrolments"
 import { classGroups, subjects } from "../classes/tables"
 import { users } from "../users/tables"
 import { CATCH_UP_DAYS } from "./joining"
-import { offRosterDaysOf } from "./offRoster"
 import { entries, lessons } from "./tables"
 
-type NumberedLesson = Lesson & { no: number }
+export type NumberedLesson = Lesson & { no: number }
 type LessonQuery = (values: Record<string, unknown>) => NumberedLesson[]
 
 const plannedSubjects = alias(subjects, "planned_subjects")
@@ -47,12 +44,6 @@ const LESSON = {
 	plannedSubject: plannedSubjects.name,
 	plannedTeacher: plannedTeachers.displayName,
 	plannedRoom: lessons.plannedRoom,
-}
-const MARK = {
-	lessonNo: entries.lessonNo,
-	attendance: entries.attendance,
-	grade: entries.grade,
-	comment: entries.comment,
 }
 
 function lessonQuery(db: Db, which: SQL | undefined): LessonQuery {
@@ -126,41 +117,22 @@ const offRoster = prepared((db) =>
 		)`,
 	),
 )
-const marksOfStudent = prepared((db) =>
-	flatRows(
-		MARK,
-		db
-			.select(MARK)
-			.from(entries)
-			.where(
-				and(
-					sql`${entries.lessonNo} in (select value from json_each(${sql.placeholder("lessonNos")}))`,
-					eq(entries.studentNo, sql.placeholder("studentNo")),
-				),
-			)
-			.prepare(),
-	),
-)
 
 export function readLesson(db: Db, id: string): Lesson | undefined {
 	return withId(db)({ id })[0]
 }
 
 /** The lessons of every group of a class on a date. */
-export const readClassDay: (db: Db, classGroupId: string, date: string) => NumberedLesson[] = remembered({
-	// About a quarter of fifty classes.
-	max: 3000,
-	key: (classGroupId, date) => classGroupId + date,
-	until: (classGroupId, date) => [[`class:${classGroupId}`, "day", date]],
-	read: (db, classGroupId: string, date: string) => ofClass(db)({ id: classGroupId, date }),
-})
+export function readClassDay(db: Db, classGroupId: string, date: string): NumberedLesson[] {
+	return ofClass(db)({ id: classGroupId, date })
+}
 
 export function readTeacherDay(db: Db, teacherId: string, date: string): Lesson[] {
 	return ofTeacher(db)({ id: teacherId, date })
 }
 
 /** The lessons before a stay whose homework is still to be handed in as it begins. */
-function readBeforeJoining(db: Db, stay: Stay): Lesson[] {
+export function readBeforeJoining(db: Db, stay: Stay): Lesson[] {
 	const span = { from: addDays(stay.from, -CATCH_UP_DAYS), until: addDays(stay.from, -1) }
 	const earlier = ofClassBetween(db)({ id: stay.classGroupId, ...span })
 		.filter((lesson) => attends({ ...stay, ...span }, lesson))
@@ -169,28 +141,7 @@ function readBeforeJoining(db: Db, stay: Stay): Lesson[] {
 	return assignmentsIn(earlier).flatMap(({ set, due }) => (due ? [] : [set]))
 }
 
-function withOwnMarks(db: Db, studentNo: number, own: NumberedLesson[]): Lesson[] {
-	const logged = own.filter((lesson) => lesson.logVersion > 0).map((lesson) => lesson.no)
-	if (logged.length === 0) return own
-	const marks = marksOfStudent(db)({ studentNo, lessonNos: JSON.stringify(logged) })
-	return own.map((lesson) => ({
-		...lesson,
-		entry: marks.find((mark) => mark.lessonNo === lesson.no) ?? null,
-	}))
-}
-
-/** The viewer's own lessons on a date, in order of time. */
-export function readDay(db: Db, viewer: Pick<Viewer, "role" | "id" | "no">, date: string): Diary {
-	if (viewer.role === "teacher") return { lessons: readTeacherDay(db, viewer.id, date) }
-	const stay = stayOn(db, viewer.id, date)
-	const enrolled = stay
-		? readClassDay(db, stay.classGroupId, date).filter((lesson) => attends(stay, lesson))
-		: []
-	const isOffRoster = offRosterDaysOf(db, viewer).some((day) => day.date === date)
-	const marked = isOffRoster ? offRoster(db)({ studentNo: viewer.no, date }) : []
-	const own = withOwnMarks(db, viewer.no, [...enrolled, ...marked])
-		.map(asFamiliesSee)
-		.sort((one, other) => Number(one.start > other.start) - Number(one.start < other.start))
-	const beforeJoining = stay?.from === date ? readBeforeJoining(db, stay) : []
-	return beforeJoining.length > 0 ? { lessons: own, beforeJoining } : { lessons: own }
+/** The lessons of a date that a student is in only because they have a mark there. */
+export function readOffRoster(db: Db, studentNo: number, date: string): NumberedLesson[] {
+	return offRoster(db)({ studentNo, date })
 }

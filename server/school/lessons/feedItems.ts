@@ -2,7 +2,7 @@ import { asFamiliesSee, schoolDate, type LessonChange, type News } from "@school
 import type { Db } from "../../plumbing/database/open"
 import { findSubject } from "../classes/lookups"
 import {
-	notify,
+	notifyAfresh,
 	previewOf,
 	reviseNotifications,
 	scopesTold,
@@ -41,13 +41,14 @@ function followSubstitution(db: Db, before: LessonRow, after: LessonRow): void {
 
 function followHomework(school: Notifier, before: LessonRow, after: LessonRow): void {
 	const [then, now] = [before, after].map(
-		(lesson) => asFamiliesSee({ ...lesson, cancelled: lesson.cancelledAt !== null }).homework,
+		({ topic, homework, cancelledAt }) =>
+			asFamiliesSee({ topic, homework, cancelled: cancelledAt !== null }).homework,
 	)
 	if (then === now && before.subjectId === after.subjectId) return
 	const scope = `class:${after.classGroupId}` as const
-	if (then) reviseNotifications(school.db, scope, "homework", after.id, null)
+	if (then && !now) reviseNotifications(school.db, scope, "homework", after.id, null)
 	if (!now) return
-	notify(school, { scope, group: after.group }, after.id, {
+	notifyAfresh(school, { scope, group: after.group }, after.id, {
 		type: "homework",
 		date: after.date,
 		subjectName: findSubject(school.db, after.subjectId).name,
@@ -74,8 +75,5 @@ export function announceLesson(
 		{ scope: `class:${after.classGroupId}`, group: after.group },
 		...teacherIds.map((id): Audience => ({ scope: `user:${id}` })),
 	]
-	for (const audience of audiences) {
-		reviseNotifications(school.db, audience.scope, "substitution", after.id, null)
-		notify(school, audience, after.id, news)
-	}
+	for (const audience of audiences) notifyAfresh(school, audience, after.id, news)
 }

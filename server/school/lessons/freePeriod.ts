@@ -14,7 +14,7 @@ import { BellSchedule } from "../classes/bells"
 import { readCalendar } from "../classes/calendar"
 import { currentSubjectId, findClass } from "../classes/lookups"
 import { classesTaught } from "../classes/teaching"
-import { readClassDay, readDay, readLesson } from "./diary"
+import { readClassDay, readLesson, readTeacherDay } from "./diary"
 import { announceLesson } from "./feedItems"
 import { lessons } from "./tables"
 import { touchLesson } from "./touches"
@@ -29,7 +29,7 @@ export function readSlots({ db, viewer, now }: ReadContext, classGroupId: string
 	if (!takesNewLessons(logLocksAt(quarters, date), readEpoch(db), now))
 		throw new Refusal(422, "log_locked", "The quarter of this date has ended.")
 
-	const taken = [...readClassDay(db, classGroupId, date), ...readDay(db, viewer, date).lessons].filter(
+	const taken = [...readClassDay(db, classGroupId, date), ...readTeacherDay(db, viewer.id, date)].filter(
 		(lesson) => !lesson.cancelled,
 	)
 	return new BellSchedule(db).ofClass(classGroup, date).map(({ period, start, end }) => ({

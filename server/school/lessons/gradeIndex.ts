@@ -1,5 +1,6 @@
 import { DAY, type QuarterSpan } from "@school-diary/core"
 import { and, between, eq, isNotNull, sql } from "drizzle-orm"
+import { LISTED, listIn } from "../../plumbing/database/jsonRows"
 import { entries } from "./tables"
 
 export type Span = Pick<QuarterSpan, "start" | "end">
@@ -8,9 +9,11 @@ export function weekNumber(date: string): number {
 	return Math.floor(Date.parse(date) / (7 * DAY))
 }
 
-/** Finds a student's grades between two dates through their index. It takes the values of `gradesOf`. */
+export const WEEKS = listIn("weeks")
+
+/** Finds a student's grades through their index, in `WEEKS` cross-joined to `entries`. It takes the values of `gradesOf`. */
 export const GRADES_OF_STUDENT = and(
-	sql`${entries.week} in (select value from json_each(${sql.placeholder("weeks")}))`,
+	eq(entries.week, LISTED),
 	eq(entries.studentNo, sql.placeholder("studentNo")),
 	between(entries.date, sql.placeholder("start"), sql.placeholder("end")),
 	isNotNull(entries.grade),

@@ -9,9 +9,10 @@ import {
 	type LogReply,
 	type RosterMember,
 } from "@school-diary/core"
-import { eq, sql } from "drizzle-orm"
+import { eq, getTableColumns, sql } from "drizzle-orm"
 import { readEpoch } from "../../plumbing/database/epoch"
 import { flatRows } from "../../plumbing/database/flatRows"
+import { jsonRows } from "../../plumbing/database/jsonRows"
 import type { Db } from "../../plumbing/database/open"
 import { prepared } from "../../plumbing/database/prepared"
 import { found } from "../../plumbing/http/refusal"
@@ -28,33 +29,34 @@ export type StoredTexts = Pick<LessonRow, keyof LogTexts>
 export type Seat = RosterMember & { studentNo: number; until: string | null }
 
 const lessonById = prepared((db) =>
-	db
-		.select()
-		.from(lessons)
-		.where(eq(lessons.id, sql.placeholder("id")))
-		.prepare(),
-)
-const ENTRY = {
-	studentId: users.id,
-	attendance: entries.attendance,
-	grade: entries.grade,
-	comment: entries.comment,
-	isAbsenceOverruled: entries.isAbsenceOverruled,
-	attendanceEditedAt: entries.attendanceEditedAt,
-	gradeEditedAt: entries.gradeEditedAt,
-	commentEditedAt: entries.commentEditedAt,
-	isOffRoster: entries.isOffRoster,
-}
-const entriesOfLesson = prepared((db) =>
 	flatRows(
-		ENTRY,
+		getTableColumns(lessons),
 		db
-			.select(ENTRY)
-			.from(entries)
-			.innerJoin(users, eq(users.no, entries.studentNo))
-			.where(eq(entries.lessonNo, sql.placeholder("lessonNo")))
+			.select()
+			.from(lessons)
+			.where(eq(lessons.id, sql.placeholder("id")))
 			.prepare(),
 	),
+)
+const entriesOfLesson = prepared((db) =>
+	db
+		.select({
+			rows: jsonRows(
+				users.id,
+				entries.isOffRoster,
+				entries.attendance,
+				entries.grade,
+				entries.comment,
+				entries.isAbsenceOverruled,
+				entries.attendanceEditedAt,
+				entries.gradeEditedAt,
+				entries.commentEditedAt,
+			),
+		})
+		.from(entries)
+		.innerJoin(users, eq(users.no, entries.studentNo))
+		.where(eq(entries.lessonNo, sql.placeholder("lessonNo")))
+		.prepare(),
 )
 
 function toStamp(time: number | null): string | null {
@@ -79,20 +81,20 @@ export function toStoredTexts({ topic, topicEditedAt, homework, homeworkEditedAt
 }
 
 export function findLesson(db: Db, id: string): LessonRow {
-	return found(lessonById(db).get({ id }), "lesson")
+	return found(lessonById(db)({ id })[0], "lesson")
 }
 
 export function readLog(db: Db, lesson: LessonRow): Log {
-	const rows = entriesOfLesson(db)({ lessonNo: lesson.no })
+	const rows = entriesOfLesson(db).get({ lessonNo: lesson.no })?.rows ?? []
 	return {
 		epoch: readEpoch(db).epoch,
 		version: lesson.version,
 		...toLogTexts(lesson),
 		entries: rows.map((row): LogEntry => {
-			const { studentId, attendance, grade, comment, isAbsenceOverruled } = row
-			const attendanceEditedAt = toStamp(row.attendanceEditedAt)
-			const gradeEditedAt = toStamp(row.gradeEditedAt)
-			const commentEditedAt = toStamp(row.commentEditedAt)
+			const [studentId, , attendance, grade, comment, isOverruled, attendanceAt, gradeAt, commentAt] = row
+			const attendanceEditedAt = toStamp(attendanceAt)
+			const gradeEditedAt = toStamp(gradeAt)
+			const commentEditedAt = toStamp(commentAt)
 			const editedAt = latestStamp([attendanceEditedAt, gradeEditedAt, commentEditedAt])
 			return {
 				attendance,
@@ -103,12 +105,12 @@ export function readLog(db: Db, lesson: LessonRow): Log {
 				gradeEditedAt,
 				attendanceEditedAt,
 				commentEditedAt,
-				isAbsenceOverruled,
+				isAbsenceOverruled: isOverruled === 1,
 			}
 		}),
 		formerStudents: rows
-			.filter((row) => row.isOffRoster)
-			.map(({ studentId }) => ({ studentId, displayName: findUser(db, studentId).displayName })),
+			.filter(([, isOffRoster]) => isOffRoster)
+			.map(([studentId]) => ({ studentId, displayName: findUser(db, studentId).displayName })),
 		conflicts: lesson.conflicts ?? [],
 	}
 }

@@ -6,6 +6,7 @@ import {
 	LOG_TEXTS,
 	logLocksAt,
 	mergeLog,
+	STAMP_OF,
 	type Log,
 	type LogSave,
 	type LogUpdate,
@@ -33,7 +34,8 @@ function narrowTo(roster: Seat[], { edits, roster: listed }: LogUpdate): LogUpda
 
 /** Students who are off the roster, and fillers that found their place taken. */
 function leftOutOf({ edits, roster: listed }: LogUpdate, roster: Seat[], merged: Log): SaveRow["leftOut"] {
-	const named = new Set([...listed, ...edits.flatMap((edit) => edit.studentId ?? [])])
+	const named = new Set(listed)
+	for (const { studentId } of edits) if (studentId) named.add(studentId)
 	for (const seat of roster) named.delete(seat.studentId)
 	const refused = edits.filter(
 		(edit) => !isTouched(edit.editedAt) && heldIn(merged, edit).editedAt !== edit.editedAt,
@@ -49,6 +51,7 @@ export function saveLog(school: School, viewer: Viewer, lessonId: string, save: 
 	const arrivedAt = school.clock()
 	lowerFutureStamps(db, arrivedAt)
 	const lesson = findLesson(db, lessonId)
+	const quarters = listQuarters(db)
 	const held = readLog(db, lesson)
 	const roster = readRoster(db, lesson, held)
 	const isHandedOver = lesson.teacherId !== viewer.id
@@ -70,14 +73,14 @@ export function saveLog(school: School, viewer: Viewer, lessonId: string, save: 
 			arrivedAt,
 			version,
 			isFromFormerTeacher: isHandedOver,
-			isAfterLock: arrivedAt >= logLocksAt(listQuarters(db), lesson.date),
+			isAfterLock: arrivedAt >= logLocksAt(quarters, lesson.date),
 			isResent: !!save.isResent,
 			leftOut,
 		})
 	}
 
 	if (repeated) return reply(held, repeated.leftOut)
-	const accepted = acceptSave(db, viewer.id, lesson, save, arrivedAt)
+	const accepted = acceptSave(db, viewer.id, save, { lesson, quarters, now: arrivedAt })
 	if (accepted.subjectId !== lesson.subjectId) {
 		saveSetAsidePlan(db, lesson, accepted.subjectId, accepted.update)
 		record(0, null)
@@ -110,9 +113,7 @@ export function saveLog(school: School, viewer: Viewer, lessonId: string, save: 
 		changes.length === 0 &&
 		conflicts.at(-1) === held.conflicts.at(-1) &&
 		lesson.logStatus === logStatus &&
-		LOG_TEXTS.every(
-			(text) => merged[text] === held[text] && merged[`${text}EditedAt`] === held[`${text}EditedAt`],
-		)
+		LOG_TEXTS.every((text) => merged[text] === held[text] && merged[STAMP_OF[text]] === held[STAMP_OF[text]])
 	const log = isSame ? held : { ...merged, conflicts, version: held.version + 1 }
 	const saveNo = record(isSame ? 0 : log.version, leftOut)
 	if (!isSame)
@@ -120,6 +121,7 @@ export function saveLog(school: School, viewer: Viewer, lessonId: string, save: 
 			log,
 			changes,
 			roster,
+			quarters,
 		})
 	return reply(log, leftOut)
 }

@@ -1,10 +1,15 @@
-import { judgeSave, type LogSave, type SaveRefusal, type SaveVerdict } from "@school-diary/core"
+import {
+	judgeSave,
+	type LogSave,
+	type QuarterSpan,
+	type SaveRefusal,
+	type SaveVerdict,
+} from "@school-diary/core"
 import { and, desc, eq, sql } from "drizzle-orm"
 import { readEpoch } from "../../plumbing/database/epoch"
 import type { Db } from "../../plumbing/database/open"
 import { prepared } from "../../plumbing/database/prepared"
 import { Refusal } from "../../plumbing/http/refusal"
-import { listQuarters } from "../classes/calendar"
 import { currentSubjectId } from "../classes/lookups"
 import type { LessonRow } from "./log"
 import { handovers } from "./tables"
@@ -40,9 +45,8 @@ export function refuseSave(code: SaveRefusal): Refusal {
 export function acceptSave(
 	db: Db,
 	teacherId: string,
-	lesson: LessonRow,
 	save: LogSave,
-	now: number,
+	{ lesson, quarters, now }: { lesson: LessonRow; quarters: QuarterSpan[]; now: number },
 ): Exclude<SaveVerdict, { refusal: SaveRefusal }> {
 	const isOwnLesson = lesson.teacherId === teacherId
 	const subjectId = save.subjectId && currentSubjectId(db, save.subjectId)
@@ -52,7 +56,7 @@ export function acceptSave(
 			lesson,
 			isOwnLesson,
 			handover: isOwnLesson ? undefined : lastHandover(db).get({ lessonNo: lesson.no, teacherId }),
-			quarters: listQuarters(db),
+			quarters,
 			restore: readEpoch(db),
 			now,
 		},

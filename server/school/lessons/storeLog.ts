@@ -2,6 +2,7 @@ import {
 	heldInEntry,
 	isOnRecord,
 	isTouched,
+	STAMP_OF,
 	type Log,
 	type LogEntry,
 	type LogText,
@@ -9,7 +10,7 @@ import {
 } from "@school-diary/core"
 import { eq, sql } from "drizzle-orm"
 import type { Db } from "../../plumbing/database/open"
-import { placeholders, prepared } from "../../plumbing/database/prepared"
+import { placeholders, prepared, rowWriter } from "../../plumbing/database/prepared"
 import { findSubject } from "../classes/lookups"
 import { weekNumber } from "./gradeIndex"
 import { toStoredTexts, toTime, type LessonRow, type Seat } from "./log"
@@ -50,60 +51,65 @@ const updateLesson = prepared((db) =>
 		.prepare(),
 )
 const upsertEntry = prepared((db) =>
-	db
-		.insert(entries)
-		.values(
-			placeholders(
-				"lessonNo",
-				"studentNo",
-				"date",
-				"week",
-				"subjectNo",
-				"isAbsenceOverruled",
-				"attendance",
-				"attendanceEditedAt",
-				"attendanceSaveNo",
-				"grade",
-				"gradeEditedAt",
-				"gradeSaveNo",
-				"comment",
-				"commentEditedAt",
-				"commentSaveNo",
-			),
-		)
-		.onConflictDoUpdate({
-			target: [entries.lessonNo, entries.studentNo],
-			set: {
-				attendance: sql`excluded.attendance`,
-				grade: sql`excluded.grade`,
-				comment: sql`excluded.comment`,
-				isAbsenceOverruled: sql`excluded.is_absence_overruled`,
-				attendanceEditedAt: sql`excluded.edited_at`,
-				gradeEditedAt: sql`excluded.grade_edited_at`,
-				commentEditedAt: sql`excluded.comment_edited_at`,
-				attendanceSaveNo: sql`coalesce(excluded.attendance_save_no, attendance_save_no)`,
-				gradeSaveNo: sql`coalesce(excluded.grade_save_no, grade_save_no)`,
-				commentSaveNo: sql`coalesce(excluded.comment_save_no, comment_save_no)`,
-				isOffRoster: sql`is_off_roster and ${sql.placeholder("isOnRecord")}`,
-			},
-		})
-		.prepare(),
+	rowWriter(
+		db,
+		db
+			.insert(entries)
+			.values(
+				placeholders(
+					"lessonNo",
+					"studentNo",
+					"date",
+					"week",
+					"subjectNo",
+					"isAbsenceOverruled",
+					"attendance",
+					"attendanceEditedAt",
+					"attendanceSaveNo",
+					"grade",
+					"gradeEditedAt",
+					"gradeSaveNo",
+					"comment",
+					"commentEditedAt",
+					"commentSaveNo",
+				),
+			)
+			.onConflictDoUpdate({
+				target: [entries.lessonNo, entries.studentNo],
+				set: {
+					attendance: sql`excluded.attendance`,
+					grade: sql`excluded.grade`,
+					comment: sql`excluded.comment`,
+					isAbsenceOverruled: sql`excluded.is_absence_overruled`,
+					attendanceEditedAt: sql`excluded.edited_at`,
+					gradeEditedAt: sql`excluded.grade_edited_at`,
+					commentEditedAt: sql`excluded.comment_edited_at`,
+					attendanceSaveNo: sql`coalesce(excluded.attendance_save_no, attendance_save_no)`,
+					gradeSaveNo: sql`coalesce(excluded.grade_save_no, grade_save_no)`,
+					commentSaveNo: sql`coalesce(excluded.comment_save_no, comment_save_no)`,
+					isOffRoster: sql`is_off_roster and ${sql.placeholder("isOnRecord")}`,
+				},
+			}),
+	),
 )
 const insertHistory = prepared((db) =>
-	db
-		.insert(entryHistory)
-		.values(placeholders("saveNo", "studentNo", "attendance", "grade", "editedAt"))
-		.prepare(),
+	rowWriter(
+		db,
+		db.insert(entryHistory).values(placeholders("saveNo", "studentNo", "attendance", "grade", "editedAt")),
+	),
 )
 
 export function entryChanges(held: Log, merged: Log, roster: Seat[]): EntryChange[] {
 	const byStudent = (log: Log): Map<string, LogEntry> =>
 		new Map(log.entries.map((entry) => [entry.studentId, entry]))
 	const [heldEntries, mergedEntries] = [byStudent(held), byStudent(merged)]
-	return roster.flatMap((seat) => {
-		const [before, after] = [heldEntries.get(seat.studentId), mergedEntries.get(seat.studentId)]
-		return after && after !== before ? { seat, before, after } : []
-	})
+	return roster
+		.map((seat) => ({
+			seat,
+			before: heldEntries.get(seat.studentId),
+			after: mergedEntries.get(seat.studentId),
+		}))
+		.filter((change): change is EntryChange => change.after !== change.before)
 }
 
 function storeEntries(
@@ -140,9 +146,9 @@ function storeEntries(
 			gradeSaveNo: writerOf("grade"),
 			commentSaveNo: writerOf("comment"),
 		}
-		upsertEntry(db).run(row)
+		upsertEntry(db)(row)
 		if ((before?.attendance ?? "present") !== attendance || (before?.grade ?? null) !== grade)
-			insertHistory(db).run(row)
+			insertHistory(db)(row)
 	}
 }
 
@@ -151,7 +157,7 @@ export function storeLog(db: Db, lesson: LessonRow, next: NewVersion): LessonRow
 	const { log, logStatus, saveNo } = next
 	const texts = toStoredTexts(log)
 	const writerOf = (text: LogText): number | null =>
-		texts[text] === lesson[text] && texts[`${text}EditedAt`] === lesson[`${text}EditedAt`]
+		texts[text] === lesson[text] && texts[STAMP_OF[text]] === lesson[STAMP_OF[text]]
 			? lesson[`${text}SaveNo`]
 			: saveNo
 	const stored: LessonRow = {

@@ -1,15 +1,7 @@
-import {
-	classDayId,
-	gradebookId,
-	quarterId,
-	quarterOn,
-	viewKey,
-	type Log,
-	type QuarterSpan,
-} from "@school-diary/core"
+import { classDayId, gradebookId, quarterId, quarterOn, type Log, type QuarterSpan } from "@school-diary/core"
 import type { School } from "../../plumbing/context"
 import type { Db } from "../../plumbing/database/open"
-import { touch, touchAll } from "../../plumbing/sync/changes"
+import { touch, touchKind, touchSome } from "../../plumbing/sync/changes"
 import { listQuarters } from "../classes/calendar"
 import { staysOf } from "../classes/enrolments"
 import { findClass } from "../classes/lookups"
@@ -23,6 +15,7 @@ interface AppliedSave {
 	log: Log
 	changes: EntryChange[]
 	roster: Seat[]
+	quarters: QuarterSpan[]
 }
 
 /** Tells everyone whose day shows this lesson. */
@@ -53,11 +46,15 @@ function touchTopicUse(db: Db, { classGroupId, subjectId, teacherId }: LessonRow
 }
 
 /** Tells a class and its teachers that its grades or members changed. */
-export function touchStandings(db: Db, classGroupId: string): void {
+export function touchStandings(
+	db: Db,
+	classGroupId: string,
+	quarters: QuarterSpan[] = listQuarters(db),
+): void {
 	touch(db, `class:${classGroupId}`, "finals")
 	// Once a later year begins, families keep this class's ranks under its year.
 	const { year } = findClass(db, classGroupId)
-	if (listQuarters(db).some((quarter) => quarter.year > year))
+	if (quarters.some((quarter) => quarter.year > year))
 		touch(db, `class:${classGroupId}`, "finals", String(year))
 	touch(db, `staff:${classGroupId}`, "classFinals", classGroupId)
 }
@@ -79,8 +76,7 @@ export function touchGradebooks(db: Db, lesson: LessonRow, quarter: QuarterSpan,
 	}
 }
 
-function touchGrades(db: Db, lesson: LessonRow, { log, changes, roster }: AppliedSave): void {
-	const quarters = listQuarters(db)
+function touchGrades(db: Db, lesson: LessonRow, { log, changes, roster, quarters }: AppliedSave): void {
 	const quarter = quarterOn(quarters, lesson.date)
 	if (!quarter || log.entries.length === 0) return
 	const regraded = changes.filter(({ before, after }) => (before?.grade ?? null) !== after.grade)
@@ -94,12 +90,8 @@ function touchGrades(db: Db, lesson: LessonRow, { log, changes, roster }: Applie
 		...regraded.map(({ after }) => after),
 		...reworded.filter((entry) => entry.grade !== null),
 	]
-	const key = viewKey("grades", quarterId(quarter))
-	const scopes = new Set(affected.map(({ studentId }) => `user:${studentId}`))
-	touchAll(
-		db,
-		[...scopes].map((scope) => ({ scope, key })),
-	)
+	const studentIds = [...new Set(affected)].map(({ studentId }) => studentId)
+	touchSome(db, lesson.classGroupId, studentIds, "grades", quarterId(quarter))
 
 	touchGradebooks(db, lesson, quarter, roster)
 	if (regraded.length === 0) return
@@ -110,7 +102,7 @@ function touchGrades(db: Db, lesson: LessonRow, { log, changes, roster }: Applie
 		regraded.map(({ seat }) => seat),
 		yearEnd,
 	))
-		touchStandings(db, classGroupId)
+		touchStandings(db, classGroupId, quarters)
 }
 
 /** Tells phones of what a save changed. */
@@ -120,8 +112,11 @@ export function touchSave(school: School, before: LessonRow, after: LessonRow, a
 	touchLog(db, after)
 	touchGrades(db, before, applied)
 	// A former student whose last mark is cleared stops hearing of the class.
-	for (const { seat } of applied.changes)
-		if ((seat.until ?? after.date) < after.date) touch(db, `user:${seat.studentId}`, "day", after.date)
+	for (const { seat } of applied.changes) {
+		if ((seat.until ?? after.date) >= after.date) continue
+		touch(db, `user:${seat.studentId}`, "day", after.date)
+		touchKind(db, `user:${seat.studentId}`, "grades")
+	}
 	if (before.cancelledAt !== null) touchDisplacedPlans(db, after.classGroupId)
 	if (before.topic !== after.topic || before.cancelledAt !== after.cancelledAt) touchTopicUse(db, after)
 	followLesson(school, before, after)

@@ -15,10 +15,11 @@ import { membersToldApart } from "../classes/enrolments"
 import { homeroomClassIds, taughtClassIds } from "../classes/teaching"
 import { readAttendance } from "./attendance"
 import { readHomeroomDay } from "./classDay"
-import { readDay } from "./diary"
-import { findLesson, readLog, readRoster, withRoster } from "./log"
+import { readTeacherDay } from "./diary"
+import { findLesson, readLog, readRoster, withRoster, type LessonRow } from "./log"
 import { readDisplacedPlans } from "./plans"
 import { refuseSave } from "./saveRules"
+import { readStudentDay } from "./studentDay"
 import { lessons } from "./tables"
 import { readTopicLists } from "./topics"
 
@@ -47,6 +48,12 @@ const keptDates = remembered<[DateRange], string[]>({
 export function rosterReadableClassIds(context: ReadContext): string[] {
 	const met = classesWithLessons(context.db).all({ teacherId: context.viewer.id, ...context.range })
 	return [...new Set([...taughtClassIds(context), ...met.map((row) => row.id)])]
+}
+
+function ownLesson({ db, viewer }: ReadContext, id: string): LessonRow {
+	const lesson = findLesson(db, id)
+	if (lesson.teacherId !== viewer.id) throw refuseSave("not_your_lesson")
+	return lesson
 }
 
 export const lessonSources: ViewSources<
@@ -97,7 +104,10 @@ export const lessonSources: ViewSources<
 		summary: "The account's own lessons on a date",
 		access: "account",
 		kept: ({ db, range }) => keptDates(db, range),
-		read: ({ db, viewer, today }, { date = today }) => readDay(db, viewer, date),
+		read: ({ db, viewer, today }, { date = today }) =>
+			viewer.role === "teacher"
+				? { lessons: readTeacherDay(db, viewer.id, date) }
+				: readStudentDay(db, viewer, date),
 	},
 	log: {
 		summary: "A lesson's log and roster",
@@ -107,14 +117,14 @@ export const lessonSources: ViewSources<
 			loggedByTeacher(db)
 				.all({ teacherId: viewer.id, ...range })
 				.map((row) => row.id),
-		read({ db, viewer }, { id }) {
-			const lesson = findLesson(db, id)
-			if (lesson.teacherId !== viewer.id) throw refuseSave("not_your_lesson")
-			return readLog(db, lesson)
-		},
+		read: (context, { id }) => readLog(context.db, ownLesson(context, id)),
 		fuller: {
 			schema: logReplySchema,
-			read: ({ db }, { id }, log) => withRoster(log, readRoster(db, findLesson(db, id), log)),
+			read(context, { id }) {
+				const lesson = ownLesson(context, id)
+				const log = readLog(context.db, lesson)
+				return withRoster(log, readRoster(context.db, lesson, log))
+			},
 		},
 	},
 }

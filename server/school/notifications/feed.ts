@@ -1,8 +1,10 @@
 import {
 	FEED_COUNT_LIMIT,
+	feedSchema,
 	groupBy,
 	momentOf,
 	NOTIFICATION_TYPES,
+	notificationSchema,
 	toInstant,
 	type Feed,
 	type FeedItem,
@@ -12,9 +14,10 @@ import { and, desc, eq, gte, lt, max, ne, sql, type SQL } from "drizzle-orm"
 import type { Db } from "../../plumbing/database/open"
 import { fixedLimit, NEWEST, PAGE_PROBE, PAGE_SIZE, pageOf } from "../../plumbing/database/paging"
 import { prepared } from "../../plumbing/database/prepared"
+import { jsonList, jsonWriter, withFields, type Json } from "../../plumbing/http/json"
 import type { Scope } from "../../plumbing/sync/changes"
 import { remembered } from "../../plumbing/sync/memo"
-import { endOfStay, staysOf, type Stay } from "../classes/enrolments"
+import { endOfStay, staysOf } from "../classes/enrolments"
 import { touchFeed } from "./notify"
 import { feedReadPositions, notifications } from "./tables"
 
@@ -27,10 +30,29 @@ interface Membership {
 	till: number
 }
 
-type Item = Omit<FeedItem, "userId" | "read">
+/** The school and a student's classes, which classmates share, or else one account alone. */
+interface Source {
+	key: string
+	memberships: Membership[]
+}
+
+interface Reader {
+	userId: Json<string>
+	shared: Source
+	own: Source
+	readUpTo: number
+}
+
+type Item = Pick<FeedItem, "seq" | "type"> & { json: Json<Omit<FeedItem, "userId" | "read">> }
 type FeedRows = (values: Record<string, unknown>) => Item[]
 
 const ALWAYS = { groups: "[]", since: 0, till: NEWEST }
+
+const writeItem = jsonWriter(notificationSchema.omit({ userId: true, read: true }))
+const writeUserId = jsonWriter(notificationSchema.shape.userId)
+const writeRead = jsonWriter(notificationSchema.shape.read)
+const writePage = jsonWriter(feedSchema.omit({ notifications: true }))
+const [READ, UNREAD] = [writeRead(true), writeRead(false)]
 
 const OF_MEMBERSHIP = and(
 	eq(notifications.scope, sql.placeholder("scope")),
@@ -50,12 +72,9 @@ function feedRows(db: Db, ofType: SQL | undefined): FeedRows {
 		.prepare()
 	return (values) =>
 		query.all(values).map(({ id, no, type, targetId, news, createdAt }) => ({
-			id,
 			seq: no,
 			type,
-			targetId,
-			news,
-			createdAt: toInstant(createdAt),
+			json: writeItem({ id, seq: no, type, targetId, news, createdAt: toInstant(createdAt) }),
 		}))
 }
 
@@ -86,18 +105,6 @@ const readPositionOf = prepared((db) =>
 		.prepare(),
 )
 
-function sharedMemberships(stays: Stay[]): Membership[] {
-	return [
-		{ scope: "school", ...ALWAYS },
-		...stays.map((stay): Membership => ({
-			scope: `class:${stay.classGroupId}`,
-			groups: JSON.stringify(stay.groups),
-			since: momentOf(stay.from),
-			till: endOfStay(stay),
-		})),
-	]
-}
-
 function readUpToOf(db: Db, userId: string): number {
 	return readPositionOf(db).get({ userId })?.readUpTo ?? 0
 }
@@ -106,69 +113,79 @@ function newestFirst(items: Item[]): Item[] {
 	return items.sort((one, other) => other.seq - one.seq)
 }
 
-function itemsOf(db: Db, memberships: Membership[], { type, before = NEWEST }: FeedQuery): Item[] {
-	const query = type ? ofOneType(db) : ofAnyType(db)
-	return newestFirst(memberships.flatMap((membership) => query({ type, before, ...membership }))).slice(
-		0,
-		PAGE_SIZE + 1,
-	)
-}
-
 function highest(numbers: number[], limit: number): number[] {
 	return numbers.sort((one, other) => other - one).slice(0, limit)
 }
 
+function sourceOf(memberships: Membership[]): Source {
+	return { key: memberships.map(Object.values).join(), memberships }
+}
+
+const readerOf = remembered<[string], Reader>({
+	max: 5000,
+	key: (userId) => userId,
+	until: (userId) => [[`user:${userId}`, "feed"]],
+	read(db, userId) {
+		const ofClasses = staysOf(db, userId).map((stay): Membership => ({
+			scope: `class:${stay.classGroupId}`,
+			groups: JSON.stringify(stay.groups),
+			since: momentOf(stay.from),
+			till: endOfStay(stay),
+		}))
+		return {
+			userId: writeUserId(userId),
+			shared: sourceOf([{ scope: "school", ...ALWAYS }, ...ofClasses]),
+			own: sourceOf([{ scope: `user:${userId}`, ...ALWAYS }]),
+			readUpTo: readUpToOf(db, userId),
+		}
+	},
+})
+
+function touchesOf({ memberships }: Source): [Scope, "feed"][] {
+	return memberships.map(({ scope }) => [scope, "feed"])
+}
+
+const itemsOf = remembered<[Source, FeedQuery], Item[]>({
+	max: 25_000,
+	sizeOf: (items) => items.length + 1,
+	key: ({ key }, { type, before }) => `${type} ${before} ${key}`,
+	until: touchesOf,
+	read(db, { memberships }, { type, before = NEWEST }) {
+		const query = type ? ofOneType(db) : ofAnyType(db)
+		const items = memberships.flatMap((membership) => query({ type, before, ...membership }))
+		return newestFirst(items).slice(0, PAGE_SIZE + 1)
+	},
+})
+
 /** The `seq` of the latest items that a badge counts. */
-function countedOf(db: Db, memberships: Membership[]): number[] {
-	const rows = memberships.flatMap((membership) => numbersOnly(db).all({ before: NEWEST, ...membership }))
-	return highest(
-		rows.map(({ no }) => no),
-		FEED_COUNT_LIMIT,
-	)
-}
-
-/** Classmates with the same stays hear the same from the school and their classes. */
-const BY_STAYS = {
-	max: 1000,
-	key: (stays: Stay[], { type, before }: FeedQuery = {}): string =>
-		`${type} ${before} ${stays.map((stay) => `${stay.classGroupId}${stay.from}${stay.until}${JSON.stringify(stay.groups)}`).join()}`,
-	until: (stays: Stay[]): [Scope, "feed"][] => sharedMemberships(stays).map(({ scope }) => [scope, "feed"]),
-}
-const sharedItems = remembered<[Stay[], FeedQuery], Item[]>({
-	...BY_STAYS,
-	read: (db, stays, query) => itemsOf(db, sharedMemberships(stays), query),
-})
-const sharedCounted = remembered<[Stay[]], number[]>({
-	...BY_STAYS,
-	read: (db, stays) => countedOf(db, sharedMemberships(stays)),
+const countedOf = remembered<[Source], number[]>({
+	max: 5000,
+	key: ({ key }) => key,
+	until: touchesOf,
+	read(db, { memberships }) {
+		const rows = memberships.flatMap((membership) => numbersOnly(db).all({ before: NEWEST, ...membership }))
+		return highest(
+			rows.map(({ no }) => no),
+			FEED_COUNT_LIMIT,
+		)
+	},
 })
 
-export function readFeed(db: Db, userId: string, query: FeedQuery): Feed {
-	const stays = staysOf(db, userId)
-	const own: Membership[] = [{ scope: `user:${userId}`, ...ALWAYS }]
-	const { rows, next } = pageOf(
-		newestFirst([...sharedItems(db, stays, query), ...itemsOf(db, own, query)]),
-		(row) => row.seq,
-	)
-	const readUpTo = readUpToOf(db, userId)
-	const feed: Feed = {
-		notifications: rows.map(({ id, seq, type, targetId, news, createdAt }) => ({
-			id,
-			seq,
-			userId,
-			type,
-			targetId,
-			news,
-			createdAt,
-			read: seq <= readUpTo,
-		})),
-		next,
-		readUpTo,
+export function readFeed(db: Db, id: string, query: FeedQuery): Json<Feed> {
+	const { userId, shared, own, readUpTo } = readerOf(db, id)
+	const items = newestFirst(itemsOf(db, shared, query).concat(itemsOf(db, own, query)))
+	const { rows, next } = pageOf(items, (row) => row.seq)
+	let earlier: number[] | undefined
+	if (!query.type && query.before === undefined && next !== null) {
+		const seqs = countedOf(db, shared)
+			.concat(countedOf(db, own))
+			.filter((seq) => seq < next)
+		earlier = highest(seqs, FEED_COUNT_LIMIT - rows.filter((row) => row.type !== "message").length)
 	}
-	if (query.type || query.before !== undefined || next === null) return feed
-	const earlier = [...sharedCounted(db, stays), ...countedOf(db, own)].filter((seq) => seq < next)
-	const counted = rows.filter((row) => row.type !== "message").length
-	return { ...feed, earlier: highest(earlier, FEED_COUNT_LIMIT - counted) }
+	const shown = rows.map(({ json, seq }) =>
+		withFields(json, { userId, read: seq <= readUpTo ? READ : UNREAD }),
+	)
+	return withFields(writePage({ next, readUpTo, earlier }), { notifications: jsonList(shown) })
 }
 
 /** The `seq` of the user's latest items about each thread, newest first. */

@@ -70,6 +70,12 @@ export function notify(
 	touchFeed(db, scope, [news.type])
 }
 
+/** As `notify`, in place of the audience's earlier items about the target. */
+export function notifyAfresh(school: Notifier, audience: Audience, targetId: string, news: News): void {
+	remove(school.db).run({ scope: audience.scope, type: news.type, targetId })
+	notify(school, audience, targetId, news)
+}
+
 /** Rewords the items about a target without announcing them again or, given no news, removes them. */
 export function reviseNotifications(
 	db: Db,

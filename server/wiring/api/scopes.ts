@@ -7,11 +7,10 @@ import { rosterReadableClassIds } from "../../school/lessons/views"
 /** Every audience that the viewer belongs to. A student's feed and board keep items of every former class. */
 export function scopesOf(context: ReadContext): Scope[] {
 	const { db, viewer } = context
-	const ofClasses =
-		viewer.role === "teacher"
-			? rosterReadableClassIds(context).map((id): Scope => `staff:${id}`)
-			: [...staysOf(db, viewer.id), ...offRosterDaysOf(db, viewer)].map(
-					({ classGroupId }): Scope => `class:${classGroupId}`,
-				)
-	return ["school", `user:${viewer.id}`, ...new Set(ofClasses)]
+	const scopes = new Set<Scope>(["school", `user:${viewer.id}`])
+	if (viewer.role === "teacher") for (const id of rosterReadableClassIds(context)) scopes.add(`staff:${id}`)
+	else
+		for (const { classGroupId } of [...staysOf(db, viewer.id), ...offRosterDaysOf(db, viewer)])
+			scopes.add(`class:${classGroupId}`).add(`some:${classGroupId}`)
+	return [...scopes]
 }

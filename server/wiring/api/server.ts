@@ -12,9 +12,7 @@ import { OPENAPI_OPTIONS } from "../../plumbing/http/openapi"
 import { Refusal } from "../../plumbing/http/refusal"
 import { compileSerializer, compileValidator } from "../../plumbing/http/schemas"
 import { serveWebApp } from "../../plumbing/http/webApp"
-import { createLine } from "../../plumbing/sync/line"
 import { syncRoutes } from "../../plumbing/sync/routes"
-import { socketRoute } from "../../plumbing/sync/socket"
 import { guardRoutes } from "../../school/accounts/guard"
 import { accountRoutes } from "../../school/accounts/routes"
 import { announcementRoutes } from "../../school/announcements/routes"
@@ -65,10 +63,7 @@ async function registerApi(api: Api, school: School, options: ServerOptions): Pr
 	]) {
 		routes(api, school)
 	}
-	// Saves go first, so that one sync brings them all.
-	const line = createLine()
-	syncRoutes(api, school, SYNC_WIRING, line)
-	socketRoute(api, school, SYNC_WIRING, line)
+	syncRoutes(api, school, SYNC_WIRING)
 }
 
 /** The school's API, socket and web app. Its routes load when it is first asked to listen or answer. */

@@ -1,9 +1,10 @@
 import { randomUUID } from "node:crypto"
 import { DAY } from "@school-diary/core"
 import { expect, test } from "vitest"
+import { touch } from "../../plumbing/sync/changes"
 import { authenticate } from "../../school/accounts/sessions"
 import { sendOfficeAnnouncement, sendOfficeMessage } from "../../school/office/mail"
-import { lessonsOn, loadFiles, logLesson, syncAll } from "../../testing/actions"
+import { lessonsOn, loadFiles, logLesson, openSocket, syncAll } from "../../testing/actions"
 import { sampleSchool } from "../../testing/eachTest"
 import { freshViews, Phone, textsOf } from "../../testing/phone"
 import { SCHOOL_MORNING } from "../../testing/sampleSchool"
@@ -29,6 +30,35 @@ test("a change made between two pages arrives with the next sync", async () => {
 	const rest = await syncAll(teacher, first.cursor)
 	expect(Object.keys(rest.views).filter((key) => key in first.views)).toEqual([])
 	expect((await syncAll(teacher, rest.cursor)).views["threads:"].threads).toHaveLength(1)
+})
+
+test("grades are sent again only to the students whose own have changed since their cursor", async () => {
+	const world = await sampleSchool()
+	const teacher = await world.as("t.math")
+	const students = [await world.as("s0701"), await world.as("s0702"), await world.as("s0703")]
+	const cursors = []
+	for (const marks of [{ s0701: 5 }, { s0702: 4 }]) {
+		cursors.push((await syncAll(teacher)).cursor)
+		await logLesson(world, teacher, "2027-01-18", marks)
+	}
+	const whoGetsGrades = (cursor) =>
+		Promise.all(students.map(async (one) => "grades:2026-q3" in (await syncAll(one, cursor)).views))
+	expect(await whoGetsGrades(cursors[0])).toEqual([true, true, false])
+	expect(await whoGetsGrades(cursors[1])).toEqual([false, true, false])
+})
+
+test("a socket is not told of what its own device has already synced, but the account's other one is", async () => {
+	const world = await sampleSchool()
+	const url = await world.listen()
+	const [phone, tablet] = [await world.as("s0701"), await world.as("s0701")]
+	const sockets = [await openSocket(url, phone.token), await openSocket(url, tablet.token)]
+	const { cursor } = await syncAll(phone)
+	const syncing = phone.get(`/sync?since=${cursor}`)
+	touch(world.school.db, `user:${phone.userId}`, "invoices")
+	expect(Object.keys((await syncing).body.views)).toEqual(["invoices:"])
+	await expect.poll(() => sockets[1].events, { timeout: 30_000 }).toEqual(["ready", "changed"])
+	await sockets[0].settled()
+	expect(sockets[0].events).toEqual(["ready"])
 })
 
 test("a post deleted in a class that a student left two quarters ago leaves their phone", async () => {

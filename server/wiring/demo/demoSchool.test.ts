@@ -1,6 +1,5 @@
 import { expect, test } from "vitest"
-import { syncPage } from "../../plumbing/sync/page"
-import { SYNC_WIRING } from "../api/views"
+import { freshViews } from "../../testing/phone"
 import { accountNamed } from "../../school/office/accounts"
 import { DEMO_SIGN_INS, openDemoSchool } from "./demoSchool"
 
@@ -12,7 +11,7 @@ test.each(["2027-01-03", "2027-07-14", "2028-04-10"])(
 			classSize: 2,
 		})
 		const student = { ...accountNamed(school.db, DEMO_SIGN_INS[0].username), deviceId: "" }
-		const { views } = syncPage(school, SYNC_WIRING, SYNC_WIRING.contextOf(school, student), undefined)
+		const views = freshViews(school, student)
 		const quarters = Object.keys(views).filter((key) => key.startsWith("grades:"))
 		expect(
 			quarters.map((key) => views[key].subjects.flatMap((subject) => subject.grades).length > 30),
