@@ -62,6 +62,17 @@ test("a lesson that is taught meanwhile outlasts a day off", async () => {
 	expect((await lessonsOn(teacher))[0]).toMatchObject({ className: "7-A", cancelled: false })
 })
 
+test("a lesson that its teacher removes meanwhile is not given to a substitute", async () => {
+	const world = await sampleSchool()
+	const teacher = await world.as("t.math")
+	const [{ classGroupId, subjectId, date }] = await lessonsOn(teacher)
+	const added = { clientId: crypto.randomUUID(), classGroupId, subjectId, date, period: 4, room: "1" }
+	const { id } = (await teacher.post("/lessons", added)).body
+	const cover = { "substitutions.csv": `date,class,period,teacher\n${date},7-A,4,t.art` }
+	expect((await loadFiles(world, cover, { dryRun: true })).tally.size).toBe(1)
+	expect((await loadAround(world, cover, () => teacher.delete(`/lessons/${id}`))).tally.size).toBe(0)
+})
+
 test("a student who is graded while being moved away keeps that lesson", async () => {
 	const world = await sampleSchool()
 	const teacher = await world.as("t.math")

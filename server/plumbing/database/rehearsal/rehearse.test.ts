@@ -107,3 +107,20 @@ test("changes that break a foreign key are not stored", () => {
 	expect(db.$client.transaction(apply)).toThrow("FOREIGN KEY")
 	expect(contentOf(db)).toEqual(before)
 })
+
+test("a few new rows keep their order, and a great many are stored whole, by their key", () => {
+	for (const [count, isSorted] of [
+		[20, false],
+		[20_000, true],
+	]) {
+		const db = smallDatabase()
+		const names = Array.from({ length: count }, (_, index) => `n${index}`)
+		const adding = db.$client.prepare("insert into keyed (name) select value from json_each(?)")
+		db.$client.transaction(rehearse(db, COPIED, () => adding.run(JSON.stringify(names))).apply)()
+		const stored = db.$client
+			.prepare("select name from keyed where name glob 'n*' order by rowid")
+			.pluck()
+			.all()
+		expect(stored).toEqual(isSorted ? names.toSorted() : names)
+	}
+})
