@@ -4,7 +4,7 @@ import type { Enrolment, QuarterSpan } from "../contract/school"
 import { averageOf, totalOf } from "./average"
 import { groupBy } from "./grouping"
 import { isOnRecord } from "./logFields"
-import { comesBefore, sameCourse } from "./plans"
+import { inOrder, sameCourse } from "./plans"
 import { attends, courseMembers } from "./roster"
 
 /** A quarter's final customarily rests on at least this many grades. */
@@ -35,6 +35,8 @@ export interface Gradebook<Sitting extends GradebookLesson = GradebookLesson> {
 	rows: GradebookRow[]
 }
 
+type Entry = GradebookLesson["entries"][number]
+
 interface GradebookSource<Sitting> {
 	course: Pick<GradebookLesson, "classGroupId" | "group" | "subjectId">
 	quarter: Pick<QuarterSpan, "start" | "end">
@@ -64,34 +66,34 @@ export function gradebookOf<Sitting extends GradebookLesson>({
 	today,
 }: GradebookSource<Sitting>): Gradebook<Sitting> {
 	const stays = groupBy(courseMembers(enrolments, course.group, quarter), (stay) => stay.studentId)
-	const inOrder = lessons
-		.filter(({ subjectId }) => subjectId === course.subjectId)
-		.sort((one, other) => Number(comesBefore(other, one)) - Number(comesBefore(one, other)))
+	const ofSubject = inOrder(lessons.filter(({ subjectId }) => subjectId === course.subjectId))
 	const counts = (lesson: Sitting, studentId: string): boolean =>
 		sameCourse(lesson, course) ||
 		!!stays.get(studentId)?.some(({ until }) => until === null || lesson.date <= until)
-	const given = inOrder.flatMap((lesson) =>
-		lesson.entries
-			.filter((entry) => isOnRecord(entry) && counts(lesson, entry.studentId))
-			.map((entry) => ({ lesson, entry })),
-	)
-	const byStudent = groupBy(given, ({ entry }) => entry.studentId)
+	const marksOf = new Map([...stays.keys()].map((studentId) => [studentId, new Map<string, Entry>()]))
+	const marked = new Set<Sitting>()
+	for (const lesson of ofSubject)
+		for (const entry of lesson.entries.filter((one) => isOnRecord(one) && counts(lesson, one.studentId))) {
+			const marks = marksOf.get(entry.studentId) ?? new Map<string, Entry>()
+			marksOf.set(entry.studentId, marks.set(lesson.id, entry))
+			marked.add(lesson)
+		}
 	const lastDay = today < quarter.end ? today : quarter.end
 
-	const rows = [...new Set([...stays.keys(), ...byStudent.keys()])].map((studentId) => {
-		const own = byStudent.get(studentId) ?? []
+	const rows = [...marksOf].map(([studentId, marks]) => {
+		const own = [...marks.values()]
 		const ownStays: Enrolment[] = stays.get(studentId) ?? []
-		const grades = own.flatMap(({ entry }) => entry.grade ?? [])
-		const named = enrolments.find((stay) => stay.studentId === studentId) ?? own[0]?.entry
+		const grades = own.map(({ grade }) => grade).filter((grade) => grade !== null)
+		const named = enrolments.find((stay) => stay.studentId === studentId) ?? own[0]
 		return {
 			studentId,
 			displayName: named?.displayName ?? "",
 			stays: ownStays,
-			marks: new Map<string, Mark>(own.map(({ lesson, entry }) => [lesson.id, entry])),
+			marks,
 			grades,
 			average: averageOf(totalOf(grades)),
-			absences: own.filter(({ entry }) => entry.attendance === "absent").length,
-			lates: own.filter(({ entry }) => entry.attendance === "late").length,
+			absences: own.filter(({ attendance }) => attendance === "absent").length,
+			lates: own.filter(({ attendance }) => attendance === "late").length,
 			hasLeft: ownStays.every(({ until }) => until !== null && until < lastDay),
 		}
 	})
@@ -100,12 +102,11 @@ export function gradebookOf<Sitting extends GradebookLesson>({
 		.flatMap((row) => (row.hasLeft ? [] : row.grades.length))
 		.sort((one, other) => one - other)
 	const usualCount = sizes[Math.floor(sizes.length / 2)] ?? 0
-	const recent = inOrder
+	const recent = ofSubject
 		.filter((lesson) => sameCourse(lesson, course) && lesson.entries.some(({ grade }) => grade !== null))
 		.slice(-RECENT_LESSONS)
-	const marked = new Set(given.map(({ lesson }) => lesson))
 	return {
-		lessons: inOrder.filter((lesson) => sameCourse(lesson, course) || marked.has(lesson)),
+		lessons: ofSubject.filter((lesson) => sameCourse(lesson, course) || marked.has(lesson)),
 		rows: rows.map((row) => {
 			const canBeGraded =
 				today <= quarter.end && row.stays.some((stay) => attends(stay, { date: today, group: course.group }))

@@ -16,21 +16,25 @@ export function comesBefore(one: Placed, other: Placed): boolean {
 	return one.date === other.date ? one.period < other.period : one.date < other.date
 }
 
+/** Earliest first. */
+export function inOrder<One extends Placed>(lessons: readonly One[]): One[] {
+	return [...lessons].sort((one, other) => Number(comesBefore(other, one)) - Number(comesBefore(one, other)))
+}
+
 /** The displaced plans of a class whose course next meets at `lesson`, or was moved to it within the day. */
 export function plansOfferedAt(
 	lesson: Lesson,
 	plans: readonly DisplacedPlan[],
 	lessons: readonly Lesson[],
 ): DisplacedPlan[] {
-	const earlier = lessons.filter(
-		(other) => !other.cancelled && sameCourse(other, lesson) && comesBefore(other, lesson),
-	)
+	const isEarlier = (other: Lesson): boolean =>
+		!other.cancelled && sameCourse(other, lesson) && comesBefore(other, lesson)
 	return plans.filter(
 		(plan) =>
 			!lesson.cancelled &&
 			sameCourse({ ...lesson, ...plan }, lesson) &&
 			plan.date <= lesson.date &&
-			!earlier.some((other) => comesBefore(plan, other)),
+			!lessons.some((other) => isEarlier(other) && comesBefore(plan, other)),
 	)
 }
 

@@ -1,7 +1,7 @@
 import type { Lesson } from "../contract/lessons"
 import type { TopicLine } from "../contract/topics"
 import { tidyApostrophes } from "./apostrophes"
-import { comesBefore, sameCourse } from "./plans"
+import { comesBefore, inOrder, sameCourse } from "./plans"
 
 export type TopicUse = Pick<Lesson, "id" | "date" | "period" | "topic">
 export type NamedCourse = Pick<Lesson, "classGroupId" | "className" | "group" | "subjectId">
@@ -11,10 +11,6 @@ function plainly(topic: string | null): string {
 		.toLowerCase()
 		.replace(/[\s.,:;]+/g, " ")
 		.trim()
-}
-
-function inOrder<Use extends TopicUse>(lessons: readonly Use[]): Use[] {
-	return [...lessons].sort((one, other) => Number(comesBefore(other, one)) - Number(comesBefore(one, other)))
 }
 
 /**

@@ -1,6 +1,9 @@
 import { type Lesson, type Mark, type ViewData } from "@school-diary/core"
+import { useStore } from "zustand"
+import { keptLessonsIn } from "../../services/school/lessons"
 import { usePlace } from "../../stores/place"
-import { useKeptViews, useView } from "../engine/useView"
+import { useEngine } from "../engine/useEngine"
+import { useView } from "../engine/useView"
 import type { Query } from "../ui/query"
 import { useNow } from "./calendar"
 
@@ -15,8 +18,7 @@ export function useLesson(lessonId: string, date: string): Lesson | undefined {
 
 /** Every lesson saved on the phone, in order of time. */
 export function useKeptLessons(): Lesson[] {
-	const days = useKeptViews("day")
-	return days.flatMap((day) => day.lessons)
+	return useStore(useEngine().cache.views.store, keptLessonsIn)
 }
 
 /** What teachers recorded for the student on a date. */

@@ -38,12 +38,8 @@ export interface ShownGradebook {
 }
 
 function totalsIn(lessons: ShownLesson[]): Map<string, GradeTotal> {
-	const byStudent = [
-		...groupBy(
-			lessons.flatMap(({ entries }) => entries),
-			(entry) => entry.studentId,
-		),
-	]
+	const graded = lessons.flatMap(({ entries }) => entries.filter(({ grade }) => grade !== null))
+	const byStudent = [...groupBy(graded, (entry) => entry.studentId)]
 	return new Map(byStudent.map(([studentId, own]) => [studentId, totalOf(own.map((entry) => entry.grade))]))
 }
 

@@ -1,3 +1,4 @@
+import weakMemoize from "@emotion/weak-memoize"
 import {
 	isOnRecord,
 	MARK_FIELDS,
@@ -11,7 +12,7 @@ import { z } from "zod"
 import type { MarkedLesson, MarkNews } from "../../types/news"
 import type { PersistedMap } from "../sync/persistedMap"
 import type { SyncEngine } from "../sync/syncEngine"
-import { keptViewsIn } from "../sync/viewCache"
+import { keptLessonsIn } from "./lessons"
 
 /** More than the lessons of the two quarters that a phone keeps. */
 const LEDGER_LIMIT = 1200
@@ -28,19 +29,26 @@ export interface MarksEngine extends SyncEngine {
 	readonly ledgers: PersistedMap<Ledger>
 }
 
+const markedAmong = weakMemoize((lessons: Lesson[]) =>
+	lessons.filter((lesson): lesson is MarkedLesson => lesson.entry !== null),
+)
+
 /** In order of time. */
 function markedLessons({ cache }: SyncEngine): MarkedLesson[] {
-	return keptViewsIn(cache.views.store.getState(), "day").flatMap((day) =>
-		day.lessons.filter((lesson): lesson is MarkedLesson => lesson.entry !== null),
-	)
+	return markedAmong(keptLessonsIn(cache.views.store.getState()))
 }
+
+/** Made once for the header, the tab bar and the screens, which all ask. */
+const besideLedger = weakMemoize((lessons: MarkedLesson[]) =>
+	weakMemoize((ledger: Ledger): MarkNews[] =>
+		lessons.map((lesson) => ({ lesson, was: ledger[lesson.id] ?? UNTOUCHED_MARK })).reverse(),
+	),
+)
+const changedAmong = weakMemoize((marks: MarkNews[]) => marks.filter(isChanged))
 
 /** Each mark beside a ledger's, latest first. There is no ledger before the first whole sync. */
 export function marksBeside(engine: SyncEngine, ledger: Ledger | undefined): MarkNews[] {
-	if (!ledger) return []
-	return markedLessons(engine)
-		.map((lesson) => ({ lesson, was: ledger[lesson.id] ?? UNTOUCHED_MARK }))
-		.reverse()
+	return ledger ? besideLedger(markedLessons(engine))(ledger) : []
 }
 
 export function isChanged({ lesson, was }: MarkNews): boolean {
@@ -48,7 +56,7 @@ export function isChanged({ lesson, was }: MarkNews): boolean {
 }
 
 export function newMarks(engine: MarksEngine, name: LedgerName = "shown"): MarkNews[] {
-	return marksBeside(engine, engine.ledgers.get(name)).filter(isChanged)
+	return changedAmong(marksBeside(engine, engine.ledgers.get(name)))
 }
 
 function enter({ ledgers }: MarksEngine, name: LedgerName, lessons: MarkedLesson[]): Promise<boolean> {

@@ -39,7 +39,7 @@ export function keptViewsIn<Kind extends ViewKind>(
 	return (keptByKind(views).get(kind) ?? NONE) as ViewData<Kind>[]
 }
 
-function isOfKind(kind: ViewKind): (key: string) => boolean {
+export function isOfKind(kind: ViewKind): (key: string) => boolean {
 	const prefix = viewKey(kind)
 	return (key) => key.startsWith(prefix)
 }
@@ -75,13 +75,6 @@ export class ViewCache {
 
 	get<Kind extends ViewKind>(kind: Kind, id?: string): ViewData<Kind> | undefined {
 		return viewIn(this.views.store.getState(), kind, id)
-	}
-
-	all<Kind extends ViewKind>(kind: Kind): ViewData<Kind>[] {
-		return this.views
-			.keys()
-			.filter(isOfKind(kind))
-			.map((key) => this.views.get(key)?.data as ViewData<Kind>)
 	}
 
 	/** Whether anything here came from the server as it was before, or after, another restore. */

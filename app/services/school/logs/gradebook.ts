@@ -11,8 +11,9 @@ import {
 	type Log,
 	type QuarterSpan,
 } from "@school-diary/core"
+import { heldLessons } from "../lessons"
 import { markIn, shownLog } from "./logBook"
-import { heldLessons, type LogEngine } from "./logEngine"
+import type { LogEngine } from "./logEngine"
 
 export interface ShownLesson extends GradebookLesson {
 	/** The students whose marks the server does not have yet. */
@@ -28,10 +29,11 @@ export interface SubjectMarks {
 function withLog(lesson: Lesson, held: Log, log: Log): ShownLesson {
 	const changed =
 		log === held ? [] : log.entries.filter((entry) => !sameMark(entry, markIn(held, entry.studentId)))
-	const entries = log.entries.map((entry) => {
-		const former = log.formerStudents.find(({ studentId }) => studentId === entry.studentId)
-		return former ? { ...entry, ...former } : entry
-	})
+	const entries = log.formerStudents.reduce<GradebookLesson["entries"]>(
+		(all, former) =>
+			all.map((entry) => (entry.studentId === former.studentId ? { ...entry, ...former } : entry)),
+		log.entries,
+	)
 	return { ...lesson, topic: log.topic, entries, unsent: changed.map(({ studentId }) => studentId) }
 }
 

@@ -1,8 +1,7 @@
-import { lessonSchema, logEditSchema, type Lesson, type LogEdit, type RosterMember } from "@school-diary/core"
+import { lessonSchema, logEditSchema, type LogEdit, type RosterMember } from "@school-diary/core"
 import { z } from "zod"
 import type { PersistedMap } from "../../sync/persistedMap"
 import type { SyncEngine } from "../../sync/syncEngine"
-import type { ViewCache } from "../../sync/viewCache"
 import type { LogNotice } from "./logNotices"
 
 /** What the teacher has changed in a log since its last Save. */
@@ -32,11 +31,6 @@ export const LOG_WRITE_KIND = "lessonLog"
 export interface LogEngine extends SyncEngine {
 	readonly drafts: PersistedMap<Draft>
 	readonly notices: PersistedMap<LogNotice>
-}
-
-/** The lessons of every day that the phone holds. */
-export function heldLessons(cache: ViewCache): Lesson[] {
-	return cache.all("day").flatMap((day) => day.lessons)
 }
 
 export function namesIn(edits: readonly LogEdit[], roster: readonly RosterMember[]): LogWork["names"] {

@@ -8,7 +8,8 @@ import {
 } from "@school-diary/core"
 import { z } from "zod"
 import { valuesOf } from "../../sync/persistedMap"
-import { heldLessons, type LogEngine } from "./logEngine"
+import { heldLessons } from "../lessons"
+import type { LogEngine } from "./logEngine"
 
 /** What the teacher should be told of a log, until they have read it. */
 export const logNoticeSchema = z.object({

@@ -10,7 +10,8 @@ import {
 	type ViewData,
 	type ViewKind,
 } from "@school-diary/core"
-import { heldLessons, LOG_WRITE_KIND, namesIn, type LogEngine, type LogWork } from "./logEngine"
+import { heldLessons } from "../lessons"
+import { LOG_WRITE_KIND, namesIn, type LogEngine, type LogWork } from "./logEngine"
 import { addLogNotice, unreadConflicts } from "./logNotices"
 
 // After a restore, this phone may hold the last copy of a log. It queues what the server lost before it replaces any.
