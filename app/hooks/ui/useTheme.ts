@@ -1,5 +1,6 @@
 import { createContext, use } from "react"
 import { StyleSheet, useWindowDimensions, type TextStyle } from "react-native"
+import { memoize } from "../../helpers/memoize"
 import {
 	FONT,
 	LINE_HEIGHT,
@@ -43,19 +44,13 @@ export const useGrounds = themedStyles((palette) =>
 type Font = Required<Pick<TextStyle, "fontFamily" | "fontSize" | "lineHeight">>
 type Fonts = Record<keyof typeof TEXT_SIZES, Record<keyof typeof FONT, Font>>
 
-const fontsByZoom = new Map<number, Fonts>()
-
-function fontsAt(zoom: number): Fonts {
-	const fonts =
-		fontsByZoom.get(zoom) ??
-		mapValues(TEXT_SIZES, (size) => {
-			const fontSize = size * zoom
-			const lineHeight = Math.round(fontSize * LINE_HEIGHT)
-			return StyleSheet.create(mapValues(FONT, (fontFamily) => ({ fontFamily, fontSize, lineHeight })))
-		})
-	fontsByZoom.set(zoom, fonts)
-	return fonts
-}
+const fontsAt = memoize((zoom: number): Fonts =>
+	mapValues(TEXT_SIZES, (size) => {
+		const fontSize = size * zoom
+		const lineHeight = Math.round(fontSize * LINE_HEIGHT)
+		return StyleSheet.create(mapValues(FONT, (fontFamily) => ({ fontFamily, fontSize, lineHeight })))
+	}),
+)
 
 /** A font at the user's text size. The phone's own is part of it, so draw it with `allowFontScaling` off. */
 export function useFont(size: keyof typeof TEXT_SIZES, isBold: boolean = false): Font {
