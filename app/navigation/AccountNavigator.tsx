@@ -4,7 +4,6 @@ import {
 	useNavigationContainerRef,
 	type Theme,
 } from "@react-navigation/native"
-import { createNativeStackNavigator } from "@react-navigation/native-stack"
 import { use, useEffect, useState, type ReactElement } from "react"
 import { GestureHandlerRootView } from "react-native-gesture-handler"
 import { containCrash } from "../components/shell/Boundaries"
@@ -45,9 +44,10 @@ import { changeSession, useSession, type Account } from "../stores/session"
 import { useTappedNews } from "../stores/tappedNews"
 import type { AppRoutes } from "../types/navigation"
 import { backDepth } from "./backDepth"
+import { createStack } from "./navigators"
 import { RoleTabs } from "./RoleTabs"
 
-const Stack = createNativeStackNavigator<AppRoutes>()
+const Stack = createStack<AppRoutes>()
 
 function useNavigationTheme(): Theme {
 	const { brand, canvas, panel, ink, hairline } = usePalette()

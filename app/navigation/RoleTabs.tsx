@@ -1,6 +1,6 @@
-import { createBottomTabNavigator } from "@react-navigation/bottom-tabs"
 import type { ReactElement } from "react"
 import { containCrash } from "../components/shell/Boundaries"
+import { IsAboveTabBar } from "../components/shell/Screen"
 import { useUser } from "../hooks/school/account"
 import { useGradesSeenOnLeaving } from "../hooks/school/news"
 import { MoreScreen } from "../screens/shared/MoreScreen"
@@ -16,10 +16,11 @@ import { TodayScreen } from "../screens/teacher/TodayScreen"
 import { WeekScreen } from "../screens/teacher/WeekScreen"
 import type { TabRoutes } from "../types/navigation"
 import { LessonFollower, SubjectFollower, useHasNoSubjects } from "./following"
+import { createTabs } from "./navigators"
 import { withPanes } from "./panes"
 import { TabBar } from "./TabBar"
 
-const Tabs = createBottomTabNavigator<TabRoutes>()
+const Tabs = createTabs<TabRoutes>()
 
 const DiaryPanes = withPanes(DiaryScreen, LessonScreen, "pane.lesson", LessonFollower)
 const GradesPanes = withPanes(GradesScreen, SubjectScreen, "pane.subject", SubjectFollower, useHasNoSubjects)
@@ -33,28 +34,30 @@ function GradesTab(): ReactElement {
 export function RoleTabs(): ReactElement {
 	const isStudent = useUser().role === "student"
 	return (
-		<Tabs.Navigator
-			initialRouteName={isStudent ? "Diary" : "Today"}
-			backBehavior="initialRoute"
-			screenLayout={containCrash}
-			screenOptions={{ headerShown: false }}
-			tabBar={(bar) => <TabBar {...bar} />}
-		>
-			{isStudent ? (
-				<>
-					<Tabs.Screen name="Timetable" component={TimetableScreen} />
-					<Tabs.Screen name="Grades" component={GradesTab} />
-					<Tabs.Screen name="Diary" component={DiaryPanes} />
-				</>
-			) : (
-				<>
-					<Tabs.Screen name="Week" component={WeekScreen} />
-					<Tabs.Screen name="Classes" component={ClassesScreen} />
-					<Tabs.Screen name="Today" component={TodayPanes} />
-				</>
-			)}
-			<Tabs.Screen name="Messages" component={ThreadsScreen} />
-			<Tabs.Screen name="More" component={MoreScreen} />
-		</Tabs.Navigator>
+		<IsAboveTabBar value>
+			<Tabs.Navigator
+				initialRouteName={isStudent ? "Diary" : "Today"}
+				backBehavior="initialRoute"
+				screenLayout={containCrash}
+				screenOptions={{ headerShown: false }}
+				tabBar={(bar) => <TabBar {...bar} />}
+			>
+				{isStudent ? (
+					<>
+						<Tabs.Screen name="Timetable" component={TimetableScreen} />
+						<Tabs.Screen name="Grades" component={GradesTab} />
+						<Tabs.Screen name="Diary" component={DiaryPanes} />
+					</>
+				) : (
+					<>
+						<Tabs.Screen name="Week" component={WeekScreen} />
+						<Tabs.Screen name="Classes" component={ClassesScreen} />
+						<Tabs.Screen name="Today" component={TodayPanes} />
+					</>
+				)}
+				<Tabs.Screen name="Messages" component={ThreadsScreen} />
+				<Tabs.Screen name="More" component={MoreScreen} />
+			</Tabs.Navigator>
+		</IsAboveTabBar>
 	)
 }

@@ -1,9 +1,10 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs"
-import { getFocusedRouteNameFromRoute } from "@react-navigation/native"
+import { getFocusedRouteNameFromRoute, StackActions } from "@react-navigation/native"
 import type { ReactElement } from "react"
-import { Platform, StyleSheet, View } from "react-native"
+import { Platform, StyleSheet } from "react-native"
 import { Count } from "../components/ui/Count"
 import { Icon } from "../components/ui/Icon"
+import { Box } from "../components/ui/primitives"
 import { Tappable } from "../components/ui/Tappable"
 import { RADIUS, SPACE } from "../helpers/theme"
 import { useUnreadMessageCount } from "../hooks/school/messages"
@@ -15,7 +16,8 @@ import type { TabRoutes } from "../types/navigation"
 
 interface TabProps extends Pick<BottomTabBarProps, "navigation"> {
 	name: keyof TabRoutes
-	routeKey: string
+	/** Its stack's, while a detail is open. */
+	stackKey: string | undefined
 	isActive: boolean
 	count: number
 }
@@ -33,15 +35,14 @@ const ICONS = {
 	More: "grid",
 } as const
 
-function Tab({ navigation, name, routeKey, isActive, count }: TabProps): ReactElement {
+function Tab({ navigation, name, stackKey, isActive, count }: TabProps): ReactElement {
 	const { t } = useWords()
 	const styles = useStyles()
 	const title = t(`tab.${name}`)
 
 	function open(): void {
-		// On this event the open tab's stack goes back to its list.
-		navigation.emit({ type: "tabPress", target: routeKey, canPreventDefault: true })
 		if (!isActive) navigation.navigate(name)
+		else if (stackKey) navigation.dispatch({ ...StackActions.popToTop(), target: stackKey })
 	}
 
 	return (
@@ -55,22 +56,19 @@ function Tab({ navigation, name, routeKey, isActive, count }: TabProps): ReactEl
 			onPress={open}
 			style={styles.tab}
 		>
-			<View style={[styles.disc, isActive && styles.active]} aria-hidden>
+			<Box style={[styles.disc, isActive && styles.active]} aria-hidden>
 				<Icon
 					name={isActive ? ICONS[name] : `${ICONS[name]}-outline`}
 					size={26}
 					color={isActive ? "onBrand" : "inkSoft"}
 				/>
 				<Count value={count} style={styles.count} />
-			</View>
+			</Box>
 		</Tappable>
 	)
 }
 
-/**
- * The library's bar draws every tab again at each move. On the web it also reports a new height whenever a screen
- * covers or uncovers it, which draws the screens of all the tabs again.
- */
+/** The library's bar draws every tab again at each move. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
 	const styles = useStyles()
 	const isWide = useIsWide()
@@ -79,21 +77,21 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 	const active = state.routes[state.index]
 	const isUnderDetail = !isWide && !!active && getFocusedRouteNameFromRoute(active) === "Detail"
 	return (
-		<View
+		<Box
 			role="tablist"
 			style={[styles.bar, { paddingBottom: insets.bottom }, (isTyping || isUnderDetail) && styles.hidden]}
 		>
-			{state.routes.map(({ key, name }) => (
+			{state.routes.map(({ key, name, state: stack }) => (
 				<Tab
 					key={key}
 					navigation={navigation}
 					name={name as keyof TabRoutes}
-					routeKey={key}
+					stackKey={stack?.index ? stack.key : undefined}
 					isActive={key === active?.key}
 					count={counts[name] ?? 0}
 				/>
 			))}
-		</View>
+		</Box>
 	)
 }
 
@@ -107,6 +105,7 @@ const useStyles = themedStyles((palette) => ({
 	hidden: { display: "none" },
 	tab: { flex: 1, alignItems: "center", height: DISC_SIZE + SPACE.gutter - StyleSheet.hairlineWidth },
 	disc: {
+		position: "relative",
 		width: DISC_SIZE,
 		height: DISC_SIZE,
 		alignItems: "center",

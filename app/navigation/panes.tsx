@@ -1,15 +1,15 @@
-import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs"
-import { createNativeStackNavigator } from "@react-navigation/native-stack"
-import { use, type ComponentType, type ReactElement } from "react"
-import { View } from "react-native"
+import type { ComponentType, ReactElement } from "react"
 import { containCrash } from "../components/shell/Boundaries"
+import { IsAboveTabBar } from "../components/shell/Screen"
 import { IsBesideList } from "../components/shell/StatusStrip"
 import { Blank } from "../components/ui/Blank"
+import { Box } from "../components/ui/primitives"
 import { themedStyles, useIsWide } from "../hooks/ui/useTheme"
 import { useWords } from "../hooks/ui/useWords"
 import type { ListPaneProps, PaneRoutes } from "../types/navigation"
+import { createStack } from "./navigators"
 
-const Stack = createNativeStackNavigator<PaneRoutes>()
+const Stack = createStack<PaneRoutes>()
 
 /**
  * A tab with a list and its detail. On a wide screen the list moves out beside the stack, while the detail
@@ -28,15 +28,14 @@ export function withPanes<Params extends object>(
 		const styles = useStyles()
 		const isWide = useIsWide()
 		const isAlone = useIsAlone() && isWide
-		const tabBarHeight = use(BottomTabBarHeightContext)
 		return (
 			<Stack.Navigator
 				screenLayout={containCrash}
 				screenOptions={{ headerShown: false, animation: isWide ? "none" : "default" }}
 				layout={({ state, navigation, children }) => (
-					<View style={styles.panes}>
+					<Box style={styles.panes}>
 						{isWide && (
-							<View style={isAlone ? styles.detail : styles.list}>
+							<Box style={isAlone ? styles.detail : styles.list}>
 								{containCrash({
 									children: (
 										<List
@@ -45,20 +44,20 @@ export function withPanes<Params extends object>(
 										/>
 									),
 								})}
-							</View>
+							</Box>
 						)}
-						<View style={isAlone ? styles.hidden : styles.detail}>
+						<Box style={isAlone ? styles.hidden : styles.detail}>
 							<IsBesideList value={isWide}>{children}</IsBesideList>
-						</View>
-					</View>
+						</Box>
+					</Box>
 				)}
 			>
 				<Stack.Screen name="List">
 					{({ navigation }) =>
 						isWide ? (
-							<View style={styles.prompt}>
+							<Box style={styles.prompt}>
 								<Blank icon="albums-outline" title={t(prompt)} />
-							</View>
+							</Box>
 						) : (
 							<List onOpen={(params) => navigation.navigate("Detail", params)} />
 						)
@@ -67,10 +66,10 @@ export function withPanes<Params extends object>(
 				<Stack.Screen name="Detail">
 					{({ route }) => (
 						// On a phone the detail hides the tab bar, and so must clear the home bar itself.
-						<BottomTabBarHeightContext value={isWide ? tabBarHeight : 0}>
+						<IsAboveTabBar value={isWide}>
 							<Detail {...(route.params as Params)} />
 							{isWide && Follower && <Follower opened={route.params as Params} />}
-						</BottomTabBarHeightContext>
+						</IsAboveTabBar>
 					)}
 				</Stack.Screen>
 			</Stack.Navigator>

@@ -8,14 +8,15 @@ import {
 	type Presence,
 } from "@school-diary/core"
 import type { ReactElement } from "react"
-import { StyleSheet, View } from "react-native"
+import { StyleSheet } from "react-native"
 import { dotted } from "../../helpers/format"
 import { TONES } from "../../helpers/theme"
-import { useIsWide, usePalette, useTextZoom } from "../../hooks/ui/useTheme"
+import { useGrounds, useIsWide, useTextZoom } from "../../hooks/ui/useTheme"
 import { useWords } from "../../hooks/ui/useWords"
 import { AppText, Hint } from "../ui/AppText"
 import { Row } from "../ui/Flex"
 import { Icon } from "../ui/Icon"
+import { Box } from "../ui/primitives"
 import { STATE_LOOKS, StateBadge } from "../ui/StateBadge"
 import { Table, type FixedColumn, type TableColumn } from "../ui/Table"
 import { ColumnHeading, FigureCell, useNameWidth } from "../ui/TableCells"
@@ -37,19 +38,14 @@ const TOTALS = [
 ] as const
 
 function PresenceCell({ label, state }: { label: string; state: Presence }): ReactElement {
-	const palette = usePalette()
+	const grounds = useGrounds()
 	const { icon, tone } = STATE_LOOKS[state]
 	const { ink, wash } = TONES[tone]
 	const isMissed = state === "absent" || state === "late"
 	return (
-		<View
-			accessible
-			role="img"
-			aria-label={label}
-			style={[styles.cell, isMissed && { backgroundColor: palette[wash] }]}
-		>
+		<Box accessible role="img" aria-label={label} style={[styles.cell, isMissed && grounds[wash]]}>
 			<Icon name={icon} size={isMissed ? 20 : 14} color={ink} />
-		</View>
+		</Box>
 	)
 }
 
@@ -62,12 +58,12 @@ function usePeriodColumns(lessons: ClassLesson[]): TableColumn<Enrolment>[] {
 		return {
 			key: String(period),
 			header: (
-				<View accessible role="img" aria-label={dotted(title, subjects)}>
+				<Box accessible role="img" aria-label={dotted(title, subjects)}>
 					<AppText size="small" bold centered>
 						{period}
 					</AppText>
 					{isWide && <ColumnHeading title={subjects} />}
-				</View>
+				</Box>
 			),
 			cell: (student) => {
 				const state = presenceOver(held, student)
@@ -90,10 +86,10 @@ function useTotalColumns(missed: AttendanceTableProps["missed"]): FixedColumn<En
 		width,
 		isHighlighted: true,
 		header: (
-			<View accessible role="img" aria-label={t(`myClass.quarter.${key}`)} style={styles.cell}>
+			<Box accessible role="img" aria-label={t(`myClass.quarter.${key}`)} style={styles.cell}>
 				<Icon name={icon} size={18} color={TONES[tone].ink} />
 				<ColumnHeading title={t("myClass.quarter.short")} />
-			</View>
+			</Box>
 		),
 		cell: ({ studentId, displayName }) => {
 			const value = missed.get(studentId)?.[key] ?? 0

@@ -1,12 +1,13 @@
 import { decidingAverage, formatAverage, type ClassFinals } from "@school-diary/core"
 import type { ReactElement } from "react"
-import { StyleSheet, View } from "react-native"
+import { StyleSheet } from "react-native"
 import { dotted } from "../../helpers/format"
 import { linesOf, longestWord, textWidth } from "../../helpers/textFit"
 import { SPACE, toneOfGrade, TONES } from "../../helpers/theme"
 import { useFont } from "../../hooks/ui/useTheme"
 import { useWords } from "../../hooks/ui/useWords"
 import { AppText, Hint } from "../ui/AppText"
+import { Box } from "../ui/primitives"
 import { Table, type FixedColumn, type TableColumn } from "../ui/Table"
 import { FigureCell, useNameWidth } from "../ui/TableCells"
 import { NameRow, NamesHeading, TableNotes } from "./TableParts"
@@ -44,11 +45,11 @@ function useSubjectColumns(subjects: ResultsTableProps["subjects"]): {
 			key: id,
 			isHighlighted: index % 2 === 0,
 			header: (
-				<View style={[styles.upright, { height: length + SPACE.tight }]}>
+				<Box style={[styles.upright, { height: length + SPACE.tight }]}>
 					<Hint size="badge" color="ink" style={[styles.turned, { width: length }]}>
 						{name}
 					</Hint>
-				</View>
+				</Box>
 			),
 			cell: ({ displayName, finals }) => {
 				const grade = finals[index]

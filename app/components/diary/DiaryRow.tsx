@@ -1,6 +1,5 @@
 import { hasBegun, isUnderWay, type Assignment, type Lesson } from "@school-diary/core"
 import type { ReactElement } from "react"
-import { View } from "react-native"
 import { briefName, clockSpan, dotted, roomName } from "../../helpers/format"
 import { SPACE } from "../../helpers/theme"
 import { themedStyles, useTextZoom } from "../../hooks/ui/useTheme"
@@ -9,6 +8,7 @@ import { AppText, Hint } from "../ui/AppText"
 import { Badge } from "../ui/Badge"
 import { Column, Row } from "../ui/Flex"
 import { GradeChip } from "../ui/GradeChip"
+import { Box } from "../ui/primitives"
 import { Sign } from "../ui/Sign"
 import { Tappable } from "../ui/Tappable"
 import { HomeworkLine } from "./HomeworkLine"
@@ -54,12 +54,12 @@ export function DiaryRow({
 	return (
 		<Tappable onPress={onPress} style={[styles.row, isHighlighted && styles.highlighted]}>
 			{!isLarge && (
-				<View>
+				<Box>
 					<AppText bold centered color="brand">
 						{period}
 					</AppText>
 					<Hint size="badge" centered>{`${start}\n${end}`}</Hint>
-				</View>
+				</Box>
 			)}
 			<Column fill>
 				{isLarge && (
@@ -72,13 +72,13 @@ export function DiaryRow({
 				)}
 				<Row gap="hair">
 					<Column fill>
-						<View style={styles.heading}>
+						<Box style={styles.heading}>
 							<AppText bold color={cancelled ? "inkSoft" : "ink"}>
 								{lesson.subjectName}
 							</AppText>
 							<LessonBadges lesson={lesson} now={now} isSlim />
 							{isNew && !entry?.grade && <Badge isSlim tone="brand" label={t("lesson.newMark")} />}
-						</View>
+						</Box>
 						<Hint size="badge">{dotted(briefName(lesson.teacherName), roomName(lesson.room, t))}</Hint>
 					</Column>
 					{!isLarge && marks}

@@ -1,6 +1,6 @@
 import { addDays, type Assignment } from "@school-diary/core"
 import type { ReactElement } from "react"
-import { StyleSheet, View } from "react-native"
+import { StyleSheet } from "react-native"
 import { dotted } from "../../helpers/format"
 import { SPACE } from "../../helpers/theme"
 import { useNextDayHomework } from "../../hooks/school/homework"
@@ -8,6 +8,7 @@ import { useRouter } from "../../hooks/ui/useRouter"
 import { useWords } from "../../hooks/ui/useWords"
 import { AppText } from "../ui/AppText"
 import { Icon } from "../ui/Icon"
+import { Box } from "../ui/primitives"
 import { Tappable } from "../ui/Tappable"
 
 /** Opens the homework list, and says how much is left for the next day of lessons. */
@@ -38,12 +39,12 @@ export function HomeworkCount({
 				size={18}
 				color={next?.left === 0 ? "goodInk" : "brand"}
 			/>
-			<View style={styles.words}>
+			<Box style={styles.words}>
 				<AppText size="small" bold color="brand">
 					{t("homework.title")}
 				</AppText>
 				{!!state && <AppText size="small">{state}</AppText>}
-			</View>
+			</Box>
 			<Icon name="chevron-forward" size={16} color="inkSoft" />
 		</Tappable>
 	)

@@ -1,5 +1,4 @@
 import type { ReactElement } from "react"
-import { View } from "react-native"
 import { dotted, roomName } from "../../helpers/format"
 import { RADIUS, SPACE } from "../../helpers/theme"
 import { useDiaryDay } from "../../hooks/school/diary"
@@ -7,6 +6,7 @@ import { themedStyles } from "../../hooks/ui/useTheme"
 import { useWords } from "../../hooks/ui/useWords"
 import { AppText, Hint } from "../ui/AppText"
 import { Column } from "../ui/Flex"
+import { Box } from "../ui/primitives"
 import { Tappable } from "../ui/Tappable"
 
 interface TimetableDayProps {
@@ -22,16 +22,16 @@ export function TimetableDay({ date, isToday, onPress }: TimetableDayProps): Rea
 	const { data, failure } = useDiaryDay(date)
 	return (
 		<Tappable onPress={onPress} style={[styles.cell, isToday && styles.today]}>
-			<View style={[styles.band, isToday && styles.todayBand]}>
+			<Box style={[styles.band, isToday && styles.todayBand]}>
 				<AppText size="small" bold centered color={isToday ? "brand" : "ink"}>
 					{dotted(`${format.shortWeekday(date)} ${Number(date.slice(-2))}`, isToday && t("diary.today"))}
 				</AppText>
-			</View>
+			</Box>
 			<Column gap="tight" style={styles.lessons}>
 				{!data && <Hint centered>{t(failure ? "common.notDownloaded" : "common.loading")}</Hint>}
 				{data?.lessons.length === 0 && <Hint centered>{t("diary.noLessons")}</Hint>}
 				{data?.lessons.map(({ id, period, start, room, subjectName, cancelled, isSubstitution }) => (
-					<View key={id}>
+					<Box key={id}>
 						<Hint size="badge">{dotted(String(period), start, roomName(room, t))}</Hint>
 						<AppText size="small" bold color={cancelled ? "inkSoft" : "ink"}>
 							{subjectName}
@@ -41,7 +41,7 @@ export function TimetableDay({ date, isToday, onPress }: TimetableDayProps): Rea
 								{t(cancelled ? "lesson.cancelled" : "lesson.substitution")}
 							</AppText>
 						)}
-					</View>
+					</Box>
 				))}
 			</Column>
 		</Tappable>

@@ -1,12 +1,12 @@
 import type { ReactElement } from "react"
-import { View } from "react-native"
 import { dotted } from "../../helpers/format"
 import { RADIUS, toneOfGrade, TONES, type Tone } from "../../helpers/theme"
 import { useDayMarks } from "../../hooks/school/diary"
-import { themedStyles, usePalette, useTextZoom } from "../../hooks/ui/useTheme"
+import { themedStyles, useGrounds, useTextZoom } from "../../hooks/ui/useTheme"
 import { useWords } from "../../hooks/ui/useWords"
 import { AppText } from "../ui/AppText"
 import { Icon, type IconName } from "../ui/Icon"
+import { Box } from "../ui/primitives"
 import { Tappable } from "../ui/Tappable"
 
 interface WeekDayProps {
@@ -28,7 +28,7 @@ const DISC = 16
 export function WeekDay({ date, isToday, isChosen, onPress }: WeekDayProps): ReactElement {
 	const { t, format } = useWords()
 	const styles = useStyles()
-	const palette = usePalette()
+	const grounds = useGrounds()
 	const isLarge = useTextZoom() > 1
 	const marks = useDayMarks(date)
 	const grades = marks.flatMap(({ grade }) => grade ?? [])
@@ -60,10 +60,10 @@ export function WeekDay({ date, isToday, isChosen, onPress }: WeekDayProps): Rea
 			<AppText size="small" bold centered color={isChosen ? "onBrand" : isToday ? "infoInk" : "ink"}>
 				{[format.shortWeekday(date), Number(date.slice(-2))].join(isLarge ? "\n" : " ")}
 			</AppText>
-			<View style={styles.discs}>
-				{discs.length === 0 && <View style={styles.nothing} />}
+			<Box style={styles.discs}>
+				{discs.length === 0 && <Box style={styles.nothing} />}
 				{discs.map(({ tone, face }) => (
-					<View key={face} style={[styles.disc, { backgroundColor: palette[TONES[tone].wash] }]}>
+					<Box key={face} style={[styles.disc, grounds[TONES[tone].wash]]}>
 						{typeof face === "number" ? (
 							<AppText size="badge" bold color={TONES[tone].ink}>
 								{face}
@@ -71,9 +71,9 @@ export function WeekDay({ date, isToday, isChosen, onPress }: WeekDayProps): Rea
 						) : (
 							<Icon name={face} size={11} color={TONES[tone].ink} />
 						)}
-					</View>
+					</Box>
 				))}
-			</View>
+			</Box>
 		</Tappable>
 	)
 }

@@ -1,11 +1,12 @@
 import { schoolWeekOf, skipSunday } from "@school-diary/core"
 import type { ReactElement, ReactNode } from "react"
-import { StyleSheet, View } from "react-native"
+import { StyleSheet } from "react-native"
 import { SPACE } from "../../helpers/theme"
 import { useWords } from "../../hooks/ui/useWords"
 import { AppText, Hint } from "../ui/AppText"
 import { RowsCard } from "../ui/Card"
 import { Pager } from "../ui/Pager"
+import { Box } from "../ui/primitives"
 import { WeekDay } from "./WeekDay"
 
 interface WeekStripProps {
@@ -21,7 +22,7 @@ export function WeekStrip({ date, today, onChange, children }: WeekStripProps): 
 	const inWeek = skipSunday(date)
 	return (
 		<RowsCard>
-			<View>
+			<Box>
 				<Pager step="week" date={inWeek} onChange={onChange}>
 					<AppText bold centered color="brand">
 						{format.weekday(date)}
@@ -30,7 +31,7 @@ export function WeekStrip({ date, today, onChange, children }: WeekStripProps): 
 						{format.fullDate(date)}
 					</Hint>
 				</Pager>
-				<View style={styles.days} role="radiogroup">
+				<Box style={styles.days} role="radiogroup">
 					{schoolWeekOf(inWeek).map((day, place) => (
 						<WeekDay
 							key={place}
@@ -40,8 +41,8 @@ export function WeekStrip({ date, today, onChange, children }: WeekStripProps): 
 							onPress={() => onChange(day)}
 						/>
 					))}
-				</View>
-			</View>
+				</Box>
+			</Box>
 			{children}
 		</RowsCard>
 	)

@@ -36,6 +36,7 @@ function useLessonColumns(
 	const userId = useUser().id
 	return lessons.map((lesson) => {
 		const { id: lessonId, date } = lesson
+		const day = format.dayAndMonth(date)
 		const isOwn = lesson.teacherId === userId
 		const isElsewhere = !sameCourse(lesson, route)
 		const open = (studentId?: string): void => navigation.push("Log", { lessonId, date, studentId })
@@ -54,7 +55,7 @@ function useLessonColumns(
 			),
 			cell: (row) => (
 				<MarkCell
-					place={`${row.name}, ${format.dayAndMonth(date)}`}
+					place={`${row.name}, ${day}`}
 					mark={row.marks.get(lessonId) ?? UNTOUCHED_MARK}
 					isUnsent={lesson.unsent?.includes(row.studentId)}
 					onPress={isOwn && isInLog(row) ? () => open(row.studentId) : undefined}

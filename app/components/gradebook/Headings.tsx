@@ -1,12 +1,13 @@
 import type { GradebookLesson } from "@school-diary/core"
 import type { ReactElement } from "react"
-import { StyleSheet, View } from "react-native"
+import { StyleSheet } from "react-native"
 import { classAndGroup, dotted } from "../../helpers/format"
 import { SPACE } from "../../helpers/theme"
 import { useWords } from "../../hooks/ui/useWords"
 import { AppText, Hint } from "../ui/AppText"
 import { Row } from "../ui/Flex"
 import { Icon } from "../ui/Icon"
+import { Box } from "../ui/primitives"
 import { Tappable } from "../ui/Tappable"
 
 interface LessonHeadingProps {
@@ -48,9 +49,9 @@ export function LessonHeading({ lesson, isToday, isElsewhere, onPress }: LessonH
 			{content}
 		</Tappable>
 	) : (
-		<View accessible role="img" aria-label={label} style={styles.lesson}>
+		<Box accessible role="img" aria-label={label} style={styles.lesson}>
 			{content}
-		</View>
+		</Box>
 	)
 }
 

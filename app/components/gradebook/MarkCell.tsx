@@ -1,12 +1,12 @@
 import type { Mark } from "@school-diary/core"
 import type { TFunction } from "i18next"
 import type { ReactElement } from "react"
-import { View } from "react-native"
 import { RADIUS, toneOfGrade, TONES } from "../../helpers/theme"
-import { themedStyles, usePalette } from "../../hooks/ui/useTheme"
+import { themedStyles, useGrounds } from "../../hooks/ui/useTheme"
 import { useWords } from "../../hooks/ui/useWords"
 import { AppText } from "../ui/AppText"
 import { Icon } from "../ui/Icon"
+import { Box } from "../ui/primitives"
 import { Tappable } from "../ui/Tappable"
 
 interface MarkSignProps {
@@ -17,12 +17,10 @@ interface MarkSignProps {
 /** A grade on its colour or a cross, with lateness and a comment at its corners. A dashed ring means unsent. */
 export function MarkSign({ mark: { attendance, grade, comment }, isUnsent }: MarkSignProps): ReactElement {
 	const styles = useStyles()
-	const palette = usePalette()
+	const grounds = useGrounds()
 	const { ink, wash } = TONES[toneOfGrade(grade)]
 	return (
-		<View
-			style={[styles.sign, grade !== null && { backgroundColor: palette[wash] }, isUnsent && styles.unsent]}
-		>
+		<Box style={[styles.sign, grade !== null && grounds[wash], isUnsent && styles.unsent]}>
 			{grade !== null && (
 				<AppText bold color={ink}>
 					{grade}
@@ -30,12 +28,12 @@ export function MarkSign({ mark: { attendance, grade, comment }, isUnsent }: Mar
 			)}
 			{attendance === "absent" && <Icon name="close" size={20} color="alertInk" />}
 			{attendance === "late" && (
-				<View style={grade !== null && styles.late}>
+				<Box style={grade !== null && styles.late}>
 					<Icon name="time-outline" size={grade === null ? 20 : 14} color="cautionInk" />
-				</View>
+				</Box>
 			)}
-			{comment !== null && <View style={styles.comment} />}
-		</View>
+			{comment !== null && <Box style={styles.comment} />}
+		</Box>
 	)
 }
 
@@ -63,13 +61,13 @@ export function MarkCell({ place, onPress, ...sign }: MarkCellProps): ReactEleme
 	if (onPress)
 		return (
 			<Tappable aria-label={label} onPress={onPress} style={styles.cell}>
-				{content || <View style={styles.blank} />}
+				{content || <Box style={styles.blank} />}
 			</Tappable>
 		)
 	return content ? (
-		<View accessible role="img" aria-label={label} style={styles.cell}>
+		<Box accessible role="img" aria-label={label} style={styles.cell}>
 			{content}
-		</View>
+		</Box>
 	) : null
 }
 
@@ -77,6 +75,7 @@ const useStyles = themedStyles((palette) => ({
 	cell: { flex: 1, alignItems: "center", justifyContent: "center" },
 	blank: { width: 4, height: 4, borderRadius: RADIUS.pill, backgroundColor: palette.hairline },
 	sign: {
+		position: "relative",
 		minWidth: 32,
 		minHeight: 32,
 		alignItems: "center",

@@ -1,11 +1,12 @@
 import type { ReactElement } from "react"
-import { StyleSheet, View } from "react-native"
+import { StyleSheet } from "react-native"
 import { dotted } from "../../helpers/format"
 import { SPACE } from "../../helpers/theme"
 import type { ShownRow } from "../../hooks/school/gradebook"
-import { usePalette } from "../../hooks/ui/useTheme"
+import { useGrounds } from "../../hooks/ui/useTheme"
 import { useWords } from "../../hooks/ui/useWords"
 import { Icon } from "../ui/Icon"
+import { Box } from "../ui/primitives"
 import { StudentName } from "../ui/TableCells"
 import { Tappable } from "../ui/Tappable"
 
@@ -18,13 +19,13 @@ interface NameCellProps {
 
 export function NameCell({ row: { name, shortfall, hasLeft }, onPress }: NameCellProps): ReactElement {
 	const { t } = useWords()
-	const { cautionWash } = usePalette()
+	const { cautionWash } = useGrounds()
 	const note = hasLeft ? t("gradebook.left") : shortfall && t(`gradebook.${shortfall}`)
 	return (
 		<Tappable
 			aria-label={dotted(name, note)}
 			onPress={onPress}
-			style={[styles.name, shortfall && { backgroundColor: cautionWash }]}
+			style={[styles.name, shortfall && cautionWash]}
 		>
 			<StudentName
 				title={name}
@@ -33,13 +34,13 @@ export function NameCell({ row: { name, shortfall, hasLeft }, onPress }: NameCel
 				underStyle={!!note && styles.besideSign}
 			/>
 			{!!note && (
-				<View style={styles.sign}>
+				<Box style={styles.sign}>
 					<Icon
 						name={shortfall ? SHORTFALL_ICONS[shortfall] : "exit-outline"}
 						size={16}
 						color={shortfall ? "cautionInk" : "inkSoft"}
 					/>
-				</View>
+				</Box>
 			)}
 		</Tappable>
 	)
@@ -47,6 +48,7 @@ export function NameCell({ row: { name, shortfall, hasLeft }, onPress }: NameCel
 
 const styles = StyleSheet.create({
 	name: {
+		position: "relative",
 		flex: 1,
 		flexDirection: "row",
 		alignItems: "center",

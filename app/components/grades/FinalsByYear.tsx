@@ -1,6 +1,6 @@
 import type { Ranking } from "@school-diary/core"
 import { useState, type ReactElement } from "react"
-import { ScrollView, StyleSheet, View } from "react-native"
+import { ScrollView, StyleSheet } from "react-native"
 import { schoolYearName } from "../../helpers/format"
 import { COLUMN_WIDTH, SPACE } from "../../helpers/theme"
 import { useFinals, useFinalsYears } from "../../hooks/school/grades"
@@ -13,6 +13,7 @@ import { Row } from "../ui/Flex"
 import { GradeChip } from "../ui/GradeChip"
 import { IconButton } from "../ui/IconButton"
 import { ListRow } from "../ui/ListRow"
+import { Box } from "../ui/primitives"
 import { FinalsTable } from "./FinalsTable"
 import { RankedBy } from "./RankedBy"
 
@@ -20,7 +21,7 @@ function Ranks({ rankings }: { rankings: Ranking[] }): ReactElement | null {
 	const { t } = useWords()
 	if (rankings.length === 0) return null
 	return (
-		<View style={styles.ranks}>
+		<Box style={styles.ranks}>
 			<RowsCard title={t("finals.ranking")}>
 				{rankings.map((ranking) => (
 					<ListRow
@@ -33,7 +34,7 @@ function Ranks({ rankings }: { rankings: Ranking[] }): ReactElement | null {
 					</ListRow>
 				))}
 			</RowsCard>
-		</View>
+		</Box>
 	)
 }
 
@@ -59,10 +60,10 @@ export function FinalsByYear(): ReactElement {
 	const at = chosen !== undefined && years.includes(chosen) ? years.indexOf(chosen) : years.length - 1
 	const [earlier, year, later] = [years[at - 1], years[at], years[at + 1]]
 	return (
-		<View style={styles.column}>
+		<Box style={styles.column}>
 			{year !== undefined && (
 				<Row style={styles.years}>
-					<View style={styles.turn}>
+					<Box style={styles.turn}>
 						{earlier !== undefined && (
 							<IconButton
 								icon="chevron-back"
@@ -70,21 +71,21 @@ export function FinalsByYear(): ReactElement {
 								onPress={() => setChosen(earlier)}
 							/>
 						)}
-					</View>
+					</Box>
 					<Announced text={schoolYearName(year)} onlyChanges style={styles.year}>
 						<AppText role="heading" bold>
 							{schoolYearName(year)}
 						</AppText>
 					</Announced>
-					<View style={styles.turn}>
+					<Box style={styles.turn}>
 						{later !== undefined && (
 							<IconButton icon="chevron-forward" label={t("finals.later")} onPress={() => setChosen(later)} />
 						)}
-					</View>
+					</Box>
 				</Row>
 			)}
 			<FinalsOfYear key={year} year={year} />
-		</View>
+		</Box>
 	)
 }
 

@@ -1,12 +1,11 @@
 import { groupBy, TERMS, type FinalGrade } from "@school-diary/core"
 import { useState, type ReactElement, type ReactNode } from "react"
-import { StyleSheet, useWindowDimensions } from "react-native"
+import { StyleSheet, useWindowDimensions, View } from "react-native"
 import { lettersIn, linesOf, longestWord } from "../../helpers/textFit"
 import { SPACE, toneOfGrade, TONES } from "../../helpers/theme"
 import { useFont, useTextZoom } from "../../hooks/ui/useTheme"
 import { useWords } from "../../hooks/ui/useWords"
 import { AppText, Hint } from "../ui/AppText"
-import { Column } from "../ui/Flex"
 import { Table, type FixedColumn, type TableColumn } from "../ui/Table"
 import { ColumnHeading } from "../ui/TableCells"
 
@@ -76,8 +75,11 @@ export function FinalsTable({ finals, footer }: { finals: FinalGrade[]; footer: 
 		),
 	}
 	return (
-		// A covered screen measures nothing on the web.
-		<Column fill onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}>
+		// A covered screen may measure nothing.
+		<View
+			style={styles.fill}
+			onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
+		>
 			<Table
 				label={t("finals.title")}
 				items={subjects}
@@ -89,10 +91,11 @@ export function FinalsTable({ finals, footer }: { finals: FinalGrade[]; footer: 
 				lines={Math.max(2, ...subjects.map(([name]) => linesOf(name, lineOf(name)) * scaleOf(name)))}
 				footer={footer}
 			/>
-		</Column>
+		</View>
 	)
 }
 
 const styles = StyleSheet.create({
+	fill: { flex: 1 },
 	name: { paddingLeft: SPACE.snug },
 })

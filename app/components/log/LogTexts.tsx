@@ -39,7 +39,7 @@ export function LogTexts({ editor }: { editor: LogEditor }): ReactElement {
 	}))
 	const { t } = useWords()
 	const lessons = useKeptLessons()
-	const previous = lessons.filter((earlier) => precedes(earlier, lesson)).at(-1)
+	const previous = lessons.findLast((earlier) => precedes(earlier, lesson))
 	return (
 		<Card isTight>
 			{previous && <LastLesson lesson={previous} />}

@@ -1,6 +1,6 @@
 import { ATTENDANCE, totalOf, type Lesson, type RosterMember } from "@school-diary/core"
 import { useDeferredValue, type ReactElement } from "react"
-import { StyleSheet, useWindowDimensions, View } from "react-native"
+import { StyleSheet, useWindowDimensions } from "react-native"
 import { SPACE } from "../../helpers/theme"
 import { useGradebookRoute, useOtherGrades } from "../../hooks/school/gradebook"
 import type { LogEditor } from "../../hooks/school/logEditor"
@@ -12,6 +12,7 @@ import { Hint } from "../ui/AppText"
 import { LoadingOrError } from "../ui/Blank"
 import { RowsCard } from "../ui/Card"
 import { Row } from "../ui/Flex"
+import { Box } from "../ui/primitives"
 import { StateBadge } from "../ui/StateBadge"
 import { useRowFocus } from "./rosterKeys"
 import { RosterRow } from "./RosterRow"
@@ -67,7 +68,7 @@ export function Roster({ editor, soughtId }: { editor: LogEditor; soughtId?: str
 	}
 
 	return (
-		<View {...keyPressProps(takeKey)} style={!isOneLine && styles.edgeToEdge}>
+		<Box {...keyPressProps(takeKey)} style={!isOneLine && styles.edgeToEdge}>
 			<RowsCard rowHeight={isOneLine ? 51 : 73} atFirst={neededAt < 0 ? 0 : neededAt + ROWS_BELOW}>
 				{!editor.isMissing && <HeadCounts lessonId={lesson.id} members={roster.data} />}
 				{HAS_KEYBOARD && isOneLine && isEditable && <Hint style={styles.hint}>{t("log.keyboard")}</Hint>}
@@ -89,7 +90,7 @@ export function Roster({ editor, soughtId }: { editor: LogEditor; soughtId?: str
 					/>
 				))}
 			</RowsCard>
-		</View>
+		</Box>
 	)
 }
 

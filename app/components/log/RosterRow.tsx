@@ -7,7 +7,7 @@ import {
 	type GradeTotal,
 	type Mark,
 } from "@school-diary/core"
-import { useCallback, useState, type ReactElement, type Ref } from "react"
+import { useState, type ReactElement, type Ref } from "react"
 import { Platform, View } from "react-native"
 import { RADIUS, SPACE, TARGET } from "../../helpers/theme"
 import { useShownMark } from "../../hooks/school/logs"
@@ -17,6 +17,7 @@ import { keyPressProps } from "../../services/phone/keyboard"
 import { AppText, Hint } from "../ui/AppText"
 import { Field } from "../ui/Field"
 import { Column, Row } from "../ui/Flex"
+import { Box } from "../ui/primitives"
 import { Spotlight } from "../ui/Spotlight"
 import { Tappable } from "../ui/Tappable"
 import { AttendanceKey, CommentKey, GradeKey } from "./MarkKeys"
@@ -97,7 +98,7 @@ export function RosterRow({
 	const { attendance, grade, comment } = useShownMark(lessonId, studentId)
 	const isAbsent = attendance === "absent"
 	const average = ofQuarter ? averageOf(addTotals(ofQuarter, totalOf([grade]))) : undefined
-	const change = useCallback((part: Partial<Mark>) => onChange(studentId, part), [onChange, studentId])
+	const change = (part: Partial<Mark>): void => onChange(studentId, part)
 
 	function takeKey(key: string, isHeld: boolean): boolean {
 		const effect = isEditable ? effectOfKey(key, isAbsent) : undefined
@@ -109,11 +110,11 @@ export function RosterRow({
 	}
 
 	return (
-		<View role="group" aria-label={name} style={styles.student}>
+		<Box role="group" aria-label={name} style={[styles.student, isSought && styles.sought]}>
 			{isSought && <Spotlight />}
-			<View {...keyPressProps(takeKey)} style={isOneLine ? styles.oneLine : styles.twoLines}>
+			<Box {...keyPressProps(takeKey)} style={isOneLine ? styles.oneLine : styles.twoLines}>
 				<NameLine {...student} average={average} />
-				<View style={[styles.keys, !isOneLine && styles.keysBelow]}>
+				<Box style={[styles.keys, !isOneLine && styles.keysBelow]}>
 					<AttendanceKey value="absent" isOn={isAbsent} isEnabled={isEditable} onChange={change} />
 					<AttendanceKey value="late" isOn={attendance === "late"} isEnabled={isEditable} onChange={change} />
 					{GRADES.map((value) => (
@@ -131,10 +132,10 @@ export function RosterRow({
 						isEnabled={isEditable}
 						onToggle={setCommenting}
 					/>
-				</View>
-			</View>
+				</Box>
+			</Box>
 			{isCommenting && isEditable ? (
-				<View style={styles.note}>
+				<Box style={styles.note}>
 					<Field
 						label={t("log.comment")}
 						labelInside
@@ -144,11 +145,11 @@ export function RosterRow({
 						value={comment ?? ""}
 						onChangeText={(text) => change({ comment: text })}
 					/>
-				</View>
+				</Box>
 			) : (
 				!!comment && <Hint style={styles.note}>{comment}</Hint>
 			)}
-		</View>
+		</Box>
 	)
 }
 
@@ -158,6 +159,7 @@ const paintedInView = (height: number): object | undefined =>
 
 const useStyles = themedStyles((palette) => ({
 	student: { paddingTop: 2, paddingBottom: SPACE.hair },
+	sought: { position: "relative", zIndex: 0 },
 	oneLine: { flexDirection: "row", alignItems: "center", ...paintedInView(TARGET) },
 	twoLines: { ...paintedInView(66) },
 	person: { paddingRight: SPACE.snug, borderRadius: RADIUS.tile, outlineOffset: -2 },

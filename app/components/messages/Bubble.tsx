@@ -1,5 +1,4 @@
 import type { ReactElement } from "react"
-import { View } from "react-native"
 import { SPACE } from "../../helpers/theme"
 import type { UnsentItem } from "../../hooks/school/unsent"
 import { themedStyles } from "../../hooks/ui/useTheme"
@@ -7,6 +6,7 @@ import { UnsentActions } from "../shell/UnsentActions"
 import { AppText } from "../ui/AppText"
 import { Column } from "../ui/Flex"
 import { LinkedText } from "../ui/LinkedText"
+import { Box } from "../ui/primitives"
 import { StateBadge } from "../ui/StateBadge"
 
 interface BubbleProps {
@@ -21,12 +21,12 @@ export function Bubble({ body, isOwn, time, unsent }: BubbleProps): ReactElement
 	const styles = useStyles()
 	return (
 		<Column gap="hair" style={isOwn ? styles.right : styles.left}>
-			<View style={[styles.bubble, isOwn && styles.own]}>
+			<Box style={[styles.bubble, isOwn && styles.own]}>
 				<LinkedText color={isOwn ? "onBright" : "ink"}>{body}</LinkedText>
 				<AppText size="badge" color={isOwn ? "onBright" : "inkSoft"} style={styles.time}>
 					{time}
 				</AppText>
-			</View>
+			</Box>
 			{unsent && <StateBadge state={unsent.state} />}
 			{unsent?.state === "failed" && <UnsentActions item={unsent} />}
 		</Column>

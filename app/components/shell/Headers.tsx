@@ -79,7 +79,7 @@ export function TabHeader({ title, action }: HeaderProps): ReactElement {
 					onPress={() => setSwitching(true)}
 					style={styles.switcher}
 				>
-					<Column>
+					<Column style={styles.initial}>
 						<Initial name={name} />
 						<Count value={ofOthers} style={styles.ofOthers} />
 					</Column>
@@ -123,6 +123,7 @@ export function DetailHeader({ title, subtitle, action }: HeaderProps & { subtit
 const styles = StyleSheet.create({
 	bar: { minHeight: 66, paddingVertical: SPACE.tight, paddingRight: SPACE.tight },
 	tab: { paddingLeft: SPACE.gutter },
+	initial: { position: "relative" },
 	ofOthers: { position: "absolute", top: -SPACE.tight, right: -SPACE.tight },
 	switcher: { flex: 1, flexDirection: "row", alignItems: "center", gap: SPACE.snug },
 })

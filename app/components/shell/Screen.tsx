@@ -1,13 +1,14 @@
-import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs"
-import { use, useEffect, useRef, type ReactElement, type ReactNode } from "react"
-import { KeyboardAvoidingView, ScrollView, View } from "react-native"
+import { createContext, use, type ReactElement, type ReactNode } from "react"
+import { KeyboardAvoidingView } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { COLUMN_WIDTH, SPACE } from "../../helpers/theme"
-import { ReportFocus, ScrollToPart, useFieldInView } from "../../hooks/ui/useFieldInView"
 import { themedStyles } from "../../hooks/ui/useTheme"
-import { ScreenViewport, useViewport } from "../../hooks/ui/useViewport"
-import { PullToSync } from "./PullToSync"
+import { Box } from "../ui/primitives"
+import { Page } from "./Page"
 import { StatusStrip } from "./StatusStrip"
+
+/** The tab bar keeps such a screen clear of the home bar. */
+export const IsAboveTabBar = createContext(false)
 
 interface ScreenProps {
 	header: ReactNode
@@ -23,50 +24,23 @@ interface ScreenProps {
 /** The frame of every screen of an account. */
 export function Screen({ header, children, footer, isList, page }: ScreenProps): ReactElement {
 	const styles = useStyles()
-	const { reportFocus, scrollToPart, scrollProps, contentRef } = useFieldInView()
-	const scroller = scrollProps.ref
-	const viewport = useViewport(scroller, contentRef)
-	const shownPage = useRef(page)
-	useEffect(() => {
-		if (page !== shownPage.current) scroller.current?.scrollTo({ y: 0, animated: false })
-		shownPage.current = page
-	}, [page, scroller])
 	const insets = useSafeAreaInsets()
-	const bottomInset = use(BottomTabBarHeightContext) ? 0 : insets.bottom
+	const bottomInset = use(IsAboveTabBar) ? 0 : insets.bottom
 	return (
 		<KeyboardAvoidingView behavior="padding" style={styles.screen}>
-			<View style={[styles.header, { paddingTop: insets.top }]}>{header}</View>
+			<Box style={[styles.header, { paddingTop: insets.top }]}>{header}</Box>
 			<StatusStrip />
 			{isList ? (
 				children
 			) : (
-				<ScrollView
-					{...scrollProps}
-					onScroll={(event) => {
-						scrollProps.onScroll?.(event)
-						viewport.reportOffset(event.nativeEvent.contentOffset.y)
-					}}
-					tabIndex={0}
-					keyboardShouldPersistTaps="handled"
-					refreshControl={<PullToSync />}
-				>
-					<View
-						ref={contentRef}
-						collapsable={false}
-						style={[styles.column, !footer && { marginBottom: bottomInset }]}
-					>
-						<ReportFocus value={reportFocus}>
-							<ScrollToPart value={scrollToPart}>
-								<ScreenViewport value={viewport}>{children}</ScreenViewport>
-							</ScrollToPart>
-						</ReportFocus>
-					</View>
-				</ScrollView>
+				<Page shows={page} style={[styles.column, !footer && { marginBottom: bottomInset }]}>
+					{children}
+				</Page>
 			)}
 			{footer && (
-				<View style={[styles.footer, { paddingBottom: bottomInset }]}>
-					<View style={[styles.column, styles.footerColumn]}>{footer}</View>
-				</View>
+				<Box style={[styles.footer, { paddingBottom: bottomInset }]}>
+					<Box style={[styles.column, styles.footerColumn]}>{footer}</Box>
+				</Box>
 			)}
 		</KeyboardAvoidingView>
 	)
@@ -78,7 +52,7 @@ const useStyles = themedStyles((palette) => ({
 	column: {
 		width: "100%",
 		maxWidth: COLUMN_WIDTH,
-		alignSelf: "center",
+		marginHorizontal: "auto",
 		gap: SPACE.snug,
 		padding: SPACE.snug,
 	},

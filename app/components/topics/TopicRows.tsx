@@ -1,6 +1,5 @@
 import type { TopicLine, TopicUse } from "@school-diary/core"
 import { useState, type ReactElement } from "react"
-import { View } from "react-native"
 import { SPACE } from "../../helpers/theme"
 import { themedStyles } from "../../hooks/ui/useTheme"
 import { useWords } from "../../hooks/ui/useWords"
@@ -9,6 +8,7 @@ import { Button } from "../ui/Button"
 import { RowsCard } from "../ui/Card"
 import { Column, Row } from "../ui/Flex"
 import { Icon } from "../ui/Icon"
+import { Box } from "../ui/primitives"
 import { Tappable } from "../ui/Tappable"
 
 export interface TopicRowsProps {
@@ -64,9 +64,9 @@ export function TopicRows({ title, lines, uses, next, onPick }: TopicRowsProps):
 						{content}
 					</Tappable>
 				) : (
-					<View key={index} style={style}>
+					<Box key={index} style={style}>
 						{content}
-					</View>
+					</Box>
 				)
 			})}
 		</RowsCard>

@@ -1,10 +1,11 @@
 import type { ReactElement } from "react"
-import { StyleSheet, Text, type TextProps } from "react-native"
+import { StyleSheet } from "react-native"
 import type { ColorName, TEXT_SIZES } from "../../helpers/theme"
 import { useFont, useInks } from "../../hooks/ui/useTheme"
+import { Span, type SpanProps } from "./primitives"
 import { unbroken } from "./unbroken"
 
-interface AppTextProps extends TextProps {
+interface AppTextProps extends SpanProps {
 	size?: keyof typeof TEXT_SIZES
 	color?: ColorName
 	bold?: boolean
@@ -25,13 +26,9 @@ export function AppText({
 	// What can be copied stays exactly as it was written.
 	const mayWrapNames = typeof children === "string" && !rest.selectable && rest.numberOfLines === undefined
 	return (
-		<Text
-			allowFontScaling={false}
-			{...rest}
-			style={[styles.text, font, ink, centered && styles.centered, style]}
-		>
+		<Span {...rest} style={[styles.text, font, ink, centered && styles.centered, style]}>
 			{mayWrapNames ? unbroken(children) : children}
-		</Text>
+		</Span>
 	)
 }
 

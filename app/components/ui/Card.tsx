@@ -1,9 +1,9 @@
 import { Children, type ReactElement, type ReactNode } from "react"
-import { View } from "react-native"
 import { RADIUS, SPACE } from "../../helpers/theme"
 import { themedStyles } from "../../hooks/ui/useTheme"
 import { AppText } from "./AppText"
 import { LongList, type LongListProps } from "./LongList"
+import { Box } from "./primitives"
 import { Tappable } from "./Tappable"
 
 interface CardProps {
@@ -27,7 +27,7 @@ export function Card({ children, onPress, isHighlighted, isTight }: CardProps): 
 			{children}
 		</Tappable>
 	) : (
-		<View style={style}>{children}</View>
+		<Box style={style}>{children}</Box>
 	)
 }
 
@@ -35,16 +35,16 @@ export function Card({ children, onPress, isHighlighted, isTight }: CardProps): 
 export function RowsCard({ title, rowHeight, atFirst, children }: RowsCardProps): ReactElement {
 	const styles = useStyles()
 	const rows = Children.map(Children.toArray(children), (row, index) => (
-		<View style={index > 0 && styles.divided}>{row}</View>
+		<Box style={index > 0 && styles.divided}>{row}</Box>
 	))
 	return (
-		<View style={[styles.card, styles.clipped]}>
+		<Box style={[styles.card, styles.clipped]}>
 			{title !== undefined && (
-				<View style={styles.band}>
+				<Box style={styles.band}>
 					<AppText role="heading" bold centered color="brand">
 						{title}
 					</AppText>
-				</View>
+				</Box>
 			)}
 			{rowHeight ? (
 				<LongList rowHeight={rowHeight} atFirst={atFirst}>
@@ -53,7 +53,7 @@ export function RowsCard({ title, rowHeight, atFirst, children }: RowsCardProps)
 			) : (
 				rows
 			)}
-		</View>
+		</Box>
 	)
 }
 

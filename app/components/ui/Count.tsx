@@ -1,8 +1,9 @@
 import type { ReactElement } from "react"
-import { View, type StyleProp, type ViewStyle } from "react-native"
+import { type StyleProp, type ViewStyle } from "react-native"
 import { RADIUS } from "../../helpers/theme"
 import { themedStyles } from "../../hooks/ui/useTheme"
 import { AppText } from "./AppText"
+import { Box } from "./primitives"
 
 interface CountProps {
 	value: number
@@ -13,11 +14,11 @@ export function Count({ value, style }: CountProps): ReactElement | null {
 	const styles = useStyles()
 	if (value === 0) return null
 	return (
-		<View style={[styles.count, style]}>
+		<Box style={[styles.count, style]}>
 			<AppText size="badge" bold centered color="onBrand">
 				{value > 99 ? "99+" : value}
 			</AppText>
-		</View>
+		</Box>
 	)
 }
 

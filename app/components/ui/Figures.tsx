@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from "react"
-import { StyleSheet, View } from "react-native"
+import { StyleSheet } from "react-native"
 import { RADIUS, SPACE, type ColorName } from "../../helpers/theme"
 import { usePalette } from "../../hooks/ui/useTheme"
 import { AppText } from "./AppText"
+import { Box } from "./primitives"
 
 interface FigureProps {
 	label: string
@@ -15,22 +16,22 @@ interface FigureProps {
 export function Figure({ label, spoken, wash, children }: FigureProps): ReactElement {
 	const palette = usePalette()
 	return (
-		<View
+		<Box
 			accessible
 			role="img"
 			aria-label={`${label} ${spoken}`}
 			style={[styles.figure, { backgroundColor: palette[wash], borderColor: palette.hairline }]}
 		>
-			<View style={styles.value}>{children}</View>
+			<Box style={styles.value}>{children}</Box>
 			<AppText size="badge" centered>
 				{label}
 			</AppText>
-		</View>
+		</Box>
 	)
 }
 
 export function Figures({ children }: { children: ReactNode }): ReactElement {
-	return <View style={styles.figures}>{children}</View>
+	return <Box style={styles.figures}>{children}</Box>
 }
 
 const styles = StyleSheet.create({

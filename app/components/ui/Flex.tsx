@@ -1,15 +1,16 @@
 import type { ReactElement } from "react"
-import { StyleSheet, View, type ViewProps } from "react-native"
+import { StyleSheet } from "react-native"
 import { mapValues, SPACE } from "../../helpers/theme"
+import { Box, type BoxProps } from "./primitives"
 
-interface FlexProps extends ViewProps {
+interface FlexProps extends BoxProps {
 	gap?: keyof typeof SPACE
 	/** Takes the room that its neighbours leave. */
 	fill?: boolean
 }
 
 export function Column({ gap, fill, style, ...rest }: FlexProps): ReactElement {
-	return <View {...rest} style={[gap && gaps[gap], fill && styles.fill, style]} />
+	return <Box {...rest} style={[gap && gaps[gap], fill && styles.fill, style]} />
 }
 
 export function Row({
@@ -19,7 +20,7 @@ export function Row({
 	style,
 	...rest
 }: FlexProps & { wrap?: boolean }): ReactElement {
-	return <View {...rest} style={[styles.row, gaps[gap], fill && styles.fill, wrap && styles.wrap, style]} />
+	return <Box {...rest} style={[styles.row, gaps[gap], fill && styles.fill, wrap && styles.wrap, style]} />
 }
 
 const gaps = StyleSheet.create(mapValues(SPACE, (gap) => ({ gap })))

@@ -1,10 +1,10 @@
 import { formatAverage } from "@school-diary/core"
 import type { ReactElement } from "react"
-import { View } from "react-native"
 import { RADIUS, SPACE, toneOfGrade, TONES } from "../../helpers/theme"
 import { themedStyles, useGrounds } from "../../hooks/ui/useTheme"
 import { useWords } from "../../hooks/ui/useWords"
 import { AppText } from "./AppText"
+import { Box } from "./primitives"
 
 interface GradeChipProps {
 	value: number | null
@@ -21,17 +21,18 @@ export function GradeChip({ value, isAverage, isNew, inFull }: GradeChipProps): 
 	const shown = inFull ?? (isAverage || value === null ? formatAverage(value) : String(value))
 	const meaning = isAverage ? t("grades.average") : t(isNew ? "grades.newGrade" : "grades.grade")
 	return (
-		<View accessible role="img" aria-label={`${meaning} ${shown}`} style={[styles.chip, useGrounds()[wash]]}>
+		<Box accessible role="img" aria-label={`${meaning} ${shown}`} style={[styles.chip, useGrounds()[wash]]}>
 			<AppText size="section" bold centered color={ink}>
 				{shown}
 			</AppText>
-			{isNew && <View style={styles.dot} />}
-		</View>
+			{isNew && <Box style={styles.dot} />}
+		</Box>
 	)
 }
 
 const useStyles = themedStyles((palette) => ({
 	chip: {
+		position: "relative",
 		minWidth: 36,
 		minHeight: 36,
 		justifyContent: "center",

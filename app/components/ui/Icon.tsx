@@ -1,8 +1,10 @@
 import Ionicons from "@expo/vector-icons/Ionicons"
 import type { ReactElement } from "react"
-import { StyleSheet, Text } from "react-native"
+import { StyleSheet, type TextStyle } from "react-native"
+import { memoize } from "../../helpers/memoize"
 import type { ColorName } from "../../helpers/theme"
 import { useInks } from "../../hooks/ui/useTheme"
+import { Span } from "./primitives"
 
 export type IconName = keyof typeof Ionicons.glyphMap
 
@@ -12,15 +14,16 @@ interface IconProps {
 	color?: ColorName
 }
 
+const fontOfSize = memoize(
+	(fontSize: number): TextStyle =>
+		StyleSheet.create({ icon: { fontFamily: Ionicons.getFontFamily(), fontSize, userSelect: "none" } }).icon,
+)
+
 /** The app loads the font as it starts. The library's own component would look for it again for each icon. */
 export function Icon({ name, size = 24, color = "brand" }: IconProps): ReactElement {
 	return (
-		<Text aria-hidden allowFontScaling={false} style={[styles.icon, useInks()[color], { fontSize: size }]}>
+		<Span aria-hidden style={[fontOfSize(size), useInks()[color]]}>
 			{String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
-		</Text>
+		</Span>
 	)
 }
-
-const styles = StyleSheet.create({
-	icon: { fontFamily: Ionicons.getFontFamily(), userSelect: "none" },
-})

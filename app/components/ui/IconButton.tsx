@@ -25,6 +25,6 @@ export function IconButton({ icon, label, onPress, count = 0 }: IconButtonProps)
 }
 
 const styles = StyleSheet.create({
-	button: { width: 48, height: 48, alignItems: "center" },
+	button: { position: "relative", width: 48, height: 48, alignItems: "center" },
 	count: { position: "absolute", top: -4, right: -4 },
 })

@@ -1,17 +1,17 @@
 import type { ReactElement } from "react"
-import { View } from "react-native"
 import { RADIUS, TARGET } from "../../helpers/theme"
 import { themedStyles } from "../../hooks/ui/useTheme"
 import { AppText } from "./AppText"
+import { Box } from "./primitives"
 
 /** A name's first letter on a disc. */
 export function Initial({ name }: { name: string }): ReactElement {
 	return (
-		<View style={useStyles().disc} aria-hidden>
+		<Box style={useStyles().disc} aria-hidden>
 			<AppText size="section" bold color="onBright">
 				{[...name][0]}
 			</AppText>
-		</View>
+		</Box>
 	)
 }
 

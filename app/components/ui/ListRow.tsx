@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from "react"
-import { View } from "react-native"
 import { RADIUS, SPACE } from "../../helpers/theme"
 import { themedStyles } from "../../hooks/ui/useTheme"
 import { AppText, Hint } from "./AppText"
 import { Column } from "./Flex"
 import { Icon, type IconName } from "./Icon"
+import { Box } from "./primitives"
 import { Tappable } from "./Tappable"
 
 interface ListRowProps {
@@ -23,9 +23,9 @@ export function ListRow({ title, detail, icon, start, end, children, onPress }: 
 	const content = (
 		<>
 			{icon ? (
-				<View style={styles.tile}>
+				<Box style={styles.tile}>
 					<Icon name={icon} />
-				</View>
+				</Box>
 			) : (
 				start
 			)}
@@ -42,7 +42,7 @@ export function ListRow({ title, detail, icon, start, end, children, onPress }: 
 			{content}
 		</Tappable>
 	) : (
-		<View style={styles.row}>{content}</View>
+		<Box style={styles.row}>{content}</Box>
 	)
 }
 

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react"
-import type { LayoutRectangle, StyleProp, ViewStyle } from "react-native"
+import type { StyleProp, ViewStyle } from "react-native"
 import type { ColorName } from "../../helpers/theme"
 import { AppText } from "./AppText"
 import { Tappable } from "./Tappable"
@@ -12,7 +12,8 @@ export interface OneOf<Value> {
 
 interface RadiosProps<Value> extends OneOf<Value> {
 	look: (isChosen: boolean) => { style: StyleProp<ViewStyle>; color: ColorName }
-	onPlaced?: (value: Value, place: LayoutRectangle) => void
+	/** Hears how far from its parent's left edge the tapped one begins. */
+	onTapAt?: (left: number) => void
 }
 
 /** The buttons of a radio group, which the parent lays out and names. */
@@ -21,7 +22,7 @@ export function Radios<Value extends string | number>({
 	chosen,
 	onChoose,
 	look,
-	onPlaced,
+	onTapAt,
 }: RadiosProps<Value>): ReactElement[] {
 	return options.map(({ value, label }) => {
 		const { style, color } = look(value === chosen)
@@ -30,8 +31,10 @@ export function Radios<Value extends string | number>({
 				key={value}
 				role="radio"
 				aria-checked={value === chosen}
-				onPress={() => onChoose(value)}
-				onLayout={onPlaced && (({ nativeEvent }) => onPlaced(value, nativeEvent.layout))}
+				onPress={({ currentTarget }) => {
+					onTapAt?.(currentTarget.offsetLeft)
+					onChoose(value)
+				}}
 				style={style}
 			>
 				<AppText size="small" bold centered color={color}>

@@ -1,23 +1,17 @@
 import { useRef, type ReactElement } from "react"
-import { ScrollView, View } from "react-native"
+import { ScrollView } from "react-native"
 import { SPACE, TARGET } from "../../helpers/theme"
 import { themedStyles } from "../../hooks/ui/useTheme"
+import { Box } from "./primitives"
 import { Radios, type OneOf } from "./Radios"
 
 /** The parts of a screen, on one line under its title, which scrolls if it must. The one shown is underlined. */
 export function Sections<Value extends string>({
 	label,
-	onChoose,
 	...oneOf
 }: OneOf<Value> & { label: string }): ReactElement {
 	const styles = useStyles()
 	const scroller = useRef<ScrollView>(null)
-	const starts = useRef(new Map<Value, number>())
-	function choose(value: Value): void {
-		// Enough of the one before stays in view to be tapped.
-		scroller.current?.scrollTo({ x: Math.max(0, (starts.current.get(value) ?? 0) - TARGET) })
-		onChoose(value)
-	}
 	return (
 		<ScrollView
 			ref={scroller}
@@ -27,17 +21,17 @@ export function Sections<Value extends string>({
 			showsHorizontalScrollIndicator={false}
 			contentContainerStyle={styles.strip}
 		>
-			<View role="radiogroup" aria-label={label} style={styles.strip}>
+			<Box role="radiogroup" aria-label={label} style={styles.strip}>
 				<Radios
 					{...oneOf}
-					onChoose={choose}
-					onPlaced={(value, { x }) => starts.current.set(value, x)}
+					// Enough of the one before stays in view to be tapped.
+					onTapAt={(left) => scroller.current?.scrollTo({ x: Math.max(0, left - TARGET) })}
 					look={(isChosen) => ({
 						style: [styles.section, isChosen && styles.chosen],
 						color: isChosen ? "brand" : "inkSoft",
 					})}
 				/>
-			</View>
+			</Box>
 		</ScrollView>
 	)
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react"
-import { View } from "react-native"
 import type { ColorName } from "../../helpers/theme"
 import { Icon, type IconName } from "./Icon"
+import { Box } from "./primitives"
 
 interface SignProps {
 	icon: IconName
@@ -13,8 +13,8 @@ interface SignProps {
 /** An icon that stands in place of a word, which a screen reader says. */
 export function Sign({ icon, color, label, size = 16 }: SignProps): ReactElement {
 	return (
-		<View accessible role="img" aria-label={label}>
+		<Box accessible role="img" aria-label={label}>
 			<Icon name={icon} size={size} color={color} />
-		</View>
+		</Box>
 	)
 }

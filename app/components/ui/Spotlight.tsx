@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native"
 import { ScrollToPart } from "../../hooks/ui/useFieldInView"
 import { themedStyles } from "../../hooks/ui/useTheme"
 
-/** As a view's first child, tints it and scrolls the screen to it, once. */
+/** Tints its parent, which has a `position` and a `zIndex`, and scrolls the screen to it, once. */
 export function Spotlight(): ReactElement {
 	const scrollToPart = use(ScrollToPart)
 	const frame = useRef<View>(null)
@@ -16,5 +16,5 @@ export function Spotlight(): ReactElement {
 }
 
 const useStyles = themedStyles((palette) => ({
-	light: { borderLeftWidth: 4, borderColor: palette.brand, backgroundColor: palette.brandWash },
+	light: { zIndex: -1, borderLeftWidth: 4, borderColor: palette.brand, backgroundColor: palette.brandWash },
 }))

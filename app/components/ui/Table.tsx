@@ -1,5 +1,4 @@
 import {
-	memo,
 	startTransition,
 	useLayoutEffect,
 	useMemo,
@@ -21,6 +20,7 @@ import { SPACE, TARGET } from "../../helpers/theme"
 import { themedStyles, useIsWide, useTextZoom } from "../../hooks/ui/useTheme"
 import { useWords } from "../../hooks/ui/useWords"
 import { IconButton } from "./IconButton"
+import { Box, type BoxProps } from "./primitives"
 
 export interface TableColumn<Item> {
 	key: string
@@ -73,10 +73,14 @@ function follow(index: number): (held: number) => number {
 	return (held) => (Math.abs(index - held) < STEP ? held : Math.round(index))
 }
 
-function CellContent<Item>({ column, item }: { column: TableColumn<Item>; item: Item }): ReactNode {
-	return column.cell(item)
+interface CellProps<Item> extends Pick<BoxProps, "style"> {
+	column: TableColumn<Item>
+	item: Item
 }
-const Cell = memo(CellContent) as typeof CellContent
+
+function Cell<Item>({ column, item, style }: CellProps<Item>): ReactElement {
+	return <Box style={style}>{column.cell(item)}</Box>
+}
 
 /**
  * Fills its parent, and keeps its header and outer columns in view.
@@ -133,22 +137,29 @@ export function Table<Item>({
 		)
 
 	const [spare, setSpare] = useState(0)
-	const down = Math.ceil(screen.height / height) - 2
+	const scroller = useRef<ScrollView>(null)
+	const [shownHeight, setShownHeight] = useState(0)
+	useLayoutEffect(
+		() => setShownHeight(scroller.current?.getNativeScrollRef()?.clientHeight || screen.height),
+		[screen.height],
+	)
+	const down = Math.ceil(shownHeight / height)
+	const cellStyle = [styles.cell, { height }]
 	const rowsDrawn = indexesFrom(topmost - spare, topmost + down + spare, items.length)
 	const columnsDrawn = indexesFrom(leftmost - spare, leftmost + across + spare, columns.length)
 	const scrolling = columnsDrawn.flatMap((index) => columns[index] ?? [])
 	const stripStyle = { width: stripWidth, paddingLeft: (columnsDrawn[0] ?? 0) * width }
 
 	const heading = (column: TableColumn<Item>, ownWidth: number): ReactElement => (
-		<View
+		<Box
 			key={column.key}
 			style={[styles.heading, column.isHighlighted && styles.highlighted, { width: ownWidth }]}
 		>
 			{column.header}
-		</View>
+		</Box>
 	)
 	const body = (column: TableColumn<Item>, ownWidth: number): ReactElement => (
-		<View
+		<Box
 			key={column.key}
 			style={[
 				column.isHighlighted && styles.highlighted,
@@ -158,11 +169,9 @@ export function Table<Item>({
 			{rowsDrawn
 				.map((index) => items[index] as Item)
 				.map((item) => (
-					<View key={keyOf(item)} style={[styles.cell, { height }]}>
-						<Cell column={column} item={item} />
-					</View>
+					<Cell key={keyOf(item)} column={column} item={item} style={cellStyle} />
 				))}
-		</View>
+		</Box>
 	)
 
 	return (
@@ -171,36 +180,37 @@ export function Table<Item>({
 			aria-label={label}
 			style={styles.table}
 			onLayout={({ nativeEvent: { layout } }) => {
-				// A covered screen measures nothing on the web.
+				// A covered screen may measure nothing.
 				if (layout.width > 0) setTableWidth(layout.width)
 				startTransition(() => setSpare(SPARE))
 			}}
 		>
-			<View style={[styles.header, { minHeight: rowHeight(2, zoom) }]}>
-				<View style={[styles.row, styles.first, { width: firstWidth }]}>
-					<View style={[styles.heading, styles.fill]}>{first.header}</View>
+			<Box style={[styles.header, { minHeight: rowHeight(2, zoom) }]}>
+				<Box style={[styles.row, styles.first, { width: firstWidth }]}>
+					<Box style={[styles.heading, styles.fill]}>{first.header}</Box>
 					{isWide && across < columns.length && (
 						// A mouse cannot swipe.
-						<View style={[styles.row, styles.turns]}>
+						<Box style={[styles.row, styles.turns]}>
 							<IconButton icon="chevron-back" label={t("table.left")} onPress={() => turn(-1)} />
 							<IconButton icon="chevron-forward" label={t("table.right")} onPress={() => turn(1)} />
-						</View>
+						</Box>
 					)}
-				</View>
-				<View testID="sideways" style={[styles.row, styles.fill, styles.clipped]}>
+				</Box>
+				<Box testID="sideways" style={[styles.row, styles.fill, styles.clipped]}>
 					<Animated.View style={[styles.row, stripStyle, { transform: [{ translateX: headerShift }] }]}>
 						{scrolling.map((column) => heading(column, width))}
 					</Animated.View>
-				</View>
-				<View style={[styles.row, styles.last]}>{last.map((column) => heading(column, column.width))}</View>
-			</View>
+				</Box>
+				<Box style={[styles.row, styles.last]}>{last.map((column) => heading(column, column.width))}</Box>
+			</Box>
 			<ScrollView
+				ref={scroller}
 				tabIndex={0}
 				scrollEventThrottle={16}
 				onScroll={({ nativeEvent }) => setTopmost(follow(nativeEvent.contentOffset.y / height))}
 			>
-				<View style={[styles.row, { height: items.length * height }]}>
-					<View style={[styles.row, styles.first]}>{body(first, firstWidth)}</View>
+				<Box style={[styles.row, { height: items.length * height }]}>
+					<Box style={[styles.row, styles.first]}>{body(first, firstWidth)}</Box>
 					<Animated.ScrollView
 						ref={strip}
 						testID="sideways"
@@ -212,10 +222,10 @@ export function Table<Item>({
 						onScroll={onScrollAcross}
 						style={styles.fill}
 					>
-						<View style={[styles.row, stripStyle]}>{scrolling.map((column) => body(column, width))}</View>
+						<Box style={[styles.row, stripStyle]}>{scrolling.map((column) => body(column, width))}</Box>
 					</Animated.ScrollView>
-					<View style={[styles.row, styles.last]}>{last.map((column) => body(column, column.width))}</View>
-				</View>
+					<Box style={[styles.row, styles.last]}>{last.map((column) => body(column, column.width))}</Box>
+				</Box>
 				{topmost + down + spare >= items.length && footer}
 			</ScrollView>
 		</View>

@@ -1,10 +1,11 @@
 import type { ReactElement } from "react"
-import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native"
+import { StyleSheet, type StyleProp, type ViewStyle } from "react-native"
 import { splitNamesake } from "../../helpers/format"
 import { SPACE, type ColorName } from "../../helpers/theme"
 import { useIsWide, useTextZoom } from "../../hooks/ui/useTheme"
 import { AppText, Hint } from "./AppText"
 import { Column } from "./Flex"
+import { Box } from "./primitives"
 
 /** At the usual text size. A phone's names stop growing, so that some other columns always show. */
 const NAME_WIDTHS = { usual: 112, largest: 132, wide: 220 }
@@ -37,7 +38,7 @@ export function StudentName({ title, color, note, underStyle }: StudentNameProps
 			<AppText size="small" bold numberOfLines={1} color={color}>
 				{isWide ? name : surname}
 			</AppText>
-			<View style={[styles.under, underStyle]}>
+			<Box style={[styles.under, underStyle]}>
 				{username !== undefined && (
 					<>
 						<Hint size="badge" bold numberOfLines={1}>
@@ -53,7 +54,7 @@ export function StudentName({ title, color, note, underStyle }: StudentNameProps
 						{under}
 					</Hint>
 				)}
-			</View>
+			</Box>
 		</Column>
 	)
 }
