@@ -1,5 +1,5 @@
 import { useEffect, type PropsWithChildren, type ReactElement } from "react"
-import { BackHandler, Keyboard, Platform, View, type ViewStyle } from "react-native"
+import { BackHandler, Keyboard, Platform, View } from "react-native"
 import { Logo } from "../components/account/Logo"
 import { themedStyles } from "../hooks/ui/useTheme"
 import { IsUnderLock, useIsInFront } from "../hooks/ui/useVisibility"
@@ -61,10 +61,12 @@ export function SwitcherCover(): ReactElement | null {
 
 const useStyles = themedStyles((palette) => ({
 	ground: { flex: 1, backgroundColor: palette.canvas },
-	hidden: Platform.select<ViewStyle>({
-		web: { display: "none" },
-		// A phone destroys the views under `display: none`, and their gestures and scroll positions with them.
-		default: { opacity: 0, pointerEvents: "none" },
-	}),
+	// Under `display: none` a phone destroys the views, with their gestures and scroll positions, and a browser their layout.
+	hidden: {
+		...Platform.select<object>({
+			web: { visibility: "hidden" },
+			default: { opacity: 0, pointerEvents: "none" },
+		}),
+	},
 	cover: { position: "absolute", inset: 0, justifyContent: "center", backgroundColor: palette.canvas },
 }))
