@@ -97,7 +97,7 @@ test("two absences, five grades, topic and homework take 11 taps from Today, and
 	])
 
 	await teacher.tap("Next journal")
-	await expect(teacher.text("7-B · 16 January")).toBeVisible()
+	await expect(teacher.text("7-A · 11 January")).toBeVisible()
 	await teacher.back()
 	await expect(teacher.button(MATHS)).toContainText(/Now.*Complete/)
 	await expect(teacher.text("12 journals to complete")).toBeVisible()

@@ -1,6 +1,8 @@
+import { lessons } from "../server/school/lessons/tables"
 import { lessonsOn, loadFiles, logLesson } from "../server/testing/actions"
 import { BUDGET, counting, expectWithin } from "./support/budget"
 import { expect, test } from "./support/fixtures"
+import { starting } from "./support/phone"
 
 const MATHS = /Lesson 1 .*7-A/
 const PASTE_BOX = "Topics, one on each line"
@@ -98,4 +100,21 @@ test("an edit survives leaving the screen, and replaces another device's only af
 	await expect(teacher.text(/changed on another device/)).toBeVisible()
 	await teacher.tap("Save")
 	await expect(teacher.text("Used: 0 of 1")).toBeVisible()
+})
+
+test("a teacher who catches up on missed journals gives each class's lessons their topics in order", async ({
+	world,
+	newPhone,
+}) => {
+	const topics = ["Fractions", "Powers", "Roots"]
+	await writeList(world, topics)
+	const teacher = await newPhone("t.math")
+	await teacher.tap(/journals to complete/)
+	for (const topic of topics) {
+		await teacher.tap(/7-A · /, starting(`Next in the list: ${topic}`), "Save")
+		await expect(teacher.text("Sent")).toBeVisible()
+		await teacher.back()
+	}
+	const stored = world.school.db.select().from(lessons).orderBy(lessons.date, lessons.period).all()
+	expect(stored.flatMap(({ topic }) => (topics.includes(topic) ? topic : []))).toEqual(topics)
 })

@@ -88,14 +88,17 @@ export function useUnsentState(lessonId: string): UnsentState | null {
 	return queued.length > 0 ? "pending" : null
 }
 
-/** The journals to complete, latest first. One that was completed offline is done, though the server has not heard. */
+/**
+ * The journals to complete, oldest first, so that a teacher who catches up is offered a list's topics in their order.
+ * One that was completed offline is done, though the server has not heard.
+ */
 export function useJournals(): Lesson[] {
 	const engine = useEngine()
 	const lessons = useKeptLessons()
 	const { quarters } = useCalendar()
 	const { now } = useNow()
 	const queued = useQueued(logWrite)
-	const incomplete = lessons.filter((lesson) => needsCompleting(lesson, quarters, now)).reverse()
+	const incomplete = lessons.filter((lesson) => needsCompleting(lesson, quarters, now))
 	return incomplete.filter(({ id, topic }) => {
 		const saves = queued.filter(({ state, payload }) => state === "pending" && payload.lesson.id === id)
 		return !saves.some(({ payload: { roster } }) => {
