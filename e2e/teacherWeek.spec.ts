@@ -48,6 +48,15 @@ test("the error of Add a lesson clears when the network returns, and on another 
 test.describe("on a Sunday", () => {
 	test.use({ now: "2027-01-17T07:00:00Z" })
 
+	test("Today leads to the next school day, and a lesson is added on that day", async ({ newPhone }) => {
+		const teacher = await newPhone("t.math")
+		await teacher.tap("Add a lesson")
+		await expect(teacher.text("Monday, 18 January")).toBeVisible()
+		await teacher.tap("Back", "Next school day: 18 January")
+		await expect(teacher.page.getByRole("tab", { name: "Week", selected: true })).toBeVisible()
+		await expect(teacher.text("Monday, 18 January")).toBeVisible()
+	})
+
 	test("Week shows the coming week, with a way back, and only missed logs ask for work", async ({
 		newPhone,
 	}) => {

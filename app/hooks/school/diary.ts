@@ -26,7 +26,7 @@ export function useDayMarks(date: string): Mark[] {
 	return useDiaryDay(date).data?.lessons.flatMap(({ entry }) => entry ?? []) ?? []
 }
 
-/** The day that the diary stands on. `visit` changes with each choice, of the same day too. */
+/** The day that a family's Diary or a teacher's Week stands on. `visit` changes with each choice, of the same day too. */
 export function useDiaryDate(): { date: string; visit: unknown; goTo: (date: string) => void } {
 	const { today } = useNow()
 	const choice = usePlace(({ diaryDay }) => (diaryDay?.chosenOn === today ? diaryDay : null))

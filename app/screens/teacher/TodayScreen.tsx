@@ -13,7 +13,7 @@ import { ListRow } from "../../components/ui/ListRow"
 import { classAndGroup, dotted } from "../../helpers/format"
 import { titleOfNotice } from "../../helpers/logNotices"
 import { useNow } from "../../hooks/school/calendar"
-import { useDiaryDay } from "../../hooks/school/diary"
+import { useDiaryDate, useDiaryDay } from "../../hooks/school/diary"
 import { useLogNotices } from "../../hooks/school/logNotices"
 import { useJournals } from "../../hooks/school/logs"
 import { useUnsentCount } from "../../hooks/school/unsent"
@@ -63,6 +63,14 @@ export function TodayScreen({ opened, onOpen }: ListPaneProps<LessonRoute>): Rea
 	const { t, format } = useWords()
 	const { now, today } = useNow()
 	const day = useDiaryDay(today)
+	const navigation = useRouter()
+	const { goTo } = useDiaryDate()
+
+	function openWeekOf(date: string): void {
+		goTo(date)
+		navigation.navigate("Tabs", { screen: "Week" })
+	}
+
 	return (
 		<Screen header={<TabHeader title={t("tab.Today")} action={<AddLessonButton date={today} />} />}>
 			<Reminders onOpen={onOpen} />
@@ -70,7 +78,7 @@ export function TodayScreen({ opened, onOpen }: ListPaneProps<LessonRoute>): Rea
 				{format.weekdayAndDate(today)}
 			</AppText>
 			{!day.data && <LoadingOrError query={day} />}
-			{day.data?.lessons.length === 0 && <NoLessons date={today} />}
+			{day.data?.lessons.length === 0 && <NoLessons date={today} onGoTo={openWeekOf} />}
 			{day.data?.lessons.map((lesson) => (
 				<JournalCard
 					key={lesson.id}

@@ -1,5 +1,5 @@
 import { mondayOf, schoolWeekOf, skipSunday } from "@school-diary/core"
-import { useState, type ReactElement } from "react"
+import type { ReactElement } from "react"
 import { TabHeader } from "../../components/shell/Headers"
 import { Screen } from "../../components/shell/Screen"
 import { AddLessonButton } from "../../components/teacher/AddLessonButton"
@@ -11,7 +11,7 @@ import { LongList } from "../../components/ui/LongList"
 import { Pager } from "../../components/ui/Pager"
 import { dotted } from "../../helpers/format"
 import { useNow } from "../../hooks/school/calendar"
-import { useDiaryDay } from "../../hooks/school/diary"
+import { useDiaryDate, useDiaryDay } from "../../hooks/school/diary"
 import { useWords } from "../../hooks/ui/useWords"
 
 function WeekDay({ date }: { date: string }): ReactElement {
@@ -33,13 +33,13 @@ function WeekDay({ date }: { date: string }): ReactElement {
 export function WeekScreen(): ReactElement {
 	const { t } = useWords()
 	const { today } = useNow()
-	const home = skipSunday(today)
-	const [date = home, setDate] = useState<string>()
+	const { date: chosen, goTo } = useDiaryDate()
+	const date = skipSunday(chosen)
 	return (
 		<Screen header={<TabHeader title={t("tab.Week")} action={<AddLessonButton date={date} />} />}>
-			<Pager step="week" date={date} onChange={setDate} />
-			{mondayOf(date) !== mondayOf(home) && (
-				<Button look="soft" label={t("week.back")} onPress={() => setDate(undefined)} />
+			<Pager step="week" date={date} onChange={goTo} />
+			{mondayOf(date) !== mondayOf(skipSunday(today)) && (
+				<Button look="soft" label={t("week.back")} onPress={() => goTo(today)} />
 			)}
 			<LongList key={mondayOf(date)} rowHeight={500}>
 				{schoolWeekOf(date).map((day) => (
