@@ -28,7 +28,9 @@ test(
 		await expectWithin("Names further down", { atLeast: 7 }, namesInView)
 		await expect(teacher.page.getByText(/^Kim Anna/)).toHaveText(["Kim Anna (x18)", "Kim Anna (x19)"])
 
-		await teacher.tap("Gradebook", /Kim Anna \(x18\).*18 January/)
+		await teacher.tap("Gradebook")
+		await teacher.button(names[14]).evaluate((name) => name.scrollIntoView())
+		await teacher.tap(/Kim Anna \(x18\).*18 January/)
 		await expect(teacher.key("Kim Anna (x18)", "Grade 5")).toBeInViewport({ ratio: 1 })
 		await teacher.text("Kim Anna (x18)").click()
 		await expect(teacher.page.getByRole("heading", { name: "Kim Anna (x18)" })).toBeVisible()
@@ -72,6 +74,10 @@ test("a double tap on Save stays in the log, which asks for its topic, and its s
 	await expect(teacher.text(/^Discard would lose/)).toHaveText([
 		"Discard would lose: Topic · Students marked: 1",
 	])
+	const promise = teacher.text("It is saved on this phone, and will be sent by itself.")
+	await expect(promise).toHaveCount(0)
+	await teacher.tap("Open", "Save", "Back")
+	await expect(promise).toBeVisible()
 	await teacher.confirm("Discard")
 	await expect(teacher.text("Everything has been sent")).toBeVisible()
 })

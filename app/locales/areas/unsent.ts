@@ -4,6 +4,7 @@ export const unsent = inThreeLanguages({
 	en: {
 		"unsent.title": "Unsent work",
 		"unsent.none": "Everything has been sent",
+		"unsent.goesByItself": "It is saved on this phone, and will be sent by itself.",
 		"unsent.marked": "Students marked: {{number}}",
 		"unsent.loses": "Discard would lose: {{what}}",
 		"unsent.discard": "Discard",
@@ -17,6 +18,7 @@ export const unsent = inThreeLanguages({
 	ru: {
 		"unsent.title": "Ждёт отправки",
 		"unsent.none": "Всё отправлено",
+		"unsent.goesByItself": "Сохранено на этом телефоне и отправится автоматически.",
 		"unsent.marked": "Отмечено учеников: {{number}}",
 		"unsent.loses": "При удалении пропадёт: {{what}}",
 		"unsent.discard": "Удалить",
@@ -30,6 +32,7 @@ export const unsent = inThreeLanguages({
 	uz: {
 		"unsent.title": "Yuborilmagan",
 		"unsent.none": "Hammasi yuborilgan",
+		"unsent.goesByItself": "Shu telefonda saqlangan va avtomatik yuboriladi.",
 		"unsent.marked": "Belgilangan o‘quvchilar: {{number}}",
 		"unsent.loses": "O‘chirilsa, yo‘qoladi: {{what}}",
 		"unsent.discard": "O‘chirish",

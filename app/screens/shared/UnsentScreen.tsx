@@ -12,10 +12,22 @@ import { Fact } from "../../components/ui/Fact"
 import { Row } from "../../components/ui/Flex"
 import { StateBadge } from "../../components/ui/StateBadge"
 import { classAndGroup, dotted } from "../../helpers/format"
-import { useUnsentState } from "../../hooks/school/logs"
+import { useCanWrite } from "../../hooks/school/account"
+import { useUnsentState, type UnsentState } from "../../hooks/school/logs"
 import { useUnsent, useUnsentLog } from "../../hooks/school/unsent"
 import { useRouter } from "../../hooks/ui/useRouter"
 import { useWords } from "../../hooks/ui/useWords"
+
+function Progress({ state }: { state: UnsentState }): ReactElement {
+	const { t } = useWords()
+	const canWrite = useCanWrite()
+	return (
+		<Row wrap>
+			<StateBadge state={state} />
+			{state === "pending" && canWrite && <Hint>{t("unsent.goesByItself")}</Hint>}
+		</Row>
+	)
+}
 
 function UnsentLog({ lesson }: { lesson: Lesson }): ReactElement {
 	const { t, format } = useWords()
@@ -30,7 +42,7 @@ function UnsentLog({ lesson }: { lesson: Lesson }): ReactElement {
 	)
 	return (
 		<Card>
-			<Row>{state && <StateBadge state={state} />}</Row>
+			{state && <Progress state={state} />}
 			<Fact
 				label={t("log.title")}
 				text={dotted(
@@ -62,9 +74,7 @@ export function UnsentScreen(): ReactElement {
 			))}
 			{texts.map(({ item, label, text }) => (
 				<Card key={item.id}>
-					<Row>
-						<StateBadge state={item.state} />
-					</Row>
+					<Progress state={item.state} />
 					<Fact label={t(label)} text={text} />
 					<UnsentActions item={item} />
 				</Card>
