@@ -82,6 +82,7 @@ const useStyles = themedStyles((palette) => ({
 		padding: SPACE.snug,
 		borderRadius: RADIUS.chip,
 		color: palette.ink,
+		outlineColor: palette.brand,
 		// A phone's field grows with its text by itself.
 		...Platform.select<object>({ web: { fieldSizing: "content" } }),
 	},
