@@ -119,3 +119,21 @@ test("after signing out, no entry of the history leads to the account's screens"
 	await expectDepth(phone, 0)
 	await expect(phone.field("Username")).toBeVisible()
 })
+
+test("the keyboard reaches nothing in a covered screen or tab, and a tap on the open tab closes its detail", async ({
+	newPhone,
+}) => {
+	const teacher = await newPhone("t.math", { width: 1024 })
+	const { page } = teacher
+	await teacher.tap(/Lesson 1 .*7-A/)
+	await teacher.openSettings()
+	for (let presses = 0; presses < 30; presses++) {
+		await page.keyboard.press("Tab")
+		expect(await page.locator("[aria-hidden=true] :focus").count()).toBe(0)
+	}
+	await teacher.back()
+	await teacher.tab("Today")
+	await expect(teacher.field("Topic")).toBeVisible()
+	await teacher.tab("Today")
+	await expect(teacher.field("Topic")).toHaveCount(0)
+})

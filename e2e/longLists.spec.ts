@@ -57,3 +57,17 @@ test("the keyboard grades all 40, and a log opens at the last of them", async ({
 	await teacher.tap(new RegExp(`${LAST}, 18 January`))
 	await expect(teacher.key(LAST, "Grade 5")).toBeInViewport({ ratio: 1 })
 })
+
+test("a section that follows a table has its rows at its first paint", async ({ newPhone }) => {
+	const teacher = await newPhone("t.math")
+	await teacher.tab("Classes")
+	await teacher.tap(/^My class/)
+	const lessons = await teacher.choice("Timetable").evaluate(async (button) => {
+		const count = () => document.body.textContent.split("Matematika").length
+		const before = count()
+		button.click()
+		await new Promise(requestAnimationFrame)
+		return count() - before
+	})
+	expect(lessons).toBeGreaterThan(0)
+})

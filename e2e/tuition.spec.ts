@@ -1,5 +1,5 @@
 import { HOUR, MINUTE, SECOND } from "@school-diary/core"
-import { markRefunded } from "../server/school/office/money/receipts"
+import { findRefund, markRefunded } from "../server/school/office/money/receipts"
 import { loadFiles } from "../server/testing/actions"
 import { callAsProviderA, callAsProviderB } from "../server/wiring/demo/providerCalls"
 import { expect, test } from "./support/fixtures"
@@ -171,7 +171,8 @@ test("a decline, money due back and a refund each have their own words", async (
 	await expect(history).toContainText(/Declined.*Refund due.*Receipt 5550001.*Ask the school office/)
 	await expect(history).not.toContainText("5550002")
 
-	await world.school.write(() => markRefunded(world.school.db, late, "2027-01-18"))
+	const { db, write } = world.school
+	await write(() => markRefunded(db, findRefund(db, late), "2027-01-18"))
 	await expect(history).toContainText(/Declined.*Refunded.*Receipt 5550001$/)
 })
 
