@@ -1,4 +1,4 @@
-import { useEffect, type PropsWithChildren, type ReactElement } from "react"
+import { useDeferredValue, useEffect, type PropsWithChildren, type ReactElement } from "react"
 import { BackHandler, Keyboard, Platform, View } from "react-native"
 import { Logo } from "../components/account/Logo"
 import { themedStyles } from "../hooks/ui/useTheme"
@@ -15,6 +15,8 @@ function leaveApp(): boolean {
 export function UnderLock({ children }: PropsWithChildren): ReactElement {
 	const styles = useStyles()
 	const isLocked = useLock((state) => state.isLocked)
+	// The lock shows first, and the screens are drawn while the user types.
+	const screens = useDeferredValue(true, !isLocked) && children
 
 	// A field behind the lock must not go on taking keys.
 	useEffect(
@@ -26,7 +28,7 @@ export function UnderLock({ children }: PropsWithChildren): ReactElement {
 		if (!isLocked || Platform.OS !== "android") return
 		const subscription = BackHandler.addEventListener("hardwareBackPress", leaveApp)
 		return () => subscription.remove()
-	}, [children, isLocked])
+	}, [screens, isLocked])
 
 	return (
 		<View style={styles.ground}>
@@ -37,7 +39,7 @@ export function UnderLock({ children }: PropsWithChildren): ReactElement {
 				aria-hidden={isLocked}
 				style={[styles.ground, isLocked && styles.hidden]}
 			>
-				<IsUnderLock value={isLocked}>{children}</IsUnderLock>
+				<IsUnderLock value={isLocked}>{screens}</IsUnderLock>
 			</View>
 			{isLocked && (
 				<View style={styles.cover}>
