@@ -1,5 +1,5 @@
 // Plain elements. Each `View`, `Text` and `Pressable` of react-native-web also sets up measuring, the responder system
-// and hover, which was most of the cost of drawing a screen.
+// and hover, which costs more than the element itself.
 import "./primitives.css"
 import weakMemoize from "@emotion/weak-memoize"
 import type { AriaRole, CSSProperties, ReactElement, Ref } from "react"

@@ -1,8 +1,11 @@
+import weakMemoize from "@emotion/weak-memoize"
 import {
 	ATTENDANCE,
+	entryIn,
 	isLogComplete,
 	needsCompleting,
 	plansOfferedAt,
+	UNTOUCHED_MARK,
 	type DisplacedPlan,
 	type Lesson,
 	type Log,
@@ -31,12 +34,12 @@ export function useShownLog<Part>(lessonId: string, pick: (log: Log) => Part): P
 		)
 		return (): void => stops.forEach((stop) => stop())
 	}
-	const pickStably = useShallow(pick)
+	const pickStably = useShallow(weakMemoize(pick))
 	return useSyncExternalStore(subscribe, () => pickStably(shownLog(engine, lessonId)))
 }
 
 export function useShownMark(lessonId: string, studentId: string): Mark {
-	return useShownLog(lessonId, (log) => markIn(log, studentId))
+	return useShownLog(lessonId, (log) => entryIn(log, studentId) ?? UNTOUCHED_MARK)
 }
 
 /** How many of the students have each state of `ATTENDANCE`. */

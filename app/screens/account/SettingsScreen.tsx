@@ -17,6 +17,18 @@ import { useWords } from "../../hooks/ui/useWords"
 import { changePasscode, useLock } from "../../stores/lock"
 import { changeSettings, THEME_CHOICES, useSettings } from "../../stores/settings"
 
+function BannersHint(): ReactElement | null {
+	const { t } = useWords()
+	if (!useAreBannersDenied()) return null
+	return (
+		<Notice tone="info" text={t("settings.bannersDenied")}>
+			{Platform.OS !== "web" && (
+				<Button look="soft" label={t("settings.openSystem")} onPress={() => void Linking.openSettings()} />
+			)}
+		</Notice>
+	)
+}
+
 export function SettingsScreen(): ReactElement {
 	const { t } = useWords()
 	const navigation = useRouter()
@@ -35,17 +47,7 @@ export function SettingsScreen(): ReactElement {
 				/>
 				<TextSizeSlider />
 			</Card>
-			{useAreBannersDenied() && (
-				<Notice tone="info" text={t("settings.bannersDenied")}>
-					{Platform.OS !== "web" && (
-						<Button
-							look="soft"
-							label={t("settings.openSystem")}
-							onPress={() => void Linking.openSettings()}
-						/>
-					)}
-				</Notice>
-			)}
+			<BannersHint />
 			<RowsCard>
 				<ListRow
 					icon="keypad-outline"

@@ -44,9 +44,10 @@ export function DiaryScreen({ opened, onOpen }: ListPaneProps<LessonRoute>): Rea
 					<NoLessons date={date} onGoTo={goTo} />
 				) : (
 					<RowsCard>
-						{day.data.lessons.map((lesson) => (
+						{day.data.lessons.map((lesson, place) => (
 							<DiaryRow
-								key={lesson.id}
+								// Another day then rewrites the rows, which is quicker than making new ones.
+								key={place}
 								lesson={lesson}
 								assignments={assignments}
 								now={now}
