@@ -44,10 +44,9 @@ export function DiaryScreen({ opened, onOpen }: ListPaneProps<LessonRoute>): Rea
 					<NoLessons date={date} onGoTo={goTo} />
 				) : (
 					<RowsCard>
-						{day.data.lessons.map((lesson, place) => (
+						{day.data.lessons.map((lesson) => (
 							<DiaryRow
-								// Another day then rewrites the rows, which is quicker than making new ones.
-								key={place}
+								key={lesson.id}
 								lesson={lesson}
 								assignments={assignments}
 								now={now}
