@@ -1,14 +1,22 @@
-import { sql, type GetColumnData, type SQL } from "drizzle-orm"
+import { Column, is, sql, type GetColumnData, type SQL } from "drizzle-orm"
 import type { SQLiteColumn } from "drizzle-orm/sqlite-core"
 
+type Field = SQLiteColumn | SQL
 type Stored<Value> = Value extends boolean ? 0 | 1 : Value
-type Cells<Columns extends SQLiteColumn[]> = { [At in keyof Columns]: Stored<GetColumnData<Columns[At]>> }
+type Cell<Of> = Of extends SQLiteColumn
+	? Stored<GetColumnData<Of>>
+	: Of extends SQL<infer Value>
+		? Value
+		: never
+type Cells<Fields extends Field[]> = { [At in keyof Fields]: Cell<Fields[At]> }
 
 /** Selects all the rows as one value, in no set order, since the driver is slow to hand over each cell. */
-export function jsonRows<Columns extends SQLiteColumn[]>(...columns: Columns): SQL<Cells<Columns>[]> {
-	const cells = columns.map((column) => (column.dataType === "json" ? sql`json(${column})` : column))
+export function jsonRows<Fields extends Field[]>(...fields: Fields): SQL<Cells<Fields>[]> {
+	const cells = fields.map((field) =>
+		is(field, Column) && field.dataType === "json" ? sql`json(${field})` : field,
+	)
 	return sql`json_group_array(json_array(${sql.join(cells, sql`, `)}))`.mapWith(
-		(text: string) => JSON.parse(text) as Cells<Columns>[],
+		(text: string) => JSON.parse(text) as Cells<Fields>[],
 	)
 }
 

@@ -14,7 +14,7 @@ function prepare(client: Sqlite.Database, clock: Clock): Db {
 	client.pragma("journal_mode = WAL")
 	client.pragma("synchronous = FULL")
 	// Saves keep rewriting the same pages, so a longer log means fewer writes to the main file.
-	client.pragma("wal_autocheckpoint = 5000")
+	client.pragma("wal_autocheckpoint = 10000")
 	// Otherwise each savepoint copies the pages that it changes to a temporary file.
 	client.pragma("temp_store = MEMORY")
 	client.pragma("foreign_keys = ON")

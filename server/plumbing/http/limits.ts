@@ -20,8 +20,9 @@ export function networkOf(address: string): string {
 	return isIP(bare) ? normalizeIP(bare, IPV6_PREFIX) : "unknown"
 }
 
+/** The guard has signed in every other request by now. */
 function isPublic(request: FastifyRequest): boolean {
-	return request.routeOptions.config.access === "public"
+	return !request.viewer
 }
 
 export async function limitRate(api: Api, perDevice: number = DEFAULT_RATE_LIMIT): Promise<void> {

@@ -1,6 +1,5 @@
 import { viewKey, type ViewKind } from "@school-diary/core"
-import { and, eq, getTableColumns, gt, sql } from "drizzle-orm"
-import { flatRows } from "../database/flatRows"
+import { and, eq, gt, sql } from "drizzle-orm"
 import { jsonRows, LISTED, listIn } from "../database/jsonRows"
 import type { Db } from "../database/open"
 import { placeholders, prepared, rowWriter } from "../database/prepared"
@@ -39,17 +38,16 @@ const inScopes = prepared((db) => {
 		.where(and(eq(changes.scope, LISTED), gt(changes.seq, since), isForUser))
 		.prepare()
 })
-const anywhere = prepared((db) =>
-	flatRows(
-		getTableColumns(changes),
-		db
-			.select()
-			.from(changes)
-			.where(gt(changes.seq, sql.placeholder("seq")))
-			.orderBy(changes.seq)
-			.prepare(),
-	),
-)
+const anywhere = prepared((db) => {
+	const since = sql.placeholder("seq")
+	const seq = sql<number>`coalesce(own.value, ${changes.seq})`
+	return db
+		.select({ rows: jsonRows(sql<string>`coalesce('user:' || own.key, ${changes.scope})`, changes.key, seq) })
+		.from(changes)
+		.leftJoin(sql`json_each(${changes.seqByUser}) own`, sql`true`)
+		.where(and(gt(changes.seq, since), gt(seq, since)))
+		.prepare()
+})
 
 /**
  * Says that a view changed for an audience: their open sockets hear of it, and their next sync brings it.
@@ -93,12 +91,6 @@ export function keysChangedSince(db: Db, userId: string, scopes: readonly Scope[
 
 /** What `touchSome` wrote comes as a change for each account. */
 export function changesSince(db: Db, since: number): Change[] {
-	const all: Change[] = []
-	for (const { scope, key, seq, seqByUser } of anywhere(db)({ seq: since })) {
-		if (!seqByUser) all.push({ scope, key, seq })
-		else
-			for (const [id, own] of Object.entries(seqByUser))
-				if (own > since) all.push({ scope: `user:${id}`, key, seq: own })
-	}
-	return all
+	const rows = anywhere(db).get({ seq: since })?.rows ?? []
+	return rows.map(([scope, key, seq]) => ({ scope, key, seq }))
 }

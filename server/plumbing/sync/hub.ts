@@ -2,8 +2,8 @@ import { SOCKET_UNAUTHORIZED, type SocketEvent } from "@school-diary/core"
 import type { WebSocket } from "ws"
 import type { School, Viewer } from "../context"
 import { Refusal } from "../http/refusal"
-import { changesSince, EVERYTHING, latestSeq, type Change } from "./changes"
-import { inSnapshot } from "./memo"
+import { EVERYTHING, type Change } from "./changes"
+import { followChanges, inSnapshot } from "./memo"
 import type { SyncWiring } from "./source"
 
 interface Listener {
@@ -11,6 +11,9 @@ interface Listener {
 	token: string
 	scopes: string[]
 }
+
+/** More than a class, and a few milliseconds' work. */
+const AT_A_TIME = 50
 
 function eventFor({ key }: Change): SocketEvent["type"] {
 	if (key.startsWith("grades:")) return "grade.new"
@@ -31,18 +34,25 @@ export class Hub {
 	private readonly byScope = new Map<string, Set<Listener>>()
 	/** The last change that a sync has brought each device. */
 	private readonly syncedTo = new Map<string, number>()
-	private seq: number
+	private readonly untold = new Map<Listener, Change[]>()
 
 	constructor(
 		private readonly school: School,
 		private readonly wiring: SyncWiring,
 	) {
-		this.seq = latestSeq(school.db)
+		followChanges(school.db, (changes) => {
+			for (const change of changes)
+				for (const listener of this.byScope.get(change.scope) ?? [])
+					if (!this.untold.get(listener)?.push(change)) this.untold.set(listener, [change])
+		})
 	}
 
 	join(socket: WebSocket, token: string): void {
 		const listener: Listener = { socket, token, scopes: [] }
-		socket.once("close", () => this.subscribe(listener, []))
+		socket.once("close", () => {
+			this.subscribe(listener, [])
+			this.untold.delete(listener)
+		})
 		if (this.admit(listener, true)) send(socket, "ready")
 	}
 
@@ -50,26 +60,27 @@ export class Hub {
 		this.syncedTo.set(deviceId, seq)
 	}
 
-	broadcastChanges(): void {
-		const news = new Map<Listener, Change[]>()
-		for (const change of changesSince(this.school.db, this.seq)) {
-			this.seq = Math.max(this.seq, change.seq)
-			for (const listener of this.byScope.get(change.scope) ?? [])
-				if (!news.get(listener)?.push(change)) news.set(listener, [change])
-		}
-		if (news.size > 0) inSnapshot(this.school, () => this.tell(news))
+	/** Tells the next few sockets, and says whether more are waiting. */
+	tellSome(): boolean {
+		inSnapshot(this.school, () => {
+			let left = AT_A_TIME
+			for (const [listener, changes] of this.untold) {
+				if (left-- === 0) break
+				this.tell(listener, changes)
+			}
+		})
+		return this.untold.size > 0
 	}
 
-	private tell(news: Map<Listener, Change[]>): void {
-		for (const [listener, changes] of news) {
-			const viewer = this.admit(listener, changes.some(movesAudience))
-			if (!viewer) continue
-			const syncedTo = this.syncedTo.get(viewer.deviceId) ?? 0
-			const types = new Set(changes.filter(({ seq }) => seq > syncedTo).map(eventFor))
-			// Any event makes the phone sync, so the plain one is not sent beside a named one.
-			if (types.size > 1) types.delete("changed")
-			for (const type of types) send(listener.socket, type)
-		}
+	private tell(listener: Listener, changes: Change[]): void {
+		this.untold.delete(listener)
+		const viewer = this.admit(listener, changes.some(movesAudience))
+		if (!viewer) return
+		const syncedTo = this.syncedTo.get(viewer.deviceId) ?? 0
+		const types = new Set(changes.filter(({ seq }) => seq > syncedTo).map(eventFor))
+		// Any event makes the phone sync, so the plain one is not sent beside a named one.
+		if (types.size > 1) types.delete("changed")
+		for (const type of types) send(listener.socket, type)
 	}
 
 	/** Checks the token before each delivery, and closes the socket of one that no longer holds. */

@@ -2,7 +2,7 @@ import type { Server } from "node:http"
 import { atNextLull } from "../database/lull"
 
 /** For this long a crowd's requests are only taken in, which finds the saves among them. */
-const INTAKE_MS = 300
+const INTAKE_MS = 1000
 /** A few milliseconds' work, after which other requests are heard. */
 const AT_A_TIME = 8
 
@@ -22,9 +22,8 @@ export class Line {
 		})
 	}
 
-	/** As `turn`, but for `patience` ms it also lets those who come later go first. */
-	async lastTurn(patience: number): Promise<void> {
-		const deadline = performance.now() + patience
+	/** As `turn`, but until `deadline` it also lets those who come later go first. */
+	async lastTurn(deadline: number): Promise<void> {
 		do await this.turn()
 		while (this.waiting.length > 0 && performance.now() < deadline)
 	}

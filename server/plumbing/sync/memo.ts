@@ -3,7 +3,7 @@ import { LRUCache } from "lru-cache"
 import type { School } from "../context"
 import type { Db } from "../database/open"
 import { prepared } from "../database/prepared"
-import { changesSince, EVERYTHING, latestSeq, type Scope } from "./changes"
+import { changesSince, EVERYTHING, latestSeq, type Change, type Scope } from "./changes"
 
 /** An audience's view, any of its views of a kind or, with no kind, all of its views at once. */
 type Touch = [scope: Scope, kind?: ViewKind, id?: string]
@@ -30,18 +30,20 @@ const MOST_TOUCHES = 30_000
 /** Follows the touches that any process has committed. */
 class Watch {
 	isReading = false
-	seq = 0
+	seq: number
 	/** Rises when all that is remembered is void. */
 	era = 0
+	readonly followers: ((changes: Change[]) => void)[] = []
 	private date = ""
 	private followed = 0
 	/** By audience, and then by a view's key or its kind. */
 	private readonly lastTouched = new Map<string, Map<string, number>>()
 
-	constructor(private readonly db: Db) {}
+	constructor(private readonly db: Db) {
+		this.seq = latestSeq(db)
+	}
 
-	read<Result>(today: string, read: () => Result): Result {
-		this.catchUp(today)
+	read<Result>(read: () => Result): Result {
 		this.isReading = true
 		try {
 			return read()
@@ -50,15 +52,17 @@ class Watch {
 		}
 	}
 
-	private catchUp(today: string): void {
+	catchUp(today: string): this {
 		const seq = latestSeq(this.db)
+		if (seq === this.seq && today === this.date) return this
+		const changes = changesSince(this.db, this.seq)
 		// Each day starts afresh, so that a missed touch still mends itself.
-		if (today !== this.date || seq < this.seq || this.followed + seq - this.seq > MOST_TOUCHES) {
+		if (today !== this.date || seq < this.seq || this.followed + changes.length > MOST_TOUCHES) {
 			this.era++
 			this.followed = 0
 			this.lastTouched.clear()
-		} else if (seq > this.seq) {
-			for (const { scope, key } of changesSince(this.db, this.seq)) {
+		} else {
+			for (const { scope, key } of changes) {
 				const ofScope = this.lastTouched.get(scope) ?? new Map<string, number>()
 				if (!ofScope.has(key)) this.followed++
 				this.lastTouched.set(scope, ofScope.set(key, seq).set(splitViewKey(key)?.kind ?? key, seq))
@@ -66,6 +70,8 @@ class Watch {
 		}
 		this.date = today
 		this.seq = seq
+		for (const follower of this.followers) follower(changes)
+		return this
 	}
 
 	isTouchedSince(seq: number, [scope, kind, id]: Touch): boolean {
@@ -80,7 +86,7 @@ class Watch {
 
 const watchOf = prepared((db) => new Watch(db))
 const snapshotOf = prepared((db) =>
-	db.$client.transaction((today: string, read: () => unknown) => watchOf(db).read(today, read)),
+	db.$client.transaction((today: string, read: () => unknown) => watchOf(db).catchUp(today).read(read)),
 )
 
 /** Reads from one state of the database, even while an import commits. `read` must not write or await. */
@@ -89,9 +95,19 @@ export function inSnapshot<Result>({ db, clock }: Pick<School, "db" | "clock">, 
 	return db.$client.inTransaction ? read() : (snapshotOf(db)(schoolDate(clock()), read) as Result)
 }
 
-/** As `inSnapshot`, for a read of one statement, which needs no transaction. */
-export function upToDate<Result>({ db, clock }: Pick<School, "db" | "clock">, read: () => Result): Result {
-	return db.$client.inTransaction ? read() : watchOf(db).read(schoolDate(clock()), read)
+/** Looks for the touches that any process has committed since the last look. */
+export function catchUp({ db, clock }: Pick<School, "db" | "clock">): void {
+	if (!db.$client.inTransaction) watchOf(db).catchUp(schoolDate(clock()))
+}
+
+/** In place of a snapshot, for a read that has just caught up and takes all but one statement from memory. */
+export function withMemory<Result>(db: Db, read: () => Result): Result {
+	return db.$client.inTransaction ? read() : watchOf(db).read(read)
+}
+
+/** Calls back with the new touches whenever a read catches up with them. */
+export function followChanges(db: Db, follower: (changes: Change[]) => void): void {
+	watchOf(db).followers.push(follower)
 }
 
 /** The last change that a read can see. */
@@ -102,7 +118,7 @@ export function snapshotSeq(db: Db): number {
 
 /**
  * A read whose result is shared between requests until it is touched, so callers must not alter it.
- * Anywhere but under `inSnapshot` or `upToDate`, it reads the database each time.
+ * Anywhere but under `inSnapshot` or `withMemory`, it reads the database each time.
  */
 export function remembered<Args extends unknown[], Value>({
 	max,

@@ -7,13 +7,14 @@ import {
 	type ViewKind,
 	type ViewRequest,
 } from "@school-diary/core"
+import type { z } from "zod"
 import type { School } from "../context"
 import type { Api } from "../http/api"
-import { isJson, asBody } from "../http/json"
+import { asBody, isJson, jsonWriter } from "../http/json"
 import { Refusal } from "../http/refusal"
 import { Hub } from "./hub"
 import { Line } from "./line"
-import { inSnapshot } from "./memo"
+import { inSnapshot, withMemory } from "./memo"
 import { syncPage } from "./page"
 import { socketRoute } from "./socket"
 import type { SyncWiring } from "./source"
@@ -23,8 +24,10 @@ export function requireClass(allowed: string[], classGroupId: string): void {
 }
 
 function viewRoute<Kind extends ViewKind>(api: Api, school: School, wiring: SyncWiring, kind: Kind): void {
-	const { summary, access, classes, read, fuller } = wiring.sources[kind]
-	const { route, query: querystring, schema }: ViewDefinition = VIEWS[kind]
+	const { summary, access, classes, read, fuller, isMostlyRemembered } = wiring.sources[kind]
+	const { route, query: querystring }: ViewDefinition = VIEWS[kind]
+	const schema: z.ZodType = fuller?.schema ?? VIEWS[kind].schema
+	const write = jsonWriter(schema)
 	api.get(
 		route,
 		{
@@ -33,17 +36,19 @@ function viewRoute<Kind extends ViewKind>(api: Api, school: School, wiring: Sync
 				summary,
 				querystring,
 				...(route.includes(":id") && { params: idParamsSchema }),
-				response: { 200: fuller?.schema ?? schema },
+				response: { 200: schema },
 			},
 		},
 		({ viewer, params, query }, reply) => {
 			const request = Object.assign({ id: "" }, query, params) as ViewRequest<Kind>
-			const view = inSnapshot(school, () => {
+			const readView = (): unknown => {
 				const context = wiring.contextOf(school, viewer)
 				if (classes) requireClass(classes(context), request.id)
 				return (fuller?.read ?? read)(context, request)
-			})
-			return isJson(view) ? asBody(reply, view) : view
+			}
+			// The token's check has just caught up with every touch.
+			const view = isMostlyRemembered ? withMemory(school.db, readView) : inSnapshot(school, readView)
+			return asBody(reply, isJson(view) ? view : write(view))
 		},
 	)
 }
@@ -60,14 +65,14 @@ export function syncRoutes(api: Api, school: School, wiring: SyncWiring): void {
 		"/sync",
 		{
 			config: { access: "account" },
+			preHandler: () => line.turn(),
 			schema: {
 				summary: "All that this account keeps offline, or what changed and went since the cursor",
 				querystring: syncQuerySchema,
 				response: { 200: syncPageSchema },
 			},
 		},
-		async ({ viewer, query }, reply) => {
-			await line.turn()
+		({ viewer, query }, reply) => {
 			const { json, syncedTo } = inSnapshot(school, () => syncPage(school, wiring, viewer, query.since))
 			if (syncedTo !== null) hub.noteSync(viewer, syncedTo)
 			return asBody(reply, json)

@@ -39,9 +39,13 @@ export function socketRoute(api: Api, school: School, hub: Hub, line: Line): voi
 	async function broadcastInTurn(): Promise<void> {
 		if (isInLine) return
 		isInLine = true
-		await line.lastTurn(SYNCS_FIRST)
-		isInLine = false
-		if (school.db.$client.open) hub.broadcastChanges()
+		const deadline = performance.now() + SYNCS_FIRST
+		try {
+			do await line.lastTurn(deadline)
+			while (school.db.$client.open && hub.tellSome())
+		} finally {
+			isInLine = false
+		}
 	}
 	school.events.on("commit", () => void runLogged(api, broadcastInTurn))
 	repeatWhileOpen(api, POLL_EVERY, broadcastInTurn)

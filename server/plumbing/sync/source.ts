@@ -26,6 +26,8 @@ export interface ViewSource<Kind extends ViewKind> {
 	read: (context: ReadContext, request: ViewRequest<Kind>) => ViewData<Kind> | Json<ViewData<Kind>>
 	/** Set on a view that changes with the date alone: it is sent again on each new day. A function picks by id. */
 	daily?: true | ((id: string, context: ReadContext) => boolean)
+	/** Set where `read` takes all but one statement from memory, so that its route needs no snapshot. */
+	isMostlyRemembered?: true
 	/** For a route that says more than a phone needs to keep. */
 	fuller?: { schema: z.ZodType; read: (context: ReadContext, request: ViewRequest<Kind>) => object }
 }

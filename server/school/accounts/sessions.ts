@@ -6,7 +6,7 @@ import { flatRows } from "../../plumbing/database/flatRows"
 import { placeholders, prepared } from "../../plumbing/database/prepared"
 import { Refusal } from "../../plumbing/http/refusal"
 import { touch } from "../../plumbing/sync/changes"
-import { remembered, upToDate } from "../../plumbing/sync/memo"
+import { catchUp, remembered, withMemory } from "../../plumbing/sync/memo"
 import { users } from "../users/tables"
 import { devices } from "./tables"
 
@@ -102,7 +102,8 @@ export function hasLeft({ activeUntil }: { activeUntil: string | null }, now: nu
 /** The account that a token stands for, or a 401 that says why it no longer does. */
 export function authenticate({ db, clock }: School, token: string): Viewer {
 	const now = clock()
-	const found = upToDate({ db, clock }, () => sessionOf(db, hashToken(token)))
+	catchUp({ db, clock })
+	const found = withMemory(db, () => sessionOf(db, hashToken(token)))
 	if (found.revoked || hasLeft(found, now)) {
 		throw new Refusal(401, "revoked", "This device was signed out.")
 	}

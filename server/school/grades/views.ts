@@ -43,6 +43,7 @@ export const gradeSources: ViewSources<"absences" | "grades" | "finals" | "class
 		summary: "A quarter's grades and averages by subject",
 		access: "student",
 		kept: ({ quarters, today }) => keptQuarters(quarters, today).map(quarterId),
+		isMostlyRemembered: true,
 		read: (context, { quarter }) => readGrades(context.db, context.viewer, quarterAsked(context, quarter)),
 	},
 	finals: {

@@ -126,6 +126,9 @@ function storeEntries(
 				? null
 				: saveNo
 		}
+		const latest = toTime(after.editedAt)
+		const timeOf = (stamp: string | null): number | null =>
+			stamp === after.editedAt ? latest : toTime(stamp)
 		const row = {
 			lessonNo,
 			studentNo: seat.studentNo,
@@ -138,10 +141,10 @@ function storeEntries(
 			comment,
 			isAbsenceOverruled: Number(after.isAbsenceOverruled),
 			isOnRecord: Number(isOnRecord(after)),
-			editedAt: isTouched(after.editedAt) ? toTime(after.editedAt) : null,
-			attendanceEditedAt: toTime(after.attendanceEditedAt),
-			gradeEditedAt: toTime(after.gradeEditedAt),
-			commentEditedAt: toTime(after.commentEditedAt),
+			editedAt: isTouched(after.editedAt) ? latest : null,
+			attendanceEditedAt: timeOf(after.attendanceEditedAt),
+			gradeEditedAt: timeOf(after.gradeEditedAt),
+			commentEditedAt: timeOf(after.commentEditedAt),
 			attendanceSaveNo: writerOf("attendance"),
 			gradeSaveNo: writerOf("grade"),
 			commentSaveNo: writerOf("comment"),

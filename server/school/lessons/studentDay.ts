@@ -2,7 +2,6 @@ import {
 	asFamiliesSee,
 	attends,
 	diarySchema,
-	groupBy,
 	lessonSchema,
 	type Diary,
 	type Lesson,
@@ -23,16 +22,17 @@ import { entries } from "./tables"
 /** A lesson as all its families get it, and each student's own mark. */
 interface SharedLesson extends Pick<Lesson, "date" | "group" | "start"> {
 	json: Json<Omit<Lesson, "entry">>
+	/** The day's lessons share these two lists. */
 	studentNos: number[]
 	marks: Json<Mark | null>[]
+	/** A character for each student, whose code is the place of their mark. A quarter's marks then take a few MB. */
+	places: string
 }
 
 const writeLesson = jsonWriter(lessonSchema.omit({ entry: true }))
 const writeEntry = jsonWriter(lessonSchema.shape.entry)
 const writeFirstDay = jsonWriter(diarySchema.omit({ lessons: true }))
 const NO_ENTRY = writeEntry(null)
-/** There are only a few marks without a comment, so all lessons share them. */
-const plainMarks = new Map<string, Json<Mark | null>>()
 
 const marksOfLessons = prepared((db) =>
 	db
@@ -45,29 +45,29 @@ const marksOfLessons = prepared((db) =>
 		.prepare(),
 )
 
-function writeMark(mark: Mark): Json<Mark | null> {
-	if (mark.comment !== null) return writeEntry(mark)
-	const key = mark.attendance + (mark.grade ?? "")
-	const json = plainMarks.get(key) ?? writeEntry(mark)
-	plainMarks.set(key, json)
-	return json
-}
-
 function share(db: Db, lessons: NumberedLesson[]): SharedLesson[] {
 	const logged = lessons.filter((lesson) => lesson.logVersion > 0).map((lesson) => lesson.no)
-	const marks = marksOfLessons(db).get({ lessonNos: JSON.stringify(logged) })?.rows ?? []
-	const byLesson = groupBy(marks, ([lessonNo]) => lessonNo)
-	return lessons.map((lesson) => {
-		const own = byLesson.get(lesson.no) ?? []
-		return {
-			date: lesson.date,
-			group: lesson.group,
-			start: lesson.start,
-			json: writeLesson(asFamiliesSee(lesson)),
-			studentNos: own.map(([, studentNo]) => studentNo),
-			marks: own.map(([, , attendance, grade, comment]) => writeMark({ attendance, grade, comment })),
-		}
-	})
+	const rows = marksOfLessons(db).get({ lessonNos: JSON.stringify(logged) })?.rows ?? []
+	const studentNos = [...new Set(rows.map((row) => row[1]))]
+	const marks = [NO_ENTRY]
+	const placeOfMark = new Map<string, number>()
+	const placesIn = new Map(logged.map((no) => [no, studentNos.map(() => 0)]))
+	for (const [lessonNo, studentNo, attendance, grade, comment] of rows) {
+		const key = grade === null && comment === null ? attendance : JSON.stringify([attendance, grade, comment])
+		if (!placeOfMark.has(key))
+			placeOfMark.set(key, marks.push(writeEntry({ attendance, grade, comment })) - 1)
+		const places = placesIn.get(lessonNo) ?? []
+		places[studentNos.indexOf(studentNo)] = placeOfMark.get(key) ?? 0
+	}
+	return lessons.map((lesson) => ({
+		date: lesson.date,
+		group: lesson.group,
+		start: lesson.start,
+		json: writeLesson(asFamiliesSee(lesson)),
+		studentNos,
+		marks,
+		places: String.fromCharCode(...(placesIn.get(lesson.no) ?? [])),
+	}))
 }
 
 const sharedDay = remembered<[string, string], SharedLesson[]>({
@@ -86,8 +86,8 @@ export function readStudentDay(db: Db, student: Pick<Viewer, "id" | "no">, date:
 		own.push(...share(db, readOffRoster(db, student.no, date)))
 		own.sort((one, other) => one.start.localeCompare(other.start))
 	}
-	const lessons = own.map(({ json, studentNos, marks }) =>
-		withFields(json, { entry: marks[studentNos.indexOf(student.no)] ?? NO_ENTRY }),
+	const lessons = own.map(({ json, studentNos, marks, places }) =>
+		withFields(json, { entry: marks[places.charCodeAt(studentNos.indexOf(student.no))] ?? NO_ENTRY }),
 	)
 	const beforeJoining = stay?.from === date ? readBeforeJoining(db, stay) : []
 	return withFields(beforeJoining.length > 0 ? writeFirstDay({ beforeJoining }) : EMPTY_OBJECT, {

@@ -104,6 +104,7 @@ export const lessonSources: ViewSources<
 		summary: "The account's own lessons on a date",
 		access: "account",
 		kept: ({ db, range }) => keptDates(db, range),
+		isMostlyRemembered: true,
 		read: ({ db, viewer, today }, { date = today }) =>
 			viewer.role === "teacher"
 				? { lessons: readTeacherDay(db, viewer.id, date) }

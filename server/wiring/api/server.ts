@@ -10,7 +10,7 @@ import { sendError } from "../../plumbing/http/errors"
 import { BODY_LIMIT, limitRate, REQUEST_TIME_LIMIT, SOCKET_MESSAGE_LIMIT } from "../../plumbing/http/limits"
 import { OPENAPI_OPTIONS } from "../../plumbing/http/openapi"
 import { Refusal } from "../../plumbing/http/refusal"
-import { compileSerializer, compileValidator } from "../../plumbing/http/schemas"
+import { ZOD_SCHEMAS } from "../../plumbing/http/schemas"
 import { serveWebApp } from "../../plumbing/http/webApp"
 import { syncRoutes } from "../../plumbing/sync/routes"
 import { guardRoutes } from "../../school/accounts/guard"
@@ -74,9 +74,8 @@ export function buildServer(school: School, options: ServerOptions = {}): Api {
 		trustProxy: "loopback",
 		bodyLimit: BODY_LIMIT,
 		requestTimeout: REQUEST_TIME_LIMIT,
+		schemaController: ZOD_SCHEMAS,
 	}).withTypeProvider<ZodTypeProvider>()
-	server.setValidatorCompiler(compileValidator)
-	server.setSerializerCompiler(compileSerializer)
 	server.setErrorHandler(sendError)
 	server.setNotFoundHandler((request, reply) =>
 		sendError(new Refusal(404, "not_found", "There is nothing at this address."), request, reply),
