@@ -53,7 +53,7 @@ function share(db: Db, lessons: NumberedLesson[]): SharedLesson[] {
 	const placeOfMark = new Map<string, number>()
 	const placesIn = new Map(logged.map((no) => [no, studentNos.map(() => 0)]))
 	for (const [lessonNo, studentNo, attendance, grade, comment] of rows) {
-		const key = grade === null && comment === null ? attendance : JSON.stringify([attendance, grade, comment])
+		const key = comment === null ? attendance + (grade ?? "") : `${attendance}${grade} ${comment}`
 		if (!placeOfMark.has(key))
 			placeOfMark.set(key, marks.push(writeEntry({ attendance, grade, comment })) - 1)
 		const places = placesIn.get(lessonNo) ?? []
