@@ -5,11 +5,13 @@ import type { Year } from "./year"
 
 /** As much of a phone as the app's gradebook reads, holding these views and no unsent work. */
 function phoneHolding(views, now: number) {
+	const stored = Object.fromEntries(Object.entries(views).map(([key, data]) => [key, { data }]))
 	return {
 		now: () => now,
 		drafts: new Map(),
 		withUnsent: (_kind, _id, saved) => saved,
 		cache: {
+			views: { store: { getState: () => stored } },
 			get: (kind, id) => views[viewKey(kind, id)],
 			all: (kind) => Object.keys(views).flatMap((key) => (key.startsWith(viewKey(kind)) ? views[key] : [])),
 		},
